@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+const postgresUrl = process.env.TEST_DATABASE_URL;
+// Generous, because a limit here is a guard against hangs and not a measurement.
+const shared = { testTimeout: 120_000, hookTimeout: 120_000, setupFiles: ['scripts/seed-property-tests.ts'] };
+
+function serverProject(name: string, url: string): { test: object } {
+  return { test: { ...shared, name, include: ['server/**/*.test.ts'], env: { TEST_DATABASE_URL: url } } };
+}
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...shared, name: 'domain', include: ['domain/**/*.test.ts'] } },
+      serverProject('sqlite', ''),
+      ...(postgresUrl ? [serverProject('postgres', postgresUrl)] : []),
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
+        test: {
+          ...shared,
+          name: 'app',
+          include: ['mobile/**/*.test.ts'],
+          env: { TEST_DATABASE_URL: '', TZ: 'Europe/Berlin' },
+        },
+      },
+    ],
+  },
+});
