@@ -1,0 +1,114 @@
+import type { Thresholds } from '../patients/thresholds';
+import { HOUR } from '../time';
+import { toKilograms, toTenths } from '../vitals/weight';
+import type { AlertKind, Severity } from './schemas';
+
+export const WEIGHT_WINDOW = 72 * HOUR;
+const SEVERE_SYSTOLIC = { below: 85, above: 180 };
+
+/** An entry as the rules see it. Times are epoch milliseconds. */
+export interface Reading {
+  id: string;
+  measured_at: number;
+  window_start: number;
+  weight_tenths: number;
+  systolic: number;
+  pulse: number;
+  spo2: number | null;
+}
+
+export interface Trigger {
+  kind: AlertKind;
+  severity: Severity;
+  /** The vital entry or questionnaire response that broke the limit. */
+  source_id: string | null;
+  measured_at: number;
+  /** For a weight gain, the weight in kilograms; `limit_value` is then the gain allowed over the baseline. */
+  value: number;
+  limit_value: number;
+  baseline_value?: number;
+  baseline_at?: number;
+}
+
+function isInWindowOf(reading: Reading, other: Reading): boolean {
+  return (
+    other.id !== reading.id && other.measured_at >= reading.window_start && other.measured_at <= reading.measured_at
+  );
+}
+
+function baselineOf(reading: Reading, history: readonly Reading[]): Reading | undefined {
+  let lowest: Reading | undefined;
+  for (const other of history) {
+    if (isInWindowOf(reading, other) && other.weight_tenths < (lowest?.weight_tenths ?? Infinity)) lowest = other;
+  }
+  return lowest;
+}
+
+function trigger(reading: Reading, kind: AlertKind, severity: Severity, value: number, limit: number): Trigger {
+  return { kind, severity, source_id: reading.id, measured_at: reading.measured_at, value, limit_value: limit };
+}
+
+function weightGain(reading: Reading, baseline: Reading | undefined, limits: Thresholds): Trigger[] {
+  if (!baseline || reading.weight_tenths - baseline.weight_tenths < toTenths(limits.weight_gain_3d_kg)) return [];
+  return [
+    {
+      ...trigger(reading, 'weight_gain', 'high', toKilograms(reading.weight_tenths), limits.weight_gain_3d_kg),
+      baseline_value: toKilograms(baseline.weight_tenths),
+      baseline_at: baseline.measured_at,
+    },
+  ];
+}
+
+function pressure(reading: Reading, limits: Thresholds): Trigger[] {
+  const { systolic } = reading;
+  const severity = systolic < SEVERE_SYSTOLIC.below || systolic > SEVERE_SYSTOLIC.above ? 'high' : 'low';
+  if (systolic < limits.sys_min) return [trigger(reading, 'bp_low', severity, systolic, limits.sys_min)];
+  if (systolic > limits.sys_max) return [trigger(reading, 'bp_high', severity, systolic, limits.sys_max)];
+  return [];
+}
+
+function pulse(reading: Reading, limits: Thresholds): Trigger[] {
+  if (reading.pulse < limits.pulse_min) return [trigger(reading, 'pulse', 'low', reading.pulse, limits.pulse_min)];
+  if (reading.pulse > limits.pulse_max) return [trigger(reading, 'pulse', 'low', reading.pulse, limits.pulse_max)];
+  return [];
+}
+
+function oxygen(reading: Reading, limits: Thresholds): Trigger[] {
+  if (reading.spo2 === null || reading.spo2 >= limits.spo2_min) return [];
+  return [trigger(reading, 'spo2', 'high', reading.spo2, limits.spo2_min)];
+}
+
+/** A late or edited weight can be the new baseline of the entries after it. */
+function laterWeightGains(reading: Reading, history: readonly Reading[], limits: Thresholds): Trigger[] {
+  const later = history.filter((other) => isInWindowOf(other, reading));
+  if (later.length === 0) return [];
+  const updated = [...history.filter((other) => other.id !== reading.id), reading];
+  return later.flatMap((other) => {
+    const baseline = baselineOf(other, updated);
+    const gain = weightGain(other, baseline, limits);
+    return gain.length > 0 && baseline?.weight_tenths !== baselineOf(other, history)?.weight_tenths ? gain : [];
+  });
+}
+
+/**
+ * What a new or edited reading triggers. `history` holds the patient's undeleted readings as they were before it.
+ * Only a value that changed is judged, so nothing alerts twice and a new limit applies from then on.
+ */
+export function evaluateReading(reading: Reading, history: readonly Reading[], limits: Thresholds): Trigger[] {
+  const before = history.find((other) => other.id === reading.id);
+  const triggers: Trigger[] = [];
+  if (reading.weight_tenths !== before?.weight_tenths) {
+    triggers.push(
+      ...weightGain(reading, baselineOf(reading, history), limits),
+      ...laterWeightGains(reading, history, limits),
+    );
+  }
+  if (reading.systolic !== before?.systolic) triggers.push(...pressure(reading, limits));
+  if (reading.pulse !== before?.pulse) triggers.push(...pulse(reading, limits));
+  if (reading.spo2 !== before?.spo2) triggers.push(...oxygen(reading, limits));
+  return triggers;
+}
+
+export function hasHighSeverity(triggers: readonly { severity: Severity }[]): boolean {
+  return triggers.some(({ severity }) => severity === 'high');
+}

@@ -1,0 +1,74 @@
+import * as z from 'zod';
+
+export const MAX_PAGE_SIZE = 500;
+/** Every answer carries the server's time, which is how the app tells ours from a captive portal's. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+interface Problem {
+  message: string;
+  params: { code: string };
+  path?: string[];
+}
+
+/** Options for `.refine`: the API answers with `code` and `message`, and the app translates `code`. */
+export function problem(code: string, message: string, field?: string): Problem {
+  return { message, params: { code }, ...(field && { path: [field] }) };
+}
+
+export function problemCode(issue: z.core.$ZodIssue): string | undefined {
+  const code: unknown = issue.code === 'custom' ? issue.params?.code : undefined;
+  return typeof code === 'string' ? code : undefined;
+}
+
+export const id = z.guid().toLowerCase();
+export const instant = z.iso.datetime({ offset: true });
+export const date = z.iso.date();
+
+/** Trimmed free text. NUL is refused because PostgreSQL cannot store it. */
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine((value) => !value.includes('\0'), problem('control_character', 'Contains a NUL character'));
+}
+
+export function requiredText(maxLength: number): z.ZodString {
+  return text(maxLength).min(1);
+}
+
+export const idParams = z.object({ id });
+export const done = z.object({ ok: z.literal(true) });
+
+export const pageQuery = z.object({
+  cursor: text(500).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
+});
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next: z.string().nullable() });
+}
+
+export const errorBody = z.object({ error: z.string(), message: z.string(), field: z.string().optional() });
+export type ErrorBody = z.infer<typeof errorBody>;
+
+export function issueToErrorBody(issue: z.core.$ZodIssue): ErrorBody {
+  const field = issue.path.join('.');
+  return {
+    error: problemCode(issue) ?? 'invalid',
+    message: field ? `${field}: ${issue.message}` : issue.message,
+    ...(field && { field }),
+  };
+}
+
+export function firstError(error: z.ZodError): ErrorBody {
+  const [issue] = error.issues;
+  return issue ? issueToErrorBody(issue) : { error: 'invalid', message: error.message };
+}
