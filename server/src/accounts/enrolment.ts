@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import type { EnrolmentBody, EnrolmentReply } from '@telehf/domain/accounts/administration';
+import { standingOf } from '@telehf/domain/alerts/ranking';
+import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
+
+import { dateAt } from '../calendar';
+import type { Tx } from '../db/store';
+import { invalid } from '../http/errors';
+import { toThresholdColumns } from '../patients/threshold-columns';
+import { createProfile, requireActiveStaff } from './profiles';
+
+export async function enrolPatient(
+  tx: Tx,
+  { display_name, phone, ...enrolment }: EnrolmentBody,
+  { passwordHash, now, timeZone }: { passwordHash: string; now: number; timeZone: string },
+): Promise<Omit<EnrolmentReply, 'one_time_password'>> {
+  const { code, diagnosis_date, diagnosing_specialist_id, assistant_id } = enrolment;
+  if (diagnosis_date > dateAt(now, timeZone)) {
+    throw invalid('diagnosis_in_future', 'diagnosis_date: Must not be in the future', 'diagnosis_date');
+  }
+  await requireActiveStaff(tx, diagnosing_specialist_id, 'specialist', 'diagnosing_specialist_id');
+  await requireActiveStaff(tx, assistant_id, 'assistant', 'assistant_id');
+
+  const id = randomUUID();
+  const profile = {
+    user_id: code,
+    display_name: display_name || code,
+    role: 'patient',
+    password_hash: passwordHash,
+  } as const;
+  const profile_id = await createProfile(tx, profile, now, 'code');
+  await tx.db
+    .insertInto('patients')
+    .values({
+      ...enrolment,
+      ...toThresholdColumns(DEFAULT_THRESHOLDS),
+      ...standingOf([]),
+      id,
+      profile_id,
+      phone: phone || null,
+      status: 'enrolled',
+      enrolled_at: now,
+      first_sign_in_at: null,
+    })
+    .execute();
+  return { id, profile_id, user_id: code };
+}

@@ -1,0 +1,62 @@
+import { isStaff } from '@telehf/domain/accounts/roles';
+import { STAFF_IDLE_LIMIT } from '@telehf/domain/accounts/session';
+import { SECOND } from '@telehf/domain/time';
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
+
+import type { App } from '../http/app';
+import { ApiError, forbidden, participationEnded } from '../http/errors';
+import type { Services } from '../services';
+import { sha256 } from './secrets';
+import { findSession, type Session } from './sessions';
+
+const socketQuery = z.object({ token: z.string() });
+
+function tokenOf(request: FastifyRequest): string | undefined {
+  if (request.routeOptions.config.isSocket) return socketQuery.safeParse(request.query).data?.token;
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}
+
+function checkAlive(session: Session | undefined, now: number): asserts session is Session {
+  if (!session || session.expires_at <= now) throw new ApiError(401, 'expired', 'Please sign in');
+  if (!session.active) throw participationEnded();
+  if (isStaff(session.role) && now - session.last_request_at >= STAFF_IDLE_LIMIT) {
+    throw new ApiError(401, 'locked', 'Locked after 15 idle minutes. Please enter your password');
+  }
+}
+
+function checkSetUp(session: Session, currentDisclaimer: number, isQueue: boolean): void {
+  if (session.must_change_password) throw new ApiError(403, 'password_change_required', 'Set a new password first');
+  const hasAccepted = isQueue ? session.disclaimer_version > 0 : session.disclaimer_version === currentDisclaimer;
+  if (!hasAccepted) throw new ApiError(403, 'disclaimer_required', 'Accept the disclaimer first');
+}
+
+/** Puts every later route behind its `config.roles`, before the body is read. */
+export function authenticate(app: App, { store, clock, disclaimer }: Services): void {
+  app.decorateRequest('actor');
+
+  app.addHook('onRoute', (route) => {
+    if (!route.config?.roles) throw new Error(`${route.url} does not name the roles that may call it`);
+  });
+
+  app.addHook('onRequest', async (request) => {
+    const { roles, openDuring, isSocket } = request.routeOptions.config;
+    if (!roles || roles === 'public') return;
+
+    const now = clock.now();
+    const token = tokenOf(request);
+    const session = token ? await findSession(store.db, sha256(token)) : undefined;
+    checkAlive(session, now);
+    if (openDuring !== 'setup') checkSetUp(session, disclaimer.version, openDuring === 'queue');
+    if (!roles.includes(session.role)) throw forbidden();
+
+    const { id, role, patient_id: patientId, token_hash: sessionKey, expires_at: sessionExpiresAt } = session;
+    request.actor = { id, role, patientId, sessionKey, sessionExpiresAt };
+
+    if (isStaff(role) && !isSocket && now - session.last_request_at >= SECOND) {
+      await store.write(({ db }) =>
+        db.updateTable('sessions').set({ last_request_at: now }).where('token_hash', '=', sessionKey).execute(),
+      );
+    }
+  });
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Role } from '@telehf/domain/accounts/roles';
+
+import { fold } from '../db/columns';
+import type { Tx } from '../db/store';
+import type { ProfileRow } from '../db/tables/accounts';
+import { invalid, notFound } from '../http/errors';
+
+export type NewProfile = Pick<ProfileRow, 'user_id' | 'display_name' | 'role' | 'password_hash'>;
+
+/** Returns the new profile's id. `field` names the input that holds the user ID. */
+export async function createProfile({ db }: Tx, profile: NewProfile, now: number, field = 'user_id'): Promise<string> {
+  const created = await db
+    .insertInto('profiles')
+    .values({
+      ...profile,
+      id: randomUUID(),
+      user_key: fold(profile.user_id),
+      search_text: fold(`${profile.user_id} ${profile.display_name}`),
+      must_change_password: 1,
+      active: 1,
+      disclaimer_version: 0,
+      locale: null,
+      created_at: now,
+    })
+    .onConflict((existing) => existing.column('user_key').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) throw invalid('user_id_taken', `${field}: Already in use`, field);
+  return created.id;
+}
+
+/** Lock a profile before any patient, never after. */
+export function lockProfile({ db, locksRows }: Tx, id: string): Promise<ProfileRow> {
+  return db
+    .selectFrom('profiles')
+    .selectAll()
+    .where('id', '=', id)
+    .$if(locksRows, (query) => query.forNoKeyUpdate())
+    .executeTakeFirstOrThrow(() => notFound('account'));
+}
+
+export async function updateProfile({ db }: Tx, id: string, changes: Partial<ProfileRow>): Promise<void> {
+  await db.updateTable('profiles').set(changes).where('id', '=', id).execute();
+}
+
+/** Refuses an input that names no active member of staff in that role, and holds off their deactivation. */
+export async function requireActiveStaff({ db, locksRows }: Tx, id: string, role: Role, field: string): Promise<void> {
+  await db
+    .selectFrom('profiles')
+    .select('id')
+    .where('id', '=', id)
+    .where('role', '=', role)
+    .where('active', '=', 1)
+    .$if(locksRows, (query) => query.forShare())
+    .executeTakeFirstOrThrow(() => invalid(`not_an_active_${role}`, `${field}: Not an active ${role}`, field));
+}

@@ -1,0 +1,34 @@
+import { TZDate } from '@date-fns/tz';
+import { DAY, toInstant } from '@telehf/domain/time';
+import type { DayDue } from '@telehf/domain/vitals/schemas';
+import { format } from 'date-fns/format';
+
+/** How many days of dues the app is handed, so that Today is right after nights offline. */
+export const DUE_HORIZON_DAYS = 14;
+
+/** The programme day, as YYYY-MM-DD, on which an instant falls. */
+export function dateAt(epochMs: number, timeZone: string): string {
+  return format(new TZDate(epochMs, timeZone), 'yyyy-MM-dd');
+}
+
+export function addDays(date: string, days: number): string {
+  return toInstant(Date.parse(date) + days * DAY).slice(0, 10);
+}
+
+export function startOfDate(date: string, timeZone: string): number {
+  const utc = new Date(date);
+  return new TZDate(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), timeZone).getTime();
+}
+
+export function spanOfDays(date: string, days: number, timeZone: string): DayDue {
+  return {
+    date,
+    opens_at: toInstant(startOfDate(date, timeZone)),
+    closes_at: toInstant(startOfDate(addDays(date, days), timeZone)),
+  };
+}
+
+/** Nothing is due until the day after the first sign-in. */
+export function firstDueDate(firstSignInAt: number, timeZone: string): string {
+  return addDays(dateAt(firstSignInAt, timeZone), 1);
+}

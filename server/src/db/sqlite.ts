@@ -1,0 +1,86 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+import { type BusEvent, createLocalBus } from '../realtime/bus';
+import type { Db, Store, Tx } from './store';
+import type { Tables } from './tables';
+
+interface Write {
+  /** Does the work, and returns what tells its caller once it is durable. */
+  run(tx: Tx): Promise<() => void>;
+  reject(error: unknown): void;
+}
+
+/** Writes that arrive together share one commit, and so one disk sync. A savepoint keeps each atomic. */
+export function openSqlite(file: string): Store {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
+  const prepare = (sql: string): Sqlite.Statement => statements.memo(sql);
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }) });
+  const bus = createLocalBus();
+  let waiting: Write[] = [];
+  let lastCommit = Promise.resolve();
+
+  async function runOne(write: Write, connection: Db): Promise<() => void> {
+    const events: BusEvent[] = [];
+    prepare('savepoint one_write').run();
+    try {
+      const resolve = await write.run({ db: connection, locksRows: false, announce: (event) => events.push(event) });
+      prepare('release one_write').run();
+      return () => {
+        for (const event of events) bus.publish(event);
+        resolve();
+      };
+    } catch (error) {
+      // A full disk rolls back the whole transaction, and so fails every write in it.
+      if (!sqlite.inTransaction) throw error;
+      sqlite.exec('rollback to one_write; release one_write');
+      return () => write.reject(error);
+    }
+  }
+
+  async function commitGroup(group: Write[], connection: Db): Promise<(() => void)[]> {
+    const outcomes: (() => void)[] = [];
+    try {
+      prepare('begin immediate').run();
+      for (const write of group) outcomes.push(await runOne(write, connection));
+      prepare('commit').run();
+      return outcomes;
+    } finally {
+      if (sqlite.inTransaction) sqlite.exec('rollback');
+    }
+  }
+
+  async function commitWaiting(): Promise<void> {
+    await new Promise(setImmediate);
+    const group = waiting;
+    waiting = [];
+    try {
+      for (const settle of await db.connection().execute((connection) => commitGroup(group, connection))) settle();
+    } catch (error) {
+      for (const write of group) write.reject(error);
+    }
+  }
+
+  return {
+    db,
+    bus,
+    write: (work) =>
+      new Promise((resolve, reject) => {
+        const run = async (tx: Tx): Promise<() => void> => {
+          const result = await work(tx);
+          return () => resolve(result);
+        };
+        if (waiting.push({ run, reject }) === 1) lastCommit = lastCommit.then(commitWaiting);
+      }),
+    async close() {
+      await lastCommit;
+      await db.destroy();
+    },
+  };
+}

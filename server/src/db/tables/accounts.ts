@@ -1,0 +1,26 @@
+import type { Role } from '@telehf/domain/accounts/roles';
+
+import type { Flag, Millis } from '../columns';
+
+export interface ProfileRow {
+  id: string;
+  user_id: string;
+  /** The folded user ID, which sign-in looks up. */
+  user_key: string;
+  role: Role;
+  display_name: string;
+  search_text: string;
+  password_hash: string;
+  must_change_password: Flag;
+  active: Flag;
+  /** 0 until one is accepted. */
+  disclaimer_version: number;
+  locale: string | null;
+  created_at: Millis;
+}
+
+export interface AccountTables {
+  profiles: ProfileRow;
+  sessions: { token_hash: string; profile_id: string; expires_at: Millis; last_request_at: Millis };
+  password_failures: { attempt_key: string; user_hash: string; failures: number; last_failed_at: Millis };
+}

@@ -1,0 +1,49 @@
+import type { AlertKind, AlertStatus, Severity } from '@telehf/domain/alerts/schemas';
+
+import type { Millis } from '../columns';
+
+export interface AlertRow {
+  id: string;
+  patient_id: string;
+  kind: AlertKind;
+  severity: Severity;
+  status: AlertStatus;
+  created_at: Millis;
+  triggered_at: Millis;
+  revision: number;
+  handled_by: string | null;
+  comment: string | null;
+}
+
+export interface AlertTriggerRow {
+  id: string;
+  alert_id: string;
+  source_id: string | null;
+  severity: Severity;
+  measured_at: Millis;
+  value: number;
+  limit_value: number;
+  baseline_value: number | null;
+  baseline_at: Millis | null;
+  created_at: Millis;
+}
+
+/** A task belongs to whoever is the patient's assistant, so it moves with a reassignment. */
+export interface TaskRow {
+  id: string;
+  patient_id: string;
+  alert_id: string | null;
+  visit_id: string | null;
+  text: string;
+  created_by: string;
+  created_at: Millis;
+  closed_by: string | null;
+  closed_at: Millis | null;
+  comment: string | null;
+}
+
+export interface AlertTables {
+  alerts: AlertRow;
+  alert_triggers: AlertTriggerRow;
+  tasks: TaskRow;
+}

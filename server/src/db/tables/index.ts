@@ -1,0 +1,19 @@
+import type { AccountTables } from './accounts';
+import type { AlertTables } from './alerts';
+import type { AuditTables } from './audit';
+import type { PatientTables } from './patients';
+import type { QuestionnaireTables } from './questionnaires';
+import type { ReminderTables } from './reminders';
+import type { VisitTables } from './visits';
+import type { VitalTables } from './vitals';
+
+export interface Tables
+  extends
+    AccountTables,
+    PatientTables,
+    VitalTables,
+    AlertTables,
+    VisitTables,
+    QuestionnaireTables,
+    ReminderTables,
+    AuditTables {}

@@ -1,0 +1,34 @@
+import type { Region } from '@telehf/domain/patients/regions';
+
+import type { Millis } from '../columns';
+
+export interface ThresholdColumns {
+  weight_gain_tenths: number;
+  sys_min: number;
+  sys_max: number;
+  pulse_min: number;
+  pulse_max: number;
+  spo2_min: number;
+}
+
+export interface PatientRow extends ThresholdColumns {
+  id: string;
+  profile_id: string;
+  code: string;
+  region: Region;
+  phone: string | null;
+  diagnosis_date: string;
+  diagnosing_specialist_id: string;
+  assistant_id: string;
+  discharge_date: string;
+  status: 'enrolled' | 'active' | 'ended';
+  enrolled_at: Millis;
+  first_sign_in_at: Millis | null;
+  /** With `waiting_since`, kept in step with the alerts so that the dashboard reads one index. */
+  rank: number;
+  waiting_since: Millis;
+}
+
+export interface PatientTables {
+  patients: PatientRow;
+}

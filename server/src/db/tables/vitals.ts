@@ -1,0 +1,44 @@
+import type { Flag, Millis } from '../columns';
+
+export interface ValueColumns {
+  weight_tenths: number;
+  systolic: number;
+  diastolic: number;
+  pulse: number;
+  spo2: number | null;
+  wellbeing: number;
+}
+
+interface Delivery {
+  synced_at: Millis;
+  /** The answer that was given, kept so that a repeat gets the same one. */
+  high_alert: Flag;
+}
+
+export interface VitalEntryRow extends ValueColumns, Delivery {
+  id: string;
+  patient_id: string;
+  measured_at: Millis;
+  window_start: Millis;
+  /** Set only where the phone's clock was corrected. */
+  phone_measured_at: Millis | null;
+  deleted: Flag;
+  edited: Flag;
+  delivered_late: Flag;
+}
+
+/** Only a changed entry has versions. Position 0 is its original. */
+export interface VitalVersionRow extends ValueColumns, Delivery {
+  entry_id: string;
+  position: number;
+  op: 'insert' | 'update' | 'delete';
+  change_id: string | null;
+  device_id: string | null;
+  changed_at: Millis;
+  applied: Flag;
+}
+
+export interface VitalTables {
+  vital_entries: VitalEntryRow;
+  vital_versions: VitalVersionRow;
+}

@@ -1,0 +1,28 @@
+import type { Role } from '@telehf/domain/accounts/roles';
+
+/** The signed-in user behind a request or a socket. */
+export interface Actor {
+  /** The profile's id. */
+  id: string;
+  role: Role;
+  patientId: string | null;
+  /** The hash of the session's token. */
+  sessionKey: string;
+  sessionExpiresAt: number;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Unset on a public route. */
+    actor: Actor;
+  }
+
+  interface FastifyContextConfig {
+    /** Who may call the route. A route that names nobody stops the start. */
+    roles?: readonly Role[] | 'public';
+    /** `setup` works before the password change and the disclaimer; `queue` ignores a newer disclaimer. */
+    openDuring?: 'setup' | 'queue';
+    /** Takes its token from the query, and does not count as staff activity. */
+    isSocket?: boolean;
+  }
+}

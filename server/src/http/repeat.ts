@@ -1,0 +1,26 @@
+import type { Cancel } from '../clock';
+import type { Services } from '../services';
+import type { App } from './app';
+
+/** Runs `job` at start-up and then `interval` after each run, until the server closes. A failed run is logged. */
+export function repeat(app: App, { clock, log }: Services, interval: number, job: () => Promise<void>): void {
+  let cancel: Cancel | undefined;
+  let running = Promise.resolve();
+  let isClosing = false;
+
+  function run(): Promise<void> {
+    running = job()
+      .catch((error: unknown) => log.error({ err: error }, 'A timed job failed'))
+      .then(() => {
+        if (!isClosing) cancel = clock.after(interval, run);
+      });
+    return running;
+  }
+
+  app.addHook('onReady', run);
+  app.addHook('onClose', async () => {
+    isClosing = true;
+    cancel?.();
+    await running;
+  });
+}

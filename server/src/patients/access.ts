@@ -1,0 +1,51 @@
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+
+import type { Db, Tx } from '../db/store';
+import type { Tables } from '../db/tables';
+import type { PatientRow } from '../db/tables/patients';
+import type { Actor } from '../http/actor';
+import { forbidden, notFound, participationEnded } from '../http/errors';
+import type { Audience } from '../realtime/bus';
+
+const where = expressionBuilder<Tables, 'patients'>();
+
+/** The one place that decides who sees which patient. The query must select from or join `patients`. */
+export function visibleTo(actor: Actor): Expression<SqlBool> {
+  if (actor.role === 'patient') return where('patients.profile_id', '=', actor.id);
+  if (actor.role === 'assistant') return where('patients.assistant_id', '=', actor.id);
+  return where.and([]);
+}
+
+/** The staff who are told about a patient as things happen. */
+export function careTeamOf(patient: Pick<PatientRow, 'assistant_id'>): Audience {
+  return { roles: ['specialist'], profiles: [patient.assistant_id] };
+}
+
+export function ownPatientId(actor: Actor): string {
+  if (!actor.patientId) throw forbidden();
+  return actor.patientId;
+}
+
+function selectPatient(db: Db, id: string, actor: Actor | undefined, lock: boolean): Promise<PatientRow> {
+  let query = db.selectFrom('patients').selectAll().where('id', '=', id);
+  if (actor) query = query.where(visibleTo(actor));
+  if (lock) query = query.forNoKeyUpdate();
+  return query.executeTakeFirstOrThrow(() => notFound('patient'));
+}
+
+/** A patient whom the actor may not see looks like one that does not exist. */
+export function requirePatient(db: Db, id: string, actor: Actor): Promise<PatientRow> {
+  return selectPatient(db, id, actor, false);
+}
+
+/** The first step of every write about a patient, which makes that patient's writes take turns. Timers pass no actor. */
+export function lockPatient(tx: Tx, id: string, actor?: Actor): Promise<PatientRow> {
+  return selectPatient(tx.db, id, actor, tx.locksRows);
+}
+
+/** For a patient's own writes. Participation may have ended since the request was let in. */
+export async function lockOwnPatient(tx: Tx, actor: Actor): Promise<PatientRow> {
+  const patient = await lockPatient(tx, ownPatientId(actor));
+  if (patient.status === 'ended') throw participationEnded();
+  return patient;
+}

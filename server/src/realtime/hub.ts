@@ -1,0 +1,121 @@
+import type { Role } from '@telehf/domain/accounts/roles';
+import { SESSION_ENDED_CLOSE_CODE } from '@telehf/domain/socket';
+import type { FastifyBaseLogger } from 'fastify';
+import * as z from 'zod';
+
+import { ApiError, forbidden, parseInput } from '../http/errors';
+import type { Audience, Bus, BusEvent } from './bus';
+import type { Connection } from './connection';
+
+interface Handler {
+  roles: readonly Role[];
+  handle(connection: Connection, message: unknown): void | Promise<void>;
+}
+
+const envelope = z.looseObject({ type: z.string().max(100) });
+
+function parseJson(raw: string): unknown {
+  try {
+    return JSON.parse(raw);
+  } catch {
+    throw new ApiError(400, 'malformed', 'The message is not JSON');
+  }
+}
+
+function addresses({ id, actor }: Connection): string[] {
+  return [actor.role, actor.id, id];
+}
+
+/** This server's sockets: hands their messages to the subjects, and the bus's events to them. */
+export class Hub {
+  readonly connections = new Set<Connection>();
+  readonly handlers = new Map<string, Handler>();
+  private readonly byAddress = new Map<string, Set<Connection>>();
+  private readonly closeListeners: ((connection: Connection) => Promise<void>)[] = [];
+
+  constructor(
+    bus: Bus,
+    private readonly log: FastifyBaseLogger,
+  ) {
+    bus.subscribe((event) => this.deliver(event));
+  }
+
+  /** A handler that throws an `ApiError` answers its sender, and nobody else, with an `error` message. */
+  on<Message>(
+    type: string,
+    { roles, schema }: { roles: readonly Role[]; schema: z.ZodType<Message> },
+    handle: (connection: Connection, message: Message) => void | Promise<void>,
+  ): void {
+    this.handlers.set(type, {
+      roles,
+      handle: (connection, message) => handle(connection, parseInput(schema, message)),
+    });
+  }
+
+  onClose(listener: (connection: Connection) => Promise<void>): void {
+    this.closeListeners.push(listener);
+  }
+
+  add(connection: Connection): void {
+    this.connections.add(connection);
+    for (const address of addresses(connection)) {
+      this.byAddress.set(address, (this.byAddress.get(address) ?? new Set()).add(connection));
+    }
+  }
+
+  async remove(connection: Connection): Promise<void> {
+    if (!this.connections.delete(connection)) return;
+    for (const address of addresses(connection)) {
+      const others = this.byAddress.get(address);
+      others?.delete(connection);
+      if (others?.size === 0) this.byAddress.delete(address);
+    }
+    for (const listener of this.closeListeners) await this.attempt(connection, () => listener(connection));
+  }
+
+  receive(connection: Connection, raw: string): Promise<void> {
+    connection.silentChecks = 0;
+    return this.attempt(connection, async () => {
+      const message = parseInput(envelope, parseJson(raw));
+      const handler = this.handlers.get(message.type);
+      if (!handler) throw new ApiError(422, 'unknown_type', 'There is no such message type');
+      if (!handler.roles.includes(connection.actor.role)) throw forbidden();
+      await handler.handle(connection, message);
+    });
+  }
+
+  /** Stops listening and telling at once, without waiting for the peer to confirm the close. */
+  endSession(connection: Connection, reason: string): void {
+    connection.socket.removeAllListeners('message');
+    connection.socket.close(SESSION_ENDED_CLOSE_CODE, reason);
+    void this.remove(connection);
+  }
+
+  private attempt(connection: Connection, work: () => Promise<void>): Promise<void> {
+    return connection.inTurn(() =>
+      work().catch((error: unknown) => {
+        if (!(error instanceof ApiError)) this.log.error({ err: error }, 'A socket event failed');
+        connection.send({ type: 'error', ...ApiError.from(error).body });
+      }),
+    );
+  }
+
+  private matching({ roles = [], profiles = [], connections = [] }: Audience): Set<Connection> {
+    return new Set(
+      [...roles, ...profiles, ...connections].flatMap((address) => [...(this.byAddress.get(address) ?? [])]),
+    );
+  }
+
+  private deliver(event: BusEvent): void {
+    if (event.kind === 'message') {
+      const json = JSON.stringify(event.message);
+      for (const { socket } of this.matching(event.to)) socket.send(json);
+      return;
+    }
+    for (const connection of this.matching({ profiles: [event.profile] })) {
+      const { sessionKey } = connection.actor;
+      if (sessionKey !== event.except && sessionKey === (event.only ?? sessionKey))
+        this.endSession(connection, event.reason);
+    }
+  }
+}

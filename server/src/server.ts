@@ -1,0 +1,45 @@
+import type { DestinationStream } from 'pino';
+
+import { authenticate } from './accounts/guard';
+import { type Clock, systemClock } from './clock';
+import type { Config } from './config';
+import { readDisclaimer } from './content/disclaimer';
+import { openStore } from './db/open';
+import { type App, createApp } from './http/app';
+import { serveBrowserApp } from './http/browser-app';
+import { createLogger } from './http/logging';
+import { Hub } from './realtime/hub';
+import type { Services } from './services';
+import { SUBJECTS } from './subjects';
+
+export interface Server extends Services {
+  app: App;
+}
+
+export interface ServerOptions {
+  clock?: Clock;
+  logDestination?: DestinationStream;
+}
+
+/** Opens the database and readies the server. `app.listen` serves it, and `app.close` ends everything. */
+export async function createServer(config: Config, options: ServerOptions = {}): Promise<Server> {
+  const { clock = systemClock, logDestination } = options;
+  const log = createLogger(config, logDestination);
+  const disclaimer = readDisclaimer(config.CONTENT_DIR);
+  const store = await openStore(config, log);
+  const services: Services = { config, clock, log, store, hub: new Hub(store.bus, log), disclaimer };
+
+  const app = await createApp(services);
+  // Close hooks run last to first, so the database outlives everything that uses it.
+  app.addHook('onClose', () => store.close());
+  try {
+    authenticate(app, services);
+    for (const register of SUBJECTS) register(app, services);
+    await serveBrowserApp(app, config);
+    await app.ready();
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  return { ...services, app };
+}

@@ -1,0 +1,126 @@
+import { evaluateReading, hasHighSeverity } from '@telehf/domain/alerts/rules';
+import { parseOptionalInstant, trueTime } from '@telehf/domain/sync/phone-clock';
+import type { ChangeStamp, EditBody, WriteReply } from '@telehf/domain/vitals/schemas';
+import { isEditable, vitalValues } from '@telehf/domain/vitals/values';
+
+import { raiseAlerts } from '../alerts/raise';
+import { flag } from '../db/columns';
+import type { Tx } from '../db/store';
+import type { PatientRow } from '../db/tables/patients';
+import type { VitalEntryRow, VitalVersionRow } from '../db/tables/vitals';
+import { invalid, notFound, parseInput } from '../http/errors';
+import { careTeamOf } from '../patients/access';
+import { thresholdsOf } from '../patients/threshold-columns';
+import { messageTo } from '../realtime/bus';
+import { loadRuleHistory } from './rule-history';
+import { toValueColumns, valuesOf } from './value-columns';
+
+type Change = (EditBody & { op: 'update' }) | (ChangeStamp & { op: 'delete' });
+
+/** When the patient made the change, by the server's clock. Refuses one made after the 24 hours. */
+function timeChange(entry: VitalEntryRow, stamp: ChangeStamp, now: number): number {
+  const actedAt = parseOptionalInstant(stamp.changed_at);
+  const lastContact = parseOptionalInstant(stamp.last_contact);
+  const madeAt =
+    actedAt === undefined ? now : trueTime({ actedAt, lastContact, sentAt: parseOptionalInstant(stamp.sent_at) }, now);
+  // Where a changed clock hides the true time, the patient gets the benefit of the doubt. Staff see every version.
+  if (!isEditable(entry.measured_at, madeAt ?? lastContact ?? now)) {
+    throw invalid('edit_window_closed', 'An entry can be changed for 24 hours after it was measured');
+  }
+  return Math.min(madeAt ?? now, now);
+}
+
+function checkTimeUnchanged(entry: VitalEntryRow, change: Change): void {
+  const measuredAt = change.op === 'update' ? parseOptionalInstant(change.measured_at) : undefined;
+  if (measuredAt !== undefined && measuredAt !== entry.measured_at && measuredAt !== entry.phone_measured_at) {
+    throw invalid('time_is_fixed', 'measured_at: An edit cannot change it', 'measured_at');
+  }
+}
+
+/** A deletion is final. Otherwise the change made last wins. */
+function wins(entry: VitalEntryRow, versions: VitalVersionRow[], change: Change, madeAt: number): boolean {
+  if (entry.deleted) return false;
+  const current = versions.findLast((version) => version.applied && version.op === 'update');
+  if (!current || change.op === 'delete') return true;
+  return madeAt >= current.changed_at || (current.device_id !== null && current.device_id === change.device_id);
+}
+
+function originalOf(entry: VitalEntryRow): VitalVersionRow {
+  return {
+    ...toValueColumns(valuesOf(entry)),
+    entry_id: entry.id,
+    position: 0,
+    op: 'insert',
+    change_id: null,
+    device_id: null,
+    changed_at: entry.measured_at,
+    synced_at: entry.synced_at,
+    applied: 1,
+    high_alert: entry.high_alert,
+  };
+}
+
+/** Edits or deletes an entry, and keeps every version. The patient must be locked. */
+export async function changeEntry(
+  tx: Tx,
+  patient: PatientRow,
+  id: string,
+  change: Change,
+  now: number,
+): Promise<WriteReply> {
+  const { db } = tx;
+  const entry = await db
+    .selectFrom('vital_entries')
+    .selectAll()
+    .where('id', '=', id)
+    .where('patient_id', '=', patient.id)
+    .executeTakeFirstOrThrow(() => notFound('entry'));
+  const versions = await db
+    .selectFrom('vital_versions')
+    .selectAll()
+    .where('entry_id', '=', id)
+    .orderBy('position')
+    .execute();
+
+  const repeated = change.change_id ? versions.find((version) => version.change_id === change.change_id) : undefined;
+  if (repeated) return { high_alert: repeated.high_alert === 1 };
+  if (entry.deleted && change.op === 'delete') return { high_alert: false };
+
+  checkTimeUnchanged(entry, change);
+  const madeAt = timeChange(entry, change, now);
+  const values = toValueColumns(parseInput(vitalValues, { ...valuesOf(entry), ...change }));
+  const applied = wins(entry, versions, change, madeAt);
+  const triggers =
+    applied && change.op === 'update'
+      ? evaluateReading({ ...entry, ...values }, await loadRuleHistory(db, patient.id, [entry]), thresholdsOf(patient))
+      : [];
+
+  const version: VitalVersionRow = {
+    ...values,
+    entry_id: id,
+    position: Math.max(1, versions.length),
+    op: change.op,
+    change_id: change.change_id ?? null,
+    device_id: change.device_id ?? null,
+    changed_at: madeAt,
+    synced_at: now,
+    applied: flag(applied),
+    high_alert: flag(hasHighSeverity(triggers)),
+  };
+  await db
+    .insertInto('vital_versions')
+    .values(versions.length === 0 ? [originalOf(entry), version] : version)
+    .execute();
+
+  if (applied) {
+    await db
+      .updateTable('vital_entries')
+      .set(change.op === 'delete' ? { deleted: 1 } : { ...values, edited: 1 })
+      .set({ delivered_late: flag(entry.delivered_late === 1 || !isEditable(entry.measured_at, now)) })
+      .where('id', '=', id)
+      .execute();
+    await raiseAlerts(tx, patient, triggers, now);
+  }
+  tx.announce(messageTo(careTeamOf(patient), { type: 'patient.changed', patient_id: patient.id }));
+  return { high_alert: version.high_alert === 1 };
+}

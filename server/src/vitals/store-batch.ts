@@ -1,0 +1,108 @@
+import { evaluateReading, hasHighSeverity, type Trigger } from '@telehf/domain/alerts/rules';
+import { parseOptionalInstant } from '@telehf/domain/sync/phone-clock';
+import { type BatchBody, type ItemResult, vitalItem, type VitalItem } from '@telehf/domain/vitals/schemas';
+import { timeBatch, type Timing } from '@telehf/domain/vitals/timing';
+import { isEditable } from '@telehf/domain/vitals/values';
+import { type ErrorBody, firstError } from '@telehf/domain/wire';
+import * as z from 'zod';
+
+import { closeMissingData } from '../alerts/missing-data';
+import { raiseAlerts } from '../alerts/raise';
+import { flag } from '../db/columns';
+import type { Db, Tx } from '../db/store';
+import type { PatientRow } from '../db/tables/patients';
+import type { VitalEntryRow } from '../db/tables/vitals';
+import { thresholdsOf } from '../patients/threshold-columns';
+import { messageTo } from '../realtime/bus';
+import { loadRuleHistory } from './rule-history';
+import { toValueColumns } from './value-columns';
+
+const IN_FUTURE = { error: 'in_future', message: 'measured_at: Must not be in the future', field: 'measured_at' };
+const ID_TAKEN = { error: 'id_taken', message: 'id: Already in use', field: 'id' };
+const withId = z.object({ id: z.string().max(100) });
+
+type Known = Pick<VitalEntryRow, 'patient_id' | 'high_alert'>;
+
+function refusal(error: ErrorBody): Omit<ItemResult, 'id'> {
+  return { status: 422, high_alert: false, ...error };
+}
+
+function toRow(item: VitalItem, timing: Timing, patientId: string, now: number): VitalEntryRow {
+  return {
+    id: item.id,
+    patient_id: patientId,
+    measured_at: timing.measuredAt,
+    window_start: timing.windowStart,
+    phone_measured_at: timing.isAdjusted ? Date.parse(item.measured_at) : null,
+    ...toValueColumns(item),
+    synced_at: now,
+    high_alert: 0,
+    deleted: 0,
+    edited: 0,
+    delivered_late: flag(!isEditable(timing.measuredAt, now)),
+  };
+}
+
+async function findStored(db: Db, items: readonly VitalItem[]): Promise<Map<string, Known>> {
+  if (items.length === 0) return new Map();
+  const ids = items.map((item) => item.id);
+  const rows = await db
+    .selectFrom('vital_entries')
+    .select(['id', 'patient_id', 'high_alert'])
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Judges the rows in queue order, notes each one's answer on it, and stores them with their alerts. */
+async function judgeAndInsert(tx: Tx, patient: PatientRow, rows: VitalEntryRow[], now: number): Promise<void> {
+  const limits = thresholdsOf(patient);
+  const history = await loadRuleHistory(tx.db, patient.id, rows);
+  const triggers = rows.flatMap((row): Trigger[] => {
+    const found = evaluateReading(row, history, limits);
+    row.high_alert = flag(hasHighSeverity(found));
+    history.push(row);
+    return found;
+  });
+  await tx.db.insertInto('vital_entries').values(rows).execute();
+  await raiseAlerts(tx, patient, triggers, now);
+}
+
+/** Stores what is new and valid, and answers for each item. The patient must be locked. */
+export async function storeBatch(
+  tx: Tx,
+  patient: PatientRow,
+  batch: BatchBody,
+  { now, timeZone }: { now: number; timeZone: string },
+): Promise<ItemResult[]> {
+  const parsed = batch.items.map((item) => vitalItem.safeParse(item));
+  const valid = parsed.flatMap((result) => result.data ?? []);
+  const known = await findStored(tx.db, valid);
+
+  const fresh = new Map<VitalItem, VitalEntryRow>();
+  for (const { item, timing } of timeBatch(valid, parseOptionalInstant(batch.sent_at), now)) {
+    if (!timing || known.has(item.id)) continue;
+    const row = toRow(item, timing, patient.id, now);
+    fresh.set(item, row);
+    known.set(item.id, row);
+  }
+
+  if (fresh.size > 0) {
+    const rows = [...fresh.values()];
+    await judgeAndInsert(tx, patient, rows, now);
+    await closeMissingData(tx, patient, { measuredAt: Math.max(...rows.map((row) => row.measured_at)), now, timeZone });
+    tx.announce(messageTo({ profiles: [patient.assistant_id] }, { type: 'patient.changed', patient_id: patient.id }));
+  }
+
+  function answer(item: VitalItem): Omit<ItemResult, 'id'> {
+    const stored = known.get(item.id);
+    if (!stored) return refusal(IN_FUTURE);
+    if (stored.patient_id !== patient.id) return refusal(ID_TAKEN);
+    return { status: fresh.has(item) ? 201 : 200, high_alert: stored.high_alert === 1 };
+  }
+
+  return parsed.map((result, index) => ({
+    id: withId.safeParse(batch.items[index]).data?.id ?? null,
+    ...(result.success ? answer(result.data) : refusal(firstError(result.error))),
+  }));
+}

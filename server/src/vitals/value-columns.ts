@@ -1,0 +1,12 @@
+import type { VitalValues } from '@telehf/domain/vitals/values';
+import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
+
+import type { ValueColumns } from '../db/tables/vitals';
+
+export function toValueColumns({ weight_kg, systolic, diastolic, pulse, spo2, wellbeing }: VitalValues): ValueColumns {
+  return { weight_tenths: toTenths(weight_kg), systolic, diastolic, pulse, spo2, wellbeing };
+}
+
+export function valuesOf({ weight_tenths, systolic, diastolic, pulse, spo2, wellbeing }: ValueColumns): VitalValues {
+  return { weight_kg: toKilograms(weight_tenths), systolic, diastolic, pulse, spo2, wellbeing };
+}
