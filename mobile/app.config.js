@@ -1,0 +1,51 @@
+const { light, dark } = require('./constants/palette.json');
+const { callPlugins } = require('./plugins/calls');
+const { notificationPlugins } = require('./plugins/notifications');
+const { version } = require('../package.json');
+
+const appId = process.env.TELEHF_APP_ID ?? 'org.telehf.app';
+// Only the browser build lives under a path. On a phone it would prefix every deep link and asset.
+const baseUrl = process.env.TELEHF_BASE_URL;
+
+module.exports = {
+  name: 'TeleHF',
+  slug: 'telehf',
+  scheme: 'telehf',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: appId, supportsTablet: true },
+  android: {
+    package: appId,
+    // A restored backup would hand one phone's queue and readings to another.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: light.primary },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-router',
+    'expo-background-task',
+    'expo-font',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icon.png',
+        imageWidth: 120,
+        backgroundColor: light.page,
+        dark: { backgroundColor: dark.page },
+      },
+    ],
+    './plugins/with-https-only',
+    ...callPlugins,
+    ...notificationPlugins,
+  ],
+  experiments: { typedRoutes: true, ...(baseUrl && { baseUrl }) },
+};

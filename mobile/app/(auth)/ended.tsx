@@ -1,0 +1,1 @@
+export { EndedScreen as default } from '@/components/auth/ended-screen';

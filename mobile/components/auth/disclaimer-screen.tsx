@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { failureText, Loaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import type { Failure } from '@/lib/api/client';
+import { useDisclaimerQuery } from '@/store/endpoints/disclaimer';
+import { acceptDisclaimer } from '@/store/session';
+
+import { SignOut } from './sign-out';
+
+export function DisclaimerScreen(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const query = useDisclaimerQuery(i18n.language);
+  const [failure, setFailure] = useState<Failure>();
+  const version = query.data?.version;
+
+  async function accept(shownVersion: number): Promise<void> {
+    const refusal = await acceptDisclaimer(shownVersion);
+    setFailure(refusal);
+    if (refusal) void query.refetch();
+  }
+
+  const footer = version !== undefined && (
+    <>
+      <ErrorNotice text={failureText(failure)} />
+      <Button label={t('auth.accept')} icon="check" onPress={() => accept(version)} />
+    </>
+  );
+  return (
+    <Screen title={t('auth.disclaimer')} footer={footer}>
+      <Loaded query={query}>
+        {({ text }) => (
+          <Card>
+            <Text>{text}</Text>
+          </Card>
+        )}
+      </Loaded>
+      <SignOut />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { loginBody } from '@telehf/domain/accounts/session';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/field';
+import { RoundIcon } from '@/components/ui/icon';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { showFailure, useSchemaForm } from '@/lib/forms';
+import { useAppSelector } from '@/store/hooks';
+import { selectAccount, selectStage } from '@/store/selectors';
+import { signIn } from '@/store/session';
+
+import { LanguageChoice } from './language-choice';
+import { PasswordField } from './password-field';
+import { SignOut } from './sign-out';
+
+/** Also the lock screen, which asks the same user for their password alone. */
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const known = useAppSelector(selectAccount);
+  const stage = useAppSelector(selectStage);
+  const isLocked = stage === 'locked';
+  const form = useSchemaForm(loginBody, { user_id: known?.user_id ?? '', password: '' });
+  const { control, formState } = form;
+
+  const submit = form.handleSubmit(async (body) => {
+    const failure = await signIn(body);
+    if (failure) showFailure(form, failure);
+  });
+
+  return (
+    <Screen title="TeleHF" subtitle={t('auth.tagline')} column="narrow" back={stage === 'ready' ? '/today' : undefined}>
+      <View className="items-center gap-2 py-2">
+        <RoundIcon name={isLocked ? 'lock' : 'activity'} tone="success" size={80} />
+        <Text variant="heading">{t(isLocked ? 'auth.locked' : 'auth.welcome')}</Text>
+        <Text colour="muted" className="text-center">
+          {isLocked ? t('auth.lockedHint', { name: known?.display_name }) : t('auth.hint')}
+        </Text>
+      </View>
+      {!isLocked && (
+        <FormField
+          control={control}
+          name="user_id"
+          label={t('auth.userId')}
+          icon="user"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="username"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+          blurOnSubmit={false}
+        />
+      )}
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        autoComplete="current-password"
+        autoFocus={isLocked}
+        enterKeyHint="go"
+        onSubmitEditing={() => void submit()}
+      />
+      <ErrorNotice text={formState.errors.root?.message} />
+      <Button label={t(isLocked ? 'auth.unlock' : 'auth.signIn')} isBusy={formState.isSubmitting} onPress={submit} />
+      <Text variant="small" colour="muted" className="text-center">
+        {t('auth.forgotten')}
+      </Text>
+      {isLocked ? (
+        <SignOut />
+      ) : (
+        <View className="items-center">
+          <LanguageChoice isLabelHidden />
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Confirm } from '@/components/ui/dialog';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Row, RowGroup } from '@/components/ui/rows';
+import { forgetAddress } from '@/lib/session/return-address';
+import { isUnsent } from '@/lib/sync/item';
+import { useAppSelector } from '@/store/hooks';
+import { selectStage } from '@/store/selectors';
+import { signOut } from '@/store/session';
+
+/** Asks first if entries are still waiting to be sent. */
+export function SignOut(): ReactElement {
+  const { t } = useTranslation();
+  const unsent = useAppSelector((state) =>
+    selectStage(state) === 'ended' ? 0 : state.sync.items.filter(isUnsent).length,
+  );
+  const [step, setStep] = useState<'asking' | 'failed'>();
+
+  function leave(): void {
+    setStep(undefined);
+    signOut().then(forgetAddress, () => setStep('failed'));
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="log-out"
+          label={t('auth.signOut')}
+          isDestructive
+          onPress={unsent > 0 ? () => setStep('asking') : leave}
+        />
+      </RowGroup>
+      <ErrorNotice text={step === 'failed' ? t('auth.signOutFailed') : undefined} />
+      {step === 'asking' && (
+        <Confirm
+          title={t('auth.signOutTitle')}
+          message={t('auth.signOutUnsent', { count: unsent })}
+          confirm={t('auth.signOut')}
+          isDestructive
+          onConfirm={leave}
+          onCancel={() => setStep(undefined)}
+        />
+      )}
+    </>
+  );
+}

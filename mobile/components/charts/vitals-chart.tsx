@@ -1,0 +1,125 @@
+import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import { VITAL_RANGES, type VitalValues } from '@telehf/domain/vitals/values';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { Colour } from '@/constants/theme';
+import { axisTicks, periodOf } from '@/lib/charts/geometry';
+import { formatDayAndTime, formatWeight } from '@/lib/format';
+import { type MeasureName, MEASURES, measureWithUnit } from '@/lib/vitals/measures';
+
+import { type ChartLine, LineChart } from './line-chart';
+
+export interface VitalsChartProps {
+  measure: MeasureName;
+  entries: readonly (VitalValues & { id: string; measuredAt: number })[];
+  thresholds: Thresholds;
+  days: number;
+  now: number;
+  /** Entries to ring, because they triggered an alert. */
+  markedIds?: readonly string[];
+}
+
+function Key({ icon, colour, label }: { icon: IconName; colour: Colour; label: string }): ReactElement {
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <Icon name={icon} size={16} colour={colour} />
+      <Text variant="small" colour="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** One measure over time, with the patient's limits. It shows the latest value, or the one that was touched. */
+export function VitalsChart({
+  measure,
+  entries,
+  thresholds,
+  days,
+  now,
+  markedIds = [],
+}: VitalsChartProps): ReactElement {
+  const { t } = useTranslation();
+  const [touchedAt, setTouchedAt] = useState(Infinity);
+  const { fields, leastSpan, limits: limitsOf } = MEASURES[measure];
+  const { from, to } = periodOf(days, now);
+  const shown = entries
+    .filter((entry) => entry.measuredAt >= from && entry.measuredAt < to && entry[fields[0]] !== null)
+    .sort((a, b) => a.measuredAt - b.measuredAt);
+  const byValue = [...shown].sort((a, b) => (a[fields[0]] ?? 0) - (b[fields[0]] ?? 0));
+  const [latest, lowest, highest] = [shown.at(-1), byValue[0], byValue.at(-1)];
+  if (!latest || !lowest || !highest)
+    return (
+      <Text colour="muted" className="py-8 text-center">
+        {t('vitals.chart.empty')}
+      </Text>
+    );
+
+  const distance = ({ measuredAt }: { measuredAt: number }): number => Math.abs(measuredAt - touchedAt);
+  const selected = shown.reduce((nearest, entry) => (distance(entry) < distance(nearest) ? entry : nearest), latest);
+  const lines = fields.map((field, index): ChartLine => ({
+    colour: index === 0 ? 'primary' : 'link',
+    isHollow: index > 0,
+    points: shown.map((entry) => ({
+      at: entry.measuredAt,
+      value: entry[field] ?? 0,
+      isMarked: index === 0 && markedIds.includes(entry.id),
+    })),
+  }));
+  const limits = limitsOf(thresholds);
+  const values = lines.flatMap((line) => line.points.map((point) => point.value));
+  const scale =
+    measure === 'wellbeing' ? Object.values(VITAL_RANGES.wellbeing) : measure === 'spo2' ? [VITAL_RANGES.spo2.max] : [];
+  const summary = t('vitals.chart.summary', {
+    measure: t(`vitals.measures.${measure}`),
+    days,
+    count: shown.length,
+    lowest: measureWithUnit(measure, lowest),
+    highest: measureWithUnit(measure, highest),
+    latest: measureWithUnit(measure, latest),
+  });
+
+  return (
+    <View className="gap-2">
+      <View aria-live="polite" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="value">{measureWithUnit(measure, selected)}</Text>
+        <Text variant="small" colour="muted">
+          {formatDayAndTime(selected.measuredAt, now)}
+        </Text>
+      </View>
+      <LineChart
+        {...{ lines, limits, days, now, summary }}
+        ticks={axisTicks([...values, ...limits, ...scale], leastSpan)}
+        selectedAt={selected.measuredAt}
+        onTouch={setTouchedAt}
+      />
+      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+        {measure === 'pressure' && <Key icon="disc" colour="primary" label={t('vitals.series.systolic')} />}
+        {measure === 'pressure' && <Key icon="circle" colour="link" label={t('vitals.series.diastolic')} />}
+        {limits.length > 0 && (
+          <Key
+            icon="minus"
+            colour="danger"
+            label={t(measure === 'pressure' ? 'vitals.chart.systolicLimits' : 'vitals.chart.limits', {
+              limits: limits.join('–'),
+            })}
+          />
+        )}
+        {measure === 'weight' && (
+          <Key
+            icon="trending-up"
+            colour="danger"
+            label={t('vitals.chart.weightLimit', { gain: formatWeight(thresholds.weight_gain_3d_kg) })}
+          />
+        )}
+        {shown.some((entry) => markedIds.includes(entry.id)) && (
+          <Key icon="circle" colour="danger" label={t('vitals.chart.triggered')} />
+        )}
+      </View>
+    </View>
+  );
+}

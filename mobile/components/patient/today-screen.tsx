@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useQuestionnaireCards } from '@/components/questionnaires/today-cards';
+import { NotificationWarning } from '@/components/reminders/notification-warning';
+import { useReminderCards } from '@/components/reminders/today-cards';
+import { SyncChip } from '@/components/sync/sync-chip';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen, SettingsButton } from '@/components/ui/screen';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useVisitCards } from '@/components/visits/today-cards';
+import { EntryCard } from '@/components/vitals/entry-card';
+import { useVitalsCards } from '@/components/vitals/today-cards';
+import { formatLongDate } from '@/lib/format';
+import { todaySource } from '@/lib/vitals/sources';
+import { useAppSelector, useNow, useSource } from '@/store/hooks';
+import { sync } from '@/store/sync';
+import { selectHistory } from '@/store/vitals';
+
+import { Advice } from './advice';
+import { SessionNotice } from './session-notice';
+
+function partOfDay(now: number): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date(now).getHours();
+  return hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
+}
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const dues = useSource(todaySource);
+  const [latest] = useAppSelector(selectHistory);
+  const cards = [
+    ...useVisitCards(now),
+    ...useVitalsCards(now),
+    ...useQuestionnaireCards(now),
+    ...useReminderCards(now),
+  ];
+
+  return (
+    <Screen
+      title={t(`today.greeting.${partOfDay(now)}`)}
+      subtitle={formatLongDate(now)}
+      action={<SettingsButton />}
+      onRefresh={sync}
+      footer={<Button icon="plus" label={t('vitals.record')} onPress={() => router.push('/record')} />}
+    >
+      <Advice />
+      <SessionNotice />
+      <SyncChip />
+      <Notice tone="info" text={t('today.banner')} />
+      <Text variant="heading">{t('today.due')}</Text>
+      {cards.length > 0 ? (
+        cards
+      ) : (
+        <Loaded query={{ ...dues, refetch: sync }}>
+          {() => <EmptyState icon="check" title={t('today.nothingDue')} hint={t('today.nothingDueHint')} />}
+        </Loaded>
+      )}
+      <NotificationWarning />
+      {latest && <Text variant="heading">{t('today.lastEntry')}</Text>}
+      {latest && <EntryCard entry={latest} now={now} isReadOnly />}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function QuestionnairesTab(_props: { patientId: string }): null {
+  return null;
+}

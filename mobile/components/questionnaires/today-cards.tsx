@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function useQuestionnaireCards(_now: number): ReactElement[] {
+  return [];
+}

@@ -1,0 +1,3 @@
+export function NotificationPlanner(): null {
+  return null;
+}

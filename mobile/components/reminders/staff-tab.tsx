@@ -1,0 +1,3 @@
+export function RemindersTab(_props: { patientId: string }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function useReminderCards(_now: number): ReactElement[] {
+  return [];
+}

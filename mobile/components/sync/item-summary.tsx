@@ -1,0 +1,25 @@
+import { vitalFields } from '@telehf/domain/vitals/values';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardHeader } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { ValueGrid } from '@/components/vitals/value-grid';
+import { formatDayAndTime } from '@/lib/format';
+import type { QueueItem } from '@/lib/sync/item';
+import { useNow } from '@/store/hooks';
+
+/** What a queue item is and holds, so that a patient could read it out over the phone. */
+export function ItemSummary({ item, status }: { item: QueueItem; status: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { title, measured_at } = item.payload;
+  const values = vitalFields.safeParse(item.payload).data;
+  const time = formatDayAndTime(typeof measured_at === 'string' ? measured_at : item.acted_at, useNow());
+  return (
+    <>
+      <CardHeader title={t(`sync.what.${item.table}.${item.op}`)} subtitle={time} status={status} />
+      {typeof title === 'string' && <Text>{title}</Text>}
+      {values && <ValueGrid values={values} />}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/constants/tones';
+
+import { Icon, type IconName, RoundIcon } from './icon';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+const SURFACE = 'border bg-surface shadow-sm shadow-black/5';
+
+export function Card({ children, className = '' }: { children: ReactNode; className?: string }): ReactElement {
+  return <View className={`gap-3 rounded-[16px] border-line p-4 ${SURFACE} ${className}`}>{children}</View>;
+}
+
+/** A card that leads somewhere. It holds no other control. */
+export function PressableCard({
+  isSelected,
+  className = 'gap-3',
+  ...props
+}: TouchableProps & { isSelected?: boolean }): ReactElement {
+  return (
+    <Touchable
+      radius={16}
+      frame={`${SURFACE} ${isSelected ? 'border-link' : 'border-line'}`}
+      className={`p-4 ${className}`}
+      {...props}
+    />
+  );
+}
+
+interface CardHeaderProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Stands at top right, or below the title when there is no room. */
+  status?: ReactNode;
+}
+
+export function CardHeader({ title, subtitle, icon, tone = 'success', status }: CardHeaderProps): ReactElement {
+  return (
+    <View className="flex-row items-start gap-3">
+      {icon && <RoundIcon name={icon} tone={tone} />}
+      <View className="flex-1 justify-center self-stretch">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="strong">{title}</Text>
+          {status}
+        </View>
+        {subtitle ? (
+          <Text variant="small" colour="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+export function DetailLine({ icon, children }: { icon: IconName; children: ReactNode }): ReactElement {
+  return (
+    <View className="shrink flex-row items-center gap-2">
+      <Icon name={icon} size={16} />
+      <Text variant="small" colour="muted">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+/** Buttons side by side, stacked when they do not fit. */
+export function Actions({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}

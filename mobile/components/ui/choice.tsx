@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FieldFrame, type Labelled } from './field-frame';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceProps<Value> extends Labelled {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange(value: Value): void;
+}
+
+interface ChipProps {
+  label: string;
+  isChosen: boolean;
+  onPress(): void;
+  role: 'radio' | 'checkbox' | 'tab';
+  /** A full-width row with a mark, in place of a pill. */
+  isRow?: boolean;
+}
+
+export function Chip({ label, isChosen, onPress, role, isRow }: ChipProps): ReactElement {
+  const ink = isChosen ? 'on-link' : 'ink';
+  return (
+    <Touchable
+      role={role}
+      {...(role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
+      onPress={onPress}
+      frame={`max-w-full border-2 ${isChosen ? 'border-link bg-link' : 'border-line bg-surface'}`}
+      className={`min-w-12 flex-row items-center px-3 py-1.5 ${isRow ? 'gap-3' : 'justify-center gap-1.5'}`}
+    >
+      {isRow && (
+        <Icon
+          name={isChosen ? 'check-circle' : role === 'checkbox' ? 'square' : 'circle'}
+          size={22}
+          colour={isChosen ? ink : 'outline'}
+        />
+      )}
+      <Text variant={isRow ? 'strong' : 'label'} colour={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One of a few options, all in view: as pills, or with `isRow` as a list. */
+export function Choice<Value>({
+  options,
+  value,
+  onChange,
+  isRow,
+  ...labelled
+}: ChoiceProps<Value> & { isRow?: boolean }): ReactElement {
+  return (
+    <FieldFrame {...labelled}>
+      <View role="radiogroup" aria-label={labelled.label} className={isRow ? 'gap-2' : 'flex-row flex-wrap gap-2'}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            isChosen={option.value === value}
+            isRow={isRow}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}

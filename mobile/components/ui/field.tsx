@@ -1,0 +1,87 @@
+import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useColours } from '@/constants/theme';
+
+import { boxClass, FieldFrame, type Labelled } from './field-frame';
+import { Icon, type IconName } from './icon';
+import { Text, useTextClass } from './text';
+
+export interface FieldProps extends Labelled, TextInputProps {
+  icon?: IconName;
+  unit?: string;
+  trailing?: ReactNode;
+  /** Large digits, for a measured value. */
+  isValue?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  aside,
+  hint,
+  error,
+  isLabelHidden,
+  icon,
+  unit,
+  trailing,
+  isValue,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const [isFocused, setFocused] = useState(false);
+  const errorId = useId();
+  return (
+    <FieldFrame {...{ label, aside, hint, error, isLabelHidden, errorId }}>
+      <View
+        className={`flex-row items-center gap-3 rounded-[12px] pl-4 ${trailing ? '' : 'pr-4'} ${boxClass(error, isFocused)}`}
+      >
+        {icon && <Icon name={icon} />}
+        <TextInput
+          aria-label={unit ? `${label}, ${unit}` : label}
+          {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
+          className={`min-w-0 flex-1 py-2 text-ink ${useTextClass(isValue ? 'value' : 'body')} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          placeholderTextColor={useColours().muted}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          onFocus={() => setFocused(true)}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {unit ? (
+          <Text colour="muted" className="shrink-0">
+            {unit}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export interface Bound<Typed extends FieldValues, Parsed> {
+  control: Control<Typed, unknown, Parsed>;
+  name: Path<Typed>;
+}
+
+export function FormField<Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  ...props
+}: Bound<Typed, Parsed> & FieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      // Passing an empty field is no mistake yet, and an error there would move what the user is about to press.
+      onBlur={() => field.value && field.onBlur()}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

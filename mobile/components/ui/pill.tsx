@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { type Tone, TONES } from '@/constants/tones';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+export interface Look {
+  tone: Tone;
+  icon: IconName;
+}
+
+/** A status, always as an icon and a word, never as a colour alone. */
+export function Pill({ tone, icon, label }: Look & { label: string }): ReactElement {
+  const { ground, ink } = TONES[tone];
+  return (
+    <View className={`max-w-full flex-row items-center gap-1.5 self-start rounded-[16px] px-3 py-1 ${ground}`}>
+      <Icon name={icon} size={16} colour={ink} />
+      <Text variant="label" colour={ink}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,138 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type Href, router, useFocusEffect } from 'expo-router';
+import { type ReactElement, type ReactNode, useCallback, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/lib/navigation';
+import { describePage } from '@/lib/platform/page';
+import { useIsOnline } from '@/store/hooks';
+
+import { IconButton } from './button';
+import { Notice } from './notice';
+import { Text } from './text';
+
+const DESK_WIDTH = 900;
+const COLUMNS = { narrow: 'max-w-[480px]', reading: 'max-w-[720px]', full: '' };
+
+/** From here on, staff get side navigation and the list beside the detail. */
+export function useIsDesk(): boolean {
+  return useWindowDimensions().width >= DESK_WIDTH;
+}
+
+export function usePageTitle(title: string): void {
+  const { language } = useTranslation().i18n;
+  useFocusEffect(useCallback(() => describePage(title, language), [title, language]));
+}
+
+export function SettingsButton(): ReactElement {
+  const { t } = useTranslation();
+  return <IconButton icon="settings" label={t('common.settings')} onPress={() => router.push('/settings')} />;
+}
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Shows a back button. The address is where it leads when there is no screen to return to. */
+  back?: Href;
+  /** At the right of the title band. */
+  action?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?(): unknown;
+  /** Says "You are offline" when there is no connection. */
+  needsConnection?: boolean;
+  column?: keyof typeof COLUMNS;
+  /** For content that lays out and scrolls by itself, such as a virtual list or two panes. */
+  isFixed?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  action,
+  footer,
+  onRefresh,
+  needsConnection,
+  column = 'reading',
+  isFixed,
+  children,
+}: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(BottomTabBarHeightContext) ? 0 : insets.bottom;
+  const isOnline = useIsOnline();
+  const [isRefreshing, setRefreshing] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const centred = `w-full self-center ${COLUMNS[column]}`;
+  usePageTitle(title);
+
+  function refresh(): void {
+    setRefreshing(true);
+    void Promise.allSettled([onRefresh?.()]).then(() => setRefreshing(false));
+  }
+
+  return (
+    <View role="main" className="flex-1 bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+      <View className="border-b border-line bg-surface" style={{ paddingTop: insets.top }}>
+        <View className={`min-h-16 flex-row items-center gap-1 py-2 ${back ? 'pl-1' : 'pl-4'} pr-2 ${centred}`}>
+          {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(back)} />}
+          <View className="flex-1">
+            {/* Capped, so that the band leaves room for the content at the largest text sizes. */}
+            <Text
+              variant="title"
+              maxFontSizeMultiplier={1.3}
+              className="web:text-[length:min(1.5rem,30px)] web:leading-tight"
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text
+                variant="small"
+                colour="muted"
+                maxFontSizeMultiplier={1.5}
+                className="web:text-[length:min(1rem,24px)] web:leading-snug"
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {action}
+        </View>
+      </View>
+      {needsConnection && !isOnline && (
+        <View className={`px-4 pt-3 ${centred}`}>
+          <Notice tone="warning" icon="wifi-off" variant="strong" text={t('common.offline')} />
+        </View>
+      )}
+      {isFixed ? (
+        <View className={`flex-1 ${centred}`}>{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          tabIndex={0}
+          bottomOffset={footerHeight + 48}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        >
+          <View className={`gap-4 p-4 ${centred}`} style={{ marginBottom: footer ? 0 : bottomInset }}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          <View className="border-t border-line bg-surface" style={{ paddingBottom: bottomInset }}>
+            <View className={`gap-2 px-4 py-3 ${centred}`}>{footer}</View>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function VisitsTab(_props: { patientId: string }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function useVisitCards(_now: number): ReactElement[] {
+  return [];
+}

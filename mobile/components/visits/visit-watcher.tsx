@@ -1,0 +1,3 @@
+export function VisitWatcher(): null {
+  return null;
+}

@@ -1,0 +1,49 @@
+import { isEditable } from '@telehf/domain/vitals/values';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailLine } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { formatDayAndTime } from '@/lib/format';
+import { errorText } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+import { serverNow } from '@/store';
+import { useAppSelector } from '@/store/hooks';
+import { editVitals, selectHistory } from '@/store/vitals';
+
+import { VitalsForm } from './vitals-form';
+
+export function EditEntryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const history = useAppSelector(selectHistory);
+  const entry = history.find((candidate) => candidate.id === id);
+  // Fixed, so that the form does not vanish under the patient's hands when the 24 hours end.
+  const [openedAt] = useState(serverNow);
+
+  if (!entry || !isEditable(entry.measuredAt, openedAt)) {
+    return (
+      <Screen title={t('vitals.edit')} back="/history">
+        <EmptyState icon="lock" title={errorText({ error: entry ? 'edit_window_closed' : 'not_found' })} />
+      </Screen>
+    );
+  }
+  return (
+    <VitalsForm
+      title={t('vitals.edit')}
+      back="/history"
+      initial={entry}
+      last={history[history.indexOf(entry) + 1]}
+      time={
+        <DetailLine icon="clock">
+          {t('vitals.measuredAt', { time: formatDayAndTime(entry.measuredAt, openedAt) })}
+        </DetailLine>
+      }
+      check={() => (isEditable(entry.measuredAt, serverNow()) ? undefined : 'edit_window_closed')}
+      save={(values) => editVitals(entry, values)}
+      onSaved={() => goBack('/history')}
+    />
+  );
+}

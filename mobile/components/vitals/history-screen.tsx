@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Advice } from '@/components/patient/advice';
+import { Trends } from '@/components/charts/trends';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { Screen, SettingsButton } from '@/components/ui/screen';
+import { EmptyState, failureText, Loaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { toHistoryEntry } from '@/lib/vitals/history';
+import { vitalsSource } from '@/lib/vitals/sources';
+import { useOlderVitalsInfiniteQuery } from '@/store/endpoints/vitals';
+import { useAccount, useAppSelector, useNow, useSource } from '@/store/hooks';
+import { sync } from '@/store/sync';
+import { selectHistory, selectLimits } from '@/store/vitals';
+
+import { EntryCard } from './entry-card';
+
+const ENTRIES_PER_STEP = 10;
+
+/** What lies before the cached days, fetched a page at a time. */
+function OlderEntries({ before, now }: { before: string; now: number }): ReactElement {
+  const { t } = useTranslation();
+  const patientId = useAccount().patient_id ?? '';
+  const [firstBefore] = useState(before);
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = useOlderVitalsInfiniteQuery({
+    patientId,
+    before: firstBefore,
+  });
+  return (
+    <>
+      {data?.pages
+        .flatMap((page) => page.items)
+        .map((entry) => (
+          <EntryCard key={entry.id} entry={toHistoryEntry(entry)} now={now} />
+        ))}
+      {hasNextPage && <ErrorNotice text={failureText(error)} />}
+      {hasNextPage && (
+        <Button kind="secondary" label={t('vitals.showOlder')} isBusy={isFetching} onPress={fetchNextPage} />
+      )}
+    </>
+  );
+}
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { data: cached, error } = useSource(vitalsSource);
+  const history = useAppSelector(selectHistory);
+  const thresholds = useAppSelector(selectLimits);
+  const [shown, setShown] = useState(ENTRIES_PER_STEP);
+
+  const entries = (
+    <>
+      {!cached && <Notice tone="info" text={t('vitals.onlyLocal')} />}
+      <Trends entries={history} thresholds={thresholds} now={now} />
+      <Text variant="heading">{t('vitals.entries')}</Text>
+      {history.slice(0, shown).map((entry) => (
+        <EntryCard key={entry.id} entry={entry} now={now} />
+      ))}
+    </>
+  );
+  const empty = (
+    <EmptyState icon="bar-chart-2" title={t('vitals.noEntries')} hint={t('vitals.noEntriesHint')}>
+      <Button icon="plus" label={t('vitals.record')} onPress={() => router.push('/record')} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen title={t('vitals.history')} action={<SettingsButton />} onRefresh={sync}>
+      <Advice />
+      {history.length > 0 ? entries : <Loaded query={{ data: cached, error, refetch: sync }}>{() => empty}</Loaded>}
+      {shown < history.length ? (
+        <Button kind="secondary" label={t('common.showMore')} onPress={() => setShown(shown + 2 * ENTRIES_PER_STEP)} />
+      ) : (
+        cached && <OlderEntries before={cached.since} now={now} />
+      )}
+    </Screen>
+  );
+}

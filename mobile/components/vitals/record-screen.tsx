@@ -1,0 +1,87 @@
+import type { VitalValues } from '@telehf/domain/vitals/values';
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { DetailLine } from '@/components/ui/card';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { formatTime, fromLocal, toLocalDate } from '@/lib/format';
+import { errorText } from '@/lib/i18n';
+import { useAppSelector } from '@/store/hooks';
+import { changeQueue } from '@/store/sync';
+import { recordVitals, selectHistory } from '@/store/vitals';
+
+import { VitalsForm } from './vitals-form';
+
+interface WallTime {
+  date: string;
+  time: string;
+}
+
+function toWallTime(epochMs: number): WallTime {
+  return { date: toLocalDate(epochMs), time: formatTime(epochMs) };
+}
+
+function timeProblem(earlier: WallTime | undefined): string | undefined {
+  const measuredAt = earlier ? fromLocal(earlier.date, earlier.time) : 0;
+  if (Number.isNaN(measuredAt) || measuredAt < 0) return 'time_incomplete';
+  return measuredAt > Date.now() ? 'in_future' : undefined;
+}
+
+/** With `?correct=<queue item>`, it starts from an entry that the server refused, and replaces it. */
+export function RecordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { correct } = useLocalSearchParams<{ correct?: string }>();
+  const history = useAppSelector(selectHistory);
+  const refusedItem = useAppSelector((state) =>
+    state.sync.items.find((item) => item.id === correct && item.state === 'refused'),
+  );
+  const refused = history.find((entry) => entry.id === refusedItem?.record_id);
+  const [earlier, setEarlier] = useState(refused && toWallTime(refused.measuredAt));
+
+  async function save(values: VitalValues): Promise<void> {
+    await recordVitals(randomUUID(), values, earlier ? fromLocal(earlier.date, earlier.time) : Date.now());
+    // The new entry is saved either way. A refused one that stays can be discarded by hand.
+    if (refusedItem) await changeQueue((queue) => queue.discard(refusedItem)).catch(() => undefined);
+  }
+
+  const problem = timeProblem(earlier);
+  const time = earlier ? (
+    <>
+      <DateTimeField
+        mode="date"
+        label={t('vitals.date')}
+        value={earlier.date}
+        onChange={(date) => setEarlier({ ...earlier, date })}
+      />
+      <DateTimeField
+        mode="time"
+        label={t('vitals.time')}
+        value={earlier.time}
+        onChange={(clock) => setEarlier({ ...earlier, time: clock })}
+        error={problem && errorText({ error: problem })}
+      />
+    </>
+  ) : (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <DetailLine icon="clock">{t('vitals.measuredNow')}</DetailLine>
+      <Button kind="link" label={t('vitals.measuredEarlier')} onPress={() => setEarlier(toWallTime(Date.now()))} />
+    </View>
+  );
+
+  return (
+    <VitalsForm
+      title={t('vitals.record')}
+      back="/today"
+      initial={refused}
+      last={history.find((entry) => entry.delivery !== 'refused')}
+      time={time}
+      check={() => timeProblem(earlier)}
+      save={save}
+      onSaved={() => router.dismissTo('/today')}
+    />
+  );
+}

@@ -1,0 +1,170 @@
+import { isSurprisingWeight, type TypedVitals, vitalsForm } from '@telehf/domain/vitals/form';
+import type { VitalValues } from '@telehf/domain/vitals/values';
+import type { Href } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Choice } from '@/components/ui/choice';
+import { Confirm } from '@/components/ui/dialog';
+import { FormField } from '@/components/ui/field';
+import { useLeaveGuard } from '@/components/ui/leave-guard';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { toast } from '@/components/ui/toast';
+import { formatNumber, formatWeight } from '@/lib/format';
+import { useSchemaForm } from '@/lib/forms';
+import { errorText } from '@/lib/i18n';
+import { feel } from '@/lib/platform/haptics';
+import { FEELINGS, MEASURES } from '@/lib/vitals/measures';
+import { useAccount } from '@/store/hooks';
+
+const FIELDS = [
+  { name: 'weight_kg', icon: 'user', measure: MEASURES.weight },
+  { name: 'systolic', icon: 'arrow-up', measure: MEASURES.pressure },
+  { name: 'diastolic', icon: 'arrow-down', measure: MEASURES.pressure },
+  { name: 'pulse', icon: 'heart', measure: MEASURES.pulse },
+  { name: 'spo2', icon: 'wind', measure: MEASURES.spo2 },
+] as const;
+
+function toTyped(values: VitalValues | undefined): TypedVitals {
+  const typed = (name: keyof VitalValues, decimals = 0): string =>
+    values?.[name] ? formatNumber(values[name], decimals) : '';
+  return {
+    weight_kg: typed('weight_kg', 1),
+    systolic: typed('systolic'),
+    diastolic: typed('diastolic'),
+    pulse: typed('pulse'),
+    spo2: typed('spo2'),
+    wellbeing: values?.wellbeing ?? null,
+  };
+}
+
+interface VitalsFormProps {
+  title: string;
+  back: Href;
+  /** Only for an entry that is being changed. A new one starts empty. */
+  initial?: VitalValues;
+  /** The entry before this one. */
+  last?: VitalValues;
+  /** The time of measurement, shown last. */
+  time: ReactNode;
+  /** Returns an error code if the entry cannot be saved just now. */
+  check(): string | undefined;
+  /** Resolves once the entry is on disk. */
+  save(values: VitalValues): Promise<void>;
+  onSaved(): void;
+}
+
+export function VitalsForm({ title, back, initial, last, time, check, save, onSaved }: VitalsFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { display_name } = useAccount();
+  const form = useSchemaForm(vitalsForm, toTyped(initial));
+  const { control, formState } = form;
+  const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
+  const [doubted, setDoubted] = useState<VitalValues>();
+  const [problem, setProblem] = useState<string>();
+  // A ref, because a second tap can arrive before the next render.
+  const isSaving = useRef(false);
+
+  async function store(values: VitalValues): Promise<void> {
+    setDoubted(undefined);
+    const refusal = check();
+    setProblem(refusal);
+    if (isSaving.current || refusal) return;
+    isSaving.current = true;
+    try {
+      await save(values);
+    } catch {
+      isSaving.current = false;
+      feel('refused');
+      return setProblem('not_saved');
+    }
+    feel('saved');
+    toast(t('vitals.saved'));
+    allowLeaving();
+    onSaved();
+  }
+
+  function submit(): Promise<void> {
+    return form.handleSubmit(
+      (values) => {
+        const isNewWeight = values.weight_kg !== initial?.weight_kg;
+        return last && isNewWeight && isSurprisingWeight(values.weight_kg, last.weight_kg)
+          ? setDoubted(values)
+          : store(values);
+      },
+      () => feel('refused'),
+    )();
+  }
+
+  const hasErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0;
+  const footer = (
+    <>
+      <ErrorNotice text={hasErrors ? t('vitals.checkFields') : problem && errorText({ error: problem })} />
+      <Button icon="check" label={t('common.save')} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={t('vitals.forPatient', { name: display_name })}
+      back={back}
+      column="narrow"
+      footer={footer}
+    >
+      {FIELDS.map(({ name, icon, measure: { unit, decimals } }, index) => {
+        const next = FIELDS[index + 1]?.name;
+        const lastValue = last?.[name];
+        return (
+          <FormField
+            key={name}
+            {...{ control, name, icon, unit }}
+            isValue
+            label={name === 'spo2' ? `${t('vitals.fields.spo2')}, ${t('common.optional')}` : t(`vitals.fields.${name}`)}
+            aside={lastValue ? t('vitals.last', { value: formatNumber(lastValue, decimals) }) : undefined}
+            autoFocus={index === 0 && !initial}
+            autoComplete="off"
+            inputMode={decimals > 0 ? 'decimal' : 'numeric'}
+            enterKeyHint={next ? 'next' : 'done'}
+            blurOnSubmit={false}
+            onSubmitEditing={() => (next ? form.setFocus(next) : Keyboard.dismiss())}
+          />
+        );
+      })}
+      <Controller
+        control={control}
+        name="wellbeing"
+        render={({ field, fieldState }) => (
+          <Choice
+            isRow
+            label={t('vitals.fields.wellbeing')}
+            options={FEELINGS.map((level) => ({
+              value: level,
+              label: `${level} – ${t(`vitals.feelings.level${level}`)}`,
+            }))}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      {time}
+      {question}
+      {doubted && last && (
+        <Confirm
+          {...t('vitals.weightCheck', {
+            returnObjects: true,
+            weight: formatWeight(doubted.weight_kg),
+            last: formatWeight(last.weight_kg),
+          })}
+          onConfirm={() => store(doubted)}
+          onCancel={() => setDoubted(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

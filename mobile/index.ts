@@ -1,0 +1,3 @@
+// The system may start the app for this task alone, with no screen mounted.
+import './store/background-sync';
+import 'expo-router/entry';

@@ -1,0 +1,66 @@
+import { REQUEST_TIMEOUT } from '@telehf/domain/sync/backoff';
+import { type ErrorBody, errorBody, SERVER_TIME_HEADER } from '@telehf/domain/wire';
+import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
+
+export interface ApiRequest {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  params?: object;
+  body?: object;
+}
+
+/** A refusal by our server, or with status 0, no answer from it. */
+export interface Failure extends ErrorBody {
+  status: number;
+}
+
+export type Outcome<Data = unknown> = { data: Data; error?: undefined } | { data?: undefined; error: Failure };
+
+export const UNREACHABLE: Failure = { status: 0, error: 'offline', message: 'You are offline' };
+export const TIMED_OUT: Failure = { ...UNREACHABLE, error: 'timeout' };
+
+export interface ApiClient {
+  send(request: ApiRequest, token: string | null): Promise<Outcome>;
+}
+
+interface ClientOptions {
+  baseUrl: string;
+  /** Told of every answer that is our server's. */
+  onContact(serverTime: number): void;
+  adapter?: AxiosAdapter;
+}
+
+/** A hotel's sign-in page or a proxy's error page is no answer, whatever its status. */
+function readAnswer(response: AxiosResponse<unknown>): (Outcome & { serverTime: number }) | undefined {
+  const serverTime = Date.parse(String(response.headers[SERVER_TIME_HEADER]));
+  if (Number.isNaN(serverTime) || typeof response.data !== 'object' || response.data === null) return undefined;
+  if (response.status < 300) return { serverTime, data: response.data };
+  const refusal = errorBody.safeParse(response.data).data;
+  return refusal && { serverTime, error: { ...refusal, status: response.status } };
+}
+
+export function createApiClient({ baseUrl, onContact, adapter }: ClientOptions): ApiClient {
+  const http = axios.create({ baseURL: baseUrl, validateStatus: null, ...(adapter && { adapter }) });
+  return {
+    async send({ method = 'GET', url, params, body }, token) {
+      // A timer of our own, because Android reports its timeouts as network errors.
+      const deadline = new AbortController();
+      const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT);
+      const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      const data = body ?? (method === 'POST' ? {} : undefined);
+      const response = await http
+        .request<unknown>({ method, url, params, data, headers, signal: deadline.signal })
+        .catch(() => undefined);
+      clearTimeout(timer);
+
+      const answer = response && readAnswer(response);
+      if (!answer) return { error: deadline.signal.aborted ? TIMED_OUT : UNREACHABLE };
+      onContact(answer.serverTime);
+      return answer.error ? { error: answer.error } : { data: answer.data };
+    },
+  };
+}
+
+export function isFailure(error: unknown): error is Failure {
+  return typeof error === 'object' && error !== null && 'status' in error && 'error' in error;
+}

@@ -1,0 +1,4 @@
+// A browser sends only while the app is open.
+export function defineBackgroundSync(_sync: () => Promise<void>): void {}
+
+export async function scheduleBackgroundSync(): Promise<void> {}

@@ -1,0 +1,1 @@
+export function feel(_event: 'saved' | 'attention' | 'refused'): void {}

@@ -1,0 +1,4 @@
+// A phone app has no page, and its releases come through the store.
+export function describePage(_title: string, _language: string): void {}
+
+export function useNewRelease(_pathname: string): void {}

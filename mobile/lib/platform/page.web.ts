@@ -1,0 +1,46 @@
+import { HOUR } from '@telehf/domain/time';
+import { useEffect } from 'react';
+
+let isReleaseWaiting = false;
+/** Whether a reload could lose something: a call, or anything done on this screen. */
+let isInUse = false;
+
+function reloadIfHarmless(): void {
+  if (isReleaseWaiting && !isInUse) window.location.reload();
+}
+
+async function watchForReleases(): Promise<void> {
+  const workers = navigator.serviceWorker;
+  let isFirstInstall = !workers.controller;
+  workers.addEventListener('controllerchange', () => {
+    isReleaseWaiting = !isFirstInstall;
+    isFirstInstall = false;
+    reloadIfHarmless();
+  });
+  for (const event of ['pointerdown', 'keydown', 'input']) window.addEventListener(event, () => (isInUse = true), true);
+
+  await workers.register('/app/sw.js');
+  const registration = await workers.ready;
+  const check = (): void => void registration.update().catch(() => undefined);
+  setInterval(check, HOUR);
+  window.addEventListener('online', check);
+  document.addEventListener('visibilitychange', check);
+}
+
+// Without a service worker the app still runs, but cannot start offline.
+if (!__DEV__) watchForReleases().catch(() => undefined);
+
+export function describePage(title: string, language: string): void {
+  document.title = `${title} · TeleHF`;
+  document.documentElement.lang = language;
+}
+
+/** Loads a new release at once on an untouched screen, and otherwise on reaching the next one. */
+export function useNewRelease(pathname: string): void {
+  useEffect(() => {
+    isInUse = pathname.startsWith('/call/');
+    // The router updates the address just after this effect.
+    const timer = setTimeout(reloadIfHarmless, 100);
+    return () => clearTimeout(timer);
+  }, [pathname]);
+}

@@ -1,0 +1,2 @@
+/** Fixed when the phone app is built. */
+export const SERVER_URL: string = (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(/\/+$/, '');

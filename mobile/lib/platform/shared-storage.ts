@@ -1,0 +1,8 @@
+import { createLocalLocks, type WithLock } from '@/lib/sync/locks';
+
+/** On a phone the screens and the background task share one runtime. */
+export const withLock: WithLock = createLocalLocks();
+
+export function onChangeInOtherTab(_listener: (key: string) => void): () => void {
+  return () => undefined;
+}

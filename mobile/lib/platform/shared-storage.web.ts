@@ -1,0 +1,9 @@
+import type { WithLock } from '@/lib/sync/locks';
+
+export const withLock: WithLock = async (name, work) => await navigator.locks.request(`telehf.${name}`, work);
+
+export function onChangeInOtherTab(listener: (key: string) => void): () => void {
+  const forward = ({ key }: StorageEvent): void => listener(key ?? '');
+  window.addEventListener('storage', forward);
+  return () => window.removeEventListener('storage', forward);
+}

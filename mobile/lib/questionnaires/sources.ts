@@ -1,0 +1,3 @@
+import type { Source } from '@/lib/sync/sources';
+
+export const questionnairesSource: Source<null> = { name: 'questionnaires', load: async () => null };

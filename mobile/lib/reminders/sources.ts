@@ -1,0 +1,3 @@
+import type { Source } from '@/lib/sync/sources';
+
+export const remindersSource: Source<null> = { name: 'reminders', load: async () => null };

@@ -1,0 +1,16 @@
+import { account } from '@telehf/domain/accounts/session';
+import * as z from 'zod';
+
+const credentials = z.object({
+  account,
+  /** Null once the session has expired or locked. The account stays, so a patient can still record. */
+  token: z.string().nullable(),
+  hasEnded: z.boolean(),
+});
+export type Credentials = z.infer<typeof credentials>;
+
+export const CREDENTIALS_KEY = 'telehf.credentials';
+
+export function parseCredentials(stored: string | null): Credentials | null {
+  return stored === null ? null : (credentials.safeParse(JSON.parse(stored)).data ?? null);
+}

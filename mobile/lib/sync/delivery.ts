@@ -1,0 +1,68 @@
+import { toInstant } from '@telehf/domain/time';
+import { batchReply, writeReply } from '@telehf/domain/vitals/schemas';
+import type { ErrorBody } from '@telehf/domain/wire';
+
+import { type ApiRequest, type Outcome, UNREACHABLE } from '@/lib/api/client';
+
+import type { QueueItem } from './item';
+import type { Queue } from './queue';
+
+export type Send = (request: ApiRequest) => Promise<Outcome>;
+/** The server's own answer for one item. */
+export type Verdict = { highAlert: boolean } | { refusal: ErrorBody };
+export type Run = [QueueItem, ...QueueItem[]];
+
+export function isBatchable({ table, op }: QueueItem): boolean {
+  return table === 'vitals' && op === 'insert';
+}
+
+function batchRequest(run: Run, sent_at: string): ApiRequest {
+  const items = run.map(({ record_id, payload, acted_at, last_contact }) => ({
+    ...payload,
+    id: record_id,
+    recorded_at: acted_at,
+    last_contact,
+  }));
+  return { method: 'POST', url: '/vitals/batch', body: { sent_at, items } };
+}
+
+function singleRequest(item: QueueItem, sent_at: string, device_id: string): ApiRequest {
+  const { table, record_id, payload, acted_at, last_contact } = item;
+  if (item.op === 'insert') {
+    return {
+      method: 'POST',
+      url: `/${table}`,
+      body: { ...payload, id: record_id, recorded_at: acted_at, sent_at, last_contact },
+    };
+  }
+  const url = `/${table}/${record_id}`;
+  const stamp = { change_id: item.id, changed_at: acted_at, sent_at, last_contact, device_id };
+  return item.op === 'update'
+    ? { method: 'PATCH', url, body: { ...payload, ...stamp } }
+    : { method: 'DELETE', url, params: stamp };
+}
+
+function batchVerdicts(run: Run, answer: unknown): Verdict[] | undefined {
+  const results = batchReply.safeParse(answer).data?.results;
+  if (!results || results.length !== run.length || results.some(({ id }, index) => id !== run[index]?.record_id))
+    return undefined;
+  return results.map(({ status, high_alert, error = 'invalid', message = '', field }) =>
+    status === 422 ? { refusal: { error, message, field } } : { highAlert: high_alert },
+  );
+}
+
+function singleVerdict(answer: unknown): Verdict[] | undefined {
+  const reply = writeReply.safeParse(answer).data;
+  return reply && [{ highAlert: reply.high_alert }];
+}
+
+/** Sends a run of new readings, or any one item. Succeeds only with a verdict for every item, in order. */
+export async function deliver(run: Run, queue: Queue, send: Send): Promise<Outcome<Verdict[]>> {
+  const isBatch = isBatchable(run[0]);
+  const deviceId = isBatch ? '' : await queue.deviceId();
+  const sentAt = toInstant(queue.device.now());
+  const { data, error } = await send(isBatch ? batchRequest(run, sentAt) : singleRequest(run[0], sentAt, deviceId));
+  if (error) return { error };
+  const verdicts = isBatch ? batchVerdicts(run, data) : singleVerdict(data);
+  return verdicts ? { data: verdicts } : { error: UNREACHABLE };
+}

@@ -1,0 +1,35 @@
+import { errorBody, instant } from '@telehf/domain/wire';
+import * as z from 'zod';
+
+/** The stored form of a queue item. Every later release has to read it. */
+export const queueItem = z.object({
+  format: z.literal(1),
+  /** Sent as `change_id` with an update or a deletion. */
+  id: z.string(),
+  sequence: z.int(),
+  table: z.enum(['vitals', 'responses', 'reminders']),
+  op: z.enum(['insert', 'update', 'delete']),
+  record_id: z.string(),
+  payload: z.record(z.string(), z.unknown()),
+  /** By the phone's clock. */
+  acted_at: instant,
+  /** The last server time seen before that. */
+  last_contact: instant.nullable(),
+  /** A delivered item stays until the cached data includes it, and its advice has been dismissed. */
+  state: z.enum(['pending', 'refused', 'delivered', 'cached']),
+  attempts: z.int(),
+  last_error: errorBody.nullable(),
+  retry_at: instant.nullable(),
+  /** `unconfirmed` is the app's own finding; `confirmed` is the server's high alert. */
+  advice: z.enum(['unconfirmed', 'confirmed']).nullable(),
+});
+export type QueueItem = z.infer<typeof queueItem>;
+
+export type Change = Pick<QueueItem, 'table' | 'op' | 'record_id' | 'payload'> & {
+  /** The app's own run of the rules found a high alert. */
+  looksHigh?: boolean;
+};
+
+export function isUnsent({ state }: QueueItem): boolean {
+  return state === 'pending' || state === 'refused';
+}

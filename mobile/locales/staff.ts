@@ -1,0 +1,3 @@
+import { defineTexts } from './define';
+
+export const staff = defineTexts({ en: { errors: {} }, de: { errors: {} } });

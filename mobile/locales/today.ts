@@ -1,0 +1,46 @@
+import { defineTexts } from './define';
+
+export const today = defineTexts({
+  en: {
+    greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+    banner: 'Not a substitute for your doctor. Keep your own reminders.',
+    due: 'Due today',
+    dueNow: 'Due',
+    nothingDue: 'Nothing due today.',
+    nothingDueHint: 'You can record your vitals at any time.',
+    vitals: 'Daily vitals',
+    vitalsHint: 'Weight, blood pressure and pulse',
+    lastEntry: 'Your last entry',
+    advice: {
+      confirmed:
+        'Your value is outside your agreed range. Your care team has been informed. If you have new complaints, contact your doctor or emergency services.',
+      unconfirmed:
+        'Your value is outside your agreed range. It may not have reached your care team yet. If you have new complaints, contact your doctor or emergency services.',
+      dismiss: 'I have read this',
+    },
+    sessionExpired:
+      'Your sign-in has expired. You can still record: your entries wait on this device until you sign in again.',
+    errors: {},
+  },
+  de: {
+    greeting: { morning: 'Guten Morgen', afternoon: 'Guten Tag', evening: 'Guten Abend' },
+    banner: 'Kein Ersatz für Ihre Ärztin oder Ihren Arzt. Nutzen Sie zusätzlich eigene Erinnerungen.',
+    due: 'Heute fällig',
+    dueNow: 'Fällig',
+    nothingDue: 'Heute ist nichts fällig.',
+    nothingDueHint: 'Ihre Werte können Sie jederzeit eintragen.',
+    vitals: 'Tägliche Werte',
+    vitalsHint: 'Gewicht, Blutdruck und Puls',
+    lastEntry: 'Ihr letzter Eintrag',
+    advice: {
+      confirmed:
+        'Ihr Wert liegt außerhalb des vereinbarten Bereichs. Ihr Betreuungsteam wurde informiert. Wenden Sie sich bei neuen Beschwerden an Ihre Ärztin, Ihren Arzt oder den Notruf.',
+      unconfirmed:
+        'Ihr Wert liegt außerhalb des vereinbarten Bereichs. Er hat Ihr Betreuungsteam möglicherweise noch nicht erreicht. Wenden Sie sich bei neuen Beschwerden an Ihre Ärztin, Ihren Arzt oder den Notruf.',
+      dismiss: 'Gelesen',
+    },
+    sessionExpired:
+      'Ihre Anmeldung ist abgelaufen. Sie können weiter Werte eintragen: Sie warten auf diesem Gerät, bis Sie sich wieder anmelden.',
+    errors: {},
+  },
+});

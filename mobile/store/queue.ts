@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { withLock } from '@/lib/platform/shared-storage';
+import { type Device, Queue } from '@/lib/sync/queue';
+
+import { currentCredentials, store } from '.';
+import { syncChanged } from './slices/sync';
+
+const device: Device = { storage: AsyncStorage, withLock, now: () => Date.now(), newId: randomUUID };
+
+export function queueOf(ownerId: string): Queue {
+  return new Queue(device, ownerId);
+}
+
+export function currentPatientProfileId(): string | undefined {
+  const account = currentCredentials()?.account;
+  return account?.role === 'patient' ? account.id : undefined;
+}
+
+/** Copies the queue on disk to the screens. A failed read keeps the last copy: it is not an empty queue. */
+export function showQueue(): Promise<void> {
+  // In turn, so that an older read never replaces a newer one.
+  return withLock('queue-show', async () => {
+    const ownerId = currentPatientProfileId();
+    if (!ownerId) return;
+    const contents = await queueOf(ownerId)
+      .read()
+      .catch(() => undefined);
+    if (ownerId !== currentPatientProfileId()) return;
+    store.dispatch(
+      syncChanged(contents ? { items: contents.items, hasDiskFault: contents.damaged > 0 } : { hasDiskFault: true }),
+    );
+  });
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+
+import { api } from './api';
+import { cacheSlice } from './slices/cache';
+import { connectionSlice } from './slices/connection';
+import { deviceSlice } from './slices/device';
+import { sessionSlice } from './slices/session';
+import { syncSlice } from './slices/sync';
+
+// Only what can be fetched or chosen again: redux-persist drops its state when the disk fails.
+const PERSISTED = { storage: AsyncStorage, keyPrefix: 'telehf.' };
+
+export const rootReducer = combineReducers({
+  session: sessionSlice.reducer,
+  connection: connectionSlice.reducer,
+  sync: syncSlice.reducer,
+  device: persistReducer({ ...PERSISTED, key: 'settings' }, deviceSlice.reducer),
+  cache: persistReducer({ ...PERSISTED, key: 'cache' }, cacheSlice.reducer),
+  [api.reducerPath]: api.reducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
