@@ -33,6 +33,7 @@ export async function createServer(config: Config, options: ServerOptions = {}):
   // Close hooks run last to first, so the database outlives everything that uses it.
   app.addHook('onClose', () => store.close());
   try {
+    await store.bus.listen();
     authenticate(app, services);
     for (const register of SUBJECTS) register(app, services);
     await serveBrowserApp(app, config);

@@ -1,4 +1,4 @@
-import { type Migration, Migrator } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator } from 'kysely';
 
 import * as accounts from './migrations/0001-accounts';
 import * as patients from './migrations/0002-patients';
@@ -8,6 +8,7 @@ import * as visits from './migrations/0005-visits';
 import * as questionnaires from './migrations/0006-questionnaires';
 import * as reminders from './migrations/0007-reminders';
 import * as audit from './migrations/0008-audit';
+import * as bus from './migrations/0009-bus';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -20,10 +21,31 @@ const MIGRATIONS: Record<string, Migration> = {
   '0006-questionnaires': questionnaires,
   '0007-reminders': reminders,
   '0008-audit': audit,
+  '0009-bus': bus,
 };
 
-export async function migrate(db: Db): Promise<void> {
+/** The name of the last migration that has run, or undefined in a new database. */
+export async function schemaVersion(db: Db): Promise<string | undefined> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some((table) => table.name === DEFAULT_MIGRATION_TABLE)) return undefined;
+  const last = await db
+    .withTables<{ [DEFAULT_MIGRATION_TABLE]: { name: string } }>()
+    .selectFrom(DEFAULT_MIGRATION_TABLE)
+    .select('name')
+    .orderBy('name', 'desc')
+    .executeTakeFirst();
+  return last?.name;
+}
+
+export function refuseNewerRelease(what: 'database' | 'backup', version: string | undefined): void {
+  if (version && !Object.hasOwn(MIGRATIONS, version)) {
+    throw new Error(`This ${what} is from a newer release of TeleHF (schema ${version}). Nothing was changed.`);
+  }
+}
+
+export async function migrate(db: Db, version?: string): Promise<void> {
+  refuseNewerRelease('database', await schemaVersion(db));
   const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (version ? migrator.migrateTo(version) : migrator.migrateToLatest());
   if (error) throw error instanceof Error ? error : new Error('The database could not be migrated', { cause: error });
 }

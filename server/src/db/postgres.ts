@@ -1,31 +1,65 @@
+import { SECOND } from '@telehf/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-import { type BusEvent, createLocalBus } from '../realtime/bus';
+import type { BusEvent } from '../realtime/bus';
+import { PostgresBus } from '../realtime/postgres-bus';
 import type { Store } from './store';
 import type { Tables } from './tables';
 
 // Times and counts fit a double, and SQLite returns them as numbers.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function openPostgres(connectionString: string, log: FastifyBaseLogger): Store {
-  const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 10_000 });
+const POOL_SIZE = 16;
+
+function createPool(settings: pg.PoolConfig, log: FastifyBaseLogger): pg.Pool {
+  const pool = new pg.Pool(settings);
   pool.on('error', (error) => log.warn({ err: error }, 'An idle database connection was lost'));
+  // A connection in use reports its loss to its query too, and an unheard error event would end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+export function openPostgres(connectionString: string, log: FastifyBaseLogger): Store {
+  const settings: pg.ClientConfig = {
+    connectionString,
+    application_name: 'telehf',
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    // Frees the patients whom a server had locked when it vanished.
+    idle_in_transaction_session_timeout: 60 * SECOND,
+  };
+  const pool = createPool({ ...settings, max: POOL_SIZE }, log);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  const bus = createLocalBus();
+  const busSettings = { ...settings, application_name: 'telehf bus', query_timeout: 10 * SECOND };
+  const bus = new PostgresBus(busSettings, createPool({ ...busSettings, max: 1, idleTimeoutMillis: 0 }, log), log);
 
   return {
+    dialect: 'postgres',
     db,
     bus,
     async write(work) {
       const events: BusEvent[] = [];
-      const result = await db
-        .transaction()
-        .execute((transaction) => work({ db: transaction, locksRows: true, announce: (event) => events.push(event) }));
-      for (const event of events) bus.publish(event);
-      return result;
+      let mark: string | undefined;
+      try {
+        const result = await db.transaction().execute(async (transaction) => {
+          const outcome = await work({ db: transaction, locksRows: true, announce: (event) => events.push(event) });
+          if (events.length > 0) mark = await bus.markUnannounced(transaction);
+          return outcome;
+        });
+        if (mark) bus.announce(events, mark);
+        return result;
+      } catch (error) {
+        // The commit itself failed, so it may or may not have happened.
+        if (mark) bus.announce([{ kind: 'events_missed' }], mark);
+        throw error;
+      }
     },
-    close: () => db.destroy(),
+    async close() {
+      await db.destroy();
+      await bus.close();
+    },
   };
 }

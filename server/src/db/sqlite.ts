@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-import { type BusEvent, createLocalBus } from '../realtime/bus';
+import { type BusEvent, LocalBus } from '../realtime/bus';
 import type { Db, Store, Tx } from './store';
 import type { Tables } from './tables';
 
@@ -22,7 +22,7 @@ export function openSqlite(file: string): Store {
   const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
   const prepare = (sql: string): Sqlite.Statement => statements.memo(sql);
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }) });
-  const bus = createLocalBus();
+  const bus = new LocalBus();
   let waiting: Write[] = [];
   let lastCommit = Promise.resolve();
 
@@ -68,6 +68,7 @@ export function openSqlite(file: string): Store {
   }
 
   return {
+    dialect: 'sqlite',
     db,
     bus,
     write: (work) =>

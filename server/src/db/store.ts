@@ -14,6 +14,7 @@ export interface Tx {
 }
 
 export interface Store {
+  dialect: 'sqlite' | 'postgres';
   /** For reads. Inside `write`, use `tx.db`: on SQLite this one would wait for that write forever. */
   db: Db;
   bus: Bus;

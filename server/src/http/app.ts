@@ -18,6 +18,7 @@ import type * as z from 'zod';
 
 import type { Services } from '../services';
 import { ApiError, invalid, notFound, parseInput } from './errors';
+import { LIMITS } from './limits';
 
 export type App = FastifyInstance<
   RawServerDefault,
@@ -33,8 +34,6 @@ declare module 'fastify' {
     declaredRoutes: RouteOptions[];
   }
 }
-
-const MAX_SOCKET_MESSAGE_BYTES = 256 * 1024;
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
@@ -80,7 +79,11 @@ export async function createApp({ config, clock, log, store }: Services): Promis
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
     await app.register(cors, { origin: config.DEV_APP_ORIGIN, methods, exposedHeaders: SERVER_TIME_HEADER });
   }
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: LIMITS.socketFrameBytes },
+    // The hub says goodbye to the open sockets. This only turns new ones away.
+    preClose: () => Promise.resolve(app.websocketServer.close()),
+  });
 
   app.get('/health', { config: { roles: 'public' }, schema: { response: { 200: done } } }, async () => {
     await sql`select 1`.execute(store.db);

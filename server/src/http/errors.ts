@@ -41,6 +41,10 @@ export function conflict(code: string, message: string): ApiError {
   return new ApiError(409, code, message);
 }
 
+export function unavailable(): ApiError {
+  return new ApiError(503, 'unavailable', 'The server cannot reach its database');
+}
+
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;

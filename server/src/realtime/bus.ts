@@ -10,24 +10,34 @@ export interface Audience {
 
 export type BusEvent =
   | { kind: 'message'; to: Audience; message: ServerMessage }
-  | { kind: 'sessions_ended'; reason: string; profile: string; only?: string; except?: string };
+  | { kind: 'sessions_ended'; reason: string; profile: string; only?: string; except?: string }
+  // Makes every app reconnect, which checks its session again and lets it catch up.
+  | { kind: 'events_missed' };
 
-/** Carries events to the sockets of every server of the programme. */
+/** Carries events to the sockets of every server of the programme. One server's events arrive in their order. */
 export interface Bus {
+  /** False while the other servers cannot be heard. */
+  readonly isListening: boolean;
+  listen(): Promise<void>;
   publish(event: BusEvent): void;
   subscribe(listener: (event: BusEvent) => void): void;
 }
 
-export function createLocalBus(): Bus {
-  const listeners: ((event: BusEvent) => void)[] = [];
-  return {
-    publish(event) {
-      for (const listener of listeners) listener(event);
-    },
-    subscribe(listener) {
-      listeners.push(listener);
-    },
-  };
+export class LocalBus implements Bus {
+  isListening = true;
+  private readonly listeners: ((event: BusEvent) => void)[] = [];
+
+  listen(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  publish(event: BusEvent): void {
+    for (const listener of this.listeners) listener(event);
+  }
+
+  subscribe(listener: (event: BusEvent) => void): void {
+    this.listeners.push(listener);
+  }
 }
 
 export function messageTo(to: Audience, message: ServerMessage): BusEvent {

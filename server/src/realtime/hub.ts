@@ -4,19 +4,27 @@ import type { FastifyBaseLogger } from 'fastify';
 import * as z from 'zod';
 
 import { ApiError, forbidden, parseInput } from '../http/errors';
+import { LIMITS } from '../http/limits';
 import type { Audience, Bus, BusEvent } from './bus';
 import type { Connection } from './connection';
 
 interface Handler {
   roles: readonly Role[];
+  schema: z.ZodType;
   handle(connection: Connection, message: unknown): void | Promise<void>;
 }
 
+/** The WebSocket standard's "service restart". */
+const RECONNECT_CLOSE_CODE = 1012;
+
 const envelope = z.looseObject({ type: z.string().max(100) });
 
-function parseJson(raw: string): unknown {
+function parseJson(raw: Buffer): unknown {
+  if (raw.length > LIMITS.socketMessageBytes) {
+    throw new ApiError(413, 'too_large', `A message can have at most ${LIMITS.socketMessageBytes} bytes`);
+  }
   try {
-    return JSON.parse(raw);
+    return JSON.parse(raw.toString());
   } catch {
     throw new ApiError(400, 'malformed', 'The message is not JSON');
   }
@@ -32,6 +40,7 @@ export class Hub {
   readonly handlers = new Map<string, Handler>();
   private readonly byAddress = new Map<string, Set<Connection>>();
   private readonly closeListeners: ((connection: Connection) => Promise<void>)[] = [];
+  private readonly farewells = new Set<Promise<unknown>>();
 
   constructor(
     bus: Bus,
@@ -48,6 +57,7 @@ export class Hub {
   ): void {
     this.handlers.set(type, {
       roles,
+      schema,
       handle: (connection, message) => handle(connection, parseInput(schema, message)),
     });
   }
@@ -70,12 +80,19 @@ export class Hub {
       others?.delete(connection);
       if (others?.size === 0) this.byAddress.delete(address);
     }
-    for (const listener of this.closeListeners) await this.attempt(connection, () => listener(connection));
+    const farewell = Promise.all([
+      connection.inTurn(() => Promise.resolve()),
+      ...this.closeListeners.map((listener) => this.attempt(connection, () => listener(connection))),
+    ]);
+    this.farewells.add(farewell);
+    await farewell;
+    this.farewells.delete(farewell);
   }
 
-  receive(connection: Connection, raw: string): Promise<void> {
+  receive(connection: Connection, raw: Buffer): Promise<void> {
     connection.silentChecks = 0;
     return this.attempt(connection, async () => {
+      if (connection.isSessionOver) return;
       const message = parseInput(envelope, parseJson(raw));
       const handler = this.handlers.get(message.type);
       if (!handler) throw new ApiError(422, 'unknown_type', 'There is no such message type');
@@ -85,10 +102,21 @@ export class Hub {
   }
 
   /** Stops listening and telling at once, without waiting for the peer to confirm the close. */
-  endSession(connection: Connection, reason: string): void {
+  disconnect(connection: Connection, code: number, reason: string): void {
     connection.socket.removeAllListeners('message');
-    connection.socket.close(SESSION_ENDED_CLOSE_CODE, reason);
+    connection.socket.close(code, reason);
     void this.remove(connection);
+  }
+
+  endSession(connection: Connection, reason: string): void {
+    connection.isSessionOver = true;
+    this.disconnect(connection, SESSION_ENDED_CLOSE_CODE, reason);
+  }
+
+  /** Tells every app to reconnect, and resolves once the subjects have seen them go. */
+  async disconnectAll(): Promise<void> {
+    for (const connection of this.connections) this.disconnect(connection, RECONNECT_CLOSE_CODE, 'reconnect');
+    await Promise.all(this.farewells);
   }
 
   private attempt(connection: Connection, work: () => Promise<void>): Promise<void> {
@@ -107,9 +135,10 @@ export class Hub {
   }
 
   private deliver(event: BusEvent): void {
+    if (event.kind === 'events_missed') return void this.disconnectAll();
     if (event.kind === 'message') {
       const json = JSON.stringify(event.message);
-      for (const { socket } of this.matching(event.to)) socket.send(json);
+      for (const connection of this.matching(event.to)) connection.sendJson(json);
       return;
     }
     for (const connection of this.matching({ profiles: [event.profile] })) {

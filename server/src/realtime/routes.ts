@@ -1,18 +1,29 @@
 import { isStaff, ROLES } from '@telehf/domain/accounts/roles';
 import { STAFF_IDLE_LIMIT } from '@telehf/domain/accounts/session';
 import { PING_INTERVAL } from '@telehf/domain/socket';
+import { SECOND } from '@telehf/domain/time';
+import type { WebSocket } from 'ws';
 import * as z from 'zod';
 
+import { findSession } from '../accounts/sessions';
+import type { Actor } from '../http/actor';
 import type { App } from '../http/app';
+import { ApiError, unavailable } from '../http/errors';
+import { LIMITS } from '../http/limits';
 import { repeat } from '../http/repeat';
 import type { Services } from '../services';
 import { Connection } from './connection';
+import type { Hub } from './hub';
 
 /** A minute of silence: browsers slow the timers of a hidden tab down to about that. */
 const MAX_SILENT_CHECKS = 14;
+const CLOSE_CODE = { overLimit: 1008, tryAgain: 1013 };
+/** How long a shutdown waits for an app to confirm the close. */
+const CLOSE_GRACE = SECOND;
 
 function dropDeadSockets({ hub, clock }: Services): void {
   for (const connection of hub.connections) {
+    connection.messagesSinceCheck = 0;
     if (connection.actor.sessionExpiresAt <= clock.now()) hub.endSession(connection, 'expired');
     else if (++connection.silentChecks > MAX_SILENT_CHECKS) connection.socket.terminate();
   }
@@ -32,24 +43,63 @@ async function dropIdleStaff({ hub, clock, store }: Services): Promise<void> {
   for (const connection of staff) if (!alive.has(connection.actor.sessionKey)) hub.endSession(connection, 'locked');
 }
 
-export function registerSocket(app: App, services: Services): void {
-  const { hub } = services;
+/** A session that ended between the guard's look and the socket's opening was announced to nobody. */
+async function confirmSession({ hub, store }: Services, connection: Connection): Promise<void> {
+  try {
+    const session = await findSession(store.db, connection.actor.sessionKey);
+    if (!session?.active) hub.endSession(connection, session ? 'ended' : 'expired');
+  } catch {
+    hub.disconnect(connection, CLOSE_CODE.tryAgain, 'unavailable');
+  }
+}
 
-  app.get(
-    '/ws',
-    { websocket: true, config: { roles: ROLES, isSocket: true }, schema: { hide: true } },
-    (socket, request) => {
-      const connection = new Connection(request.actor, socket);
-      hub.add(connection);
-      socket.on('message', (data: Buffer) => void hub.receive(connection, data.toString()));
-      socket.on('close', () => void hub.remove(connection));
+function receiveWithinLimits(hub: Hub, connection: Connection): (data: Buffer) => void {
+  let unhandledBytes = 0;
+  return (data) => {
+    unhandledBytes += data.length;
+    if (++connection.messagesSinceCheck > LIMITS.socketMessages || unhandledBytes > LIMITS.socketUnhandledBytes) {
+      connection.send({ type: 'error', error: 'rate_limited', message: 'Too many messages' });
+      return hub.disconnect(connection, CLOSE_CODE.overLimit, 'rate_limited');
+    }
+    void hub.receive(connection, data).then(() => (unhandledBytes -= data.length));
+  };
+}
+
+function accept(services: Services, socket: WebSocket, actor: Actor): void {
+  const { hub, store } = services;
+  const connection = new Connection(actor, socket);
+  hub.add(connection);
+  socket.on('message', receiveWithinLimits(hub, connection));
+  socket.on('close', () => void hub.remove(connection));
+  if (store.bus.isListening) void connection.inTurn(() => confirmSession(services, connection));
+  else hub.disconnect(connection, CLOSE_CODE.tryAgain, 'unavailable');
+}
+
+export function registerSocket(app: App, services: Services): void {
+  const { hub, store } = services;
+
+  app.route({
+    method: 'GET',
+    url: '/ws',
+    config: { roles: ROLES, isSocket: true },
+    schema: { hide: true },
+    // A socket that hears no events would show a stale dashboard as live.
+    preHandler: (_request, _reply, next) => next(store.bus.isListening ? undefined : unavailable()),
+    handler() {
+      throw new ApiError(426, 'upgrade_required', 'This address takes WebSocket connections');
     },
-  );
+    wsHandler: (socket, request) => accept(services, socket, request.actor),
+  });
 
   hub.on('ping', { roles: ROLES, schema: z.unknown() }, (connection) => connection.send({ type: 'pong' }));
 
   repeat(app, services, PING_INTERVAL, async () => {
     dropDeadSockets(services);
     await dropIdleStaff(services);
+  });
+
+  app.addHook('preClose', async () => {
+    setTimeout(() => app.websocketServer.clients.forEach((socket) => socket.terminate()), CLOSE_GRACE).unref();
+    await hub.disconnectAll();
   });
 }

@@ -1,0 +1,101 @@
+import { sql } from 'kysely';
+import { describe, expect, vi } from 'vitest';
+
+import { test as withProgramme } from '../testing/fixture';
+import { startSecondServer } from '../testing/second-server';
+import { openSocket } from '../testing/socket';
+import { messageTo } from './bus';
+
+const test = withProgramme.extend({
+  second: async ({ programme }, provide) => {
+    const second = await startSecondServer(programme);
+    await provide(second);
+    await second.app.close();
+  },
+});
+const PATIENTLY = { timeout: 60_000 };
+
+describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', () => {
+  test('an alert raised on one reaches the dashboards of both, once', async ({ programme, second }) => {
+    const { specialist, patient, reading } = programme;
+    const dashboards = [
+      await openSocket(programme.app, specialist.token),
+      await openSocket(second.app, specialist.token),
+    ];
+    await patient.call('POST', '/vitals/batch', { items: [reading({ spo2: 85 })] });
+    await patient.call('POST', '/vitals/batch', { items: [reading({ pulse: 130 })] });
+    for (const dashboard of dashboards) {
+      expect((await dashboard.next('alert.new')).alert).toMatchObject({ kind: 'spo2', severity: 'high' });
+      expect((await dashboard.next('alert.new')).alert).toMatchObject({ kind: 'pulse' });
+    }
+  });
+
+  test('events of any size arrive whole and in order, and those of a failed write never', async ({
+    programme,
+    second,
+  }) => {
+    const { store, patient } = programme;
+    const socket = await openSocket(second.app, patient.token);
+    const event = (message) => messageTo({ profiles: [patient.id] }, { type: 'error', error: 'test', message });
+    const texts = Array.from({ length: 60 }, (_, index) => ['same', 'same', '🫀ü\0'.repeat(index * 500)][index % 3]);
+
+    const failing = store.write(async (tx) => {
+      tx.announce(event('rolled back'));
+      throw new Error('Refused');
+    });
+    await expect(failing).rejects.toThrow('Refused');
+    for (const [index, text] of texts.entries()) {
+      if (index % 4 === 0) await store.write(async (tx) => tx.announce(event(text)));
+      else store.bus.publish(event(text));
+    }
+    for (const text of texts) expect((await socket.next('error')).message).toBe(text);
+  });
+
+  test.for([
+    ['deactivate', 'ended'],
+    ['reset', 'expired'],
+  ])('%s on one closes the account’s socket on the other', async ([action, reason], { programme, second }) => {
+    const socket = await openSocket(second.app, programme.patient.token);
+    await programme.admin.call('POST', `/admin/accounts/${programme.patient.id}/${action}`);
+    expect(await socket.closed).toEqual([4401, reason]);
+  });
+
+  test('after losing its connections a server makes its apps reconnect, and hears again', async ({
+    programme,
+    second,
+  }) => {
+    const { specialist, patient, reading, store } = programme;
+    const before = await openSocket(second.app, specialist.token);
+    await before.settle();
+    await sql`select pg_terminate_backend(pid, 10000) from pg_stat_activity
+      where datname = current_database() and pid <> pg_backend_pid()`.execute(store.db);
+    expect(await before.closed).toEqual([1012, 'reconnect']);
+
+    const after = await vi.waitFor(() => openSocket(second.app, specialist.token), PATIENTLY);
+    await patient.call('POST', '/vitals/batch', { items: [reading({ spo2: 85 })] });
+    expect((await after.next('alert.new')).alert.kind).toBe('spo2');
+  });
+
+  test('a server that dies between a commit and its events leaves no revoked socket open', async ({
+    programme,
+    second,
+  }) => {
+    const { patient, store } = programme;
+    const socket = await openSocket(second.app, patient.token);
+    await socket.settle();
+    vi.spyOn(store.bus, 'announce').mockImplementationOnce(() => undefined);
+    await patient.call('POST', '/auth/logout');
+
+    expect(await socket.closed).toEqual([1012, 'reconnect']);
+    await expect(openSocket(second.app, patient.token)).rejects.toThrow('401');
+    const marks = async () => (await sql`select id from unannounced_commits`.execute(store.db)).rows;
+    await expect.poll(marks, PATIENTLY).toEqual([]);
+  });
+
+  test('events that could not be sent make the other server’s apps reconnect', async ({ programme, second }) => {
+    const socket = await openSocket(second.app, programme.specialist.token);
+    vi.spyOn(programme.store.bus.sender, 'query').mockRejectedValueOnce(new Error('Connection lost'));
+    await programme.patient.call('POST', '/vitals/batch', { items: [programme.reading({ spo2: 85 })] });
+    expect(await socket.closed).toEqual([1012, 'reconnect']);
+  });
+});
