@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { SettingsScreen as default } from '@/components/settings/settings-screen';

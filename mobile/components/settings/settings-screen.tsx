@@ -1,0 +1,33 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageChoice } from '@/components/auth/language-choice';
+import { SignOut } from '@/components/auth/sign-out';
+import { Card } from '@/components/ui/card';
+import { Row, RowGroup } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { HOME } from '@/lib/navigation';
+import { useAccount } from '@/store/hooks';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { display_name, user_id, role, programme } = useAccount();
+  return (
+    <Screen title={t('common.settings')} back={HOME[role]}>
+      <RowGroup>
+        <Row icon="user" label={display_name} detail={`${t(`common.roles.${role}`)} · ${user_id}`} />
+        <Row icon="key" label={t('settings.changePassword')} onPress={() => router.push('/settings/password')} />
+      </RowGroup>
+      <Card>
+        <LanguageChoice />
+      </Card>
+      <SignOut />
+      <Text variant="small" colour="muted" className="text-center">
+        {programme.name} · {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
+}
