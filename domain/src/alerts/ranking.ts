@@ -14,7 +14,7 @@ export interface Standing {
   waiting_since: number;
 }
 
-function rankOf({ status, severity }: RankedAlert): number {
+export function rankOf({ status, severity }: Omit<RankedAlert, 'created_at'>): number {
   if (status === 'open') return severity === 'high' ? RANK.openHigh : RANK.openLow;
   return status === 'escalated' ? RANK.escalated : RANK.none;
 }

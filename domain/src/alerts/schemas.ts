@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { id, instant, pageQuery } from '../wire';
+import { patientLabel, person } from '../patients/people';
+import { date, id, instant, pageQuery, requiredText } from '../wire';
 
 export const ALERT_KINDS = [
   'weight_gain',
@@ -35,4 +36,65 @@ export type Alert = z.infer<typeof alert>;
 
 export const alertsQuery = pageQuery.extend({ patient_id: id.optional(), status: z.enum(ALERT_STATUSES).optional() });
 
-export type MonitoringMessage = { type: 'alert.new'; alert: Alert } | { type: 'patient.changed'; patient_id: string };
+const alertTrigger = z.object({
+  source_id: id.nullable(),
+  severity: z.enum(SEVERITIES),
+  measured_at: instant.describe('For missing data, the last reading, or else the enrolment'),
+  value: z.number(),
+  limit_value: z.number(),
+  baseline_value: z.number().nullable(),
+  baseline_at: instant.nullable(),
+  /** What the patient has since done to the reading, or to a weight gain's baseline. */
+  reading_change: z.enum(['edited', 'deleted']).nullable(),
+});
+export type AlertTrigger = z.infer<typeof alertTrigger>;
+
+/** An alert with the trigger that was measured last. */
+export const alertSummary = alert.extend({ trigger: alertTrigger.nullable() });
+export type AlertSummary = z.infer<typeof alertSummary>;
+
+const alertStep = z.object({
+  status: z.enum(ALERT_STATUSES),
+  at: instant,
+  /** Null where the server took the step. */
+  by: person.nullable(),
+  comment: z.string().nullable(),
+  assistant: person.nullable(),
+  paused_until: date.nullable(),
+});
+export type AlertStep = z.infer<typeof alertStep>;
+
+export const alertDetail = alert.extend({
+  triggers: z.array(alertTrigger).describe('The 100 measured last, the latest first'),
+  trigger_count: z.int(),
+  history: z.array(alertStep),
+});
+export type AlertDetail = z.infer<typeof alertDetail>;
+
+export const commentBody = z.object({ comment: requiredText(2000) });
+export const closeBody = commentBody.extend({ revision: z.int() });
+export const acknowledgeBody = closeBody.extend({
+  paused_until: date.nullish().describe('For missing data: no new alert up to and including this date'),
+});
+export const escalateBody = closeBody.extend({
+  assistant_id: id.nullish().describe('Reassigns the patient in the same step'),
+});
+export type ActionBody = z.infer<typeof acknowledgeBody> & z.infer<typeof escalateBody>;
+
+export const task = z.object({
+  id,
+  patient_id: id,
+  patient: patientLabel,
+  /** Null for the follow-up of a visit. */
+  alert: alertSummary.nullable(),
+  visit_id: id.nullable(),
+  text: z.string(),
+  created_by: person,
+  created_at: instant,
+});
+export type Task = z.infer<typeof task>;
+
+export type MonitoringMessage =
+  | { type: 'alert.new'; alert: Alert }
+  | { type: 'patient.changed'; patient_id: string }
+  | { type: 'task.new'; patient_id: string };

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { EnrolmentBody, EnrolmentReply } from '@telehf/domain/accounts/administration';
 import { standingOf } from '@telehf/domain/alerts/ranking';
+import { searchText } from '@telehf/domain/patients/search';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
 
 import { dateAt } from '../calendar';
 import type { Tx } from '../db/store';
 import { invalid } from '../http/errors';
+import { indexForSearch } from '../patients/search';
 import { toThresholdColumns } from '../patients/threshold-columns';
 import { createProfile, requireActiveStaff } from './profiles';
 
@@ -30,6 +32,7 @@ export async function enrolPatient(
     password_hash: passwordHash,
   } as const;
   const profile_id = await createProfile(tx, profile, now, 'code');
+  const search_text = searchText(`${code} ${profile.display_name}`);
   await tx.db
     .insertInto('patients')
     .values({
@@ -38,11 +41,13 @@ export async function enrolPatient(
       ...standingOf([]),
       id,
       profile_id,
+      search_text,
       phone: phone || null,
       status: 'enrolled',
       enrolled_at: now,
       first_sign_in_at: null,
     })
     .execute();
+  await indexForSearch(tx, id, search_text);
   return { id, profile_id, user_id: code };
 }

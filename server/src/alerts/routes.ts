@@ -1,37 +1,81 @@
 import { STAFF_ROLES } from '@telehf/domain/accounts/roles';
-import { alert, alertsQuery } from '@telehf/domain/alerts/schemas';
-import { id, pageOf } from '@telehf/domain/wire';
-import * as z from 'zod';
+import { ALERT_ACTIONS } from '@telehf/domain/alerts/actions';
+import {
+  acknowledgeBody,
+  alert,
+  alertDetail,
+  alertsQuery,
+  alertSummary,
+  closeBody,
+  commentBody,
+  escalateBody,
+  task,
+} from '@telehf/domain/alerts/schemas';
+import { MINUTE } from '@telehf/domain/time';
+import { done, idParams, pageOf, pageQuery } from '@telehf/domain/wire';
 
 import type { App } from '../http/app';
-import { readCursor, toPage } from '../http/paging';
-import { requirePatient, visibleTo } from '../patients/access';
+import { repeat } from '../http/repeat';
 import type { Services } from '../services';
+import { actOnAlert } from './act';
+import { raiseMissingData } from './missing-data';
 import { presentAlert } from './present';
+import { pushGateway } from './push';
+import { describeAlert, listAlerts } from './queries';
+import type { Moment } from './silence';
+import { completeTask, listTasks } from './work-list';
 
-export function registerAlerts(app: App, { store }: Services): void {
+const STAFF = { roles: STAFF_ROLES };
+const ACTION_BODIES = { acknowledge: acknowledgeBody, escalate: escalateBody, close: closeBody };
+const MISSING_DATA_INTERVAL = 5 * MINUTE;
+
+export function registerAlerts(app: App, services: Services): void {
+  const { store, clock, config } = services;
+  const push = pushGateway(services);
+  const moment = (): Moment => ({ now: clock.now(), timeZone: config.PROGRAMME_TIME_ZONE });
+
   app.get(
     '/alerts',
-    { config: { roles: STAFF_ROLES }, schema: { querystring: alertsQuery, response: { 200: pageOf(alert) } } },
-    async ({ actor, query }) => {
-      let alerts = store.db
-        .selectFrom('alerts')
-        .innerJoin('patients', 'patients.id', 'alerts.patient_id')
-        .selectAll('alerts')
-        .where(visibleTo(actor));
-      if (query.patient_id) {
-        await requirePatient(store.db, query.patient_id, actor);
-        alerts = alerts.where('patient_id', '=', query.patient_id);
-      }
-      if (query.status) alerts = alerts.where('alerts.status', '=', query.status);
-      const after = readCursor(query.cursor, z.tuple([id]));
-      if (after) alerts = alerts.where('alerts.id', '<', after[0]);
+    { config: STAFF, schema: { querystring: alertsQuery, response: { 200: pageOf(alertSummary) } } },
+    ({ actor, query }) => listAlerts(store.db, actor, query),
+  );
 
-      const rows = await alerts
-        .orderBy('alerts.id', 'desc')
-        .limit(query.limit + 1)
-        .execute();
-      return toPage(rows.map(presentAlert), query.limit, (row) => [row.id]);
+  app.get(
+    '/alerts/:id',
+    { config: STAFF, schema: { params: idParams, response: { 200: alertDetail } } },
+    ({ actor, params }) => describeAlert(store.db, params.id, actor),
+  );
+
+  for (const action of ALERT_ACTIONS) {
+    app.post(
+      `/alerts/:id/${action}`,
+      {
+        config: { roles: ['specialist'] },
+        schema: { params: idParams, body: ACTION_BODIES[action], response: { 200: alert } },
+      },
+      async ({ actor, params, body }) => {
+        const handled = await store.write((tx) => actOnAlert(tx, actor, params.id, { ...body, action }, moment()));
+        const { id, assistant_id } = handled.patient;
+        if (action === 'escalate') await push.notify(assistant_id, { type: 'task.new', patient_id: id });
+        return presentAlert(handled.alert);
+      },
+    );
+  }
+
+  app.get(
+    '/tasks',
+    { config: STAFF, schema: { querystring: pageQuery, response: { 200: pageOf(task) } } },
+    ({ actor, query }) => listTasks(store.db, actor, query),
+  );
+
+  app.post(
+    '/tasks/:id/complete',
+    { config: { roles: ['assistant'] }, schema: { params: idParams, body: commentBody, response: { 200: done } } },
+    async ({ actor, params, body }) => {
+      await store.write((tx) => completeTask(tx, actor, params.id, body.comment, moment()));
+      return { ok: true as const };
     },
   );
+
+  repeat(app, services, MISSING_DATA_INTERVAL, () => raiseMissingData(store, moment()));
 }

@@ -3,8 +3,7 @@ import { v7 as timeOrderedId } from 'uuid';
 import type { Tx } from '../db/store';
 import type { TaskRow } from '../db/tables/alerts';
 import type { PatientRow } from '../db/tables/patients';
-import { careTeamOf } from '../patients/access';
-import { messageTo } from '../realtime/bus';
+import { announceChange } from '../patients/access';
 
 type NewTask = Pick<TaskRow, 'text' | 'created_by' | 'created_at'> & ({ alert_id: string } | { visit_id: string });
 
@@ -14,5 +13,5 @@ export async function createTask(tx: Tx, patient: PatientRow, task: NewTask): Pr
     .insertInto('tasks')
     .values({ ...task, id: timeOrderedId(), patient_id: patient.id })
     .execute();
-  tx.announce(messageTo(careTeamOf(patient), { type: 'patient.changed', patient_id: patient.id }));
+  announceChange(tx, patient);
 }

@@ -1,4 +1,40 @@
-import type { App } from '../http/app';
-import type { Services } from '../services';
+import { auditEvent, auditQuery } from '@telehf/domain/audit/schemas';
+import { toInstant } from '@telehf/domain/time';
+import { id, pageOf } from '@telehf/domain/wire';
+import * as z from 'zod';
 
-export function registerAudit(_app: App, _services: Services): void {}
+import type { App } from '../http/app';
+import { readCursor, toPage } from '../http/paging';
+import type { Services } from '../services';
+import { recordStaffRequests } from './record';
+
+export function registerAudit(app: App, services: Services): void {
+  recordStaffRequests(app, services);
+
+  app.get(
+    '/admin/audit',
+    { config: { roles: ['admin'] }, schema: { querystring: auditQuery, response: { 200: pageOf(auditEvent) } } },
+    async ({ query }) => {
+      let events = services.store.db
+        .selectFrom('audit_events')
+        .innerJoin('profiles', 'profiles.id', 'actor_id')
+        .selectAll('audit_events')
+        .select('display_name');
+      if (query.patient_id) events = events.where('patient_id', '=', query.patient_id);
+      if (query.actor_id) events = events.where('actor_id', '=', query.actor_id);
+      const after = readCursor(query.cursor, z.tuple([id]));
+      if (after) events = events.where('audit_events.id', '<', after[0]);
+
+      const rows = await events
+        .orderBy('audit_events.id', 'desc')
+        .limit(query.limit + 1)
+        .execute();
+      const items = rows.map(({ at, actor_id, display_name, ...event }) => ({
+        ...event,
+        at: toInstant(at),
+        actor: { id: actor_id, display_name },
+      }));
+      return toPage(items, query.limit, (event) => [event.id]);
+    },
+  );
+}

@@ -1,11 +1,12 @@
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
+import { notePatients } from '../audit/trail';
 import type { Db, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { PatientRow } from '../db/tables/patients';
 import type { Actor } from '../http/actor';
 import { forbidden, notFound, participationEnded } from '../http/errors';
-import type { Audience } from '../realtime/bus';
+import { type Audience, messageTo } from '../realtime/bus';
 
 const where = expressionBuilder<Tables, 'patients'>();
 
@@ -21,16 +22,23 @@ export function careTeamOf(patient: Pick<PatientRow, 'assistant_id'>): Audience 
   return { roles: ['specialist'], profiles: [patient.assistant_id] };
 }
 
+/** Has the care team's screens load the patient again. */
+export function announceChange(tx: Tx, patient: Pick<PatientRow, 'id' | 'assistant_id'>): void {
+  tx.announce(messageTo(careTeamOf(patient), { type: 'patient.changed', patient_id: patient.id }));
+}
+
 export function ownPatientId(actor: Actor): string {
   if (!actor.patientId) throw forbidden();
   return actor.patientId;
 }
 
-function selectPatient(db: Db, id: string, actor: Actor | undefined, lock: boolean): Promise<PatientRow> {
+async function selectPatient(db: Db, id: string, actor: Actor | undefined, lock: boolean): Promise<PatientRow> {
   let query = db.selectFrom('patients').selectAll().where('id', '=', id);
   if (actor) query = query.where(visibleTo(actor));
   if (lock) query = query.forNoKeyUpdate();
-  return query.executeTakeFirstOrThrow(() => notFound('patient'));
+  const patient = await query.executeTakeFirstOrThrow(() => notFound('patient'));
+  if (actor) notePatients(actor, [patient.id]);
+  return patient;
 }
 
 /** A patient whom the actor may not see looks like one that does not exist. */

@@ -15,8 +15,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('revision', 'integer', required)
     .addColumn('handled_by', 'text', mayReferTo('profiles'))
     .addColumn('comment', 'text')
+    .addColumn('handled_at', 'bigint')
+    .addColumn('quiet_until', 'bigint')
     .execute();
   await db.schema.createIndex('alerts_by_patient').on('alerts').columns(['patient_id', 'status']).execute();
+  await db.schema
+    .createIndex('alerts_by_urgency')
+    .on('alerts')
+    .columns(['severity', 'triggered_at'])
+    .where(sql.ref('status'), '=', 'open')
+    .execute();
   await db.schema
     .createIndex('one_open_alert_of_a_kind')
     .unique()
@@ -39,6 +47,19 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('created_at', 'bigint', required)
     .execute();
   await db.schema.createIndex('triggers_by_alert').on('alert_triggers').columns(['alert_id', 'measured_at']).execute();
+
+  await db.schema
+    .createTable('alert_steps')
+    .addColumn('alert_id', 'text', refersTo('alerts'))
+    .addColumn('revision', 'integer', required)
+    .addColumn('status', 'text', required)
+    .addColumn('taken_at', 'bigint', required)
+    .addColumn('taken_by', 'text', mayReferTo('profiles'))
+    .addColumn('comment', 'text')
+    .addColumn('assistant_id', 'text', mayReferTo('profiles'))
+    .addColumn('paused_until', 'text')
+    .addPrimaryKeyConstraint('alert_steps_key', ['alert_id', 'revision'])
+    .execute();
 
   await db.schema
     .createTable('tasks')

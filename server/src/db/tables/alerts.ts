@@ -13,6 +13,21 @@ export interface AlertRow {
   revision: number;
   handled_by: string | null;
   comment: string | null;
+  handled_at: Millis | null;
+  /** On a handled missing-data alert: no new one before this, unless readings resume and stop again. */
+  quiet_until: Millis | null;
+}
+
+export interface AlertStepRow {
+  alert_id: string;
+  /** The revision that this step made. */
+  revision: number;
+  status: AlertStatus;
+  taken_at: Millis;
+  taken_by: string | null;
+  comment: string | null;
+  assistant_id: string | null;
+  paused_until: string | null;
 }
 
 export interface AlertTriggerRow {
@@ -45,5 +60,6 @@ export interface TaskRow {
 export interface AlertTables {
   alerts: AlertRow;
   alert_triggers: AlertTriggerRow;
+  alert_steps: AlertStepRow;
   tasks: TaskRow;
 }

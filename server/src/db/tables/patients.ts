@@ -1,4 +1,5 @@
 import type { Region } from '@telehf/domain/patients/regions';
+import type { Thresholds } from '@telehf/domain/patients/thresholds';
 
 import type { Millis } from '../columns';
 
@@ -15,6 +16,7 @@ export interface PatientRow extends ThresholdColumns {
   id: string;
   profile_id: string;
   code: string;
+  search_text: string;
   region: Region;
   phone: string | null;
   diagnosis_date: string;
@@ -24,11 +26,24 @@ export interface PatientRow extends ThresholdColumns {
   status: 'enrolled' | 'active' | 'ended';
   enrolled_at: Millis;
   first_sign_in_at: Millis | null;
+  ended_at: Millis | null;
   /** With `waiting_since`, kept in step with the alerts so that the dashboard reads one index. */
   rank: number;
   waiting_since: Millis;
 }
 
+export interface ThresholdChangeRow {
+  id: string;
+  patient_id: string;
+  field: keyof Thresholds;
+  old_value: number;
+  new_value: number;
+  changed_by: string;
+  changed_at: Millis;
+}
+
 export interface PatientTables {
   patients: PatientRow;
+  patient_search: { term: string; patient_id: string };
+  threshold_changes: ThresholdChangeRow;
 }

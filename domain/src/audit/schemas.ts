@@ -1,0 +1,16 @@
+import * as z from 'zod';
+
+import { person } from '../patients/people';
+import { id, instant, pageQuery } from '../wire';
+
+export const auditQuery = pageQuery.extend({ patient_id: id.optional(), actor_id: id.optional() });
+
+export const auditEvent = z.object({
+  id,
+  at: instant,
+  actor: person,
+  action: z.string().describe('The method and the route, such as GET /patients/:id'),
+  target_id: id.nullable().describe('The id in the address, or of what was created'),
+  patient_id: id.nullable(),
+  status: z.int().describe('The HTTP status of the answer'),
+});

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+
+import { alertSummary } from '../alerts/schemas';
+import { vitalFields } from '../vitals/values';
+import { date, id, instant, pageQuery, text } from '../wire';
+import { patientLabel, person } from './people';
+import { REGIONS } from './regions';
+import { thresholds } from './thresholds';
+
+export const SPARKLINE_DAYS = 14;
+export const MAX_SEARCH_LENGTH = 200;
+
+/** The ranks that need somebody's attention, the most urgent first. */
+export const URGENCIES = ['high', 'low', 'escalated'] as const;
+export type Urgency = (typeof URGENCIES)[number];
+
+/** An empty filter, as a form sends it, is no filter. */
+function filter<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema> | undefined> {
+  return z.preprocess((value) => value || undefined, schema.optional()).optional();
+}
+
+export const dashboardQuery = z.object({ region: filter(z.enum(REGIONS)), assistant_id: filter(id) });
+export type DashboardQuery = z.infer<typeof dashboardQuery>;
+
+export const patientsQuery = pageQuery.extend({
+  ...dashboardQuery.shape,
+  q: text(MAX_SEARCH_LENGTH).optional(),
+  urgency: filter(z.enum(URGENCIES)),
+});
+export type PatientsQuery = z.infer<typeof patientsQuery>;
+
+export const patientSummary = patientLabel.extend({
+  region: z.enum(REGIONS),
+  status: z.enum(['enrolled', 'active', 'ended']),
+  assistant_id: id,
+  alerts: z.array(alertSummary).describe('The open and escalated ones, the most urgent first'),
+  last_entry: vitalFields.extend({ measured_at: instant }).nullable(),
+  recent_weights: z.array(z.object({ measured_at: instant, weight_kg: z.number() })).describe('Oldest first'),
+  next_visit_at: instant.nullable(),
+});
+export type PatientSummary = z.infer<typeof patientSummary>;
+
+export const patientDetail = patientSummary.extend({
+  phone: z.string().nullable(),
+  diagnosis_date: date,
+  discharge_date: date,
+  assistant: person,
+  diagnosing_specialist: person,
+  thresholds,
+  /** Up to the last entry. Null without an entry near the start of the period. */
+  weight_change_kg: z.object({ days_7: z.number().nullable(), days_28: z.number().nullable() }),
+});
+export type PatientDetail = z.infer<typeof patientDetail>;
+
+export const dashboard = z.object({
+  counts: z.record(z.enum(URGENCIES), z.int()).describe('Patients in each rank'),
+  latest_high: z.array(alertSummary.extend({ patient: patientLabel })).describe('Whatever the filters'),
+});
+export type Dashboard = z.infer<typeof dashboard>;
+
+export const assignmentBody = z.object({ assistant_id: id });

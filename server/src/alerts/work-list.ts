@@ -1,0 +1,89 @@
+import type { Task } from '@telehf/domain/alerts/schemas';
+import { toInstant } from '@telehf/domain/time';
+import { id, type Page, type pageQuery } from '@telehf/domain/wire';
+import { sql } from 'kysely';
+import * as z from 'zod';
+
+import type { Db, Tx } from '../db/store';
+import type { Actor } from '../http/actor';
+import { conflict, notFound } from '../http/errors';
+import { readCursor, toPage } from '../http/paging';
+import { announceChange, lockPatient, visibleTo } from '../patients/access';
+import { summariseAlerts } from './present';
+import { requireAlert } from './queries';
+import type { Moment } from './silence';
+import { takeStep } from './steps';
+
+const priority = sql<number>`case when alerts.severity = 'high' then 0 else 1 end`;
+
+/** The open tasks: those of high alerts first, then the longest-waiting. */
+export async function listTasks(
+  db: Db,
+  actor: Actor,
+  { cursor, limit }: z.infer<typeof pageQuery>,
+): Promise<Page<Task>> {
+  let query = db
+    .selectFrom('tasks')
+    .innerJoin('patients', 'patients.id', 'tasks.patient_id')
+    .innerJoin('profiles as patient', 'patient.id', 'patients.profile_id')
+    .innerJoin('profiles as author', 'author.id', 'tasks.created_by')
+    .leftJoin('alerts', 'alerts.id', 'tasks.alert_id')
+    .selectAll('tasks')
+    .select(['code', 'patient.display_name', 'author.display_name as author_name', priority.as('priority')])
+    .where(visibleTo(actor))
+    .where('closed_at', 'is', null);
+  const after = readCursor(cursor, z.tuple([z.literal([0, 1]), z.int(), id]));
+  if (after)
+    query = query.where((row) => row(row.refTuple(priority, 'tasks.created_at', 'tasks.id'), '>', row.tuple(...after)));
+
+  const rows = await query
+    .orderBy('priority')
+    .orderBy('tasks.created_at')
+    .orderBy('tasks.id')
+    .limit(limit + 1)
+    .execute();
+  const { items, next } = toPage(rows, limit, (row) => [row.priority, row.created_at, row.id]);
+  const alertIds = items.flatMap((row) => row.alert_id ?? []);
+  const alertRows =
+    alertIds.length > 0 ? await db.selectFrom('alerts').selectAll().where('id', 'in', alertIds).execute() : [];
+  const alerts = await summariseAlerts(db, alertRows);
+  return {
+    next,
+    items: items.map((row) => ({
+      ...row,
+      patient: { id: row.patient_id, code: row.code, display_name: row.display_name },
+      alert: alerts.find((alert) => alert.id === row.alert_id) ?? null,
+      created_by: { id: row.created_by, display_name: row.author_name },
+      created_at: toInstant(row.created_at),
+    })),
+  };
+}
+
+/** Completing an alert's task closes the alert. */
+export async function completeTask(
+  tx: Tx,
+  actor: Actor,
+  taskId: string,
+  comment: string,
+  moment: Moment,
+): Promise<void> {
+  const task = await tx.db
+    .selectFrom('tasks')
+    .innerJoin('patients', 'patients.id', 'tasks.patient_id')
+    .select(['patient_id', 'alert_id'])
+    .where('tasks.id', '=', taskId)
+    .where(visibleTo(actor))
+    .executeTakeFirstOrThrow(() => notFound('task'));
+  const patient = await lockPatient(tx, task.patient_id, actor);
+  await tx.db
+    .updateTable('tasks')
+    .set({ closed_at: moment.now, closed_by: actor.id, comment })
+    .where('id', '=', taskId)
+    .where('closed_at', 'is', null)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => conflict('task_closed', 'The task has already been closed'));
+
+  if (!task.alert_id) return announceChange(tx, patient);
+  const alert = await requireAlert(tx.db, task.alert_id, actor);
+  await takeStep(tx, patient, alert, { status: 'closed', taken_by: actor.id, comment }, moment);
+}

@@ -1,0 +1,31 @@
+import { requireActiveStaff } from '../accounts/profiles';
+import type { Tx } from '../db/store';
+import type { PatientRow } from '../db/tables/patients';
+import type { Actor } from '../http/actor';
+import { messageTo } from '../realtime/bus';
+import { moveVisits } from '../visits/patient-changes';
+import { announceChange, lockPatient, requirePatient } from './access';
+
+/**
+ * Locks a patient and sees to it that they have an active assistant: the one named, or else the one they have.
+ * Visits move along. Tasks and access follow by themselves, since both are read from the patient.
+ */
+export async function lockAndAssign(
+  tx: Tx,
+  actor: Actor,
+  patientId: string,
+  assistantId: string | null | undefined,
+  now: number,
+): Promise<PatientRow> {
+  const { assistant_id: presentId } = await requirePatient(tx.db, patientId, actor);
+  await requireActiveStaff(tx, assistantId ?? presentId, 'assistant', 'assistant_id');
+  const before = await lockPatient(tx, patientId, actor);
+  if (!assistantId || assistantId === before.assistant_id) return before;
+
+  await moveVisits(tx, before, assistantId, now);
+  await tx.db.updateTable('patients').set({ assistant_id: assistantId }).where('id', '=', patientId).execute();
+  const after = { ...before, assistant_id: assistantId };
+  announceChange(tx, after);
+  tx.announce(messageTo({ profiles: [before.assistant_id] }, { type: 'patient.changed', patient_id: patientId }));
+  return after;
+}

@@ -1,0 +1,41 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Db, Tx } from '../db/store';
+import type { Tables } from '../db/tables';
+
+const TERM_BYTES = 10;
+/** A word that more patients share is found sooner by walking the ranking until the page is full. */
+const MOST_CANDIDATES = 1000;
+const WORDS_LOOKED_UP = 4;
+
+type Candidates = SelectQueryBuilder<Tables, 'patient_search', { patient_id: string }>;
+
+/** In hexadecimal, terms that start alike are neighbours in the index whatever the database's collation. */
+function toTerm(text: string): string {
+  return Buffer.from(text).toString('hex', 0, TERM_BYTES);
+}
+
+/** Indexes every ending of every word, so that any part of a word is the start of a term. */
+export async function indexForSearch({ db }: Tx, patient_id: string, searchText: string): Promise<void> {
+  const endings = searchText
+    .split(' ')
+    .flatMap((word) => [...word].map((_, start, letters) => letters.slice(start).join('')));
+  const rows = [...new Set(endings.map(toTerm))].map((term) => ({ term, patient_id }));
+  if (rows.length > 0) await db.insertInto('patient_search').values(rows).execute();
+}
+
+function containing(db: Db, word: string): Candidates {
+  const term = toTerm(word);
+  return db.selectFrom('patient_search').select('patient_id').where('term', '>=', term).where('term', '<', `${term}g`);
+}
+
+/** The few patients who can match all the words, or undefined if each word is common. */
+export async function findCandidates(db: Db, words: readonly string[]): Promise<Candidates | undefined> {
+  const longest = [...words].sort((a, b) => b.length - a.length).slice(0, WORDS_LOOKED_UP);
+  for (const word of longest) {
+    const candidates = containing(db, word);
+    const oneTooMany = await candidates.orderBy('term').limit(1).offset(MOST_CANDIDATES).executeTakeFirst();
+    if (!oneTooMany) return candidates.distinct();
+  }
+  return undefined;
+}

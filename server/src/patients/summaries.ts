@@ -1,0 +1,118 @@
+import { rankOf } from '@telehf/domain/alerts/ranking';
+import { type PatientDetail, type PatientSummary, SPARKLINE_DAYS } from '@telehf/domain/patients/schemas';
+import { WEIGHT_CHANGE_TOLERANCE, weightChange } from '@telehf/domain/patients/weight-change';
+import { DAY, toInstant } from '@telehf/domain/time';
+import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
+
+import { summariseAlerts } from '../alerts/present';
+import type { Db } from '../db/store';
+import type { PatientRow } from '../db/tables/patients';
+import type { VitalEntryRow } from '../db/tables/vitals';
+import { notFound } from '../http/errors';
+import { valuesOf } from '../vitals/value-columns';
+import { thresholdsOf } from './threshold-columns';
+
+type Weighing = Pick<VitalEntryRow, 'patient_id' | 'measured_at' | 'weight_tenths'>;
+
+function byPatient<Row extends { patient_id: string }>(rows: readonly Row[]): (patientId: string) => Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) groups.set(row.patient_id, [...(groups.get(row.patient_id) ?? []), row]);
+  return (patientId) => groups.get(patientId) ?? [];
+}
+
+async function namesOf(db: Db, profileIds: string[]): Promise<(profileId: string) => string> {
+  const rows = await db.selectFrom('profiles').select(['id', 'display_name']).where('id', 'in', profileIds).execute();
+  const names = new Map(rows.map((row) => [row.id, row.display_name]));
+  return (profileId) => names.get(profileId) ?? '';
+}
+
+function weighingsSince(db: Db, patientIds: string[], since: number): Promise<Weighing[]> {
+  return db
+    .selectFrom('vital_entries')
+    .select(['patient_id', 'measured_at', 'weight_tenths'])
+    .where('patient_id', 'in', patientIds)
+    .where('measured_at', '>=', since)
+    .where('deleted', '=', 0)
+    .orderBy('patient_id')
+    .orderBy('measured_at')
+    .execute();
+}
+
+function lastEntries(db: Db, patientIds: string[]): Promise<VitalEntryRow[]> {
+  const lastIds = db
+    .selectFrom('patients')
+    .select((patient) =>
+      patient
+        .selectFrom('vital_entries as last')
+        .select('last.id')
+        .whereRef('last.patient_id', '=', 'patients.id')
+        .where('last.deleted', '=', 0)
+        .orderBy('last.measured_at', 'desc')
+        .limit(1)
+        .as('id'),
+    )
+    .where('patients.id', 'in', patientIds);
+  return db.selectFrom('vital_entries').selectAll().where('id', 'in', lastIds).execute();
+}
+
+/** What a row of the list shows, in a fixed number of queries. The caller has checked who may see these patients. */
+export async function summarisePatients(
+  db: Db,
+  patients: readonly PatientRow[],
+  now: number,
+): Promise<PatientSummary[]> {
+  if (patients.length === 0) return [];
+  const ids = patients.map((patient) => patient.id);
+  const alerts = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('patient_id', 'in', ids)
+    .where('status', 'in', ['open', 'escalated'])
+    .execute();
+  alerts.sort((a, b) => rankOf(a) - rankOf(b) || a.created_at - b.created_at || a.id.localeCompare(b.id));
+
+  const alertsOf = byPatient(await summariseAlerts(db, alerts));
+  const weighingsOf = byPatient(await weighingsSince(db, ids, now - SPARKLINE_DAYS * DAY));
+  const lastEntryOf = byPatient(await lastEntries(db, ids));
+  const nameOf = await namesOf(
+    db,
+    patients.map((patient) => patient.profile_id),
+  );
+
+  return patients.map(({ id, profile_id, code, region, status, assistant_id }) => {
+    const [last] = lastEntryOf(id);
+    return {
+      ...{ id, code, region, status, assistant_id },
+      display_name: nameOf(profile_id),
+      alerts: alertsOf(id),
+      last_entry: last ? { ...valuesOf(last), measured_at: toInstant(last.measured_at) } : null,
+      recent_weights: weighingsOf(id).map(({ measured_at, weight_tenths }) => ({
+        measured_at: toInstant(measured_at),
+        weight_kg: toKilograms(weight_tenths),
+      })),
+      next_visit_at: null,
+    };
+  });
+}
+
+async function weightChanges(db: Db, { id, last_entry }: PatientSummary): Promise<PatientDetail['weight_change_kg']> {
+  if (!last_entry) return { days_7: null, days_28: null };
+  const last = { measured_at: Date.parse(last_entry.measured_at), weight_tenths: toTenths(last_entry.weight_kg) };
+  const history = await weighingsSince(db, [id], last.measured_at - 28 * DAY - WEIGHT_CHANGE_TOLERANCE);
+  return { days_7: weightChange(last, history, 7), days_28: weightChange(last, history, 28) };
+}
+
+export async function describePatient(db: Db, patient: PatientRow, now: number): Promise<PatientDetail> {
+  const [summary] = await summarisePatients(db, [patient], now);
+  if (!summary) throw notFound('patient');
+  const { phone, diagnosis_date, discharge_date, assistant_id, diagnosing_specialist_id } = patient;
+  const nameOf = await namesOf(db, [assistant_id, diagnosing_specialist_id]);
+  return {
+    ...summary,
+    ...{ phone, diagnosis_date, discharge_date },
+    assistant: { id: assistant_id, display_name: nameOf(assistant_id) },
+    diagnosing_specialist: { id: diagnosing_specialist_id, display_name: nameOf(diagnosing_specialist_id) },
+    thresholds: thresholdsOf(patient),
+    weight_change_kg: await weightChanges(db, summary),
+  };
+}
