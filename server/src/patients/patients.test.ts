@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { test } from '../testing/fixture';
 import { monitoring } from '../testing/monitoring';
 import { openSocket } from '../testing/socket';
-import { findCandidates, indexForSearch } from './search';
+import { findCandidates } from './search';
 
 test('the list ranks open high, open low, escalated, none, each by the longest wait', async ({ programme }) => {
   const { raise, act, wait, listed } = monitoring(programme);
@@ -98,8 +98,11 @@ test('a search finds codes and names as people type them', async ({ programme })
 
 test('a word too common for the index gives the same answer', async ({ programme }) => {
   const { patientId } = await programme.addPatient({ code: 'X-1', display_name: 'Anna' });
-  const manyTerms = Array.from({ length: 1100 }, (_, index) => `anna${1000 + index}`).join(' ');
-  await programme.store.write((tx) => indexForSearch(tx, programme.patient.patientId, manyTerms));
+  const manyTerms = Array.from({ length: 1100 }, (_, index) => ({
+    term: Buffer.from(`anna${index}`).toString('hex'),
+    patient_id: programme.patient.patientId,
+  }));
+  await programme.store.write(({ db }) => db.insertInto('patient_search').values(manyTerms).execute());
   expect(await findCandidates(programme.store.db, ['anna'])).toBeUndefined();
   expect((await programme.specialist.call('GET', '/patients?q=anna')).body.items).toMatchObject([{ id: patientId }]);
 });
