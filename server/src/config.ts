@@ -18,6 +18,12 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isAddressList(list: string): boolean {
+  return list.split(',').every((part) => addressOrRange.safeParse(part.trim()).success);
+}
+
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
@@ -30,7 +36,8 @@ const settings = z.object({
   PROGRAMME_PHONE: z.string().optional(),
   REGION_A_NAME: z.string().default('Region A'),
   REGION_B_NAME: z.string().default('Region B'),
-  TRUSTED_PROXY: z.string().optional(),
+  TRUSTED_PROXY: z.string().refine(isAddressList, 'Must be IP addresses or ranges, separated by commas').optional(),
+  RATE_LIMIT: z.coerce.number().int().min(1).default(6000),
   DEV_APP_ORIGIN: z.url().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });

@@ -7,7 +7,10 @@ import { readDisclaimer } from './content/disclaimer';
 import { openStore } from './db/open';
 import { type App, createApp } from './http/app';
 import { serveBrowserApp } from './http/browser-app';
+import { registerHealth } from './http/health';
 import { createLogger } from './http/logging';
+import { serveOpenApi } from './http/openapi';
+import { limitRates } from './http/rate-limits';
 import { Hub } from './realtime/hub';
 import type { Services } from './services';
 import { SUBJECTS } from './subjects';
@@ -35,6 +38,9 @@ export async function createServer(config: Config, options: ServerOptions = {}):
   try {
     await store.bus.listen();
     authenticate(app, services);
+    await limitRates(app, config);
+    await serveOpenApi(app);
+    registerHealth(app, services);
     for (const register of SUBJECTS) register(app, services);
     await serveBrowserApp(app, config);
     await app.ready();

@@ -1,11 +1,15 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 
+import { version } from '../../../package.json';
+import { backup, restore } from './backup';
 import { createAdmin } from './create-admin';
 import { demo } from './demo';
 import { serve } from './serve';
 
-const telehf = new Command('telehf').description('The TeleHF server. Its settings are environment variables.');
+const telehf = new Command('telehf')
+  .description('The TeleHF server. Its settings are environment variables.')
+  .version(version);
 
 telehf.command('serve').description('serve the programme').action(serve);
 telehf.command('demo').description('serve a made-up programme on loopback').action(demo);
@@ -14,6 +18,14 @@ telehf
   .description('create an administrator, or reset one’s password')
   .option('--json', 'print the result as JSON')
   .action(createAdmin);
+telehf.command('backup <file>').description('write a backup, also while the server runs').action(backup);
+telehf.command('restore <file>').description('fill an empty database from a backup').action(restore);
+
+function explain(error: unknown): string {
+  // A host with several addresses fails with one error for each, and no message of its own.
+  if (error instanceof AggregateError) return error.errors.map(explain).join('; ');
+  return error instanceof Error ? error.message : String(error);
+}
 
 // Data files are for their owner alone.
 process.umask(0o077);
@@ -21,6 +33,6 @@ process.umask(0o077);
 try {
   await telehf.parseAsync();
 } catch (error) {
-  console.error(`telehf: ${error instanceof Error ? error.message : String(error)}`);
+  console.error(`telehf: ${explain(error)}`);
   process.exit(1);
 }

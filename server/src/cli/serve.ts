@@ -2,8 +2,15 @@ import { readConfig } from '../config';
 import { createServer, type Server } from '../server';
 
 /** Serves until the process is told to stop. Returns the address. */
-export function listen({ app, config }: Server): Promise<string> {
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+export function listen({ app, config, log }: Server): Promise<string> {
+  function stop(): void {
+    log.info('Stopping');
+    app.close().catch((error: unknown) => {
+      log.error({ err: error }, 'The server did not stop cleanly');
+      process.exit(1);
+    });
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
   return app.listen({ host: config.HOST, port: config.PORT });
 }
 

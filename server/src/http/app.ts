@@ -1,24 +1,24 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import { toInstant } from '@telehf/domain/time';
-import { done, SERVER_TIME_HEADER } from '@telehf/domain/wire';
+import { SERVER_TIME_HEADER } from '@telehf/domain/wire';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
-  LogController,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
   type RawServerDefault,
   type RouteOptions,
 } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import type * as z from 'zod';
 
 import type { Services } from '../services';
-import { ApiError, invalid, notFound, parseInput } from './errors';
+import { ApiError, notFound, parseInput } from './errors';
+import { answerHeaders } from './headers';
 import { LIMITS } from './limits';
+import { logReply, LogWithoutUrls } from './logging';
+import { refuse, refuseConnection } from './refusals';
 
 export type App = FastifyInstance<
   RawServerDefault,
@@ -35,23 +35,15 @@ declare module 'fastify' {
   }
 }
 
-function toApiError(error: FastifyError | ApiError): ApiError {
-  if (error instanceof ApiError) return error;
-  const { statusCode = 500, message } = error;
-  if (statusCode === 400) return invalid('malformed', message);
-  return statusCode < 500
-    ? new ApiError(statusCode, statusCode === 413 ? 'too_large' : 'refused', message)
-    : ApiError.from(error);
-}
+const IDLE_SWEEP_INTERVAL = 50;
 
-export async function createApp({ config, clock, log, store }: Services): Promise<App> {
-  const app: App = Fastify({
-    loggerInstance: log,
-    // Fastify's own request log holds the URL, and with it the socket's token and search texts.
-    logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: config.TRUSTED_PROXY ?? false,
-  }).withTypeProvider<ZodTypeProvider>();
-
+function speakJson(app: App): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients name the type even when they send no body.
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     try {
       return { value: parseInput(schema, input) };
@@ -60,18 +52,56 @@ export async function createApp({ config, clock, log, store }: Services): Promis
     }
   });
   app.setSerializerCompiler(serializerCompiler);
+}
 
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const refusal = toApiError(error);
-    if (refusal.status >= 500) log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-    return reply.status(refusal.status).send(refusal.body);
+async function acceptSockets(app: App, services: Services): Promise<void> {
+  await app.register(websocket, {
+    options: { maxPayload: LIMITS.socketFrameBytes },
+    // A broken frame is its sender's fault, and `ws` has already closed that socket with the reason.
+    errorHandler: (error) => services.log.debug({ err: error }, 'A socket broke'),
+    // The hub says goodbye to the open sockets. This only turns new ones away.
+    preClose: () => Promise.resolve(app.websocketServer.close()),
   });
-  app.setNotFoundHandler((_request, reply) => reply.status(404).send(notFound('route').body));
+  app.websocketServer.on('wsClientError', (error, socket) => refuseConnection(services, socket, error));
+}
+
+/** Requests in progress are answered. Node would then keep their connections, and the shutdown, waiting. */
+function drainOnClose(app: App): void {
+  app.addHook('preClose', (next) => {
+    const sweep = setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_INTERVAL).unref();
+    const deadline = setTimeout(() => app.server.closeAllConnections(), LIMITS.shutdownTime).unref();
+    app.server.once('close', () => [sweep, deadline].forEach(clearTimeout));
+    next();
+  });
+}
+
+export async function createApp(services: Services): Promise<App> {
+  const { config, clock, log } = services;
+  const app: App = Fastify({
+    loggerInstance: log,
+    logController: new LogWithoutUrls(),
+    trustProxy: config.TRUSTED_PROXY ?? false,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: LIMITS.requestTime,
+    // After an outage the timed jobs have much to catch up on at start-up.
+    pluginTimeout: 0,
+    return503OnClosing: false,
+    frameworkErrors: (error, _request, reply) => logReply(log, refuse(services, reply, error)),
+    clientErrorHandler: (error, socket) => refuseConnection(services, socket, error),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  speakJson(app);
+  app.setErrorHandler<FastifyError>((error, _request, reply) => void refuse(services, reply, error));
+  app.setNotFoundHandler((_request, reply) => void refuse(services, reply, notFound('route')));
 
   app.decorate('declaredRoutes', []);
   app.addHook('onRoute', (route) => void app.declaredRoutes.push(route));
   app.addHook('onRequest', (_request, reply, next) => {
-    reply.header(SERVER_TIME_HEADER, toInstant(clock.now()));
+    reply.headers(answerHeaders(clock.now()));
+    next();
+  });
+  app.addHook('onResponse', (_request, reply, next) => {
+    logReply(log, reply);
     next();
   });
 
@@ -79,15 +109,7 @@ export async function createApp({ config, clock, log, store }: Services): Promis
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
     await app.register(cors, { origin: config.DEV_APP_ORIGIN, methods, exposedHeaders: SERVER_TIME_HEADER });
   }
-  await app.register(websocket, {
-    options: { maxPayload: LIMITS.socketFrameBytes },
-    // The hub says goodbye to the open sockets. This only turns new ones away.
-    preClose: () => Promise.resolve(app.websocketServer.close()),
-  });
-
-  app.get('/health', { config: { roles: 'public' }, schema: { response: { 200: done } } }, async () => {
-    await sql`select 1`.execute(store.db);
-    return { ok: true as const };
-  });
+  await acceptSockets(app, services);
+  drainOnClose(app);
   return app;
 }

@@ -7,6 +7,8 @@ export const LIMITS = {
   bodyBytes: 1024 * KIB,
   /** For a request to arrive in full. */
   requestTime: 60 * SECOND,
+  /** For the requests in progress when the server is told to stop. */
+  shutdownTime: 10 * SECOND,
   failedSignInsPerMinute: 300,
   /** A larger message is answered with an error. */
   socketMessageBytes: 256 * KIB,

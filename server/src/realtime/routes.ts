@@ -10,6 +10,7 @@ import type { Actor } from '../http/actor';
 import type { App } from '../http/app';
 import { ApiError, unavailable } from '../http/errors';
 import { LIMITS } from '../http/limits';
+import { logAnswer } from '../http/logging';
 import { repeat } from '../http/repeat';
 import type { Services } from '../services';
 import { Connection } from './connection';
@@ -66,7 +67,8 @@ function receiveWithinLimits(hub: Hub, connection: Connection): (data: Buffer) =
 }
 
 function accept(services: Services, socket: WebSocket, actor: Actor): void {
-  const { hub, store } = services;
+  const { hub, store, log } = services;
+  logAnswer(log, { method: 'GET', route: '/ws', status: 101 });
   const connection = new Connection(actor, socket);
   hub.add(connection);
   socket.on('message', receiveWithinLimits(hub, connection));

@@ -1,0 +1,15 @@
+// npm runs this after an install in a checkout, and also before it packs the package, which is how it installs
+// from a git address. Only a package needs the build.
+import { execSync } from 'node:child_process';
+import { realpathSync } from 'node:fs';
+
+const { npm_command, npm_config_local_prefix = '.', _PACOTE_NO_PREPARE_: isBeforeGitPack } = process.env;
+const isPackedForAnotherProject = realpathSync(npm_config_local_prefix) !== process.cwd();
+
+if (!isBeforeGitPack && (isPackedForAnotherProject || ['pack', 'publish'].includes(npm_command))) {
+  // Where the outer npm installs to is not where the build's own packages belong.
+  const outerTarget = /^npm_config_(global|location|prefix|local_prefix|omit)$/i;
+  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !outerTarget.test(name)));
+  // On standard error, because `npm pack` prints its result on standard output.
+  execSync('node scripts/install.mjs && npm run build', { env, stdio: ['ignore', process.stderr, process.stderr] });
+}
