@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { backup, restore } from './backup';
 import { createAdmin } from './create-admin';
 import { demo } from './demo';
@@ -9,7 +9,7 @@ import { serve } from './serve';
 
 const telehf = new Command('telehf')
   .description('The TeleHF server. Its settings are environment variables.')
-  .version(version);
+  .version(manifest.version);
 
 telehf.command('serve').description('serve the programme').action(serve);
 telehf.command('demo').description('serve a made-up programme on loopback').action(demo);

@@ -36,7 +36,7 @@ function ucum(value: number, code: string, unit = code): Quantity {
   return { value, unit, system: 'http://unitsofmeasure.org', code };
 }
 
-/** By the name of each one's FHIR profile. Wellbeing is not a vital sign, and has none. */
+/** The names go into the ids. Wellbeing is not a vital sign, and has no code. */
 function measuresOf({ weight_kg, systolic, diastolic, pulse, spo2 }: VitalEntry): Record<string, Measure> {
   return {
     bodyweight: { code: loinc('Body weight', '29463-7'), valueQuantity: ucum(weight_kg, 'kg') },
@@ -61,10 +61,10 @@ function statusOf({ deleted, edited }: VitalEntry): Observation['status'] {
 
 function observationsOf(entry: VitalEntry): Observation[] {
   const patient = { reference: `Patient/${entry.patient_id}` };
-  return Object.entries(measuresOf(entry)).map(([profile, measure]) => ({
+  return Object.entries(measuresOf(entry)).map(([name, measure]) => ({
     resourceType: 'Observation',
-    id: derivedId(`${entry.id} ${profile}`, ID_NAMESPACE),
-    meta: { profile: [`http://hl7.org/fhir/StructureDefinition/${profile}`] },
+    id: derivedId(`${entry.id} ${name}`, ID_NAMESPACE),
+    meta: { profile: ['http://hl7.org/fhir/StructureDefinition/vitalsigns'] },
     status: statusOf(entry),
     category: [VITAL_SIGNS],
     subject: patient,

@@ -85,8 +85,13 @@ test('the next links lead through every reading once', async ({ programme: { pat
   expect(pulses).toEqual([61, 62, 63, 64, 65]);
 });
 
-test('only staff who may see the patient get it', async ({ programme: { patient, addStaff } }) => {
+test('only staff who may see the patient get it, and that is audited', async ({ programme }) => {
+  const { patient, assistant, admin, addStaff } = programme;
   const url = `/patients/${patient.patientId}/fhir`;
   expect((await (await addStaff('assistant')).call('GET', url)).status).toBe(404);
   expect((await patient.call('GET', url)).status).toBe(403);
+  expect((await assistant.call('GET', url)).status).toBe(200);
+
+  const { items } = (await admin.call('GET', `/admin/audit?actor_id=${assistant.id}`)).body;
+  expect(items).toMatchObject([{ action: 'GET /patients/:id/fhir', patient_id: patient.patientId, status: 200 }]);
 });

@@ -2,7 +2,7 @@ import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { errorBody } from '@telehf/domain/wire';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import type { App } from './app';
 
 /** Adds what every route has: its roles, and the shape of a refusal. */
@@ -27,7 +27,7 @@ export async function serveOpenApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'TeleHF', version },
+      info: { title: 'TeleHF', version: manifest.version },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: describeRoute,
