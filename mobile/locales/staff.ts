@@ -1,3 +1,5 @@
 import { defineTexts } from './define';
+import { staffInGerman } from './staff-de';
+import { staffInEnglish } from './staff-en';
 
-export const staff = defineTexts({ en: { errors: {} }, de: { errors: {} } });
+export const staff = defineTexts({ en: staffInEnglish, de: staffInGerman });

@@ -1,5 +1,52 @@
-import type { ReactElement, ReactNode } from 'react';
+import { SECOND } from '@telehf/domain/time';
+import { usePathname } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { AppState, View } from 'react-native';
 
+import { onUserInput, recallLastInput, rememberLastInput } from '@/lib/platform/user-input';
+import { watchIdleness } from '@/lib/staff/idle-watch';
+import { useAccount } from '@/store/hooks';
+import { lockSession, refreshAccount } from '@/store/session';
+
+const CHECK_INTERVAL = 5 * SECOND;
+
+/** Locks the app once its user has given no input, and been in no call, for 15 minutes. */
 export function IdleLock({ children }: { children: ReactNode }): ReactElement {
-  return <>{children}</>;
+  // Different for every sign-in, and no secret.
+  const session = useAccount().session_expires_at;
+  const isInCall = usePathname().startsWith('/call/');
+  const watch = useMemo(
+    () =>
+      watchIdleness({
+        lastInputAt: recallLastInput(session) ?? Date.now(),
+        lock: lockSession,
+        keepAlive: refreshAccount,
+        remember: (at) => rememberLastInput(session, at),
+      }),
+    [session],
+  );
+
+  useEffect(() => {
+    const check = (): void => watch.check(Date.now(), isInCall);
+    // Not at once: just after a reload the router does not yet know that this is a call.
+    const first = setTimeout(check, 100);
+    const timer = setInterval(check, CHECK_INTERVAL);
+    const foreground = AppState.addEventListener('change', check);
+    const stopListening = onUserInput(() => isInCall || watch.noteInput(Date.now()));
+    return () => {
+      clearTimeout(first);
+      clearInterval(timer);
+      foreground.remove();
+      stopListening();
+    };
+  }, [watch, isInCall]);
+
+  const noteInput = (): unknown => isInCall || watch.noteInput(Date.now());
+  // A text field's `onChange` bubbles like a touch, though a view's types do not list it.
+  const inputEvents = { onTouchStart: noteInput, onChange: noteInput };
+  return (
+    <View className="flex-1" {...inputEvents}>
+      {children}
+    </View>
+  );
 }
