@@ -1,21 +1,27 @@
 import * as z from 'zod';
 
 import { isRegion } from '../patients/regions';
-import { date, id, problem, requiredText, text } from '../wire';
-import { STAFF_ROLES } from './roles';
+import { date, id, instant, pageQuery, problem, requiredText, text } from '../wire';
+import { ROLES, STAFF_ROLES } from './roles';
 
 export const userId = requiredText(64);
 
 export const staffBody = z.object({ user_id: userId, display_name: requiredText(120), role: z.enum(STAFF_ROLES) });
 export type StaffBody = z.infer<typeof staffBody>;
 
+// A date field takes a year typed as "26" for the year 26.
+const recentDate = date.refine(
+  (value) => value >= '1900' && value < '2200',
+  problem('implausible_year', 'Check the year'),
+);
+
 export const enrolmentBody = z.object({
   code: userId,
   region: z.string().refine(isRegion, problem('region_not_participating', 'Not a participating region')),
-  diagnosis_date: date,
+  diagnosis_date: recentDate,
   diagnosing_specialist_id: id,
   assistant_id: id,
-  discharge_date: date,
+  discharge_date: recentDate,
   display_name: text(120).nullish(),
   phone: text(40).nullish(),
 });
@@ -26,3 +32,19 @@ export type IssuedAccess = z.infer<typeof issuedAccess>;
 
 export const enrolmentReply = issuedAccess.extend({ profile_id: id });
 export type EnrolmentReply = z.infer<typeof enrolmentReply>;
+
+export const accountsQuery = pageQuery.extend({ q: text(200).optional(), role: z.enum(ROLES).optional() });
+export type AccountsQuery = z.infer<typeof accountsQuery>;
+
+export const listedAccount = z.object({
+  id,
+  user_id: z.string(),
+  display_name: z.string(),
+  role: z.enum(ROLES),
+  active: z.boolean(),
+  /** The one-time password has not been replaced yet. */
+  must_change_password: z.boolean(),
+  patient_id: id.nullable(),
+  created_at: instant,
+});
+export type ListedAccount = z.infer<typeof listedAccount>;

@@ -1,14 +1,28 @@
-import { enrolmentBody, enrolmentReply, issuedAccess, staffBody } from '@telehf/domain/accounts/administration';
-import { done, idParams } from '@telehf/domain/wire';
+import {
+  accountsQuery,
+  enrolmentBody,
+  enrolmentReply,
+  issuedAccess,
+  listedAccount,
+  staffBody,
+} from '@telehf/domain/accounts/administration';
+import { done, idParams, pageOf } from '@telehf/domain/wire';
 
 import type { App } from '../http/app';
 import type { Services } from '../services';
 import { createStaff, deactivate, resetPassword, withOneTimePassword } from './administration';
+import { listAccounts } from './administration-list';
 import { enrolPatient } from './enrolment';
 
 const ADMIN_ONLY = { roles: ['admin'] } as const;
 
 export function registerAdministration(app: App, { store, clock, config }: Services): void {
+  app.get(
+    '/admin/accounts',
+    { config: ADMIN_ONLY, schema: { querystring: accountsQuery, response: { 200: pageOf(listedAccount) } } },
+    ({ query }) => listAccounts(store.db, query),
+  );
+
   app.post(
     '/admin/staff',
     { config: ADMIN_ONLY, schema: { body: staffBody, response: { 201: issuedAccess } } },

@@ -81,7 +81,7 @@ export async function deactivate(tx: Tx, id: string, now: number): Promise<void>
   const own = await ongoing.where('profile_id', '=', id).executeTakeFirst();
   if (own) {
     const patient = await lockPatient(tx, own.id);
-    await tx.db.updateTable('patients').set({ status: 'ended' }).where('id', '=', patient.id).execute();
+    await tx.db.updateTable('patients').set({ status: 'ended', ended_at: now }).where('id', '=', patient.id).execute();
     await cancelScheduledVisits(tx, patient, now);
   }
 

@@ -1,0 +1,90 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { readQuestionnaires } from '../questionnaires/content';
+import { contentFolderWith, SHIPPED_CONTENT } from '../testing/content';
+import { readArticles } from './articles';
+import { readDisclaimer } from './disclaimer';
+
+const READERS = {
+  'questionnaires.yaml': (folder) => readQuestionnaires(folder).content,
+  'articles.yaml': readArticles,
+  'disclaimer.yaml': readDisclaimer,
+};
+const shipped = (name) => readFileSync(join(SHIPPED_CONTENT, name), 'utf8');
+const read = (name, content) => READERS[name](contentFolderWith({ [name]: content }));
+
+test.for(Object.keys(READERS))('%s reads the same with a byte order mark and Windows line ends', (name) => {
+  expect(read(name, `\uFEFF${shipped(name).replaceAll('\n', '\r\n')}`)).toEqual(READERS[name](SHIPPED_CONTENT));
+});
+
+test.for(['latin1', 'utf16le'])('a file in %s is refused, not misread', (encoding) => {
+  expect(() => read('disclaimer.yaml', Buffer.from(shipped('disclaimer.yaml'), encoding))).toThrow(
+    /disclaimer\.yaml:\d+: The file is not UTF-8/,
+  );
+});
+
+test('a missing or empty file says so', () => {
+  expect(() => readArticles(join(SHIPPED_CONTENT, 'nowhere'))).toThrow('articles.yaml: The file is missing');
+  expect(() => read('articles.yaml', '# Nothing yet\n')).toThrow('articles.yaml:1: The file is empty');
+});
+
+test.for([
+  ['questionnaires.yaml', 'schedule: weekly', 'schedule: monthly', 'schedule: Invalid option'],
+  ['questionnaires.yaml', 'alert_score: 6', 'alert_score: 60', 'alert_score: No answers score more than 25'],
+  ['questionnaires.yaml', 'alert_score: 6', 'alert_score:', 'alert_score: Must be a whole number from 1'],
+  ['questionnaires.yaml', 'type: number', 'type: slider', 'questions[2].type: Invalid'],
+  ['questionnaires.yaml', 'score_map: { 0: 0', 'scoremap: { 0: 0', 'scoremap: Is not a known field'],
+  ['questionnaires.yaml', 'rest: 6', 'resting: 6', 'score_map.resting: Is not one of never, effort'],
+  ['questionnaires.yaml', ', rest: 6', '', 'Has no points for "rest"'],
+  ['questionnaires.yaml', '3: 2 }', '30: 2 }', 'Must be a number from 0 to 10'],
+  ['questionnaires.yaml', 'max: 5', 'max: 50', 'A scale has at most 11 steps'],
+  ['questionnaires.yaml', 'max: 10', 'max: 0', 'Must be above min'],
+  ['questionnaires.yaml', 'key: swelling', 'key: pillows', '"pillows" is used twice'],
+  ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de:', 'options[3].text.de: Is missing'],
+  ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de: 3', 'Must be text. Put it in quotes'],
+  ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de: Sogar: in Ruhe', 'put a text that holds a colon in quotes'],
+  ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de: *Ruhe*', 'starts with * in quotes'],
+  ['questionnaires.yaml', '        min: 0', '\tmin: 0', /tab/i],
+  ['questionnaires.yaml', 'max: 10', 'min: 10', 'unique'],
+  [
+    'articles.yaml',
+    'https://medlineplus',
+    'http://medlineplus',
+    'url: Must be a whole address that starts with https://',
+  ],
+  ['articles.yaml', 'https://medlineplus', 'javascript://medlineplus', 'starts with https://'],
+  ['articles.yaml', 'language: de', 'language: fr', 'language: Invalid option'],
+  ['articles.yaml', 'id: home-monitoring', 'id: warning-signs', 'is used twice'],
+  ['disclaimer.yaml', 'version: 1', 'version: 1.5', 'version: Invalid input'],
+])('%s with "%s" as "%s" names the line and the cause', ([name, right, wrong, cause]) => {
+  const text = shipped(name);
+  const line = text.slice(0, text.indexOf(right)).split('\n').length;
+  const reading = () => read(name, text.replace(right, wrong));
+  expect(reading).toThrow(`${name}:${line}: `);
+  expect(reading).toThrow(cause);
+});
+
+test('every fault is told at once, and a missing field at the entry that lacks it', () => {
+  const file = 'articles:\n  - id: one\n    language: en\n    title: One\n    url: ftp://example.org\n';
+  expect(() => read('articles.yaml', file)).toThrow(/:2: articles\[0\]\.summary: Is missing\n.*:5: articles\[0\]\.url/);
+});
+
+test('whatever is mistyped, the file loads or the error names a line', () => {
+  const text = shipped('questionnaires.yaml');
+  const slip = fc.string({ unit: fc.constantFrom(...':-#&*!|>{}[],\'"%@? \n\t1a'), maxLength: 4 });
+  fc.assert(
+    fc.property(fc.nat(text.length), fc.nat(30), slip, (at, removed, typed) => {
+      let outcome = 'loaded';
+      try {
+        read('questionnaires.yaml', text.slice(0, at) + typed + text.slice(at + removed));
+      } catch (error) {
+        outcome = error.message;
+      }
+      expect(outcome).toMatch(/^loaded$|questionnaires\.yaml:[1-9]\d*: ./);
+    }),
+  );
+});

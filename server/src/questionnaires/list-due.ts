@@ -1,0 +1,53 @@
+import type { ContentQuery } from '@telehf/domain/content/articles';
+import { type Due, type DueReply, isSameDue, isVersionFor } from '@telehf/domain/questionnaires/schemas';
+import { toInstant } from '@telehf/domain/time';
+
+import { addDays, dateAt, DUE_HORIZON_DAYS, startOfDate } from '../calendar';
+import { pageOfShortList } from '../content/short-list';
+import type { Db } from '../db/store';
+import type { PatientRow } from '../db/tables/patients';
+import { type DatedDue, duesOf, hasClosed } from './dues';
+import { loadEditions, versionsFor } from './editions';
+
+async function unanswered(db: Db, patientId: string, dues: DatedDue[]): Promise<DatedDue[]> {
+  if (dues.length === 0) return [];
+  const answered = await db
+    .selectFrom('questionnaire_responses')
+    .select(['questionnaire_id', 'due_date'])
+    .where('patient_id', '=', patientId)
+    .where(
+      'due_date',
+      'in',
+      dues.map((due) => due.due_date),
+    )
+    .execute();
+  return dues.filter((due) => !answered.some((response) => isSameDue(response, due)));
+}
+
+function withInstants({ closes_on, ...occasion }: DatedDue, timeZone: string): Due {
+  const startOf = (date: string): string => toInstant(startOfDate(date, timeZone));
+  return { ...occasion, opens_at: startOf(occasion.due_date), closes_at: closes_on && startOf(closes_on) };
+}
+
+/** What is open now, and what will open in the days for which the app has to be right without a connection. */
+export async function listDue(
+  db: Db,
+  patient: PatientRow,
+  query: ContentQuery,
+  { now, timeZone }: { now: number; timeZone: string },
+): Promise<DueReply> {
+  const today = dateAt(now, timeZone);
+  const editions = await loadEditions(db);
+  const unclosed = duesOf(patient, editions, addDays(today, DUE_HORIZON_DAYS), timeZone).filter(
+    (due) => !hasClosed(due, today),
+  );
+  const dues = (await unanswered(db, patient.id, unclosed)).map((due) => withInstants(due, timeZone));
+  const questionnaires = versionsFor(dues, editions, query.language);
+
+  const open = dues
+    .filter((due) => due.due_date <= today)
+    .flatMap((due) =>
+      questionnaires.filter((asked) => isVersionFor(due, asked)).map((asked) => ({ ...asked, ...due })),
+    );
+  return { ...pageOfShortList(open, query), upcoming: dues.filter((due) => due.due_date > today), questionnaires };
+}
