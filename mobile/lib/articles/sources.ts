@@ -1,3 +1,8 @@
-import type { Source } from '@/lib/sync/sources';
+import type { Article } from '@telehf/domain/content/articles';
 
-export const articlesSource: Source<null> = { name: 'articles', load: async () => null };
+import { getAllPages, type Source } from '@/lib/sync/sources';
+
+export const articlesSource: Source<Article[]> = {
+  name: 'articles',
+  load: (context) => getAllPages(context, '/articles', { language: context.language }),
+};

@@ -1,1 +1,3 @@
 export { PlainStack as default } from '@/components/shell/plain-stack';
+
+export const unstable_settings = { anchor: 'accounts' };

@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { AccountsScreen as default } from '@/components/admin/accounts-screen';

@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { InformationScreen as default } from '@/components/information/information-screen';

@@ -1,0 +1,1 @@
+export { AnsweredScreen as default } from '@/components/questionnaires/answered-screen';

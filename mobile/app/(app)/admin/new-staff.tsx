@@ -1,0 +1,1 @@
+export { NewStaffScreen as default } from '@/components/admin/new-staff-screen';

@@ -1,0 +1,35 @@
+import type { IssuedAccess } from '@telehf/domain/accounts/administration';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+
+function Credential({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View className="rounded-[12px] bg-subtle p-3">
+      <Text variant="label" colour="muted">
+        {label}
+      </Text>
+      <Text selectable variant="value" className="tracking-wider">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** The only place where a one-time password is ever shown, so no stray Escape or back gesture closes it. */
+export function AccessDialog({ access, onDone }: { access: IssuedAccess; onDone(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={t('admin.access.title')} onClose={() => undefined}>
+      <Credential label={t('auth.userId')} value={access.user_id} />
+      <Credential label={t('admin.access.password')} value={access.one_time_password} />
+      <Notice tone="warning" icon="eye-off" text={t('admin.access.shownOnce')} />
+      <Button label={t('admin.access.done')} onPress={onDone} />
+    </Dialog>
+  );
+}

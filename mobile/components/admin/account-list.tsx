@@ -1,0 +1,92 @@
+import type { ListedAccount } from '@telehf/domain/accounts/administration';
+import { type Role, ROLES } from '@telehf/domain/accounts/roles';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Choice } from '@/components/ui/choice';
+import { Field } from '@/components/ui/field';
+import type { IconName } from '@/components/ui/icon';
+import { Pill } from '@/components/ui/pill';
+import { Row, RowGroup } from '@/components/ui/rows';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { useAccountsInfiniteQuery } from '@/store/endpoints/accounts';
+
+import { AccountDialog } from './account-dialog';
+import { VERBATIM } from './new-account-form';
+
+const ICONS: Record<Role, IconName> = {
+  patient: 'heart',
+  assistant: 'user-check',
+  specialist: 'briefcase',
+  admin: 'shield',
+};
+
+function AccountRow({ account, onPress }: { account: ListedAccount; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { display_name, user_id, role, active, must_change_password } = account;
+  const status = active ? (
+    must_change_password && <Pill tone="warning" icon="key" label={t('admin.access.password')} />
+  ) : (
+    <Pill tone="neutral" icon="slash" label={t('admin.inactive')} />
+  );
+  return (
+    <Row
+      icon={ICONS[role]}
+      label={display_name}
+      detail={`${t(`common.roles.${role}`)} · ${user_id}`}
+      status={status}
+      onPress={onPress}
+    />
+  );
+}
+
+export function AccountList(): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [role, setRole] = useState<Role>();
+  const [chosen, setChosen] = useState<ListedAccount>();
+  const { data, currentData, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
+    useAccountsInfiniteQuery({
+      q: typed.trim(),
+      role,
+    });
+  // The last result stays while the next one loads, but never stands in for one that failed.
+  const accounts = (error ? currentData : data)?.pages.flatMap((page) => page.items);
+  const roles = [undefined, ...ROLES].map((value) => ({
+    value,
+    label: value ? t(`common.roles.${value}`) : t('admin.allRoles'),
+  }));
+
+  return (
+    <>
+      <Field
+        label={t('admin.search')}
+        icon="search"
+        inputMode="search"
+        maxLength={200}
+        value={typed}
+        onChangeText={setTyped}
+        {...VERBATIM}
+      />
+      <Choice isLabelHidden label={t('admin.role')} options={roles} value={role} onChange={setRole} />
+      <Loaded query={{ data: accounts, error, refetch }}>
+        {(listed) =>
+          listed.length === 0 ? (
+            <EmptyState icon="search" title={t('admin.noneFound')} hint={t('admin.noneFoundHint')} />
+          ) : (
+            <RowGroup>
+              {listed.map((account) => (
+                <AccountRow key={account.id} account={account} onPress={() => setChosen(account)} />
+              ))}
+            </RowGroup>
+          )
+        }
+      </Loaded>
+      {hasNextPage && (
+        <Button kind="secondary" label={t('common.showMore')} isBusy={isFetchingNextPage} onPress={fetchNextPage} />
+      )}
+      {chosen && <AccountDialog account={chosen} onClose={() => setChosen(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Actions } from '@/components/ui/card';
+import { Screen, SettingsButton } from '@/components/ui/screen';
+import { refreshAccounts } from '@/store/administration';
+
+import { AccountList } from './account-list';
+import { missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
+
+export function AccountsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const staff = useClinicalStaff().data;
+  const lacksStaff = staff && missingRoles(staff).length > 0;
+
+  return (
+    <Screen title={t('admin.accounts')} action={<SettingsButton />} needsConnection onRefresh={refreshAccounts}>
+      {staff && <MissingStaff staff={staff} />}
+      <Actions>
+        {!lacksStaff && (
+          <Button
+            className="grow"
+            icon="user-plus"
+            label={t('admin.enrolPatient')}
+            onPress={() => router.push('/admin/enrol')}
+          />
+        )}
+        <Button
+          kind="secondary"
+          className="grow"
+          icon="plus"
+          label={t('admin.addStaff')}
+          onPress={() => router.push('/admin/new-staff')}
+        />
+        <Button
+          kind="secondary"
+          className="grow"
+          icon="activity"
+          label={t('admin.patients')}
+          onPress={() => router.push('/staff/patients')}
+        />
+      </Actions>
+      <AccountList />
+    </Screen>
+  );
+}

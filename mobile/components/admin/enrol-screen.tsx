@@ -1,0 +1,104 @@
+import { enrolmentBody } from '@telehf/domain/accounts/administration';
+import type { StaffMember } from '@telehf/domain/patients/people';
+import { REGIONS } from '@telehf/domain/patients/regions';
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+
+import { Choice } from '@/components/ui/choice';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { FormField } from '@/components/ui/field';
+import { Screen } from '@/components/ui/screen';
+import { Select } from '@/components/ui/select';
+import { Loaded } from '@/components/ui/states';
+import { useSchemaForm } from '@/lib/forms';
+import { enrolPatient } from '@/store/administration';
+import { useAccount } from '@/store/hooks';
+
+import { type ClinicalStaff, missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
+import { NewAccountForm, VERBATIM } from './new-account-form';
+
+type Typed = z.input<typeof enrolmentBody>;
+
+const EMPTY = { code: '', diagnosis_date: '', discharge_date: '', display_name: '', phone: '' };
+
+function usePicker(
+  control: Control<Typed, unknown, z.output<typeof enrolmentBody>>,
+  name: Exclude<keyof Typed, 'code' | 'display_name' | 'phone'>,
+): { label: string; value: string; onChange(value: string): void; error: string | undefined } {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  return {
+    label: t(`admin.fields.${name}`),
+    value: field.value,
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+  };
+}
+
+function toOptions(members: StaffMember[]): { value: string; label: string }[] {
+  return members.map(({ id, display_name }) => ({ value: id, label: display_name }));
+}
+
+function EnrolmentForm({ staff }: { staff: ClinicalStaff }): ReactElement {
+  const { t } = useTranslation();
+  const names = useAccount().programme.regions;
+  const form = useSchemaForm(enrolmentBody, EMPTY);
+  const { control } = form;
+  const regions = [
+    ...REGIONS.map((value) => ({ value, label: names[value] })),
+    { value: 'other', label: t('admin.otherRegion') },
+  ];
+  const aside = t('common.optional');
+
+  return (
+    <NewAccountForm title={t('admin.enrolPatient')} action={t('admin.enrol')} form={form} create={enrolPatient}>
+      <FormField
+        control={control}
+        name="code"
+        label={t('admin.fields.code')}
+        hint={t('admin.codeHint')}
+        icon="hash"
+        {...VERBATIM}
+      />
+      <Choice {...usePicker(control, 'region')} options={regions} />
+      <DateTimeField {...usePicker(control, 'diagnosis_date')} mode="date" />
+      <Select
+        {...usePicker(control, 'diagnosing_specialist_id')}
+        icon="briefcase"
+        options={toOptions(staff.specialist)}
+      />
+      <Select {...usePicker(control, 'assistant_id')} icon="user-check" options={toOptions(staff.assistant)} />
+      <DateTimeField {...usePicker(control, 'discharge_date')} mode="date" />
+      <FormField
+        control={control}
+        name="display_name"
+        label={t('admin.name')}
+        aside={aside}
+        icon="user"
+        autoComplete="off"
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('admin.fields.phone')}
+        aside={aside}
+        icon="phone"
+        inputMode="tel"
+        autoComplete="off"
+      />
+    </NewAccountForm>
+  );
+}
+
+export function EnrolScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useClinicalStaff();
+  if (query.data && missingRoles(query.data).length === 0) return <EnrolmentForm staff={query.data} />;
+  return (
+    <Screen title={t('admin.enrolPatient')} back="/admin/accounts" column="narrow">
+      <Loaded query={query}>{(staff) => <MissingStaff staff={staff} />}</Loaded>
+    </Screen>
+  );
+}

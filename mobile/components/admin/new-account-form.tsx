@@ -1,0 +1,67 @@
+import type { IssuedAccess } from '@telehf/domain/accounts/administration';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { useLeaveGuard } from '@/components/ui/leave-guard';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import type { Outcome } from '@/lib/api/client';
+import { showFailure } from '@/lib/forms';
+import { goBack } from '@/lib/navigation';
+
+import { AccessDialog } from './access-dialog';
+
+/** For a user ID, which no keyboard should correct. */
+export const VERBATIM = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
+
+interface NewAccountFormProps<Typed extends FieldValues, Parsed> {
+  title: string;
+  action: string;
+  form: UseFormReturn<Typed, unknown, Parsed>;
+  create(parsed: Parsed): Promise<Outcome<IssuedAccess>>;
+  children: ReactNode;
+}
+
+/** A form that ends in an account and its one-time password. */
+export function NewAccountForm<Typed extends FieldValues, Parsed>({
+  title,
+  action,
+  form,
+  create,
+  children,
+}: NewAccountFormProps<Typed, Parsed>): ReactElement {
+  const { t } = useTranslation();
+  const { isDirty, isSubmitted, isSubmitting, errors } = form.formState;
+  const { question, allowLeaving } = useLeaveGuard(isDirty);
+  const [access, setAccess] = useState<IssuedAccess>();
+
+  const submit = form.handleSubmit(async (parsed) => {
+    const { data, error } = await create(parsed);
+    if (error) showFailure(form, error);
+    else setAccess(data);
+  });
+
+  function finish(): void {
+    setAccess(undefined);
+    allowLeaving();
+    goBack('/admin/accounts');
+  }
+
+  const hasErrors = isSubmitted && Object.keys(errors).length > 0;
+  const footer = (
+    <>
+      <ErrorNotice text={errors.root?.message ?? (hasErrors ? t('vitals.checkFields') : undefined)} />
+      <Button icon="check" label={action} isBusy={isSubmitting} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen title={title} back="/admin/accounts" column="narrow" needsConnection footer={footer}>
+      {children}
+      {question}
+      {access && <AccessDialog access={access} onDone={finish} />}
+    </Screen>
+  );
+}

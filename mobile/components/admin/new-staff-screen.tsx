@@ -1,0 +1,50 @@
+import { staffBody } from '@telehf/domain/accounts/administration';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Choice } from '@/components/ui/choice';
+import { FormField } from '@/components/ui/field';
+import { useSchemaForm } from '@/lib/forms';
+import { createStaff } from '@/store/administration';
+
+import { NewAccountForm, VERBATIM } from './new-account-form';
+
+const staffRole = staffBody.shape.role;
+
+/** With `?role=`, that role is chosen already. */
+export function NewStaffScreen(): ReactElement {
+  const { t } = useTranslation();
+  const role = staffRole.safeParse(useLocalSearchParams().role).data;
+  const form = useSchemaForm(staffBody, { user_id: '', display_name: '', role });
+  const { control } = form;
+
+  return (
+    <NewAccountForm title={t('admin.addStaff')} action={t('admin.createAccount')} form={form} create={createStaff}>
+      <FormField control={control} name="display_name" label={t('admin.name')} icon="user" autoComplete="off" />
+      <FormField
+        control={control}
+        name="user_id"
+        label={t('auth.userId')}
+        hint={t('admin.userIdHint')}
+        icon="hash"
+        {...VERBATIM}
+      />
+      <Controller
+        control={control}
+        name="role"
+        render={({ field, fieldState }) => (
+          <Choice
+            isRow
+            label={t('admin.role')}
+            options={staffRole.options.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+    </NewAccountForm>
+  );
+}

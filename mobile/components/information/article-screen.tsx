@@ -1,0 +1,42 @@
+import { isSecureAddress } from '@telehf/domain/content/articles';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/screen';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { UNREACHABLE } from '@/lib/api/client';
+import { articlesSource } from '@/lib/articles/sources';
+import { useIsOnline, useSource } from '@/store/hooks';
+import { sync } from '@/store/sync';
+
+import { ArticleView } from './article-view';
+
+/** Takes an id and never an address, so that no link from outside can show a page of its own inside the app. */
+export function ArticleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data, error } = useSource(articlesSource);
+  const article = data?.find((listed) => listed.id === id && isSecureAddress(listed.url));
+
+  // Held once shown, so that a lost connection does not take away a page that is being read.
+  const isOnline = useIsOnline();
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (isOnline && !wasOnline) setWasOnline(true);
+
+  const title = article?.title ?? t('information.article');
+  if (article && wasOnline) {
+    return (
+      <Screen title={title} back="/information" isFixed>
+        <ArticleView article={article} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} back="/information">
+      <Loaded query={{ ...(article ? { error: UNREACHABLE } : { data, error }), refetch: sync }}>
+        {() => <EmptyState icon="book-open" title={t('information.gone')} hint={t('information.goneHint')} />}
+      </Loaded>
+    </Screen>
+  );
+}
