@@ -5,7 +5,6 @@ export const staffInGerman = {
     tasks: 'Aufgaben',
     agenda: 'Termine',
     notes: 'Visiten',
-    accounts: 'Konten',
   },
   span: {
     minutes: '{{count}}\u00A0Min.',
@@ -42,7 +41,6 @@ export const staffInGerman = {
     empty: 'Noch keine Patienten',
     emptyHint: 'Patienten erscheinen hier, sobald sie eingeschrieben und zugewiesen sind.',
     first: 'Erste Seite',
-    previous: 'Vorige Seite',
     next: 'Nächste Seite',
   },
   status: {
@@ -89,7 +87,6 @@ export const staffInGerman = {
     done: 'Keine offenen Alarme',
     doneHint: 'Neue erscheinen hier, sobald sie ausgelöst werden.',
     close: 'Prüfung verlassen',
-    earlierTriggers: 'Frühere Auslöser',
     allTriggers: 'Alle {{count}} anzeigen',
     olderTriggers: 'Nicht aufgeführte ältere Auslöser: {{count}}',
     others: 'Weitere Alarme dieser Person',

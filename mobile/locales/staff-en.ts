@@ -5,7 +5,6 @@ export const staffInEnglish = {
     tasks: 'Work list',
     agenda: 'Agenda',
     notes: 'Visits',
-    accounts: 'Accounts',
   },
   span: {
     minutes: '{{count}}\u00A0min',
@@ -42,7 +41,6 @@ export const staffInEnglish = {
     empty: 'No patients yet',
     emptyHint: 'Patients appear here once they are enrolled and assigned.',
     first: 'First page',
-    previous: 'Previous page',
     next: 'Next page',
   },
   status: {
@@ -89,7 +87,6 @@ export const staffInEnglish = {
     done: 'No open alerts',
     doneHint: 'New ones appear here as they are raised.',
     close: 'Close the review',
-    earlierTriggers: 'Earlier triggers',
     allTriggers: 'Show all {{count}}',
     olderTriggers: 'Older triggers not listed: {{count}}',
     others: 'Other alerts of this patient',

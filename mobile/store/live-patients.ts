@@ -25,17 +25,16 @@ function reloadChanged(): void {
 
 function follow(message: ServerMessage): void {
   if (message.type === 'alert.new') changed.add(message.alert.patient_id);
-  if (message.type === 'patient.changed' || message.type === 'visit.state')
-    changed.add('patient_id' in message ? String(message.patient_id) : LISTS.id);
+  if (message.type === 'patient.changed') changed.add(message.patient_id);
   if (!isGathering) reloadChanged();
 }
 
 /** Unlike a plain refetch, this also repeats a request that was under way when the socket opened. */
-function catchUp(): void {
+export function reloadPatients(): void {
   store.dispatch(api.util.invalidateTags(['Patients']));
 }
 
 /** Reloads whatever is on screen about a patient when the server tells of a change to them. */
 export function useLivePatients(): void {
-  useServerMessages(follow, catchUp);
+  useServerMessages(follow, reloadPatients);
 }

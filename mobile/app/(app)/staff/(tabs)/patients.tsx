@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { PatientsScreen as default } from '@/components/staff/patients-screen';

@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { PatientScreen as default } from '@/components/staff/patient-screen';

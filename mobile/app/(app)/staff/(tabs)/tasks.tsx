@@ -1,0 +1,1 @@
+export { WorkListScreen as default } from '@/components/staff/work-list-screen';

@@ -1,0 +1,166 @@
+import { ACTIONS_FROM, type AlertAction } from '@telehf/domain/alerts/actions';
+import { acknowledgeBody, type Alert, escalateBody } from '@telehf/domain/alerts/schemas';
+import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Actions } from '@/components/ui/card';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { FormField } from '@/components/ui/field';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { useIsDesk } from '@/components/ui/screen';
+import { Select } from '@/components/ui/select';
+import { toast } from '@/components/ui/toast';
+import { type Failure, isFailure } from '@/lib/api/client';
+import { showFailure, useSchemaForm } from '@/lib/forms';
+import { feel } from '@/lib/platform/haptics';
+import { useDraft } from '@/lib/staff/drafts';
+import { useActOnAlertMutation } from '@/store/endpoints/alerts';
+
+import { useAssistantOptions } from './assistant-options';
+
+const actionForm = acknowledgeBody.extend(escalateBody.shape).omit({ revision: true });
+
+const BUTTONS: Record<AlertAction, Pick<ButtonProps, 'kind' | 'icon'>> = {
+  acknowledge: { kind: 'primary', icon: 'check' },
+  escalate: { kind: 'secondary', icon: 'arrow-up-right' },
+  close: { kind: 'secondary' },
+};
+
+function AssistantChoice(props: {
+  value: string;
+  hint?: string;
+  error?: string;
+  onChange(id: string): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { options, error } = useAssistantOptions();
+  return <Select {...props} label={t('staff.review.taskFor')} options={options} error={props.error ?? error} />;
+}
+
+interface AlertActionsProps {
+  alert: Alert;
+  patient: PatientDetail;
+  onHandled(alert: Alert): unknown;
+}
+
+export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const [draft, setDraft] = useDraft(alert.id);
+  const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null, paused_until: null });
+  const [send] = useActOnAlertMutation();
+  const [pending, setPending] = useState<AlertAction>();
+  const isSending = useRef(false);
+  const [unfolded, setUnfolded] = useState({ assistant: false, pause: false });
+  // What the specialist has seen. A live update never moves it on, or a new trigger could be handled unread.
+  const [seenRevision, setSeenRevision] = useState(alert.revision);
+  const { errors } = form.formState;
+  const [assistantId, pausedUntil] = form.watch(['assistant_id', 'paused_until']);
+  const actions = ACTIONS_FROM[alert.status];
+  const hasChanged = alert.revision > seenRevision && !pending;
+
+  function refuse(failure: Failure): void {
+    feel('refused');
+    showFailure(form, failure);
+    if (failure.field === 'assistant_id') setUnfolded({ ...unfolded, assistant: true });
+  }
+
+  const submit = (action: AlertAction): Promise<void> =>
+    form.handleSubmit(async ({ comment, assistant_id, paused_until }) => {
+      if (isSending.current) return;
+      isSending.current = true;
+      setPending(action);
+      const options = { acknowledge: { paused_until }, escalate: { assistant_id }, close: {} }[action];
+      const { data, error } = await send({ alert, action, body: { comment, revision: seenRevision, ...options } });
+      if (data) {
+        setDraft('');
+        setSeenRevision(data.revision);
+        form.reset({ comment: '', assistant_id: null, paused_until: null });
+        feel('saved');
+        toast(t(`staff.review.acted.${action}`, { code: patient.code }));
+        await onHandled(alert);
+      } else if (isFailure(error)) refuse(error);
+      isSending.current = false;
+      setPending(undefined);
+    })();
+
+  function confirmSeen(): void {
+    setSeenRevision(alert.revision);
+    form.clearErrors();
+  }
+
+  if (actions.length === 0 && !draft) return null;
+  return (
+    <View className="gap-2">
+      {hasChanged ? (
+        <Notice tone={errors.root ? 'danger' : 'warning'} text={errors.root?.message ?? t('staff.review.changed')}>
+          {actions.length > 0 && <Button kind="secondary" label={t('staff.review.seen')} onPress={confirmSeen} />}
+        </Notice>
+      ) : (
+        <ErrorNotice text={errors.root?.message} />
+      )}
+      <FormField
+        control={form.control}
+        name="comment"
+        label={t('staff.review.comment')}
+        placeholder={t('staff.review.commentHint')}
+        autoComplete="off"
+        autoFocus={isDesk}
+        multiline={!isDesk}
+        blurOnSubmit={false}
+        onChange={({ nativeEvent }) => setDraft(nativeEvent.text)}
+      />
+      <Actions>
+        {actions.map((action) => (
+          <Button
+            key={action}
+            {...BUTTONS[action]}
+            className="grow"
+            label={t(`staff.review.actions.${action}`)}
+            isBusy={pending === action}
+            onPress={() => submit(action)}
+          />
+        ))}
+      </Actions>
+      {actions.includes('escalate') && unfolded.assistant && (
+        <AssistantChoice
+          value={assistantId ?? patient.assistant_id}
+          hint={assistantId ? t('staff.review.reassigns') : undefined}
+          error={errors.assistant_id?.message}
+          onChange={(id) =>
+            form.setValue('assistant_id', id === patient.assistant_id ? null : id, { shouldValidate: true })
+          }
+        />
+      )}
+      {actions.includes('acknowledge') && unfolded.pause && (
+        <DateTimeField
+          mode="date"
+          label={t('staff.review.pauseUntil')}
+          hint={t('staff.review.pauseHint')}
+          error={errors.paused_until?.message}
+          value={pausedUntil ?? ''}
+          onChange={(date) => form.setValue('paused_until', date || null, { shouldValidate: true })}
+        />
+      )}
+      <View className="-my-2 flex-row flex-wrap justify-between">
+        {actions.includes('escalate') && !unfolded.assistant && (
+          <Button
+            kind="link"
+            label={t('staff.review.taskGoesTo', { name: patient.assistant.display_name })}
+            onPress={() => setUnfolded({ ...unfolded, assistant: true })}
+          />
+        )}
+        {alert.kind === 'missing_data' && actions.includes('acknowledge') && !unfolded.pause && (
+          <Button
+            kind="link"
+            label={t('staff.review.pause')}
+            onPress={() => setUnfolded({ ...unfolded, pause: true })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,126 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { Alert, AlertDetail } from '@telehf/domain/alerts/schemas';
+import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Button, IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { Loaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { goBack } from '@/lib/navigation';
+import { patientTitle } from '@/lib/staff/alert-texts';
+import { useAlertQuery } from '@/store/endpoints/alerts';
+import { usePatientQuery } from '@/store/endpoints/patients';
+import { useAccount, useNow } from '@/store/hooks';
+import { KEPT_FRESH } from '@/store/live-patients';
+
+import { AlertActions } from './alert-actions';
+import { AlertEvidence } from './alert-evidence';
+import { ParticipationPill } from './status-pills';
+
+interface Review {
+  data?: { alert: AlertDetail; patient: PatientDetail };
+  error: unknown;
+  refetch(): unknown;
+}
+
+function useReview(alertId: string): Review {
+  const alert = useAlertQuery(alertId);
+  const patient = usePatientQuery(alert.currentData?.patient_id ?? skipToken, KEPT_FRESH);
+  return {
+    data: alert.currentData && patient.currentData && { alert: alert.currentData, patient: patient.currentData },
+    error: alert.error ?? patient.error,
+    refetch: alert.error ? alert.refetch : patient.refetch,
+  };
+}
+
+function PatientHeading({ patient }: { patient: PatientDetail }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="shrink">
+        <Text variant="heading">{patientTitle(patient)}</Text>
+        {patient.phone ? (
+          <Text variant="small" colour="muted" selectable>
+            {patient.phone}
+          </Text>
+        ) : null}
+        <ParticipationPill status={patient.status} />
+      </View>
+      <Button
+        kind="link"
+        icon="user"
+        label={t('staff.patient.open')}
+        onPress={() => router.push(`/staff/patient/${patient.id}`)}
+      />
+    </View>
+  );
+}
+
+interface ReviewPaneProps {
+  alertId: string;
+  /** Without an id, closes the pane. */
+  onOpen(alertId: string | undefined): void;
+  onHandled(alert: Alert): unknown;
+}
+
+/** Beside the list, with the actions always in view. */
+export function ReviewPane({ alertId, onOpen, onHandled }: ReviewPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const review = useReview(alertId);
+  const { data } = review;
+  const acts = useAccount().role === 'specialist';
+  return (
+    <View role="region" aria-label={t('staff.review.title')} className="flex-1">
+      <View className="flex-row items-center justify-end py-1 pl-4 pr-2">
+        {data && <PatientHeading patient={data.patient} />}
+        <IconButton icon="x" label={t('staff.review.close')} onPress={() => onOpen(undefined)} />
+      </View>
+      <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4 pt-1">
+        <Loaded query={review}>{(loaded) => <AlertEvidence {...loaded} now={now} onOpen={onOpen} />}</Loaded>
+      </ScrollView>
+      {data && acts && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="max-h-[60%] shrink-0 grow-0 border-t border-line bg-surface"
+          contentContainerClassName="px-4 py-3"
+        >
+          <AlertActions {...data} onHandled={onHandled} />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+/** On a phone, and wherever an alert is opened from outside the dashboard. */
+export function AlertScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const now = useNow();
+  const review = useReview(id);
+  const acts = useAccount().role === 'specialist';
+  return (
+    <Screen title={t('staff.review.title')} back="/staff/patients" onRefresh={review.refetch} needsConnection>
+      <Loaded query={review}>
+        {(loaded) => (
+          <>
+            <View className="flex-row">
+              <PatientHeading patient={loaded.patient} />
+            </View>
+            <AlertEvidence {...loaded} now={now} onOpen={(other) => router.push(`/staff/alert/${other}`)} />
+            {acts && loaded.alert.status !== 'closed' && (
+              <Card>
+                <AlertActions key={id} {...loaded} onHandled={() => goBack('/staff/patients')} />
+              </Card>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

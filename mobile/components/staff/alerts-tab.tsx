@@ -1,0 +1,31 @@
+import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/states';
+import { useAlertsOfInfiniteQuery } from '@/store/endpoints/alerts';
+import { useNow } from '@/store/hooks';
+
+import { AlertCard } from './alert-card';
+import { Paged } from './paged';
+
+/** The alerts that are waiting, however old, and then the handled ones, newest first. */
+export function AlertsTab({ patient }: { patient: PatientDetail }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useAlertsOfInfiniteQuery(patient.id);
+  const waiting = new Set(patient.alerts.map((alert) => alert.id));
+  return (
+    <Paged
+      query={query}
+      empty={<EmptyState icon="bell-off" title={t('staff.patient.noAlerts')} hint={t('staff.patient.noAlertsHint')} />}
+    >
+      {(alerts) =>
+        [...patient.alerts, ...alerts.filter((alert) => !waiting.has(alert.id))].map((alert) => (
+          <AlertCard key={alert.id} alert={alert} now={now} onOpen={(id) => router.push(`/staff/alert/${id}`)} />
+        ))
+      }
+    </Paged>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Option } from '@/components/ui/choice';
+import { failureText } from '@/components/ui/states';
+import { useStaffQuery } from '@/store/endpoints/patients';
+
+export function useAssistantOptions(): { options: Option<string>[]; error: string | undefined } {
+  const { data = [], error } = useStaffQuery('assistant');
+  return {
+    options: data.map(({ id, display_name }) => ({ value: id, label: display_name })),
+    error: failureText(error),
+  };
+}

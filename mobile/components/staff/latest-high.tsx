@@ -1,0 +1,59 @@
+import type { Dashboard } from '@telehf/domain/patients/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { failureText } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { formatDayAndTime } from '@/lib/format';
+import { reasonText } from '@/lib/staff/alert-texts';
+
+interface LatestHighProps {
+  alerts: Dashboard['latest_high'] | undefined;
+  error: unknown;
+  now: number;
+  onOpen(alertId: string): void;
+}
+
+/** The list puts the longest wait first, so a fresh high alert may be far down it. The height here never changes. */
+export function LatestHigh({ alerts, error, now, onOpen }: LatestHighProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t('staff.list.latestHigh');
+  return (
+    <View role="region" aria-label={title} className="gap-1">
+      <Text variant="label" colour="muted">
+        {title}
+      </Text>
+      {alerts?.length && !error ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2">
+          {alerts.map((alert) => (
+            <Touchable
+              key={alert.id}
+              frame="bg-danger-soft"
+              className="flex-row items-center gap-2 px-3 py-1"
+              onPress={() => onOpen(alert.id)}
+            >
+              <Icon name="alert-octagon" size={18} colour="danger" />
+              <View>
+                <Text variant="label" colour="danger">
+                  {reasonText(alert)}
+                </Text>
+                <Text variant="small" colour="danger">
+                  {`${alert.patient.code} · ${formatDayAndTime(alert.triggered_at, now)}`}
+                </Text>
+              </View>
+            </Touchable>
+          ))}
+        </ScrollView>
+      ) : (
+        <View className="min-h-12 justify-center rounded-[12px] bg-subtle px-3">
+          <Text variant="small" colour="muted">
+            {failureText(error) ?? t(alerts ? 'staff.list.noHigh' : 'common.loading')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

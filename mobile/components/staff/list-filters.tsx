@@ -1,0 +1,101 @@
+import { REGIONS } from '@telehf/domain/patients/regions';
+import { type Dashboard, MAX_SEARCH_LENGTH, URGENCIES } from '@telehf/domain/patients/schemas';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Choice } from '@/components/ui/choice';
+import { Field } from '@/components/ui/field';
+import { Select } from '@/components/ui/select';
+import type { PatientList } from '@/lib/staff/use-patient-list';
+import { useAccount } from '@/store/hooks';
+
+import { useAssistantOptions } from './assistant-options';
+
+function ScopeFilters({ list: { filters, filter } }: { list: PatientList }): ReactElement {
+  const { t } = useTranslation();
+  const { regions } = useAccount().programme;
+  const assistants = useAssistantOptions();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <View className="max-w-full grow">
+        <Select
+          isLabelHidden
+          label={t('staff.list.region')}
+          options={[
+            { value: undefined, label: t('staff.list.allRegions') },
+            ...REGIONS.map((value) => ({ value, label: regions[value] })),
+          ]}
+          value={filters.region}
+          onChange={(region) => filter({ region })}
+        />
+      </View>
+      <View className="max-w-full grow">
+        <Select
+          isLabelHidden
+          label={t('staff.patient.assistant')}
+          options={[{ value: undefined, label: t('staff.list.allAssistants') }, ...assistants.options]}
+          error={assistants.error}
+          value={filters.assistant_id}
+          onChange={(assistant_id) => filter({ assistant_id })}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function ListFilters({
+  list,
+  counts,
+}: {
+  list: PatientList;
+  counts: Dashboard['counts'] | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  const seesEveryone = useAccount().role !== 'assistant';
+  const [isUnfolded, setUnfolded] = useState(false);
+  // A filter that hides patients is never out of sight.
+  const isFiltered = Boolean(list.filters.region ?? list.filters.assistant_id);
+  const urgencies = URGENCIES.map((value) => ({
+    value,
+    label: `${t(`staff.status.${value}`)} ${counts?.[value] ?? ''}`.trim(),
+  }));
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-2">
+        <View className="min-w-[180px] flex-1">
+          <Field
+            isLabelHidden
+            icon="search"
+            label={t('staff.list.search')}
+            placeholder={t('staff.list.searchHint')}
+            maxLength={MAX_SEARCH_LENGTH}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="search"
+            value={list.typed}
+            onChangeText={list.search}
+          />
+        </View>
+        {seesEveryone && !isFiltered && (
+          <Button
+            kind="secondary"
+            icon={isUnfolded ? 'chevron-up' : 'filter'}
+            label={t('staff.list.filters')}
+            onPress={() => setUnfolded(!isUnfolded)}
+          />
+        )}
+      </View>
+      {seesEveryone && (isUnfolded || isFiltered) && <ScopeFilters list={list} />}
+      <Choice
+        isLabelHidden
+        label={t('staff.list.show')}
+        options={[{ value: undefined, label: t('staff.list.all') }, ...urgencies]}
+        value={list.filters.urgency}
+        onChange={(urgency) => list.filter({ urgency })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import type { PatientSummary } from '@telehf/domain/patients/schemas';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DetailLine, PressableCard } from '@/components/ui/card';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { formatDay, formatDayAndTime } from '@/lib/format';
+import { patientTitle, reasonText, valuesText, waitingText } from '@/lib/staff/alert-texts';
+
+import { Sparkline } from './sparkline';
+import { AlertPill, ParticipationPill } from './status-pills';
+
+interface PatientRowProps {
+  patient: PatientSummary;
+  now: number;
+  isSelected: boolean;
+  /** No longer on this page, but kept in place while the list is held still. */
+  hasMoved: boolean;
+  showsVisit: boolean;
+  /** Cuts each line short rather than wrap it, so that an update cannot change the row's height. */
+  isDense: boolean;
+  onOpen(patient: PatientSummary): void;
+}
+
+export const PatientRow = memo(function PatientRow(props: PatientRowProps): ReactElement {
+  const { patient, now, isSelected, hasMoved, showsVisit, isDense, onOpen } = props;
+  const { t } = useTranslation();
+  const { last_entry: entry, next_visit_at: visitAt } = patient;
+  const [alert, ...others] = patient.alerts;
+  const line = { numberOfLines: isDense ? 1 : undefined };
+  const circumstances = [
+    alert && waitingText(alert.created_at, now),
+    others.length > 0 && t('staff.list.moreAlerts', { count: others.length }),
+    alert?.trigger?.reading_change && t(`staff.readingChange.${alert.trigger.reading_change}`),
+    alert && patient.status !== 'active' && t(`staff.status.${patient.status}`),
+  ].filter(Boolean);
+
+  return (
+    <PressableCard
+      isSelected={isSelected}
+      aria-current={isSelected}
+      className="gap-0.5 !py-3"
+      onPress={() => onOpen(patient)}
+    >
+      <View className={`min-h-7 flex-row items-center justify-between gap-x-3 ${isDense ? '' : 'flex-wrap'}`}>
+        <Text variant="strong" colour={isSelected ? 'link' : 'ink'} {...line}>
+          {patientTitle(patient)}
+        </Text>
+        <View className="max-w-full shrink-0">
+          {hasMoved ? (
+            <Pill tone="neutral" icon="repeat" label={t('staff.list.moved')} />
+          ) : alert ? (
+            <AlertPill alert={alert} />
+          ) : (
+            <ParticipationPill status={patient.status} />
+          )}
+        </View>
+      </View>
+      <Text variant="small" colour="muted" {...line}>
+        {alert ? <Text variant="label">{reasonText(alert)}</Text> : t('staff.list.noAlerts')}
+        {circumstances.map((text) => ` · ${text}`).join('')}
+      </Text>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="small" colour="muted" {...line}>
+            {entry ? t('staff.list.lastVitals', { time: formatDay(entry.measured_at, now) }) : t('staff.list.noVitals')}
+          </Text>
+          <Text variant="small" {...line}>
+            {entry ? valuesText(entry) : '–'}
+          </Text>
+        </View>
+        <Sparkline weights={patient.recent_weights} now={now} />
+      </View>
+      {showsVisit && (
+        <DetailLine icon="video">
+          {visitAt ? t('staff.list.nextVisit', { time: formatDayAndTime(visitAt, now) }) : t('staff.list.noVisit')}
+        </DetailLine>
+      )}
+    </PressableCard>
+  );
+});

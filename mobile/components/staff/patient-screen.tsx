@@ -1,0 +1,117 @@
+import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QuestionnairesTab } from '@/components/questionnaires/staff-tab';
+import { RemindersTab } from '@/components/reminders/staff-tab';
+import { Button } from '@/components/ui/button';
+import { Actions, Card, DetailLine } from '@/components/ui/card';
+import { Chip } from '@/components/ui/choice';
+import { Screen } from '@/components/ui/screen';
+import { Loaded } from '@/components/ui/states';
+import { VisitsTab } from '@/components/visits/staff-tab';
+import { isFailure } from '@/lib/api/client';
+import { formatDate } from '@/lib/format';
+import { patientTitle } from '@/lib/staff/alert-texts';
+import { usePatientQuery } from '@/store/endpoints/patients';
+import { useAccount } from '@/store/hooks';
+import { KEPT_FRESH, reloadPatients } from '@/store/live-patients';
+
+import { AlertsTab } from './alerts-tab';
+import { AssignDialog } from './assign-dialog';
+import { AlertPill, ParticipationPill } from './status-pills';
+import { VitalsTab } from './vitals-tab';
+
+const TABS = ['vitals', 'questionnaires', 'alerts', 'visits', 'reminders'] as const;
+
+const PANELS: Record<(typeof TABS)[number], (patient: PatientDetail) => ReactElement> = {
+  vitals: (patient) => <VitalsTab patient={patient} />,
+  questionnaires: ({ id }) => <QuestionnairesTab patientId={id} />,
+  alerts: (patient) => <AlertsTab patient={patient} />,
+  visits: ({ id }) => <VisitsTab patientId={id} />,
+  reminders: ({ id }) => <RemindersTab patientId={id} />,
+};
+
+function Facts({ patient }: { patient: PatientDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { role, programme } = useAccount();
+  const [isAssigning, setAssigning] = useState(false);
+  const [alert] = patient.alerts;
+  const diagnosis = { date: formatDate(patient.diagnosis_date), name: patient.diagnosing_specialist.display_name };
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <DetailLine icon="user-check">
+          {t('staff.patient.assistantIs', { name: patient.assistant.display_name })}
+        </DetailLine>
+        <ParticipationPill status={patient.status} />
+        {alert && <AlertPill alert={alert} />}
+      </View>
+      <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+        <DetailLine icon="map-pin">{programme.regions[patient.region]}</DetailLine>
+        {patient.phone ? <DetailLine icon="phone">{patient.phone}</DetailLine> : null}
+        <DetailLine icon="home">
+          {t('staff.patient.discharged', { date: formatDate(patient.discharge_date) })}
+        </DetailLine>
+        <DetailLine icon="clipboard">{t('staff.patient.diagnosed', diagnosis)}</DetailLine>
+      </View>
+      {role === 'specialist' && (
+        <Actions>
+          <Button
+            kind="secondary"
+            icon="sliders"
+            label={t('staff.thresholds.title')}
+            onPress={() => router.push(`/staff/thresholds/${patient.id}`)}
+          />
+          <Button
+            kind="secondary"
+            icon="user-check"
+            label={t('staff.patient.assign')}
+            onPress={() => setAssigning(true)}
+          />
+        </Actions>
+      )}
+      {isAssigning && <AssignDialog patient={patient} onClose={() => setAssigning(false)} />}
+    </Card>
+  );
+}
+
+export function PatientScreen(): ReactElement {
+  const { t } = useTranslation();
+  const address = useLocalSearchParams<{ id: string; tab?: string }>();
+  const tab = TABS.find((name) => name === address.tab) ?? 'vitals';
+  const { currentData, error, refetch } = usePatientQuery(address.id, KEPT_FRESH);
+  const isGone = isFailure(error) && error.status === 404;
+  return (
+    <Screen
+      title={currentData && !isGone ? patientTitle(currentData) : t('staff.patient.title')}
+      back="/staff/patients"
+      onRefresh={reloadPatients}
+      needsConnection
+    >
+      <Loaded query={{ data: currentData, error, refetch }}>
+        {(patient) => (
+          <>
+            <Facts patient={patient} />
+            <View role="tablist" aria-label={t('staff.patient.sections')} className="flex-row flex-wrap gap-2">
+              {TABS.map((name) => (
+                <Chip
+                  key={name}
+                  role="tab"
+                  label={t(`staff.patient.tabs.${name}`)}
+                  isChosen={name === tab}
+                  onPress={() => router.setParams({ tab: name })}
+                />
+              ))}
+            </View>
+            <View key={patient.id} role="tabpanel" aria-label={t(`staff.patient.tabs.${tab}`)} className="gap-3">
+              {PANELS[tab](patient)}
+            </View>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

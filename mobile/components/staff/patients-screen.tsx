@@ -1,0 +1,119 @@
+import type { Alert } from '@telehf/domain/alerts/schemas';
+import type { Dashboard, PatientSummary } from '@telehf/domain/patients/schemas';
+import { MINUTE } from '@telehf/domain/time';
+import { router } from 'expo-router';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Screen, SettingsButton, useIsDesk } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { HOME } from '@/lib/navigation';
+import { nextAlert } from '@/lib/staff/next-alert';
+import { type PatientList, usePatientList } from '@/lib/staff/use-patient-list';
+import { useDashboardQuery } from '@/store/endpoints/patients';
+import { useAccount, useNow } from '@/store/hooks';
+import { KEPT_FRESH } from '@/store/live-patients';
+
+import { ReviewPane } from './alert-review';
+import { Freshness } from './freshness';
+import { LatestHigh } from './latest-high';
+import { ListFilters } from './list-filters';
+import { RankedList } from './ranked-list';
+
+function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboard['counts'] }): ReactElement {
+  const { t } = useTranslation();
+  const count = counts.high + counts.low;
+  const first = nextAlert(list.query.data?.items ?? []);
+  return (
+    <View className="w-full max-w-[480px] flex-1 justify-center self-center p-4">
+      {count === 0 ? (
+        <EmptyState icon="check-circle" title={t('staff.review.done')} hint={t('staff.review.doneHint')} />
+      ) : (
+        <EmptyState icon="inbox" title={t('staff.review.waiting', { count })} hint={t('staff.review.waitingHint')}>
+          {first && <Button label={t('staff.review.start')} onPress={() => list.select(first)} />}
+        </EmptyState>
+      )}
+    </View>
+  );
+}
+
+/** The specialists' dashboard, and an assistant's "My patients". */
+export function PatientsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow(MINUTE);
+  const isDesk = useIsDesk();
+  const { role } = useAccount();
+  const monitors = role !== 'assistant';
+  const hasPane = isDesk && monitors;
+  const list = usePatientList();
+  const { region, assistant_id } = list.filters;
+  const { currentData: dashboard, error } = useDashboardQuery({ region, assistant_id }, KEPT_FRESH);
+  const [actions, setActions] = useState(0);
+  const selected = useRef(list.selectedAlertId);
+  useEffect(() => void (selected.current = list.selectedAlertId));
+
+  function openAlert(id: string): void {
+    if (hasPane) list.select(id);
+    else router.push(`/staff/alert/${id}`);
+  }
+
+  function openRow({ id, alerts: [alert] }: PatientSummary): void {
+    if (monitors && alert) openAlert(alert.id);
+    else router.push(`/staff/patient/${id}`);
+  }
+
+  async function openNext(alert: Alert): Promise<void> {
+    const listed = list.query.data?.items.map((patient) => patient.id) ?? [];
+    const { data } = await list.query.refetch();
+    setActions((count) => count + 1);
+    // The user may have chosen another in the meantime.
+    if (selected.current === alert.id) list.select(nextAlert(data?.items ?? [], { alert, listed }));
+  }
+
+  const freshness = <Freshness loadedAt={list.loadedAt} hasFailed={Boolean(list.query.error)} />;
+  const header = (
+    <View className="gap-3">
+      {!isDesk && freshness}
+      {monitors && <LatestHigh alerts={dashboard?.latest_high} error={error} now={now} onOpen={openAlert} />}
+      <ListFilters list={list} counts={dashboard?.counts} />
+    </View>
+  );
+  return (
+    <Screen
+      title={t(monitors ? 'staff.tabs.dashboard' : 'staff.tabs.patients')}
+      back={role === 'admin' ? HOME.admin : undefined}
+      action={
+        <View className="flex-row items-center gap-2">
+          {isDesk && freshness}
+          <SettingsButton />
+        </View>
+      }
+      column={hasPane ? 'full' : 'reading'}
+      needsConnection
+      isFixed
+    >
+      <View className="flex-1 flex-row">
+        <View className={hasPane ? 'w-[44%] max-w-[520px] border-r border-line' : 'flex-1'}>
+          {isDesk && <View className="px-4 pb-2 pt-3">{header}</View>}
+          <RankedList {...{ list, now, actions }} header={!isDesk && header} onOpen={openRow} />
+        </View>
+        {hasPane && (
+          <View className="flex-1">
+            {list.selectedAlertId ? (
+              <ReviewPane
+                key={list.selectedAlertId}
+                alertId={list.selectedAlertId}
+                onOpen={list.select}
+                onHandled={openNext}
+              />
+            ) : (
+              dashboard && <NothingSelected list={list} counts={dashboard.counts} />
+            )}
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}

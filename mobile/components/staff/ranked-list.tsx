@@ -1,0 +1,142 @@
+import type { PatientSummary } from '@telehf/domain/patients/schemas';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Actions } from '@/components/ui/card';
+import { useIsDesk } from '@/components/ui/screen';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { useHeldOrder } from '@/lib/staff/use-held-order';
+import type { PatientList } from '@/lib/staff/use-patient-list';
+import { useAccount } from '@/store/hooks';
+
+import { PatientRow } from './patient-row';
+
+const NO_ROWS: PatientSummary[] = [];
+
+function Pager({ list }: { list: PatientList }): ReactElement {
+  const { t } = useTranslation();
+  const next = list.query.data?.next;
+  return (
+    <Actions>
+      {!list.isFirstPage && (
+        <Button
+          kind="secondary"
+          className="grow"
+          icon="arrow-up"
+          label={t('staff.list.first')}
+          onPress={() => list.turnTo(undefined)}
+        />
+      )}
+      {next ? (
+        <Button
+          kind="secondary"
+          className="grow"
+          icon="arrow-right"
+          label={t('staff.list.next')}
+          onPress={() => list.turnTo(next)}
+        />
+      ) : null}
+    </Actions>
+  );
+}
+
+function NoPatients({ list }: { list: PatientList }): ReactElement {
+  const { t } = useTranslation();
+  if (!list.isNarrowed && list.isFirstPage)
+    return <EmptyState icon="users" title={t('staff.list.empty')} hint={t('staff.list.emptyHint')} />;
+  return (
+    <EmptyState icon="search" title={t('staff.list.noMatch')} hint={t('staff.list.noMatchHint')}>
+      <Button kind="secondary" label={t('staff.list.clear')} onPress={list.clear} />
+    </EmptyState>
+  );
+}
+
+interface RankedListProps {
+  list: PatientList;
+  now: number;
+  /** Counts the user's own actions, after which the order is theirs to expect. */
+  actions: number;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+  onOpen(patient: PatientSummary): void;
+}
+
+/** No row moves under a pointer or a finger, or on a phone while the list is scrolled. */
+export function RankedList({ list, now, actions, header, onOpen }: RankedListProps): ReactElement {
+  const { t } = useTranslation();
+  const isDesk = useIsDesk();
+  const showsVisit = useAccount().role === 'assistant';
+  const scroller = useRef<ScrollView>(null);
+  const [isPointedAt, setPointedAt] = useState(false);
+  const [isScrolled, setScrolled] = useState(false);
+  const [isRefreshing, setRefreshing] = useState(false);
+  const [releases, setReleases] = useState(0);
+  const { rows, isBehind } = useHeldOrder(
+    list.query.data?.items ?? NO_ROWS,
+    isPointedAt || (isScrolled && !isDesk),
+    [list.key, actions, releases].join(),
+  );
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [list.key]);
+
+  function release(): void {
+    setReleases(releases + 1);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function refresh(): void {
+    setRefreshing(true);
+    void list.query.refetch().then(() => setRefreshing(false));
+  }
+
+  const [hold, letGo] = [() => setPointedAt(true), () => setPointedAt(false)];
+  return (
+    <View className="flex-1">
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={`gap-3 px-4 pb-4 ${header ? 'pt-4' : 'pt-1'}`}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      >
+        {header}
+        <Loaded query={list.query}>
+          {() =>
+            rows.length === 0 ? (
+              <NoPatients list={list} />
+            ) : (
+              <View
+                role="list"
+                className="gap-2"
+                onPointerEnter={hold}
+                onPointerLeave={letGo}
+                onTouchStart={hold}
+                onTouchEnd={letGo}
+                onTouchCancel={letGo}
+              >
+                {rows.map(({ row, hasMoved }) => (
+                  <View key={row.id} role="listitem">
+                    <PatientRow
+                      {...{ now, hasMoved, showsVisit, onOpen }}
+                      patient={row}
+                      isDense={isDesk}
+                      isSelected={row.alerts.some((alert) => alert.id === list.selectedAlertId)}
+                    />
+                  </View>
+                ))}
+              </View>
+            )
+          }
+        </Loaded>
+        <Pager list={list} />
+      </ScrollView>
+      {isBehind && (
+        <View className="absolute bottom-4 self-center rounded-[12px] shadow-lg">
+          <Button icon="refresh-cw" label={t('staff.list.held')} onPress={release} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import type { VitalEntry } from '@telehf/domain/vitals/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, CardHeader, DetailLine } from '@/components/ui/card';
+import { type Look, Pill } from '@/components/ui/pill';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { ValueGrid } from '@/components/vitals/value-grid';
+import { formatDayAndTime } from '@/lib/format';
+import { valuesText } from '@/lib/staff/alert-texts';
+import { useEntriesInfiniteQuery } from '@/store/endpoints/patients';
+import { useNow } from '@/store/hooks';
+import { KEPT_FRESH } from '@/store/live-patients';
+
+import { Paged } from './paged';
+import { Figures, PatientTrends } from './patient-trends';
+
+const MARKERS = [
+  { marker: 'deleted', tone: 'danger', icon: 'trash-2' },
+  { marker: 'edited', tone: 'info', icon: 'edit-2' },
+  { marker: 'delivered_late', tone: 'warning', icon: 'upload-cloud' },
+  { marker: 'clock_adjusted', tone: 'warning', icon: 'clock' },
+] as const satisfies (Look & { marker: keyof VitalEntry })[];
+
+function MarkedEntry({ entry, now }: { entry: VitalEntry; now: number }): ReactElement {
+  const { t } = useTranslation();
+  const at = (instant: string): string => formatDayAndTime(instant, now);
+  return (
+    <Card>
+      <CardHeader
+        title={at(entry.measured_at)}
+        status={
+          <View className="shrink flex-row flex-wrap gap-2">
+            {MARKERS.filter(({ marker }) => entry[marker]).map(({ marker, ...look }) => (
+              <Pill key={marker} {...look} label={t(`staff.entry.${marker}`)} />
+            ))}
+          </View>
+        }
+      />
+      {entry.deleted ? (
+        <Text colour="muted" className="line-through">
+          {valuesText(entry)}
+        </Text>
+      ) : (
+        <ValueGrid values={entry} />
+      )}
+      {entry.delivered_late && (
+        <DetailLine icon="upload-cloud">{t('staff.entry.arrived', { time: at(entry.synced_at) })}</DetailLine>
+      )}
+      {entry.phone_measured_at ? (
+        <DetailLine icon="clock">{t('staff.entry.phoneTime', { time: at(entry.phone_measured_at) })}</DetailLine>
+      ) : null}
+      {entry.versions?.map((version, index) => (
+        <DetailLine
+          key={index}
+          icon={version.op === 'delete' ? 'trash-2' : version.op === 'update' ? 'edit-2' : 'file-text'}
+        >
+          {`${t(`staff.entry.versions.${version.op}`)} (${at(version.changed_at)})`}
+          {version.applied ? '' : `, ${t('staff.entry.notApplied')}`}
+          {version.op === 'delete' ? '' : `: ${valuesText(version)}`}
+        </DetailLine>
+      ))}
+    </Card>
+  );
+}
+
+export function VitalsTab({ patient }: { patient: PatientDetail }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useEntriesInfiniteQuery(patient.id, KEPT_FRESH);
+  return (
+    <Paged
+      query={query}
+      empty={<EmptyState icon="bar-chart-2" title={t('staff.list.noVitals')} hint={t('staff.patient.noVitalsHint')} />}
+    >
+      {(entries) => (
+        <>
+          <Figures patient={patient} />
+          <PatientTrends
+            patient={patient}
+            now={now}
+            triggers={patient.alerts.flatMap((alert) => alert.trigger ?? [])}
+          />
+          <Text variant="heading">{t('vitals.entries')}</Text>
+          {entries.map((entry) => (
+            <MarkedEntry key={entry.id} entry={entry} now={now} />
+          ))}
+        </>
+      )}
+    </Paged>
+  );
+}

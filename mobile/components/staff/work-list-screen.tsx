@@ -1,0 +1,126 @@
+import { commentBody, type Task } from '@telehf/domain/alerts/schemas';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Actions, Card, CardHeader, DetailLine } from '@/components/ui/card';
+import { Dialog } from '@/components/ui/dialog';
+import { FormField } from '@/components/ui/field';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Pill } from '@/components/ui/pill';
+import { Screen, SettingsButton } from '@/components/ui/screen';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
+import { isFailure } from '@/lib/api/client';
+import { showFailure, useSchemaForm } from '@/lib/forms';
+import { feel } from '@/lib/platform/haptics';
+import { patientTitle, reasonText, waitingText } from '@/lib/staff/alert-texts';
+import { useDraft } from '@/lib/staff/drafts';
+import { useCompleteTaskMutation, useTasksQuery } from '@/store/endpoints/alerts';
+import { useNow } from '@/store/hooks';
+
+import { ReadingChangePill, StatusPill } from './status-pills';
+
+function CompleteDialog({ task, onClose }: { task: Task; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useDraft(task.id);
+  const form = useSchemaForm(commentBody, { comment: draft });
+  const [complete] = useCompleteTaskMutation();
+
+  const submit = form.handleSubmit(async ({ comment }) => {
+    const { error } = await complete({ task, comment });
+    if (error) return void (isFailure(error) && showFailure(form, error));
+    setDraft('');
+    feel('saved');
+    toast(t('staff.tasks.completed'));
+    onClose();
+  });
+
+  return (
+    <Dialog title={t('staff.tasks.completeFor', { code: task.patient.code })} onClose={onClose}>
+      <Text colour="muted">{task.text}</Text>
+      <FormField
+        control={form.control}
+        name="comment"
+        label={t('staff.tasks.outcome')}
+        hint={task.alert ? t('staff.tasks.closesAlert') : undefined}
+        multiline
+        autoFocus
+        onChange={({ nativeEvent }) => setDraft(nativeEvent.text)}
+      />
+      <ErrorNotice text={form.formState.errors.root?.message} />
+      <Button label={t('staff.tasks.complete')} isBusy={form.formState.isSubmitting} onPress={submit} />
+      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+function TaskCard({ task, now, onComplete }: { task: Task; now: number; onComplete(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { alert, patient } = task;
+  return (
+    <Card>
+      <CardHeader
+        title={patientTitle(patient)}
+        subtitle={alert ? reasonText(alert) : undefined}
+        status={
+          alert ? (
+            <StatusPill status={alert.severity} />
+          ) : (
+            <Pill tone="info" icon="flag" label={t('staff.tasks.followUp')} />
+          )
+        }
+      />
+      <ReadingChangePill trigger={alert?.trigger ?? null} />
+      <Text className="rounded-[12px] bg-subtle p-3">{task.text}</Text>
+      <DetailLine icon="clock">{`${task.created_by.display_name} · ${waitingText(task.created_at, now)}`}</DetailLine>
+      <Actions>
+        <Button
+          kind="secondary"
+          className="grow"
+          icon="user"
+          label={t('staff.patient.open')}
+          onPress={() => router.push(`/staff/patient/${patient.id}`)}
+        />
+        <Button
+          kind="secondary"
+          className="grow"
+          icon="video"
+          label={t('staff.patient.schedule')}
+          onPress={() => router.push(`/staff/schedule/${patient.id}`)}
+        />
+        <Button
+          className="grow"
+          icon="check"
+          label={t('staff.tasks.complete')}
+          aria-label={t('staff.tasks.completeFor', { code: patient.code })}
+          onPress={onComplete}
+        />
+      </Actions>
+    </Card>
+  );
+}
+
+export function WorkListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useTasksQuery();
+  // Kept apart from the list, so that a task closed by somebody else does not take the typed text with it.
+  const [completing, setCompleting] = useState<Task>();
+  return (
+    <Screen title={t('staff.tabs.tasks')} action={<SettingsButton />} onRefresh={query.refetch} needsConnection>
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon="check-square" title={t('staff.tasks.empty')} hint={t('staff.tasks.emptyHint')} />
+          ) : (
+            items.map((task) => <TaskCard key={task.id} task={task} now={now} onComplete={() => setCompleting(task)} />)
+          )
+        }
+      </Loaded>
+      {completing && <CompleteDialog task={completing} onClose={() => setCompleting(undefined)} />}
+    </Screen>
+  );
+}

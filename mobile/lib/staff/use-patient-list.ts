@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { type PatientsQuery, patientsQuery, type PatientSummary } from '@telehf/domain/patients/schemas';
+import type { Page } from '@telehf/domain/wire';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { usePatientsQuery } from '@/store/endpoints/patients';
+import { KEPT_FRESH } from '@/store/live-patients';
+
+import { useDraft } from './drafts';
+
+const PAGE_SIZE = 25;
+const TYPING_PAUSE = 200;
+const placeInList = patientsQuery.pick({ region: true, assistant_id: true, urgency: true, cursor: true });
+
+export type Filters = Pick<PatientsQuery, 'region' | 'assistant_id' | 'urgency'>;
+type Address = Filters & { cursor?: string; alert?: string };
+
+export interface PatientList {
+  filters: Filters;
+  typed: string;
+  isNarrowed: boolean;
+  isFirstPage: boolean;
+  /** Differs for each search, filter and page. */
+  key: string;
+  query: { data?: Page<PatientSummary>; error?: unknown; refetch(): Promise<{ data?: Page<PatientSummary> }> };
+  loadedAt: number | undefined;
+  selectedAlertId: string | undefined;
+  filter(change: Filters): void;
+  search(typed: string): void;
+  clear(): void;
+  turnTo(cursor: string | undefined): void;
+  select(alertId: string | undefined): void;
+}
+
+/**
+ * The list as the address describes it, so that a reload or the lock returns to the same place.
+ * Only the search text stays out of it: a name must not end up in the browser's history.
+ */
+export function usePatientList(): PatientList {
+  const address = useLocalSearchParams<{ alert?: string }>();
+  const { setParams } = useNavigation<NativeStackNavigationProp<{ list: Address }>>();
+  const { cursor, ...filters } = placeInList.safeParse(address).data ?? {};
+  const [typed, setTyped] = useDraft('search');
+  const [q, setQ] = useState(typed);
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const request = { ...filters, cursor, q: q.trim() || undefined, limit: PAGE_SIZE };
+  const { currentData, error, refetch, fulfilledTimeStamp } = usePatientsQuery(request, KEPT_FRESH);
+  const filter = (change: Filters): void => setParams({ ...change, cursor: undefined });
+
+  return {
+    filters,
+    typed,
+    isNarrowed: Boolean(request.q) || Object.values(filters).some(Boolean),
+    isFirstPage: !cursor,
+    key: JSON.stringify(request),
+    query: { data: currentData, error, refetch },
+    loadedAt: fulfilledTimeStamp,
+    selectedAlertId: address.alert,
+    filter,
+    search(text) {
+      setTyped(text);
+      if (cursor) filter({});
+    },
+    clear() {
+      setTyped('');
+      filter({ region: undefined, assistant_id: undefined, urgency: undefined });
+    },
+    turnTo: (page) => setParams({ cursor: page }),
+    select: (alert) => setParams({ alert }),
+  };
+}
