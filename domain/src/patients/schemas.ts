@@ -15,7 +15,7 @@ export const URGENCIES = ['high', 'low', 'escalated'] as const;
 export type Urgency = (typeof URGENCIES)[number];
 
 /** An empty filter, as a form sends it, is no filter. */
-function filter<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema> | undefined> {
+function filter<Schema extends z.ZodType>(schema: Schema): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> {
   return z.preprocess((value) => value || undefined, schema.optional()).optional();
 }
 

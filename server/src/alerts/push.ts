@@ -14,12 +14,12 @@ export interface PushGateway {
 /** The local gateway logs, and reaches only an app that is open. A push service would be put in here. */
 export function pushGateway({ store, log }: Pick<Services, 'store' | 'log'>): PushGateway {
   return {
-    register(_token, userId) {
-      log.debug({ user: userId }, 'A device registered for push, which this gateway does not use');
+    register() {
+      log.debug('A device registered for push, which this gateway does not use');
       return Promise.resolve();
     },
     notify(userId, message) {
-      log.info({ user: userId, type: message.type }, 'Notified in the app');
+      log.info({ type: message.type }, 'Notified in the app');
       store.bus.publish(messageTo({ profiles: [userId] }, message));
       return Promise.resolve();
     },

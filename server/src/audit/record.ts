@@ -83,7 +83,7 @@ export function recordStaffRequests(app: App, { store, clock, log }: Services): 
       (error: Error) => {
         // No data leaves unrecorded. A write has already happened, though, and its answer must say so.
         if (isRead(request) && statusCode < 400) return next(error);
-        log.error({ err: error, route: request.routeOptions.url, actor: request.actor.id }, 'A request went unaudited');
+        log.error({ err: error, route: request.routeOptions.url }, 'A request went unaudited');
         next(null, payload);
       },
     );

@@ -1,0 +1,85 @@
+import { MINUTE } from '@telehf/domain/time';
+
+import { monitoring } from '../server/src/testing/monitoring';
+import { TEST_PASSWORD } from '../server/src/testing/programme';
+import { comment, review, rows } from './support/alerts';
+import { DESK, expect, signIn, test } from './support/fixtures';
+import { button, checkScreen, shown } from './support/screens';
+
+const lockScreen = (page) => page.getByRole('heading', { name: 'Locked' });
+
+async function openWithOwnClock(openApp, { userId }) {
+  const page = await openApp({ viewport: DESK });
+  await page.clock.install();
+  await page.reload();
+  await signIn(page, userId);
+  await expect(shown(page, /^Live$/)).toBeVisible();
+  return page;
+}
+
+async function unlock(page) {
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await button(page, 'Unlock').click();
+}
+
+test('15 idle minutes lock the app and end its token, and the password leads back to the same place', async ({
+  openApp,
+  programme,
+}) => {
+  const { patient, specialist } = programme;
+  await monitoring(programme).raise(patient, { spo2: 85 });
+  const page = await openWithOwnClock(openApp, specialist);
+  await page.getByRole('radio', { name: /^High/ }).click();
+  await rows(page).first().click();
+  await comment(page).fill('Half a thought');
+  const address = page.url();
+  const { token } = JSON.parse(await page.evaluate(() => sessionStorage.getItem('telehf.credentials')));
+
+  await page.clock.fastForward(13 * MINUTE);
+  await expect(review(page)).toBeVisible();
+  await page.clock.fastForward(2 * MINUTE);
+  await expect(lockScreen(page)).toBeVisible();
+  await expect.poll(async () => (await programme.callWith(token)('GET', '/patients')).status).toBe(401);
+  const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  for (const secret of [patient.userId, 'Half a thought', token])
+    expect((await page.content()) + stored).not.toContain(secret);
+  await checkScreen(page, 'locked');
+
+  await unlock(page);
+  await expect(comment(page)).toHaveValue('Half a thought');
+  await expect(page.getByRole('radio', { name: /^High/ })).toBeChecked();
+  expect(page.url()).toBe(address);
+});
+
+test('input keeps the app and the server’s session alive, and a reload does not', async ({ openApp, programme }) => {
+  const page = await openWithOwnClock(openApp, programme.assistant);
+  const remembered = () => page.evaluate(() => sessionStorage.getItem('telehf.last-input'));
+  for (let round = 1; round <= 3; round++) {
+    const before = await remembered();
+    await page.mouse.move(round, round);
+    const keptAlive = page.waitForResponse('**/auth/account');
+    await programme.clock.advance(10 * MINUTE);
+    await page.clock.fastForward(10 * MINUTE);
+    expect((await keptAlive).status()).toBe(200);
+    await expect.poll(remembered).not.toBe(before);
+  }
+
+  await page.reload();
+  await expect(rows(page)).toHaveCount(1);
+  await page.clock.fastForward(5 * MINUTE);
+  await expect(lockScreen(page)).toBeVisible();
+});
+
+test('the server locks by itself an app that has gone quiet', async ({ openAs, programme }) => {
+  const page = await openAs(programme.assistant);
+  await rows(page).first().click();
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await expect(shown(page, 'No alerts so far')).toBeVisible();
+  await programme.clock.advance(16 * MINUTE);
+  await expect(lockScreen(page)).toBeVisible();
+
+  await unlock(page);
+  await expect(shown(page, 'No alerts so far')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(rows(page)).toHaveCount(1);
+});
