@@ -59,6 +59,8 @@ test.for([
   ['articles.yaml', 'https://medlineplus', 'javascript://medlineplus', 'starts with https://'],
   ['articles.yaml', 'language: de', 'language: fr', 'language: Invalid option'],
   ['articles.yaml', 'id: home-monitoring', 'id: warning-signs', 'is used twice'],
+  ['disclaimer.yaml', 'version: 1', 'version: "1"', 'Must be a number, without quotes'],
+  ['disclaimer.yaml', 'version: 1', 'version:\u00A01', 'an ordinary space'],
   ['disclaimer.yaml', 'version: 1', 'version: 1.5', 'version: Invalid input'],
 ])('%s with "%s" as "%s" names the line and the cause', ([name, right, wrong, cause]) => {
   const text = shipped(name);

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { type Document, isMap, isNode, isScalar, isSeq, LineCounter, parseDocument, visit } from 'yaml';
+import { type Document, type ErrorCode, isMap, isNode, isScalar, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 import * as z from 'zod';
 
 type Path = readonly PropertyKey[];
@@ -18,9 +18,14 @@ interface Fault {
   cause: string;
 }
 
+const HINTS: Partial<Record<ErrorCode, string>> = {
+  BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put a text that holds a colon in quotes',
+  MULTILINE_IMPLICIT_KEY: 'Check the indentation, and put a colon and an ordinary space after the field’s name',
+};
+
 function readText(file: string): string {
   try {
-    return readFileSync(file, 'utf8');
+    return readFileSync(file, 'utf8').replace(/\r\n?/g, '\n');
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     throw new Error(`${file}: ${code === 'ENOENT' ? 'The file is missing' : `The file cannot be read (${code})`}`);
@@ -33,11 +38,7 @@ function syntaxFaults(text: string, document: Document): Fault[] {
 
   // One slip in YAML upsets all that follows it, so only the first is worth telling.
   const [slip] = [...document.errors, ...document.warnings];
-  if (slip) {
-    const isColon = slip.code === 'BLOCK_AS_IMPLICIT_KEY';
-    const hint = isColon ? '. Check the indentation, and put a text that holds a colon in quotes' : '';
-    return [{ offset: slip.pos[0], cause: slip.message + hint }];
-  }
+  if (slip) return [{ offset: slip.pos[0], cause: HINTS[slip.code] ?? slip.message }];
 
   const faults: Fault[] = [];
   visit(document, {
@@ -63,8 +64,9 @@ function offsetOf(document: Document, path: Path): number {
 
 function plainMessage(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.input === undefined || issue.input === null) return issue.path?.length ? 'Is missing' : 'The file is empty';
-  const isMistakenText = issue.code === 'invalid_type' && issue.expected === 'string';
-  return isMistakenText ? 'Must be text. Put it in quotes' : undefined;
+  if (issue.code !== 'invalid_type') return undefined;
+  if (issue.expected === 'string') return 'Must be text. Put it in quotes';
+  return issue.expected === 'number' ? 'Must be a number, without quotes' : undefined;
 }
 
 /** Reads a YAML file of the content folder. A faulty one throws, with a line of `file:line: cause` for each fault. */
