@@ -22,14 +22,15 @@ export const admin = defineTexts({
       },
       deactivate: {
         title: 'Deactivate {{name}}?',
-        message: 'They are signed out at once and cannot sign in again. This cannot be undone.',
+        message: 'They are signed out at once and cannot sign in again.',
       },
       endParticipation: {
         title: 'End the participation of {{name}}?',
         message:
-          'The patient is signed out at once, scheduled televisits are cancelled, and no new alerts are raised. The recorded data stays. This cannot be undone.',
+          'The patient is signed out at once, scheduled televisits are cancelled, and no new alerts are raised. The recorded data stays.',
       },
     },
+    irreversible: 'I understand that this cannot be undone',
     staffFirst: 'Add the care team first',
     staffFirstHint: 'To enrol a patient, the programme needs a specialist and a medical assistant.',
     add: { specialist: 'Add a specialist', assistant: 'Add a medical assistant' },
@@ -92,14 +93,15 @@ export const admin = defineTexts({
       },
       deactivate: {
         title: '{{name}} deaktivieren?',
-        message: 'Die Person wird sofort abgemeldet und kann sich nicht mehr anmelden. Das ist endgültig.',
+        message: 'Die Person wird sofort abgemeldet und kann sich nicht mehr anmelden.',
       },
       endParticipation: {
         title: 'Teilnahme von {{name}} beenden?',
         message:
-          'Die Person wird sofort abgemeldet, geplante Visiten werden abgesagt, und es entstehen keine neuen Alarme. Die erfassten Daten bleiben erhalten. Das ist endgültig.',
+          'Die Person wird sofort abgemeldet, geplante Visiten werden abgesagt, und es entstehen keine neuen Alarme. Die erfassten Daten bleiben erhalten.',
       },
     },
+    irreversible: 'Mir ist klar, dass das endgültig ist',
     staffFirst: 'Legen Sie zuerst das Team an',
     staffFirstHint: 'Zum Einschreiben braucht das Programm eine Fachärztin oder einen Facharzt und eine Assistenz.',
     add: { specialist: 'Fachärztin oder Facharzt anlegen', assistant: 'Assistenz anlegen' },

@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/text';
 
 function Credential({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View className="rounded-[12px] bg-subtle p-3">
+    // Takes the dialog's first focus, so that a second press of Enter does not dismiss it.
+    <View tabIndex={0} className="rounded-[12px] bg-subtle p-3">
       <Text variant="label" colour="muted">
         {label}
       </Text>

@@ -16,6 +16,7 @@ import { deactivateAccount, resetPassword } from '@/store/administration';
 import { useAccount } from '@/store/hooks';
 
 import { AccessDialog } from './access-dialog';
+import { DeactivationCheck } from './deactivation-check';
 
 type Action = 'reset' | 'deactivate';
 
@@ -52,19 +53,12 @@ export function AccountDialog({ account, onClose }: { account: ListedAccount; on
       </Dialog>
     );
   }
-  if (step) {
-    const check = step === 'deactivate' && role === 'patient' ? 'endParticipation' : step;
+  const check = step && { onConfirm: () => run(step), onCancel: () => setStep(undefined) };
+  if (check && step === 'deactivate') return <DeactivationCheck account={account} {...check} />;
+  if (check)
     return (
-      <Confirm
-        title={t(`admin.checks.${check}.title`, { name })}
-        message={t(`admin.checks.${check}.message`)}
-        confirm={t(`admin.${step}`)}
-        isDestructive={step === 'deactivate'}
-        onConfirm={() => run(step)}
-        onCancel={() => setStep(undefined)}
-      />
+      <Confirm {...t('admin.checks.reset', { returnObjects: true, name })} confirm={t('admin.reset')} {...check} />
     );
-  }
   return (
     <Dialog title={name} onClose={onClose}>
       <DetailLine icon="user">{`${t(`common.roles.${role}`)} · ${user_id}`}</DetailLine>

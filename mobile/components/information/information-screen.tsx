@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
-import { CardHeader, DetailLine, PressableCard } from '@/components/ui/card';
+import { CardHeader, PressableCard } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
@@ -25,7 +25,9 @@ function ArticleCard({ article: { id, title, summary, url } }: { article: Articl
     <PressableCard className="gap-2" onPress={open}>
       <CardHeader icon="book-open" tone="info" title={title} />
       <Text>{summary}</Text>
-      <DetailLine icon="external-link">{new URL(url).hostname.replace(/^www\./, '')}</DetailLine>
+      <Text variant="small" colour="link">
+        {new URL(url).hostname.replace(/^www\./, '')}
+      </Text>
     </PressableCard>
   );
 }

@@ -21,6 +21,7 @@ interface QuestionInputProps {
   question: Question;
   /** For a number, the text as typed. */
   given: Answer | undefined;
+  /** Shown for a number only. Below a long list of options it would be out of sight. */
   error: string | undefined;
   onChange(given: Answer): void;
   onEnter(): void;
@@ -28,13 +29,14 @@ interface QuestionInputProps {
 
 export function QuestionInput({ question, given, error, onChange, onEnter }: QuestionInputProps): ReactElement {
   const { t } = useTranslation();
-  const labelled = { label: question.text, isLabelHidden: true, error };
+  const labelled = { label: question.text, isLabelHidden: true };
   if (question.type !== 'number') {
     return <Choice {...labelled} isRow options={optionsOf(question)} value={given} onChange={onChange} />;
   }
   return (
     <Field
       {...labelled}
+      error={error}
       isValue
       autoFocus
       autoComplete="off"

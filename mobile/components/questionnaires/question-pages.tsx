@@ -66,6 +66,7 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
   const footer = (
     <>
       <ErrorNotice text={hasFailed ? errorText({ error: 'not_saved' }) : undefined} />
+      <ErrorNotice text={question.type === 'number' ? undefined : problem} />
       <Actions>
         {page > 0 && (
           <Button

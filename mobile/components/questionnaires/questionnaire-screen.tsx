@@ -52,9 +52,9 @@ export function QuestionnaireScreen(): ReactElement {
     router.dismissTo('/today');
   }
 
-  if (held) return <QuestionPages due={held} onSubmitted={finish} />;
   const response = responses.find((made) => isSameDue(made, asked));
   if (response) return <LockedResponse response={response} now={now} />;
+  if (held) return <QuestionPages due={held} onSubmitted={finish} />;
   return (
     <Screen title={t('questionnaires.one')} back="/today">
       <Loaded query={{ ...source, refetch: sync }}>
