@@ -107,6 +107,7 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
         name="comment"
         label={t('staff.review.comment')}
         placeholder={t('staff.review.commentHint')}
+        isLabelHidden={isDesk}
         autoComplete="off"
         autoFocus={isDesk}
         multiline={!isDesk}

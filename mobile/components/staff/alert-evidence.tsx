@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Card, CardHeader, DetailLine } from '@/components/ui/card';
+import { Card, CardHeader, DetailLine, PressableCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatDate, formatDayAndTime } from '@/lib/format';
-import { limitText, MEASURE_OF, triggerText, valuesText, waitingText } from '@/lib/staff/alert-texts';
+import { limitText, MEASURE_OF, reasonText, triggerText, valuesText, waitingText } from '@/lib/staff/alert-texts';
 
-import { AlertCard } from './alert-card';
 import { Figures, PatientTrends } from './patient-trends';
 import { AlertPill, ReadingChangePill, StatusPill } from './status-pills';
 
@@ -126,9 +125,19 @@ export function AlertEvidence({ alert, patient, now, onOpen }: AlertEvidenceProp
   return (
     <>
       <Triggers alert={alert} now={now} />
-      {others.length > 0 && <Text variant="heading">{t('staff.review.others')}</Text>}
       {others.map((other) => (
-        <AlertCard key={other.id} alert={other} now={now} onOpen={onOpen} />
+        <PressableCard
+          key={other.id}
+          className="flex-row flex-wrap content-center items-center justify-between gap-x-3 !py-1"
+          onPress={() => onOpen(other.id)}
+        >
+          <Text variant="small" colour="muted">
+            {t('staff.review.also')} <Text variant="label">{reasonText(other)}</Text>
+          </Text>
+          <View>
+            <AlertPill alert={other} />
+          </View>
+        </PressableCard>
       ))}
       <Figures patient={patient} />
       <PatientTrends patient={patient} now={now} firstMeasure={MEASURE_OF[alert.kind]} triggers={alert.triggers} />

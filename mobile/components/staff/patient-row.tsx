@@ -8,6 +8,7 @@ import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { formatDay, formatDayAndTime } from '@/lib/format';
 import { patientTitle, reasonText, valuesText, waitingText } from '@/lib/staff/alert-texts';
+import { measureText } from '@/lib/vitals/measures';
 
 import { Sparkline } from './sparkline';
 import { AlertPill, ParticipationPill } from './status-pills';
@@ -65,10 +66,12 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="small" colour="muted" {...line}>
-            {entry ? t('staff.list.lastVitals', { time: formatDay(entry.measured_at, now) }) : t('staff.list.noVitals')}
+            {entry
+              ? `${t('staff.list.lastVitals', { time: formatDay(entry.measured_at, now) })} · ${measureText('wellbeing', entry)}`
+              : t('staff.list.noVitals')}
           </Text>
           <Text variant="small" {...line}>
-            {entry ? valuesText(entry) : '–'}
+            {entry ? valuesText(entry, { withWellbeing: false }) : '\u00A0'}
           </Text>
         </View>
         <Sparkline weights={patient.recent_weights} now={now} />

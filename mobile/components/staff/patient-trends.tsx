@@ -25,11 +25,15 @@ export function Figures({ patient: { weight_change_kg, last_entry } }: { patient
   return (
     <View className="flex-row flex-wrap gap-2">
       {figures.map(({ label, value }) => (
-        <View key={label} accessible className="max-w-full grow rounded-[12px] bg-subtle px-3 py-2">
+        <View
+          key={label}
+          accessible
+          className="max-w-full grow flex-row flex-wrap items-center justify-between gap-x-2 rounded-[12px] bg-subtle px-2.5 py-2"
+        >
           <Text variant="small" colour="muted">
             {label}
           </Text>
-          <Text variant="strong" colour={value ? 'ink' : 'muted'}>
+          <Text variant="label" colour={value ? 'ink' : 'muted'}>
             {value ?? t('staff.figures.unknown')}
           </Text>
         </View>

@@ -25,11 +25,16 @@ import { RankedList } from './ranked-list';
 function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboard['counts'] }): ReactElement {
   const { t } = useTranslation();
   const count = counts.high + counts.low;
+  const isFiltered = Boolean(list.filters.region ?? list.filters.assistant_id);
   const first = nextAlert(list.query.data?.items ?? []);
   return (
     <View className="w-full max-w-[480px] flex-1 justify-center self-center p-4">
       {count === 0 ? (
-        <EmptyState icon="check-circle" title={t('staff.review.done')} hint={t('staff.review.doneHint')} />
+        <EmptyState
+          icon="check-circle"
+          title={t(isFiltered ? 'staff.review.doneFiltered' : 'staff.review.done')}
+          hint={t('staff.review.doneHint')}
+        />
       ) : (
         <EmptyState icon="inbox" title={t('staff.review.waiting', { count })} hint={t('staff.review.waitingHint')}>
           {first && <Button label={t('staff.review.start')} onPress={() => list.select(first)} />}

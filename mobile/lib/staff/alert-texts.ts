@@ -67,13 +67,13 @@ export function reasonText({ kind, trigger }: AlertSummary): string {
 }
 
 /** An entry in one line: "82.1 kg · 120/75 · 70 /min · 97 % · Good". */
-export function valuesText(values: VitalValues): string {
+export function valuesText(values: VitalValues, { withWellbeing = true } = {}): string {
   return [
     measureWithUnit('weight', values),
     measureText('pressure', values),
     measureWithUnit('pulse', values),
     values.spo2 !== null && measureWithUnit('spo2', values),
-    measureText('wellbeing', values),
+    withWellbeing && measureText('wellbeing', values),
   ]
     .filter(Boolean)
     .join(' · ');
