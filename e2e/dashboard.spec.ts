@@ -51,7 +51,7 @@ test('a specialist clears the alerts with two keys each, the high ones first', a
   await expect(review(page)).toContainText(/Weight, 7 days\+1\.9\skgWeight, 28 days\+2\.2\skgWellbeingBad/);
   await checkScreen(page, 'dashboard-review');
 
-  for (const reason of [/^\+2\.4\skg/, /^SpO₂ 87/, /^Systolic 168/, /^Pulse 118/]) {
+  for (const reason of [/^\+2\.4\skg/, /^SpO₂ 87/, /^Pulse 118/, /^Systolic 168/]) {
     await expect(review(page).getByText(reason).first()).toBeVisible();
     await expect(comment(page)).toHaveValue('');
     await expect(comment(page)).toBeFocused();
