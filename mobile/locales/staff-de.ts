@@ -33,6 +33,7 @@ export const staffInGerman = {
     noAlerts: 'Keine offenen Alarme',
     noVitals: 'Noch keine Werte',
     lastVitals: 'Letzte Werte: {{time}}',
+    lastEntry: 'Zuletzt: {{day}} · Befinden {{feeling}}',
     nextVisit: 'Nächste Visite: {{time}}',
     noVisit: 'Keine Visite geplant',
     noMatch: 'Niemand gefunden',

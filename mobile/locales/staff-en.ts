@@ -33,6 +33,7 @@ export const staffInEnglish = {
     noAlerts: 'No open alerts',
     noVitals: 'No vitals yet',
     lastVitals: 'Last vitals: {{time}}',
+    lastEntry: 'Last vitals: {{day}} · feels {{feeling}}',
     nextVisit: 'Next visit: {{time}}',
     noVisit: 'No visit planned',
     noMatch: 'No patients found',

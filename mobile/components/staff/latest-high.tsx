@@ -26,7 +26,7 @@ export function LatestHigh({ alerts, error, now, onOpen }: LatestHighProps): Rea
       <Text variant="label" colour="muted">
         {title}
       </Text>
-      {alerts?.length && !error ? (
+      {alerts?.length ? (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2">
           {alerts.map((alert) => (
             <Touchable

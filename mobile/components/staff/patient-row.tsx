@@ -67,7 +67,10 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
         <View className="flex-1">
           <Text variant="small" colour="muted" {...line}>
             {entry
-              ? `${t('staff.list.lastVitals', { time: formatDay(entry.measured_at, now) })} · ${measureText('wellbeing', entry)}`
+              ? t('staff.list.lastEntry', {
+                  day: formatDay(entry.measured_at, now),
+                  feeling: measureText('wellbeing', entry)?.toLowerCase(),
+                })
               : t('staff.list.noVitals')}
           </Text>
           <Text variant="small" {...line}>

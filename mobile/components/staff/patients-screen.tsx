@@ -13,7 +13,7 @@ import { HOME } from '@/lib/navigation';
 import { nextAlert } from '@/lib/staff/next-alert';
 import { type PatientList, usePatientList } from '@/lib/staff/use-patient-list';
 import { useDashboardQuery } from '@/store/endpoints/patients';
-import { useAccount, useNow } from '@/store/hooks';
+import { useAccount, useAppSelector, useNow } from '@/store/hooks';
 import { KEPT_FRESH } from '@/store/live-patients';
 
 import { ReviewPane } from './alert-review';
@@ -55,6 +55,8 @@ export function PatientsScreen(): ReactElement {
   const list = usePatientList();
   const { region, assistant_id } = list.filters;
   const { currentData: dashboard, error } = useDashboardQuery({ region, assistant_id }, KEPT_FRESH);
+  const isConnected = useAppSelector(({ connection }) => connection.isLive && connection.isOnline);
+  const isLive = isConnected && !error && !list.query.error;
   const [actions, setActions] = useState(0);
   const selected = useRef(list.selectedAlertId);
   useEffect(() => void (selected.current = list.selectedAlertId));
@@ -77,7 +79,7 @@ export function PatientsScreen(): ReactElement {
     if (selected.current === alert.id) list.select(nextAlert(data?.items ?? [], { alert, listed }));
   }
 
-  const freshness = <Freshness loadedAt={list.loadedAt} hasFailed={Boolean(list.query.error)} />;
+  const freshness = <Freshness loadedAt={list.loadedAt} isLive={isLive} />;
   const header = (
     <View className="gap-3">
       {!isDesk && freshness}
@@ -114,7 +116,7 @@ export function PatientsScreen(): ReactElement {
                 onHandled={openNext}
               />
             ) : (
-              dashboard && <NothingSelected list={list} counts={dashboard.counts} />
+              dashboard && isLive && <NothingSelected list={list} counts={dashboard.counts} />
             )}
           </View>
         )}

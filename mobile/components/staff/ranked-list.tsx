@@ -92,7 +92,14 @@ export function RankedList({ list, now, actions, header, onOpen }: RankedListPro
 
   const [hold, letGo] = [() => setPointedAt(true), () => setPointedAt(false)];
   return (
-    <View className="flex-1">
+    <View
+      className="flex-1"
+      onPointerEnter={hold}
+      onPointerLeave={letGo}
+      onTouchStart={hold}
+      onTouchEnd={letGo}
+      onTouchCancel={letGo}
+    >
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
@@ -107,15 +114,7 @@ export function RankedList({ list, now, actions, header, onOpen }: RankedListPro
             rows.length === 0 ? (
               <NoPatients list={list} />
             ) : (
-              <View
-                role="list"
-                className="gap-2"
-                onPointerEnter={hold}
-                onPointerLeave={letGo}
-                onTouchStart={hold}
-                onTouchEnd={letGo}
-                onTouchCancel={letGo}
-              >
+              <View role="list" className="gap-2">
                 {rows.map(({ row, hasMoved }) => (
                   <View key={row.id} role="listitem">
                     <PatientRow

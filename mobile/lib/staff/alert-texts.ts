@@ -76,5 +76,5 @@ export function valuesText(values: VitalValues, { withWellbeing = true } = {}): 
     withWellbeing && measureText('wellbeing', values),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\u00A0· ');
 }

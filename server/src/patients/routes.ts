@@ -1,3 +1,5 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+
 import { STAFF_ROLES } from '@telehf/domain/accounts/roles';
 import { staffMember, staffQuery } from '@telehf/domain/patients/people';
 import {
@@ -24,10 +26,18 @@ import { listThresholdChanges, setThresholds } from './thresholds';
 const STAFF = { roles: STAFF_ROLES };
 const SPECIALISTS = { roles: ['specialist'] } as const;
 
+/** An alert makes every dashboard reload at once. Let in one at a time, they cannot hold up the next reading. */
+function oneAtATime(): () => Promise<void> {
+  let lastTurn = Promise.resolve();
+  return () => (lastTurn = lastTurn.then(() => nextLoopTurn()));
+}
+
 export function registerPatients(app: App, { store, clock }: Services): void {
+  const preHandler = oneAtATime();
+
   app.get(
     '/patients',
-    { config: STAFF, schema: { querystring: patientsQuery, response: { 200: pageOf(patientSummary) } } },
+    { config: STAFF, preHandler, schema: { querystring: patientsQuery, response: { 200: pageOf(patientSummary) } } },
     async ({ actor, query }) => {
       const { items, next } = await rankPatients(store.db, actor, query);
       notePatients(
@@ -40,7 +50,7 @@ export function registerPatients(app: App, { store, clock }: Services): void {
 
   app.get(
     '/dashboard',
-    { config: STAFF, schema: { querystring: dashboardQuery, response: { 200: dashboard } } },
+    { config: STAFF, preHandler, schema: { querystring: dashboardQuery, response: { 200: dashboard } } },
     ({ actor, query }) => describeDashboard(store.db, actor, query),
   );
 

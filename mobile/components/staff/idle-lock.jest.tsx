@@ -1,0 +1,52 @@
+import { MINUTE } from '@telehf/domain/time';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { usePathname } from 'expo-router';
+import { AppState, Text } from 'react-native';
+
+import { lockSession, refreshAccount } from '@/store/session';
+
+import { IdleLock } from './idle-lock';
+
+jest.mock('expo-router', () => ({ usePathname: jest.fn() }));
+jest.mock('@/store/hooks', () => ({ useAccount: () => ({ session_expires_at: '2027-04-09T09:00:00Z' }) }));
+jest.mock('@/store/session', () => ({ lockSession: jest.fn(), refreshAccount: jest.fn() }));
+
+const pass = (duration: number) => act(() => jest.advanceTimersByTime(duration));
+
+function open(path: string) {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+  jest.mocked(usePathname).mockReturnValue(path);
+  render(
+    <IdleLock>
+      <Text>Patients</Text>
+    </IdleLock>,
+  );
+}
+
+afterEach(() => jest.useRealTimers());
+
+test.each(['touchStart', 'change'])('a %s anywhere starts the 15 minutes again', (event) => {
+  open('/staff/patients');
+  pass(14 * MINUTE);
+  fireEvent(screen.getByText('Patients'), event);
+  pass(14 * MINUTE);
+  expect(lockSession).not.toHaveBeenCalled();
+  expect(refreshAccount).toHaveBeenCalledTimes(1);
+  pass(MINUTE);
+  expect(lockSession).toHaveBeenCalled();
+});
+
+test('it locks on returning from the background, where no timer ran', () => {
+  open('/staff/patients');
+  jest.setSystemTime(Date.now() + 20 * MINUTE);
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('active');
+  expect(lockSession).toHaveBeenCalled();
+});
+
+test('a call is never idle, and keeps the session alive', () => {
+  open('/call/1');
+  pass(40 * MINUTE);
+  expect(lockSession).not.toHaveBeenCalled();
+  expect(refreshAccount).toHaveBeenCalledTimes(40);
+});
