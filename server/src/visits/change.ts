@@ -1,0 +1,84 @@
+import type { VisitState } from '@telehf/domain/visits/messages';
+import { PARTIES, type Party, REFUSALS, step, type VisitEvent, type VisitFacts } from '@telehf/domain/visits/states';
+
+import type { Db, Tx } from '../db/store';
+import type { PatientRow } from '../db/tables/patients';
+import type { SeatRow, VisitRow } from '../db/tables/visits';
+import type { Actor } from '../http/actor';
+import { conflict, notFound } from '../http/errors';
+import { announceChange, lockPatient, visibleTo } from '../patients/access';
+import { messageTo } from '../realtime/bus';
+
+/** A visit as read under its patient's lock. */
+export interface LockedVisit {
+  visit: VisitRow;
+  patient: PatientRow;
+}
+
+export function factsOfRow(row: VisitRow): VisitFacts {
+  return {
+    status: row.status,
+    startsAt: row.starts_at,
+    joined: PARTIES.filter((party) => row[`${party}_joined_at`] !== null),
+    hasNote: row.noted_at !== null,
+  };
+}
+
+/** Someone else's visit looks like one that does not exist. Timers pass no actor. */
+export function requireVisit(db: Db, id: string, actor?: Actor): Promise<VisitRow> {
+  let query = db
+    .selectFrom('televisits')
+    .innerJoin('patients', 'patients.id', 'televisits.patient_id')
+    .selectAll('televisits')
+    .where('televisits.id', '=', id);
+  if (actor) query = query.where(visibleTo(actor));
+  return query.executeTakeFirstOrThrow(() => notFound('visit'));
+}
+
+export async function lockVisit(tx: Tx, id: string, actor?: Actor): Promise<LockedVisit> {
+  const patient = await lockPatient(tx, (await requireVisit(tx.db, id, actor)).patient_id, actor);
+  // Read again, since it may have changed while the lock was awaited.
+  return { patient, visit: await requireVisit(tx.db, id) };
+}
+
+export function seatsOf(db: Db, visitId: string): Promise<SeatRow[]> {
+  return db.selectFrom('visit_seats').selectAll().where('visit_id', '=', visitId).execute();
+}
+
+/** The status that `event` leads to, or a 409 that says why it leads nowhere. */
+export function statusAfter(visit: VisitRow, event: VisitEvent, now: number): VisitRow['status'] {
+  const { status, refusal } = step(factsOfRow(visit), event, now);
+  if (refusal) throw conflict(refusal, REFUSALS[refusal]);
+  return status;
+}
+
+export function stateOf({ id, status, revision }: VisitRow, seats: SeatRow[] = [], arrived?: Party): VisitState {
+  const stays = Object.fromEntries(seats.map((seat) => [seat.party, seat.stay_id]));
+  return { type: 'visit.state', visit_id: id, status, revision, stays, ...(arrived && { arrived }) };
+}
+
+/** Stores a change to a visit or its seats. Only a live visit keeps any seats. */
+export async function saveVisit({ db }: Tx, visit: VisitRow, changes: Partial<VisitRow>): Promise<VisitRow> {
+  const revised = { ...changes, revision: visit.revision + 1 };
+  await db.updateTable('televisits').set(revised).where('id', '=', visit.id).execute();
+  const saved = { ...visit, ...revised };
+  if (saved.status !== 'live') await db.deleteFrom('visit_seats').where('visit_id', '=', visit.id).execute();
+  return saved;
+}
+
+export function tellParties(tx: Tx, patient: PatientRow, state: VisitState, assistantId = patient.assistant_id): void {
+  tx.announce(messageTo({ profiles: [patient.profile_id, assistantId] }, state));
+}
+
+/** Ends a visit by `event`, and tells everyone concerned. */
+export async function endVisit(
+  tx: Tx,
+  { visit, patient }: LockedVisit,
+  event: Exclude<VisitEvent, { type: 'join' }>,
+  now: number,
+  changes: Partial<VisitRow> = {},
+): Promise<void> {
+  const saved = await saveVisit(tx, visit, { ...changes, status: statusAfter(visit, event, now) });
+  tellParties(tx, patient, stateOf(saved));
+  announceChange(tx, patient);
+}
