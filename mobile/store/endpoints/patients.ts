@@ -16,7 +16,10 @@ import { api } from '../api';
 
 const TREND_DAYS = 90;
 
-export const BY_CURSOR = { initialPageParam: null, getNextPageParam: (page: Page<unknown>) => page.next };
+export const BY_CURSOR = {
+  initialPageParam: null,
+  getNextPageParam: (page: Page<unknown>): string | null => page.next,
+};
 
 type PatientTag = { type: 'Patients'; id: string };
 
