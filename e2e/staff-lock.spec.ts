@@ -1,4 +1,4 @@
-import { MINUTE } from '@telehf/domain/time';
+import { MINUTE, toInstant } from '@telehf/domain/time';
 
 import { monitoring } from '../server/src/testing/monitoring';
 import { TEST_PASSWORD } from '../server/src/testing/programme';
@@ -82,4 +82,22 @@ test('the server locks by itself an app that has gone quiet', async ({ openAs, p
   await expect(shown(page, 'No alerts so far')).toBeVisible();
   await button(page, 'Back').click();
   await expect(rows(page)).toHaveCount(1);
+});
+
+test('a call is not idle, also after a reload', async ({ openApp, programme }) => {
+  const { assistant, patient, clock } = programme;
+  const slot = { patient_id: patient.patientId, starts_at: toInstant(clock.now()), duration_min: 60 };
+  const { body: visit } = await assistant.call('POST', '/televisits', slot);
+  const page = await openWithOwnClock(openApp, assistant);
+
+  for (const open of [() => page.goto(`call/${visit.id}`), () => page.reload()]) {
+    await Promise.all([page.waitForResponse('**/auth/account'), open()]);
+    await page.clock.fastForward(20 * MINUTE);
+    const now = await page.evaluate(() => Date.now());
+    const lastActive = async () =>
+      Number((await page.evaluate(() => sessionStorage.getItem('telehf.last-input')))?.split(' ')[1]);
+    await expect.poll(lastActive).toBeGreaterThan(now - MINUTE);
+    await expect(lockScreen(page)).toHaveCount(0);
+    await expect(page).toHaveURL(/\/call\//);
+  }
 });

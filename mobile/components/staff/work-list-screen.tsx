@@ -40,7 +40,7 @@ function CompleteDialog({ task, onClose }: { task: Task; onClose(): void }): Rea
 
   return (
     <Dialog title={t('staff.tasks.completeFor', { code: task.patient.code })} onClose={onClose}>
-      <Text colour="muted">{task.text}</Text>
+      {task.text ? <Text colour="muted">{task.text}</Text> : null}
       <FormField
         control={form.control}
         name="comment"
@@ -74,7 +74,7 @@ function TaskCard({ task, now, onComplete }: { task: Task; now: number; onComple
         }
       />
       <ReadingChangePill trigger={alert?.trigger ?? null} />
-      <Text className="rounded-[12px] bg-subtle p-3">{task.text}</Text>
+      {task.text ? <Text className="rounded-[12px] bg-subtle p-3">{task.text}</Text> : null}
       <DetailLine icon="clock">{`${task.created_by.display_name} · ${waitingText(task.created_at, now)}`}</DetailLine>
       <Actions>
         <Button

@@ -35,7 +35,7 @@ export async function actOnAlert(
   const isEscalation = action === 'escalate';
   const { patient_id } = await requireAlert(tx.db, alertId, actor);
   const patient = isEscalation
-    ? await lockAndAssign(tx, actor, patient_id, assistant_id, moment.now)
+    ? await lockAndAssign(tx, actor, patient_id, assistant_id)
     : await lockPatient(tx, patient_id, actor);
 
   // Read again under the lock: a colleague or a reading may have been first.

@@ -82,7 +82,7 @@ test.for(guardedRoutes)('%s', async (route, { programme }) => {
     const outcome = answer.statusCode < 300 ? 'done' : answer.json().error;
     expect(outcome, `${caller.name}: ${answer.body}`).toBe(expectedOutcome(rule, caller));
 
-    const isShown = answer.body.includes(attempt.marker ?? patient.patientId);
+    const isShown = answer.body.includes(patient.patientId);
     if (caller.isStranger) expect(isShown, `what ${caller.name} sees`).toBe(false);
     if (caller.isStranger || outcome !== 'done') continue;
     if (rule.scope === 'list') expect(isShown, `what ${caller.name} sees`).toBe(true);
@@ -98,9 +98,13 @@ test.for(Object.keys(SOCKET_RULES))('the socket event %s', async (type, { progra
   for (const caller of CALLERS) {
     const scene = await setScene(programme, rule, caller);
     const socket = await openSocket(programme.app, scene.caller.token);
-    for (const message of [...(scene.attempt.before ?? []), { type, ...scene.attempt.body }]) socket.send(message);
+    if (scene.attempt.before) socket.send(scene.attempt.before);
     await socket.settle();
-    const outcome = socket.inbox.findLast((message) => message.type === 'error')?.error ?? 'done';
+    socket.inbox.length = 0;
+
+    socket.send({ type, ...scene.attempt.body });
+    await socket.settle();
+    const outcome = socket.inbox.find((message) => message.type === 'error')?.error ?? 'done';
     expect(outcome, caller.name).toBe(expectedOutcome(rule, caller));
   }
 });

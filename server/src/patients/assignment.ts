@@ -15,14 +15,13 @@ export async function lockAndAssign(
   actor: Actor,
   patientId: string,
   assistantId: string | null | undefined,
-  now: number,
 ): Promise<PatientRow> {
   const { assistant_id: presentId } = await requirePatient(tx.db, patientId, actor);
   await requireActiveStaff(tx, assistantId ?? presentId, 'assistant', 'assistant_id');
   const before = await lockPatient(tx, patientId, actor);
   if (!assistantId || assistantId === before.assistant_id) return before;
 
-  await moveVisits(tx, before, assistantId, now);
+  await moveVisits(tx, before, assistantId);
   await tx.db.updateTable('patients').set({ assistant_id: assistantId }).where('id', '=', patientId).execute();
   const after = { ...before, assistant_id: assistantId };
   announceChange(tx, after);

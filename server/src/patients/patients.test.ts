@@ -144,17 +144,21 @@ test('impossible limits are refused by name', async ({ programme: { patient, spe
   expect((await put(undefined)).status).toBe(422);
 });
 
-test('a reassignment moves the tasks, ends the old access and tells both assistants', async ({ programme }) => {
+test('a reassignment moves tasks and visits, ends the old access and tells both assistants', async ({ programme }) => {
   const { raise, act } = monitoring(programme);
   const { app, patient, specialist, assistant } = programme;
   const colleague = await programme.addStaff('assistant');
   await act(await raise(patient, { spo2: 85 }), 'escalate');
+  const starts_at = '2027-03-11T09:00:00.000Z';
+  await assistant.call('POST', '/televisits', { patient_id: patient.patientId, starts_at, duration_min: 15 });
   const [before, after] = [await openSocket(app, assistant.token), await openSocket(app, colleague.token)];
 
   await specialist.call('PUT', `/patients/${patient.patientId}/assistant`, { assistant_id: colleague.id });
   await Promise.all([before.next('patient.changed'), after.next('patient.changed')]);
   expect((await assistant.call('GET', `/patients/${patient.patientId}`)).status).toBe(404);
   expect((await colleague.call('GET', '/tasks')).body.items).toHaveLength(1);
+  expect((await colleague.call('GET', '/televisits')).body.items).toMatchObject([{ assistant_id: colleague.id }]);
+  expect((await colleague.call('GET', '/patients')).body.items).toMatchObject([{ next_visit_at: starts_at }]);
 
   await raise(patient, { pulse: 130 });
   await after.next('alert.new');

@@ -84,7 +84,7 @@ export function registerPatients(app: App, { store, clock }: Services): void {
     '/patients/:id/assistant',
     { config: SPECIALISTS, schema: { params: idParams, body: assignmentBody, response: { 200: done } } },
     async ({ actor, params, body }) => {
-      await store.write((tx) => lockAndAssign(tx, actor, params.id, body.assistant_id, clock.now()));
+      await store.write((tx) => lockAndAssign(tx, actor, params.id, body.assistant_id));
       return { ok: true as const };
     },
   );

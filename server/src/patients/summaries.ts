@@ -1,7 +1,7 @@
 import { rankOf } from '@telehf/domain/alerts/ranking';
 import { type PatientDetail, type PatientSummary, SPARKLINE_DAYS } from '@telehf/domain/patients/schemas';
 import { WEIGHT_CHANGE_TOLERANCE, weightChange } from '@telehf/domain/patients/weight-change';
-import { DAY, toInstant } from '@telehf/domain/time';
+import { DAY, toInstant, toOptionalInstant } from '@telehf/domain/time';
 import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
 
 import { summariseAlerts } from '../alerts/present';
@@ -9,6 +9,7 @@ import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import type { VitalEntryRow } from '../db/tables/vitals';
 import { notFound } from '../http/errors';
+import { nextVisitStarts } from '../visits/next-visits';
 import { valuesOf } from '../vitals/value-columns';
 import { thresholdsOf } from './threshold-columns';
 
@@ -73,6 +74,7 @@ export async function summarisePatients(
 
   const alertsOf = byPatient(await summariseAlerts(db, alerts));
   const weighingsOf = byPatient(await weighingsSince(db, ids, now - SPARKLINE_DAYS * DAY));
+  const nextVisits = await nextVisitStarts(db, ids, now);
   const lastEntryOf = byPatient(await lastEntries(db, ids));
   const nameOf = await namesOf(
     db,
@@ -90,7 +92,7 @@ export async function summarisePatients(
         measured_at: toInstant(measured_at),
         weight_kg: toKilograms(weight_tenths),
       })),
-      next_visit_at: null,
+      next_visit_at: toOptionalInstant(nextVisits.get(id) ?? null),
     };
   });
 }

@@ -1,11 +1,13 @@
 import { type Role, ROLES, STAFF_ROLES } from '@telehf/domain/accounts/roles';
 import type { Task } from '@telehf/domain/alerts/schemas';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
+import { toInstant } from '@telehf/domain/time';
 import type { Page } from '@telehf/domain/wire';
 
 import type { Monitoring } from './monitoring';
 import { type Programme, TEST_PASSWORD, type TestPatient, type TestUser } from './programme';
 import { duesFor, responseTo } from './questionnaires';
+import { openSocket } from './socket';
 
 /** A fresh patient and their assistant, for one attempt by `caller`. */
 export interface Scene extends Monitoring {
@@ -20,8 +22,8 @@ export interface Attempt {
   id?: string;
   query?: string;
   body?: object;
-  /** What gives the patient's data away in a list. Their id, unless another is named. */
-  marker?: string;
+  /** For a socket event: what the caller sends first, whatever comes of it. */
+  before?: object;
 }
 
 export interface AccessRule {
@@ -40,6 +42,7 @@ const OWN_SESSION: AccessRule = { roles: ROLES, scope: 'own' };
 const PATIENT = ['patient'] as const;
 const ASSISTANT = ['assistant'] as const;
 const SPECIALIST = ['specialist'] as const;
+const PARTIES = ['patient', 'assistant'] as const;
 const ADMIN = ['admin'] as const;
 
 function sending(body: object): () => Attempt {
@@ -63,6 +66,28 @@ async function aTask({ raise, act, patient, assistant }: Scene): Promise<Attempt
 
 async function anEntry({ record, patient }: Scene): Promise<Attempt> {
   return { id: await record(patient), body: { pulse: 71 } };
+}
+
+function aSlot({ programme, patient }: Scene): Attempt {
+  return { body: { patient_id: patient.patientId, starts_at: toInstant(programme.clock.now()), duration_min: 15 } };
+}
+
+async function aVisit(scene: Scene): Promise<Attempt> {
+  const { body } = await scene.assistant.call<{ id: string }>('POST', '/televisits', aSlot(scene).body);
+  return { id: body.id, body: { visit_id: body.id, data: {} } };
+}
+
+async function aVisitToNote(scene: Scene): Promise<Attempt> {
+  const { id } = await aVisit(scene);
+  const socket = await openSocket(scene.programme.app, scene.patient.token);
+  socket.send({ type: 'visit.join', visit_id: id });
+  await socket.settle();
+  return { id, body: { status: 'completed', note: 'Stable', follow_up: false } };
+}
+
+async function aJoinedVisit(scene: Scene): Promise<Attempt> {
+  const attempt = await aVisit(scene);
+  return { ...attempt, before: { type: 'visit.join', visit_id: attempt.id } };
 }
 
 /** Who may do what, written down apart from the routes themselves. Every route needs a line here. */
@@ -147,6 +172,13 @@ export const ROUTE_RULES: Record<string, AccessRule> = {
   'GET /tasks': { roles: STAFF_ROLES, scope: 'list', attempt: aTask },
   'POST /tasks/:id/complete': { roles: ASSISTANT, scope: 'one', attempt: aTask },
 
+  'GET /televisits': { roles: ROLES, scope: 'list', attempt: aVisit },
+  'GET /televisits/:id': { roles: ROLES, scope: 'one', attempt: aVisit },
+  'POST /televisits': { roles: ASSISTANT, scope: 'one', attempt: aSlot },
+  'POST /televisits/:id/cancel': { roles: ASSISTANT, scope: 'one', attempt: aVisit },
+  'POST /televisits/:id/note': { roles: ASSISTANT, scope: 'one', attempt: aVisitToNote },
+  'PUT /televisits/:id/draft': { roles: ASSISTANT, scope: 'one', attempt: aVisitToNote },
+
   'GET /articles': { roles: ROLES, scope: 'none' },
   'GET /questionnaires/due': { roles: PATIENT, scope: 'own' },
   'GET /patients/:id/questionnaires': { roles: ROLES, scope: 'one', attempt: thePatient },
@@ -160,4 +192,7 @@ export const ROUTE_RULES: Record<string, AccessRule> = {
 /** For these, an attempt's `body` holds the message's fields. */
 export const SOCKET_RULES: Record<string, AccessRule> = {
   ping: OWN_SESSION,
+  'visit.join': { roles: PARTIES, scope: 'one', attempt: aVisit },
+  'visit.leave': { roles: PARTIES, scope: 'one', attempt: aJoinedVisit },
+  signal: { roles: PARTIES, scope: 'one', attempt: aJoinedVisit },
 };
