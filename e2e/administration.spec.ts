@@ -164,3 +164,15 @@ test('the administration holds in German at 360 px and double text size', async 
   await expect(shown(page, 'Bitte auswählen.')).toHaveCount(3);
   await checkScreen(page, 'enrol-large');
 });
+
+test('the patient list and a patient’s record are a step away, with a way back', async ({ openAs, programme }) => {
+  const page = await openAs(programme.admin, { viewport: DESK });
+  await button(page, 'View patients').click();
+  await expect(page).toHaveURL(/staff\/patients$/);
+  await button(page, 'Back').click();
+  await button(page, /^HF-001.*Patient · /).click();
+  await button(page, 'Open patient record').click();
+  await expect(page.getByRole('tab', { name: 'Questionnaires' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/admin\/accounts$/);
+});
