@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+
+import { isStaff } from '@telehf/domain/accounts/roles';
+import {
+  type DoneMark,
+  MAX_REMINDERS,
+  type NewReminderBody,
+  type ReminderChangeBody,
+  reminderValues,
+} from '@telehf/domain/reminders/schemas';
+import { parseOptionalInstant, trueTime } from '@telehf/domain/sync/phone-clock';
+
+import { flag } from '../db/columns';
+import type { Db, Tx } from '../db/store';
+import type { PatientRow } from '../db/tables/patients';
+import type { ReminderRow } from '../db/tables/reminders';
+import type { Actor } from '../http/actor';
+import { conflict, invalid, notFound, parseInput } from '../http/errors';
+import { careTeamOf } from '../patients/access';
+import { messageTo } from '../realtime/bus';
+import { toValueColumns, valuesOf } from './value-columns';
+
+// Every function here needs the patient locked.
+
+type Author = Pick<Actor, 'id' | 'role'>;
+
+function announceChange(tx: Tx, patient: PatientRow): void {
+  const message = { type: 'patient.changed', patient_id: patient.id } as const;
+  tx.announce(messageTo(careTeamOf(patient), message));
+  tx.announce(messageTo({ profiles: [patient.profile_id] }, message));
+}
+
+function findReminder(db: Db, patient: PatientRow, id: string): Promise<ReminderRow | undefined> {
+  return db
+    .selectFrom('reminders')
+    .selectAll()
+    .where('id', '=', id)
+    .where('patient_id', '=', patient.id)
+    .executeTakeFirst();
+}
+
+async function requireReminder(db: Db, patient: PatientRow, id: string): Promise<ReminderRow> {
+  const row = await findReminder(db, patient, id);
+  if (!row) throw notFound('reminder');
+  return row;
+}
+
+/** Not a 403, which would pause the patient's whole queue. */
+function checkOwner(row: ReminderRow, author: Author): void {
+  if (row.from_staff !== flag(isStaff(author.role))) {
+    throw invalid('reminder_read_only', `Only ${row.from_staff ? 'staff' : 'the patient'} can change this reminder`);
+  }
+}
+
+/** Returns the reminder's id. */
+export async function addReminder(tx: Tx, patient: PatientRow, author: Author, body: NewReminderBody): Promise<string> {
+  const { db } = tx;
+  const { id = randomUUID() } = body;
+  if (await findReminder(db, patient, id)) return id;
+
+  const values = toValueColumns(parseInput(reminderValues, body));
+  if (patient.status === 'ended') throw conflict('patient_ended', 'This patient’s participation has ended');
+  const from_staff = flag(isStaff(author.role));
+  const others = await db
+    .selectFrom('reminders')
+    .select('id')
+    .where((row) => row.and({ patient_id: patient.id, deleted: 0, from_staff }))
+    .execute();
+  if (others.length >= MAX_REMINDERS)
+    throw invalid('too_many_reminders', `There can be at most ${MAX_REMINDERS} reminders`);
+
+  await db
+    .insertInto('reminders')
+    .values({ ...values, id, patient_id: patient.id, created_by: author.id, from_staff, deleted: 0 })
+    .onConflict((clash) => clash.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => invalid('invalid', 'id: Already in use', 'id'));
+  announceChange(tx, patient);
+  return id;
+}
+
+async function isFirstDelivery(db: Db, reminder_id: string, change_id: string): Promise<boolean> {
+  const noted = await db
+    .insertInto('reminder_changes')
+    .values({ reminder_id, change_id })
+    .onConflict((clash) => clash.doNothing())
+    .returning('change_id')
+    .executeTakeFirst();
+  return noted !== undefined;
+}
+
+async function applyMark(db: Db, reminder_id: string, { date, done, until }: DoneMark): Promise<void> {
+  await db.deleteFrom('reminder_marks').where('reminder_id', '=', reminder_id).where('date', '=', date).execute();
+  if (done) await db.insertInto('reminder_marks').values({ reminder_id, date, until }).execute();
+}
+
+/** Of two devices' edits, the one made last wins. */
+async function applyEdit(db: Db, row: ReminderRow, edit: ReminderChangeBody, now: number): Promise<void> {
+  const values = toValueColumns(parseInput(reminderValues, { ...valuesOf(row), ...edit }));
+  const actedAt = parseOptionalInstant(edit.changed_at);
+  const stamp = { sentAt: parseOptionalInstant(edit.sent_at), lastContact: parseOptionalInstant(edit.last_contact) };
+  const edited_at = Math.min((actedAt === undefined ? now : trueTime({ ...stamp, actedAt }, now)) ?? now, now);
+  const edited_on = edit.device_id ?? null;
+  const isSameDevice = edited_on !== null && edited_on === row.edited_on;
+  if (row.edited_at !== null && edited_at < row.edited_at && !isSameDevice) return;
+  await db
+    .updateTable('reminders')
+    .set({ ...values, edited_at, edited_on })
+    .where('id', '=', row.id)
+    .execute();
+}
+
+/** A change to a deleted reminder is accepted and does nothing, since it may have been made offline before. */
+export async function changeReminder(
+  tx: Tx,
+  patient: PatientRow,
+  author: Author,
+  change: ReminderChangeBody & { id: string },
+  now: number,
+): Promise<void> {
+  const { db } = tx;
+  const row = await requireReminder(db, patient, change.id);
+  if (!change.mark) checkOwner(row, author);
+  if (row.deleted || (change.change_id && !(await isFirstDelivery(db, row.id, change.change_id)))) return;
+  await (change.mark ? applyMark(db, row.id, change.mark) : applyEdit(db, row, change, now));
+  announceChange(tx, patient);
+}
+
+export async function deleteReminder(tx: Tx, patient: PatientRow, author: Author, id: string): Promise<void> {
+  checkOwner(await requireReminder(tx.db, patient, id), author);
+  await tx.db.updateTable('reminders').set({ deleted: 1 }).where('id', '=', id).execute();
+  announceChange(tx, patient);
+}
