@@ -128,6 +128,14 @@ test('restore refuses a database that holds data', async () => {
   expect(await contentsOf(settings)).toEqual(before);
 });
 
+test('restore accepts a database on which the server was only started', async () => {
+  const [source, target] = [onSqlite(), await newDatabase()];
+  await serving(source);
+  await (await createServer(readConfig(target))).app.close();
+  await restoreBackup(connectTo(target), await backupOf(source));
+  expect(await contentsOf(target)).toEqual(await contentsOf(source));
+});
+
 test('restore refuses a file that is cut off, damaged, foreign or newer, and changes nothing', async () => {
   const [source, target] = [onSqlite(), await newDatabase()];
   await serving(source);

@@ -8,6 +8,8 @@ import { type AnyDb, listTables, untyped } from './tables';
 
 /** Keeps one statement under the databases' limits on parameters. */
 const ROWS_PER_INSERT = 200;
+/** Any start fills it from the content files, so its rows are nobody's data. */
+const CONTENT_TABLE = 'questionnaire_editions';
 
 type Load = (db: AnyDb) => Promise<void>;
 
@@ -39,7 +41,7 @@ const LOAD_THEN_CHECK: Record<Store['dialect'], (store: Store, load: Load) => Pr
 
 async function requireEmpty(db: AnyDb): Promise<void> {
   for (const { table } of await listTables(db)) {
-    if (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) {
+    if (table !== CONTENT_TABLE && (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst())) {
       throw new Error(`This database holds data (in ${table}). Restore needs an empty one. Nothing was changed.`);
     }
   }
@@ -61,7 +63,9 @@ async function insertRows(db: AnyDb, file: string): Promise<number> {
   for await (const line of readLines(file)) {
     if (!Array.isArray(line)) {
       await flush();
-      if ('table' in line) heading = line;
+      if (!('table' in line)) continue;
+      heading = line;
+      if (line.table === CONTENT_TABLE) await db.deleteFrom(CONTENT_TABLE).execute();
     } else if (rows.push(line) === ROWS_PER_INSERT) await flush();
   }
   return total;
