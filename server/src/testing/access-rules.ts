@@ -90,6 +90,18 @@ async function aJoinedVisit(scene: Scene): Promise<Attempt> {
   return { ...attempt, before: { type: 'visit.join', visit_id: attempt.id } };
 }
 
+function aNewReminder({ patient }: Scene): Attempt {
+  const plan = { kind: 'task', title: 'Walk', times: ['10:00'], days: [1], start_date: '2027-03-10' };
+  return { body: { ...plan, patient_id: patient.patientId } };
+}
+
+/** Made by the caller's side, since nobody changes the other side's reminders. */
+async function aReminder(scene: Scene): Promise<Attempt> {
+  const author = scene.caller === scene.assistant ? scene.assistant : scene.patient;
+  const { body } = await author.call<{ id: string }>('POST', '/reminders', aNewReminder(scene).body);
+  return { id: body.id, body: { title: 'Long walk' } };
+}
+
 /** Who may do what, written down apart from the routes themselves. Every route needs a line here. */
 export const ROUTE_RULES: Record<string, AccessRule> = {
   'GET /': PUBLIC,
@@ -178,6 +190,11 @@ export const ROUTE_RULES: Record<string, AccessRule> = {
   'POST /televisits/:id/cancel': { roles: ASSISTANT, scope: 'one', attempt: aVisit },
   'POST /televisits/:id/note': { roles: ASSISTANT, scope: 'one', attempt: aVisitToNote },
   'PUT /televisits/:id/draft': { roles: ASSISTANT, scope: 'one', attempt: aVisitToNote },
+
+  'GET /reminders': { roles: ROLES, scope: 'list', attempt: aReminder },
+  'POST /reminders': { roles: PARTIES, scope: 'one', attempt: aNewReminder },
+  'PATCH /reminders/:id': { roles: PATIENT, scope: 'one', attempt: aReminder },
+  'DELETE /reminders/:id': { roles: PARTIES, scope: 'one', attempt: aReminder },
 
   'GET /articles': { roles: ROLES, scope: 'none' },
   'GET /questionnaires/due': { roles: PATIENT, scope: 'own' },
