@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { CallScreen as default } from '@/components/call/call-screen';

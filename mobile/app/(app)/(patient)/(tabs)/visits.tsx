@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { VisitsScreen as default } from '@/components/visits/visits-screen';

@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { AgendaScreen as default } from '@/components/visits/agenda-screen';

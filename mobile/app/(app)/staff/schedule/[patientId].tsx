@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { ScheduleScreen as default } from '@/components/visits/schedule-screen';

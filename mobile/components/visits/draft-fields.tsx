@@ -1,0 +1,33 @@
+import { MAX_NOTE_LENGTH } from '@telehf/domain/visits/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/choice';
+import { Field } from '@/components/ui/field';
+import { errorText } from '@/lib/i18n';
+import type { Drafting } from '@/store/note-drafts';
+
+export function DraftFields({ draft, state, change }: Drafting): ReactElement {
+  const { t } = useTranslation();
+  const isTooLong = draft.note.trim().length > MAX_NOTE_LENGTH;
+  return (
+    <>
+      <Field
+        multiline
+        numberOfLines={5}
+        label={t('visits.note.text')}
+        hint={t(`visits.note.draft.${state}`)}
+        error={isTooLong ? errorText({ error: 'too_long' }, { max: MAX_NOTE_LENGTH }) : undefined}
+        value={draft.note}
+        onChangeText={(note) => change({ note })}
+      />
+      <Chip
+        isRow
+        role="checkbox"
+        label={t('visits.note.followUp')}
+        isChosen={draft.follow_up}
+        onPress={() => change({ follow_up: !draft.follow_up })}
+      />
+    </>
+  );
+}

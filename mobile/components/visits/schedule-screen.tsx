@@ -1,0 +1,122 @@
+import { DAY, HOUR } from '@telehf/domain/time';
+import { DURATION_MIN, MAX_WEEKS } from '@telehf/domain/visits/schemas';
+import { addWeeks } from 'date-fns/addWeeks';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Choice } from '@/components/ui/choice';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { FormField } from '@/components/ui/field';
+import { useLeaveGuard } from '@/components/ui/leave-guard';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { failureText } from '@/components/ui/states';
+import { toast } from '@/components/ui/toast';
+import { isFailure } from '@/lib/api/client';
+import { formatDate, formatTime, fromLocal, toLocalDate } from '@/lib/format';
+import { showFailure, useSchemaForm } from '@/lib/forms';
+import { goBack } from '@/lib/navigation';
+import { scheduleForm } from '@/lib/visits/schedule-form';
+import { serverNow } from '@/store';
+import { usePatientQuery } from '@/store/endpoints/patients';
+import { useScheduleMutation } from '@/store/endpoints/visits';
+
+import { dayOf } from './agenda-screen';
+import { CallNow } from './call-now';
+import { StaffVisitList } from './staff-visit-list';
+
+const SERIES_LENGTHS = [1, 4, 8, 12, MAX_WEEKS];
+
+export function ScheduleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { patientId } = useLocalSearchParams<{ patientId: string }>();
+  const patient = usePatientQuery(patientId);
+  const [schedule] = useScheduleMutation();
+  const tomorrow = Math.ceil((serverNow() + DAY) / HOUR) * HOUR;
+  const form = useSchemaForm(scheduleForm, {
+    date: toLocalDate(tomorrow),
+    time: formatTime(tomorrow),
+    duration_min: '20',
+    weeks: 1,
+  });
+  const { control, formState } = form;
+  const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
+  const day = fromLocal(useWatch({ control, name: 'date' }), '12:00');
+  const back = `/staff/patient/${patientId}` as const;
+
+  const submit = form.handleSubmit(async (visit) => {
+    const { error } = await schedule({ ...visit, patient_id: patientId });
+    if (!error) {
+      allowLeaving();
+      toast(t('visits.schedule.done'));
+      return goBack(back);
+    }
+    const failure = isFailure(error) ? error : { error: 'server_error', field: undefined };
+    const [field, week] = failure.field?.split('.') ?? [];
+    if (!week) return showFailure(form, { ...failure, field: field === 'starts_at' ? 'time' : field });
+    const date = formatDate(addWeeks(visit.starts_at, Number(week)).getTime());
+    form.setError('weeks', { message: t('visits.schedule.overlapOn', { date }) });
+  });
+
+  const repeats = SERIES_LENGTHS.map((weeks) => ({
+    value: weeks,
+    label: weeks === 1 ? t('visits.schedule.once') : t('visits.schedule.weeks', { weeks }),
+  }));
+  return (
+    <Screen
+      title={t('visits.schedule.title')}
+      subtitle={patient.data?.display_name}
+      back={back}
+      needsConnection
+      footer={
+        <Button icon="check" label={t('visits.schedule.save')} isBusy={formState.isSubmitting} onPress={submit} />
+      }
+    >
+      <ErrorNotice text={formState.errors.root?.message ?? failureText(patient.error)} />
+      <CallNow patientId={patientId} label={t('visits.callNow')} />
+      {(['date', 'time'] as const).map((name) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field: { value, onChange }, fieldState }) => (
+            <DateTimeField
+              mode={name}
+              label={t(`visits.schedule.${name}`)}
+              error={fieldState.error?.message}
+              {...{ value, onChange }}
+            />
+          )}
+        />
+      ))}
+      <FormField
+        control={control}
+        name="duration_min"
+        label={t('visits.schedule.duration')}
+        aside={`${DURATION_MIN.min}–${DURATION_MIN.max}`}
+        unit="min"
+        icon="clock"
+        inputMode="numeric"
+      />
+      <Controller
+        control={control}
+        name="weeks"
+        render={({ field: { value, onChange }, fieldState }) => (
+          <Choice
+            label={t('visits.schedule.repeat')}
+            options={repeats}
+            error={fieldState.error?.message}
+            {...{ value, onChange }}
+          />
+        )}
+      />
+      {day > 0 && (
+        <StaffVisitList isReadOnly heading={t('visits.schedule.sameDay')} query={{ ...dayOf(day), only: 'open' }} />
+      )}
+      {question}
+    </Screen>
+  );
+}

@@ -1,0 +1,233 @@
+import { SECOND } from '@telehf/domain/time';
+import type { VisitState } from '@telehf/domain/visits/messages';
+import { otherParty, type Party, RECONNECT_GRACE } from '@telehf/domain/visits/states';
+
+import type { CallMedia, Facing } from './media';
+import { PeerLink } from './peer-link';
+import { type CallSocket, Seat, type SeatRefusal } from './seat';
+import type { CallSignal, SideState } from './signals';
+
+/** After this long without a connection the call says so. It goes on trying. */
+const CONNECT_LIMIT = 15 * SECOND;
+/** A link that dropped is restarted at once, and then given this long, which a slow relay needs. */
+const RETRY_INTERVAL = 7 * SECOND;
+
+export type Ending = SeatRefusal | 'hung_up' | 'connection_lost' | 'no_microphone';
+
+export interface CallView {
+  phase: 'joining' | 'waiting' | 'connecting' | 'connected' | 'reconnecting' | 'unreachable';
+  ending?: Ending;
+  local?: MediaStream;
+  remote?: MediaStream;
+  own: SideState;
+  other: SideState;
+  hasCamera: boolean;
+  facing: Facing;
+  isLoudspeakerOn: boolean;
+}
+
+export interface CallOptions {
+  visitId: string;
+  party: Party;
+  withCamera: boolean;
+  media: CallMedia;
+  socket: CallSocket;
+  newId(): string;
+  onChange(view: CallView): void;
+}
+
+const UNKNOWN_SIDE: SideState = { microphone: true, camera: true, isWeak: false };
+
+/** One stay in a visit's call, the same on phones and in browsers. The assistant's side makes every offer. */
+export class CallEngine {
+  private local: MediaStream | undefined;
+  private seat: Seat | undefined;
+  private link: PeerLink | undefined;
+  private otherStay: string | undefined;
+  private other = UNKNOWN_SIDE;
+  private wishes = { microphone: true, camera: true, loudspeaker: true, facing: 'user' as Facing };
+  private isTurningCamera = false;
+  private toldSide = '';
+  private shownView = '';
+  private hasConnected = false;
+  private ending: Ending | undefined;
+  private timer: ReturnType<typeof setInterval> | undefined;
+  /** When each was last known to be in order, or last tried. */
+  private times = { seated: 0, linked: 0, retried: 0 };
+
+  constructor(private readonly options: CallOptions) {}
+
+  async start(): Promise<void> {
+    const { media, socket, visitId, party, withCamera, newId } = this.options;
+    const local = await media.open(withCamera).catch(() => undefined);
+    if (!local) return this.end('no_microphone');
+    if (this.ending) return media.close(local);
+    this.local = local;
+    const now = Date.now();
+    this.times = { seated: now, linked: now, retried: now };
+    this.seat = new Seat(
+      socket,
+      { visitId, party, stayId: newId() },
+      {
+        onState: (state, hasArrival) => this.followState(state, hasArrival),
+        onSignal: (signal) => this.followSignal(signal),
+        onRefused: (refusal) => this.end(refusal),
+      },
+    );
+    this.timer = setInterval(() => this.check(), SECOND);
+    this.update();
+  }
+
+  toggle(what: 'microphone' | 'camera' | 'loudspeaker'): void {
+    this.wishes[what] = !this.wishes[what];
+    if (what === 'loudspeaker') this.options.media.setLoudspeaker?.(this.wishes.loudspeaker);
+    this.update();
+  }
+
+  async turnCamera(): Promise<void> {
+    const { local, wishes } = this;
+    const { media } = this.options;
+    if (!local || this.isTurningCamera) return;
+    this.isTurningCamera = true;
+    const facing = wishes.facing === 'user' ? 'environment' : 'user';
+    try {
+      await media.turnCamera(local, facing);
+      wishes.facing = facing;
+    } catch {
+      // If the first camera does not come back either, the call goes on with sound.
+      await media.turnCamera(local, wishes.facing).catch(() => undefined);
+    }
+    this.isTurningCamera = false;
+    if (this.ending) for (const track of local.getTracks()) track.stop();
+    this.update();
+  }
+
+  /** Looks for a new route to the other side, as after a change of network. */
+  restart(): void {
+    if (!this.otherStay || !this.seat?.isHeld) return;
+    this.times.retried = Date.now();
+    if (this.options.party === 'patient') return this.seat.send({ type: 'restart' });
+    (this.link ?? this.openLink(this.options.newId()))?.offer();
+  }
+
+  end(ending: Ending): void {
+    if (this.ending) return;
+    this.ending = ending;
+    clearInterval(this.timer);
+    this.seat?.leave();
+    this.closeLink();
+    if (this.local) this.options.media.close(this.local);
+    this.local = undefined;
+    this.show();
+  }
+
+  private followState({ stays }: VisitState, hasArrival: boolean): void {
+    const stay = stays[otherParty(this.options.party)];
+    const isNewStay = stay !== this.otherStay;
+    if (isNewStay) {
+      if (this.otherStay) {
+        this.closeLink();
+        this.other = UNKNOWN_SIDE;
+      }
+      this.otherStay = stay;
+      this.times.linked = this.times.retried = Date.now();
+    }
+    if (isNewStay || hasArrival) {
+      this.toldSide = '';
+      // A socket that comes back has often changed networks.
+      if (this.options.party === 'assistant') this.restart();
+    }
+    this.update();
+  }
+
+  private followSignal(signal: CallSignal): void {
+    const isOfferer = this.options.party === 'assistant';
+    if (signal.type === 'side') this.other = signal.state;
+    else if (signal.type === 'restart') {
+      // Both sides notice the same outage, and one restart serves both.
+      if (isOfferer && Date.now() - this.times.retried > 2 * SECOND) this.restart();
+    } else if (this.link && (signal.link ?? this.link.id) === this.link.id) this.link.receive(signal);
+    else if (!isOfferer && (signal.type === 'offer' || !this.link)) this.openLink(signal.link)?.receive(signal);
+    this.update();
+  }
+
+  private openLink(id: string | undefined): PeerLink | undefined {
+    const { local, seat } = this;
+    if (!local || !seat) return undefined;
+    this.closeLink();
+    const connection = this.options.media.createConnection({ iceServers: seat.iceServers, bundlePolicy: 'max-bundle' });
+    this.link = new PeerLink({
+      id,
+      connection,
+      local,
+      send: (signal) => seat.send(signal),
+      onChange: () => this.update(),
+    });
+    return this.link;
+  }
+
+  private closeLink(): void {
+    this.link?.close();
+    this.link = undefined;
+    this.hasConnected = false;
+  }
+
+  private check(): void {
+    const { seat, link, times } = this;
+    const now = Date.now();
+    if (seat?.isHeld) times.seated = now;
+    // While sound still flows, the server may only be restarting, and it is the server's to abort the visit.
+    if (link?.isConnected) {
+      times.linked = now;
+      link.measure();
+    } else if (now - times.seated >= RECONNECT_GRACE) {
+      return this.end('connection_lost');
+    } else if (now - times.retried >= RETRY_INTERVAL) {
+      times.retried = now;
+      if (seat?.isHeld) this.restart();
+      else seat?.join();
+    }
+    this.update();
+  }
+
+  private get own(): SideState {
+    const hasCamera = this.isTurningCamera || Boolean(this.local?.getVideoTracks().length);
+    const { microphone, camera } = this.wishes;
+    return { microphone, camera: camera && hasCamera, isWeak: this.link?.quality.isWeak ?? false };
+  }
+
+  private get phase(): CallView['phase'] {
+    if (this.link?.isConnected) return 'connected';
+    if (!this.otherStay) return this.seat?.isHeld ? 'waiting' : 'joining';
+    if (Date.now() - this.times.linked >= CONNECT_LIMIT) return 'unreachable';
+    return this.hasConnected ? 'reconnecting' : 'connecting';
+  }
+
+  /** Brings the tracks, the other side and the screen in line with the state. */
+  private update(): void {
+    if (this.ending || !this.local) return;
+    const { own, link } = this;
+    const [camera] = this.local.getVideoTracks();
+    for (const track of this.local.getAudioTracks()) track.enabled = own.microphone;
+    if (camera) camera.enabled = own.camera;
+    link?.sendVideo(camera && own.camera && !own.isWeak && !this.other.isWeak ? camera : null);
+    if (link?.isConnected) this.hasConnected = true;
+
+    if (this.otherStay && this.toldSide !== JSON.stringify(own)) {
+      this.toldSide = JSON.stringify(own);
+      this.seat?.send({ type: 'side', state: own });
+    }
+    this.show();
+  }
+
+  private show(): void {
+    const { phase, ending, local, own, other, wishes } = this;
+    const hasCamera = this.isTurningCamera || Boolean(local?.getVideoTracks().length);
+    const facts = { phase, ending, own, other, hasCamera, facing: wishes.facing, isLoudspeakerOn: wishes.loudspeaker };
+    const remote = this.link?.remote;
+    const shown = JSON.stringify([facts, local?.id, remote?.id, this.link?.id]);
+    if (shown === this.shownView) return;
+    this.shownView = shown;
+    this.options.onChange({ ...facts, local, remote });
+  }
+}

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+
+/** Which peer connection, and which of its offers, a signal belongs to. Other clients may leave these out. */
+const origin = { link: z.string().optional(), round: z.number().optional() };
+
+const sideState = z.object({ microphone: z.boolean(), camera: z.boolean(), isWeak: z.boolean() });
+export type SideState = z.infer<typeof sideState>;
+
+/** What the two apps tell each other in a `signal`'s `data`. */
+export const callSignal = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('offer'), sdp: z.string(), ...origin }),
+  z.object({ type: z.literal('answer'), sdp: z.string(), ...origin }),
+  z.object({
+    type: z.literal('candidate'),
+    candidate: z.object({ candidate: z.string(), sdpMid: z.string().nullish(), sdpMLineIndex: z.int().nullish() }),
+    ...origin,
+  }),
+  z.object({ type: z.literal('restart') }),
+  z.object({ type: z.literal('side'), state: sideState }),
+]);
+export type CallSignal = z.infer<typeof callSignal>;
+export type LinkSignal = Extract<CallSignal, { type: 'offer' | 'answer' | 'candidate' }>;

@@ -1,0 +1,24 @@
+import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
+import { otherParty, type Party, type Refusal, step } from '@telehf/domain/visits/states';
+import { router } from 'expo-router';
+
+export function joinRefusal(visit: Visit, party: Party, now: number): Refusal | undefined {
+  return step(factsOf(visit), { type: 'join', party }, now).refusal;
+}
+
+/** Can be joined now or later. Judged by the clock too, since a cached status may be days old. */
+export function isUpcoming(visit: Visit, party: Party, now: number): boolean {
+  return [undefined, 'join_not_open'].includes(joinRefusal(visit, party, now));
+}
+
+export function isWaitedFor({ present }: Visit, party: Party): boolean {
+  return present.includes(otherParty(party)) && !present.includes(party);
+}
+
+export function counterpartOf(visit: Visit, party: Party): string {
+  return party === 'patient' ? visit.assistant_name : visit.patient_name;
+}
+
+export function openCall(visitId: string): void {
+  router.navigate(`/call/${visitId}`);
+}
