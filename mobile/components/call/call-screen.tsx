@@ -12,7 +12,7 @@ import type { Ending } from '@/lib/call/engine';
 import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { counterpartOf, joinRefusal } from '@/lib/visits/joining';
+import { callMode, counterpartOf, joinRefusal } from '@/lib/visits/joining';
 import { useVisitQuery } from '@/store/endpoints/visits';
 import { useAccount, useNow } from '@/store/hooks';
 
@@ -29,7 +29,7 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
   // Kept in the address too, so that a reload in mid-call goes straight back in.
   const { joined } = useLocalSearchParams<{ joined?: string }>();
   const refusal = joinRefusal(visit, party, now);
-  const [mode, setMode] = useState(!refusal && (joined === 'video' || joined === 'sound') ? joined : undefined);
+  const [mode, setMode] = useState(refusal ? undefined : callMode(joined));
   const [ending, setEnding] = useState<Ending>();
   const leadsToNote = party === 'assistant' && awaitsNote(factsOf(visit));
 

@@ -1,5 +1,5 @@
 import type { ServerMessage } from '@telehf/domain/socket';
-import { usePathname } from 'expo-router';
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { feel } from '@/lib/platform/haptics';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
-import { counterpartOf, isWaitedFor, joinRefusal, openCall } from '@/lib/visits/joining';
+import { callMode, counterpartOf, isWaitedFor, joinRefusal, openCall } from '@/lib/visits/joining';
 import { visitsSource } from '@/lib/visits/sources';
 import { store } from '@/store';
 import { api } from '@/store/api';
@@ -28,6 +28,7 @@ export function VisitWatcher(): ReactElement | null {
   const { t } = useTranslation();
   const party = useAccount().role === 'patient' ? 'patient' : 'assistant';
   const pathname = usePathname();
+  const isInCall = callMode(useGlobalSearchParams().joined) !== undefined;
   const now = useNow();
   const { top } = useSafeAreaInsets();
   const isLive = useAppSelector((state) => state.connection.isLive);
@@ -68,7 +69,7 @@ export function VisitWatcher(): ReactElement | null {
           <Text variant="strong" role="alert" aria-live="assertive">
             {text}
           </Text>
-          {!openVisitId && (
+          {!isInCall && (
             <Actions>
               <Button className="grow" icon="video" label={t('visits.joinNow')} onPress={() => openCall(visit.id)} />
               <Button kind="secondary" label={t('visits.later')} onPress={() => setDismissed(visit.id)} />

@@ -22,3 +22,8 @@ export function counterpartOf(visit: Visit, party: Party): string {
 export function openCall(visitId: string): void {
   router.navigate(`/call/${visitId}`);
 }
+
+/** Reads the call screen's `joined` parameter. Undefined before and after the call itself. */
+export function callMode(joined: unknown): 'video' | 'sound' | undefined {
+  return joined === 'video' || joined === 'sound' ? joined : undefined;
+}

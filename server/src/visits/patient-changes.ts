@@ -17,7 +17,7 @@ export async function cancelScheduledVisits(tx: Tx, patient: PatientRow, now: nu
  * Called with the patient locked, as they were before the reassignment. Whatever is still to be held or written up
  * moves, even into a slot that is taken: a reassignment must not fail over a diary, and the agenda marks the clash.
  */
-export async function moveVisits(tx: Tx, patient: PatientRow, newAssistantId: string, _now?: number): Promise<void> {
+export async function moveVisits(tx: Tx, patient: PatientRow, newAssistantId: string): Promise<void> {
   if (newAssistantId === patient.assistant_id) return;
   const unnoted = await tx.db
     .selectFrom('televisits')
