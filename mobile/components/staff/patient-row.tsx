@@ -20,7 +20,7 @@ interface PatientRowProps {
   /** No longer on this page, but kept in place while the list is held still. */
   hasMoved: boolean;
   showsVisit: boolean;
-  /** Cuts each line short rather than wrap it, so that an update cannot change the row's height. */
+  /** Cuts the words short rather than wrap them, so that an update does not change the row's height. */
   isDense: boolean;
   onOpen(patient: PatientSummary): void;
 }
@@ -39,12 +39,7 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
   ].filter(Boolean);
 
   return (
-    <PressableCard
-      isSelected={isSelected}
-      aria-current={isSelected}
-      className="gap-0.5 !py-3"
-      onPress={() => onOpen(patient)}
-    >
+    <PressableCard isSelected={isSelected} aria-current={isSelected} className="!py-3" onPress={() => onOpen(patient)}>
       <View className={`min-h-7 flex-row items-center justify-between gap-x-3 ${isDense ? '' : 'flex-wrap'}`}>
         <Text variant="strong" colour={isSelected ? 'link' : 'ink'} {...line}>
           {patientTitle(patient)}
@@ -64,21 +59,18 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
         {circumstances.map((text) => ` · ${text}`).join('')}
       </Text>
       <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="small" colour="muted" {...line}>
-            {entry
-              ? t('staff.list.lastEntry', {
-                  day: formatDay(entry.measured_at, now),
-                  feeling: measureText('wellbeing', entry)?.toLowerCase(),
-                })
-              : t('staff.list.noVitals')}
-          </Text>
-          <Text variant="small" {...line}>
-            {entry ? valuesText(entry, { withWellbeing: false }) : '\u00A0'}
-          </Text>
-        </View>
+        <Text className="flex-1" variant="small" colour="muted" {...line}>
+          {entry
+            ? t('staff.list.lastEntry', {
+                day: formatDay(entry.measured_at, now),
+                feeling: measureText('wellbeing', entry)?.toLowerCase(),
+              })
+            : t('staff.list.noVitals')}
+        </Text>
         <Sparkline weights={patient.recent_weights} now={now} />
       </View>
+      {/* Never cut short: half a number misleads. */}
+      <Text variant="small">{entry ? valuesText(entry, { withWellbeing: false }) : '\u00A0'}</Text>
       {showsVisit && (
         <DetailLine icon="video">
           {visitAt ? t('staff.list.nextVisit', { time: formatDayAndTime(visitAt, now) }) : t('staff.list.noVisit')}

@@ -8,7 +8,7 @@ import { useColours } from '@/constants/theme';
 import { unbrokenRuns } from '@/lib/charts/geometry';
 import { MEASURES } from '@/lib/vitals/measures';
 
-const SIZE = { width: 76, height: 36 };
+const SIZE = { width: 76, height: 30 };
 const INSET = 4;
 
 /** The weight of the last two weeks. The row's words carry the figures. */
