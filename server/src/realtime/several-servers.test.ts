@@ -1,6 +1,9 @@
+import { DAY, MINUTE, toInstant } from '@telehf/domain/time';
 import { sql } from 'kysely';
 import { describe, expect, vi } from 'vitest';
 
+import { createServer } from '../server';
+import { TestClock } from '../testing/clock';
 import { test as withProgramme } from '../testing/fixture';
 import { startSecondServer } from '../testing/second-server';
 import { openSocket } from '../testing/socket';
@@ -14,6 +17,11 @@ const test = withProgramme.extend({
   },
 });
 const PATIENTLY = { timeout: 60_000 };
+
+async function scheduleVisit({ assistant, patient, clock }) {
+  const visit = { patient_id: patient.patientId, starts_at: toInstant(clock.now()), duration_min: 15 };
+  return (await assistant.call('POST', '/televisits', visit)).body.id;
+}
 
 describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', () => {
   test('an alert raised on one reaches the dashboards of both, once', async ({ programme, second }) => {
@@ -49,6 +57,51 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
       else store.bus.publish(event(text));
     }
     for (const text of texts) expect((await socket.next('error')).message).toBe(text);
+  });
+
+  test('a call’s parties see each other, and a large offer arrives before its candidates', async ({
+    programme,
+    second,
+  }) => {
+    const visit_id = await scheduleVisit(programme);
+    const assistant = await openSocket(programme.app, programme.assistant.token);
+    const patient = await openSocket(second.app, programme.patient.token);
+    for (const party of [assistant, patient]) party.send({ type: 'visit.join', visit_id });
+    for (const party of [assistant, patient]) {
+      let state;
+      do state = await party.next('visit.state');
+      while (Object.keys(state.stays).length < 2);
+      expect(state.status).toBe('live');
+    }
+
+    const offer = { type: 'offer', sdp: 'a=rtpmap:96 VP8/90000\r\n'.repeat(2000) };
+    const signals = [offer, ...Array.from({ length: 20 }, (_, candidate) => ({ candidate }))];
+    for (const [from, to] of [
+      [assistant, patient],
+      [patient, assistant],
+    ]) {
+      for (const data of signals) from.send({ type: 'signal', visit_id, data });
+      for (const data of signals) expect((await to.next('signal')).data).toEqual(data);
+    }
+  });
+
+  test('timers that fall due on both at the same moment act once', async ({ programme }) => {
+    const { patient, store } = programme;
+    const clock = new TestClock(programme.clock.now());
+    const second = await createServer(programme.config, { clock });
+    const announced = [];
+    store.bus.subscribe(({ message }) => announced.push(message));
+    await scheduleVisit(programme);
+
+    await Promise.all([programme.clock, clock].map((each) => each.advance(4 * DAY + 31 * MINUTE)));
+    second.store.bus.publish(messageTo({}, { type: 'pong' }));
+    await expect.poll(() => announced, PATIENTLY).toContainEqual({ type: 'pong' });
+    await second.app.close();
+
+    expect(announced.filter((message) => message.status === 'no_show')).toHaveLength(1);
+    expect(announced.filter((message) => message.type === 'alert.new')).toHaveLength(1);
+    const alerts = await store.db.selectFrom('alerts').select(['patient_id', 'kind', 'revision']).execute();
+    expect(alerts).toEqual([{ patient_id: patient.patientId, kind: 'missing_data', revision: 1 }]);
   });
 
   test.for([
