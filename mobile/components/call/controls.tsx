@@ -55,7 +55,7 @@ export function Controls({ engine, view, extra }: Call & { extra?: ReactElement 
           onPress={() => engine.toggle('camera')}
         />
       )}
-      {own.camera && (
+      {hasCamera && (
         <Control icon="refresh-cw" label={t('visits.call.turnCamera')} onPress={() => engine.turnCamera()} />
       )}
       {callMedia.setLoudspeaker && (

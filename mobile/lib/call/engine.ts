@@ -182,7 +182,8 @@ export class CallEngine {
       link.measure();
     } else if (now - times.seated >= RECONNECT_GRACE) {
       return this.end('connection_lost');
-    } else if (now - times.retried >= RETRY_INTERVAL) {
+    }
+    if (!(seat?.isHeld && link?.isConnected) && now - times.retried >= RETRY_INTERVAL) {
       times.retried = now;
       if (seat?.isHeld) this.restart();
       else seat?.join();
@@ -190,10 +191,13 @@ export class CallEngine {
     this.update();
   }
 
+  private get hasCamera(): boolean {
+    return this.isTurningCamera || Boolean(this.local?.getVideoTracks().length);
+  }
+
   private get own(): SideState {
-    const hasCamera = this.isTurningCamera || Boolean(this.local?.getVideoTracks().length);
     const { microphone, camera } = this.wishes;
-    return { microphone, camera: camera && hasCamera, isWeak: this.link?.quality.isWeak ?? false };
+    return { microphone, camera: camera && this.hasCamera, isWeak: this.link?.quality.isWeak ?? false };
   }
 
   private get phase(): CallView['phase'] {
@@ -221,8 +225,7 @@ export class CallEngine {
   }
 
   private show(): void {
-    const { phase, ending, local, own, other, wishes } = this;
-    const hasCamera = this.isTurningCamera || Boolean(local?.getVideoTracks().length);
+    const { phase, ending, local, own, other, hasCamera, wishes } = this;
     const facts = { phase, ending, own, other, hasCamera, facing: wishes.facing, isLoudspeakerOn: wishes.loudspeaker };
     const remote = this.link?.remote;
     const shown = JSON.stringify([facts, local?.id, remote?.id, this.link?.id]);

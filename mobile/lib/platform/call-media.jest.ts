@@ -28,8 +28,8 @@ const webRtc = (NativeModules.WebRTCModule = {
   },
 });
 const inCall = (NativeModules.InCallManager = silent('start', 'stop', 'setForceSpeakerphoneOn'));
-const { permissions } = require('react-native-webrtc');
-const { callMedia } = require('./call-media');
+const { permissions } = jest.requireActual('react-native-webrtc');
+const { callMedia } = jest.requireActual('./call-media');
 
 const kindsOf = (stream) => stream.getTracks().map(({ kind }) => kind);
 

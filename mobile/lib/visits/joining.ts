@@ -1,5 +1,12 @@
 import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
-import { otherParty, type Party, type Refusal, step } from '@telehf/domain/visits/states';
+import {
+  NOTE_OVERDUE_AFTER,
+  otherParty,
+  type Party,
+  plannedEnd,
+  type Refusal,
+  step,
+} from '@telehf/domain/visits/states';
 import { router } from 'expo-router';
 
 export function joinRefusal(visit: Visit, party: Party, now: number): Refusal | undefined {
@@ -8,6 +15,9 @@ export function joinRefusal(visit: Visit, party: Party, now: number): Refusal | 
 
 /** Can be joined now or later. Judged by the clock too, since a cached status may be days old. */
 export function isUpcoming(visit: Visit, party: Party, now: number): boolean {
+  // A visit stays live until its note is written, but must not stand in front of the next one for days.
+  const isLongPast = now > plannedEnd(Date.parse(visit.starts_at), visit.duration_min) + NOTE_OVERDUE_AFTER;
+  if (isLongPast && visit.present.length === 0) return false;
   return [undefined, 'join_not_open'].includes(joinRefusal(visit, party, now));
 }
 
