@@ -3,10 +3,12 @@
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const { npm_command, npm_config_local_prefix = '.', _PACOTE_NO_PREPARE_: isBeforeGitPack } = process.env;
-const isPackedForAnotherProject = realpathSync(npm_config_local_prefix) !== process.cwd();
+// Set during the install with which npm readies a git checkout for packing.
+const isBeforeGitPack = Boolean(process.env._PACOTE_NO_PREPARE_);
+const isPackedByHand = ['pack', 'publish'].includes(process.env.npm_command);
+const isPackedForAnotherProject = realpathSync(process.env.npm_config_local_prefix ?? '.') !== process.cwd();
 
-if (!isBeforeGitPack && (isPackedForAnotherProject || ['pack', 'publish'].includes(npm_command))) {
+if (!isBeforeGitPack && (isPackedForAnotherProject || isPackedByHand)) {
   // Where the outer npm installs to is not where the build's own packages belong.
   const outerTarget = /^npm_config_(global|location|prefix|local_prefix|omit)$/i;
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !outerTarget.test(name)));
