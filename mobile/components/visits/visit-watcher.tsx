@@ -41,10 +41,12 @@ export function VisitWatcher(): ReactElement | null {
       if (message.type !== 'visit.state' || message.ice_servers) return;
       if (message.arrived && message.arrived !== party) setDismissed(undefined);
       reloadVisits();
-      if (party === 'patient') void refreshSources();
+      // A call needs the whole of a poor connection, so the cached data waits until it is over.
+      if (party === 'patient' && !isInCall) void refreshSources();
     },
-    [party],
+    [party, isInCall],
   );
+  useEffect(() => (isInCall ? () => void refreshSources() : undefined), [isInCall]);
   useServerMessages(follow, reloadVisits);
 
   // Whoever has just hung up knows that the other side is still there.
