@@ -9,7 +9,7 @@ import { button, checkScreen, shown } from './support/screens';
 const lockScreen = (page) => page.getByRole('heading', { name: 'Locked' });
 
 async function openWithOwnClock(openApp, { userId }) {
-  const page = await openApp({ viewport: DESK });
+  const page = await openApp({ viewport: DESK, permissions: ['microphone'] });
   await page.clock.install();
   await page.reload();
   await signIn(page, userId);
@@ -84,13 +84,13 @@ test('the server locks by itself an app that has gone quiet', async ({ openAs, p
   await expect(rows(page)).toHaveCount(1);
 });
 
-test('a call is not idle, also after a reload', async ({ openApp, programme }) => {
+test('a call is not idle, also after a reload, but its preview is', async ({ openApp, programme }) => {
   const { assistant, patient, clock } = programme;
   const slot = { patient_id: patient.patientId, starts_at: toInstant(clock.now()), duration_min: 60 };
   const { body: visit } = await assistant.call('POST', '/televisits', slot);
   const page = await openWithOwnClock(openApp, assistant);
 
-  for (const open of [() => page.goto(`call/${visit.id}`), () => page.reload()]) {
+  for (const open of [() => page.goto(`call/${visit.id}?joined=sound`), () => page.reload()]) {
     await Promise.all([page.waitForResponse('**/auth/account'), open()]);
     await page.clock.fastForward(20 * MINUTE);
     const now = await page.evaluate(() => Date.now());
@@ -100,4 +100,8 @@ test('a call is not idle, also after a reload', async ({ openApp, programme }) =
     await expect(lockScreen(page)).toHaveCount(0);
     await expect(page).toHaveURL(/\/call\//);
   }
+
+  await Promise.all([page.waitForResponse('**/auth/account'), page.goto(`call/${visit.id}`)]);
+  await page.clock.fastForward(20 * MINUTE);
+  await expect(lockScreen(page)).toBeVisible();
 });

@@ -1,22 +1,23 @@
 import { MINUTE } from '@telehf/domain/time';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { usePathname } from 'expo-router';
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { AppState, Text } from 'react-native';
 
 import { lockSession, refreshAccount } from '@/store/session';
 
 import { IdleLock } from './idle-lock';
 
-jest.mock('expo-router', () => ({ usePathname: jest.fn() }));
+jest.mock('expo-router', () => ({ usePathname: jest.fn(), useGlobalSearchParams: jest.fn() }));
 jest.mock('@/store/hooks', () => ({ useAccount: () => ({ session_expires_at: '2027-04-09T09:00:00Z' }) }));
 jest.mock('@/store/session', () => ({ lockSession: jest.fn(), refreshAccount: jest.fn() }));
 
 const pass = (duration: number) => act(() => jest.advanceTimersByTime(duration));
 
-function open(path: string) {
+function open(path: string, params = {}) {
   jest.clearAllMocks();
   jest.useFakeTimers();
   jest.mocked(usePathname).mockReturnValue(path);
+  jest.mocked(useGlobalSearchParams).mockReturnValue(params);
   render(
     <IdleLock>
       <Text>Patients</Text>
@@ -45,7 +46,7 @@ test('it locks on returning from the background, where no timer ran', () => {
 });
 
 test('a call is never idle, and keeps the session alive', () => {
-  open('/call/1');
+  open('/call/1', { joined: 'video' });
   pass(40 * MINUTE);
   expect(lockSession).not.toHaveBeenCalled();
   expect(refreshAccount).toHaveBeenCalledTimes(40);

@@ -1,10 +1,11 @@
 import { SECOND } from '@telehf/domain/time';
-import { usePathname } from 'expo-router';
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { AppState, View } from 'react-native';
 
 import { onUserInput, recallLastInput, rememberLastInput } from '@/lib/platform/user-input';
 import { watchIdleness } from '@/lib/staff/idle-watch';
+import { callMode } from '@/lib/visits/joining';
 import { useAccount } from '@/store/hooks';
 import { lockSession, refreshAccount } from '@/store/session';
 
@@ -14,7 +15,8 @@ const CHECK_INTERVAL = 5 * SECOND;
 export function IdleLock({ children }: { children: ReactNode }): ReactElement {
   // Different for every sign-in, and no secret.
   const session = useAccount().session_expires_at;
-  const isInCall = usePathname().startsWith('/call/');
+  const { joined } = useGlobalSearchParams();
+  const isInCall = usePathname().startsWith('/call/') && callMode(joined) !== undefined;
   const watch = useMemo(
     () =>
       watchIdleness({
