@@ -1,3 +1,74 @@
-export function NotificationPlanner(): null {
-  return null;
+import { HOUR } from '@telehf/domain/time';
+import { type Href, router, usePathname } from 'expo-router';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Actions } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { onDueInPage, onNotificationTap } from '@/lib/notifications/scheduler';
+import type { Message } from '@/lib/notifications/types';
+import { useServerMessages } from '@/lib/realtime/use-server-messages';
+import { useAppSelector } from '@/store/hooks';
+import { renewNotifications, selectWanted } from '@/store/notifications';
+import { refreshSources } from '@/store/sync';
+
+function useRenewal(): void {
+  const wanted = useAppSelector((state) => JSON.stringify(selectWanted(state)));
+  useEffect(() => void renewNotifications(), [wanted]);
+  useEffect(() => {
+    const timer = setInterval(renewNotifications, HOUR);
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && renewNotifications());
+    return () => {
+      clearInterval(timer);
+      foreground.remove();
+      // The patient has signed out, or their participation has ended.
+      void renewNotifications();
+    };
+  }, []);
+}
+
+/** Keeps a patient's notifications scheduled, follows a tap on one, and in a browser shows those that fall due. */
+export function NotificationPlanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isInCall = usePathname().startsWith('/call/');
+  const [due, setDue] = useState<Message[]>([]);
+  useRenewal();
+  useServerMessages(({ type }) => type === 'patient.changed' && refreshSources());
+
+  function open(path: string): void {
+    setDue((messages) => messages.filter((message) => message.path !== path));
+    // Leaving the screen would hang up.
+    if (!isInCall) router.navigate(path as Href);
+  }
+  const followTap = useEffectEvent(open);
+  // After this render, so that the navigator exists when a tap has started the app.
+  useEffect(() => onNotificationTap((path) => setTimeout(() => followTap(path))), []);
+  useEffect(() => onDueInPage(setDue), []);
+
+  const [first] = due;
+  if (!first || isInCall) return null;
+  return (
+    <View className="bg-surface p-2">
+      <View className="w-full max-w-[720px] self-center">
+        <Notice
+          tone="warning"
+          icon="bell"
+          variant="strong"
+          text={due.map(({ title, body }) => `${title} – ${body}`).join('\n')}
+        >
+          <Actions>
+            <Button
+              kind="secondary"
+              className="grow"
+              label={t('reminders.notifications.open')}
+              onPress={() => open(first.path)}
+            />
+            <Button kind="secondary" className="grow" label={t('common.close')} onPress={() => setDue([])} />
+          </Actions>
+        </Notice>
+      </View>
+    </View>
+  );
 }

@@ -1,3 +1,112 @@
-export function RemindersTab(_props: { patientId: string }): null {
-  return null;
+import type { Reminder } from '@telehf/domain/reminders/schemas';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Card, DetailLine } from '@/components/ui/card';
+import { Confirm, Dialog } from '@/components/ui/dialog';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { EmptyState, failureText, Loaded } from '@/components/ui/states';
+import { toast } from '@/components/ui/toast';
+import { formatDay, toLocalDate } from '@/lib/format';
+import {
+  useAddReminderMutation,
+  usePatientRemindersQuery,
+  useRemoveReminderMutation,
+} from '@/store/endpoints/reminders';
+import { useAccount, useNow } from '@/store/hooks';
+
+import { DeleteReminder } from './delete-reminder';
+import { ReminderFields, useReminderForm } from './reminder-fields';
+import { ReminderSummary } from './reminder-summary';
+
+function AddDialog({ patientId, onClose }: { patientId: string; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useReminderForm();
+  const { isDirty, isSubmitting } = form.formState;
+  const [addReminder, { error }] = useAddReminderMutation();
+  // Fixed, so that trying again after a lost answer makes no second reminder.
+  const [id] = useState(() => randomUUID());
+  const [isAsking, setAsking] = useState(false);
+  const cancel = (): void => (isDirty ? setAsking(true) : onClose());
+
+  const submit = form.handleSubmit(async (values) => {
+    if ((await addReminder({ ...values, id, patient_id: patientId })).error) return;
+    toast(t('reminders.saved'));
+    onClose();
+  });
+
+  return (
+    <Dialog title={t('reminders.add')} onClose={cancel}>
+      <ReminderFields control={form.control} />
+      <Notice tone="info" text={t('reminders.staff.caution')} />
+      <ErrorNotice text={failureText(error)} />
+      <Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
+      <Button kind="secondary" label={t('common.cancel')} onPress={cancel} />
+      {isAsking && (
+        <Confirm
+          {...t('common.leave', { returnObjects: true })}
+          isDestructive
+          onConfirm={onClose}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+function StaffCard({
+  reminder,
+  now,
+  canChange,
+}: {
+  reminder: Reminder;
+  now: number;
+  canChange: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [remove, { error }] = useRemoveReminderMutation();
+  const lastDone = reminder.done_dates.at(-1);
+  return (
+    <Card>
+      <ReminderSummary reminder={reminder} today={toLocalDate(now)}>
+        <DetailLine icon="user">
+          {t(reminder.from_staff ? 'reminders.staff.byStaff' : 'reminders.staff.byPatient')}
+        </DetailLine>
+        <DetailLine icon="check">
+          {lastDone ? t('reminders.staff.lastDone', { day: formatDay(lastDone, now) }) : t('reminders.staff.neverDone')}
+        </DetailLine>
+      </ReminderSummary>
+      {canChange && reminder.from_staff && (
+        <DeleteReminder title={reminder.title} onDelete={() => void remove(reminder.id)} />
+      )}
+      <ErrorNotice text={failureText(error)} />
+    </Card>
+  );
+}
+
+export function RemindersTab({ patientId }: { patientId: string }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const canChange = useAccount().role === 'assistant';
+  const { currentData, error, refetch } = usePatientRemindersQuery(patientId);
+  const [isAdding, setAdding] = useState(false);
+  return (
+    <>
+      {canChange && (
+        <Button className="self-start" icon="plus" label={t('reminders.add')} onPress={() => setAdding(true)} />
+      )}
+      <Loaded query={{ data: currentData, error, refetch }}>
+        {(reminders) =>
+          reminders.length > 0 ? (
+            reminders.map((reminder) => <StaffCard key={reminder.id} {...{ reminder, now, canChange }} />)
+          ) : (
+            <EmptyState icon="bell" title={t('reminders.none')} hint={t('reminders.staff.noneHint')} />
+          )
+        }
+      </Loaded>
+      {isAdding && <AddDialog patientId={patientId} onClose={() => setAdding(false)} />}
+    </>
+  );
 }

@@ -12,6 +12,8 @@ import { Text } from '@/components/ui/text';
 import { HOME } from '@/lib/navigation';
 import { useAccount } from '@/store/hooks';
 
+import { NotificationSettings } from './notification-settings';
+
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { display_name, user_id, role, programme } = useAccount();
@@ -24,6 +26,7 @@ export function SettingsScreen(): ReactElement {
       <Card>
         <LanguageChoice />
       </Card>
+      <NotificationSettings isPatient={role === 'patient'} />
       <SignOut />
       <Text variant="small" colour="muted" className="text-center">
         {programme.name} · {t('settings.version', { version: Constants.expoConfig?.version })}

@@ -1,1 +1,74 @@
-export async function cancelAllNotifications(): Promise<void> {}
+import * as Notifications from 'expo-notifications';
+
+import { withLock } from '@/lib/platform/shared-storage';
+
+import { CHANNEL_ID, ensureChannel } from './channel';
+import type { Message, PlannedNotification, Trigger } from './types';
+
+const { DATE, DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+
+// Without a handler, nothing shows while the app is open.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+function toNativeTrigger(trigger: Trigger): Notifications.SchedulableNotificationTriggerInput {
+  if (trigger.type === 'date') return { type: DATE, date: trigger.at, channelId: CHANNEL_ID };
+  const at = { hour: Number(trigger.time.slice(0, 2)), minute: Number(trigger.time.slice(3)), channelId: CHANNEL_ID };
+  // The systems count the week from Sunday.
+  return trigger.type === 'daily'
+    ? { type: DAILY, ...at }
+    : { type: WEEKLY, weekday: (trigger.weekday % 7) + 1, ...at };
+}
+
+async function schedule({ id, title, body, path, trigger }: PlannedNotification): Promise<void> {
+  // iOS refuses a moment that has passed since the plan was made.
+  if (trigger.type === 'date' && trigger.at <= Date.now()) return;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { path } },
+    trigger: toNativeTrigger(trigger),
+  });
+}
+
+/** Sets every one anew: Android still lists alarms that a force-stop removed, or that were set as inexact. */
+export function applyPlan(plan: PlannedNotification[]): Promise<void> {
+  return withLock('notifications', async () => {
+    await ensureChannel();
+    const wanted = new Set(plan.map(({ id }) => id));
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    await Promise.all(plan.map(schedule));
+  });
+}
+
+export function cancelAllNotifications(): Promise<void> {
+  return withLock('notifications', async () => {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+    Notifications.clearLastNotificationResponse();
+  });
+}
+
+/** Also reports the tap that started the app. */
+export function onNotificationTap(listener: (path: string) => void): () => void {
+  function forward(response: Notifications.NotificationResponse | null): void {
+    const path = response?.notification.request.content.data?.path;
+    Notifications.clearLastNotificationResponse();
+    if (typeof path === 'string') listener(path);
+  }
+  forward(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(forward);
+  return () => subscription.remove();
+}
+
+/** A phone shows its own banner, so the app draws none. */
+export function onDueInPage(_listener: (messages: Message[]) => void): () => void {
+  return () => undefined;
+}

@@ -1,3 +1,9 @@
-import type { Source } from '@/lib/sync/sources';
+import type { Reminder } from '@telehf/domain/reminders/schemas';
 
-export const remindersSource: Source<null> = { name: 'reminders', load: async () => null };
+import { getAllPages, type Source } from '@/lib/sync/sources';
+
+export const remindersSource: Source<Reminder[]> = {
+  name: 'reminders',
+  table: 'reminders',
+  load: (context) => getAllPages(context, '/reminders'),
+};

@@ -16,7 +16,7 @@ import type { PatientRow } from '../db/tables/patients';
 import type { ReminderRow } from '../db/tables/reminders';
 import type { Actor } from '../http/actor';
 import { conflict, invalid, notFound, parseInput } from '../http/errors';
-import { careTeamOf } from '../patients/access';
+import { announceChange } from '../patients/access';
 import { messageTo } from '../realtime/bus';
 import { toValueColumns, valuesOf } from './value-columns';
 
@@ -24,10 +24,9 @@ import { toValueColumns, valuesOf } from './value-columns';
 
 type Author = Pick<Actor, 'id' | 'role'>;
 
-function announceChange(tx: Tx, patient: PatientRow): void {
-  const message = { type: 'patient.changed', patient_id: patient.id } as const;
-  tx.announce(messageTo(careTeamOf(patient), message));
-  tx.announce(messageTo({ profiles: [patient.profile_id] }, message));
+function tellEveryone(tx: Tx, patient: PatientRow): void {
+  announceChange(tx, patient);
+  tx.announce(messageTo({ profiles: [patient.profile_id] }, { type: 'patient.changed', patient_id: patient.id }));
 }
 
 function findReminder(db: Db, patient: PatientRow, id: string): Promise<ReminderRow | undefined> {
@@ -75,7 +74,7 @@ export async function addReminder(tx: Tx, patient: PatientRow, author: Author, b
     .onConflict((clash) => clash.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => invalid('invalid', 'id: Already in use', 'id'));
-  announceChange(tx, patient);
+  tellEveryone(tx, patient);
   return id;
 }
 
@@ -123,11 +122,11 @@ export async function changeReminder(
   if (!change.mark) checkOwner(row, author);
   if (row.deleted || (change.change_id && !(await isFirstDelivery(db, row.id, change.change_id)))) return;
   await (change.mark ? applyMark(db, row.id, change.mark) : applyEdit(db, row, change, now));
-  announceChange(tx, patient);
+  tellEveryone(tx, patient);
 }
 
 export async function deleteReminder(tx: Tx, patient: PatientRow, author: Author, id: string): Promise<void> {
   checkOwner(await requireReminder(tx.db, patient, id), author);
   await tx.db.updateTable('reminders').set({ deleted: 1 }).where('id', '=', id).execute();
-  announceChange(tx, patient);
+  tellEveryone(tx, patient);
 }

@@ -1,3 +1,1 @@
-export default function Route(): null {
-  return null;
-}
+export { RemindersScreen as default } from '@/components/reminders/reminders-screen';

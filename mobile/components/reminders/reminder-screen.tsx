@@ -1,0 +1,93 @@
+import { MAX_REMINDERS } from '@telehf/domain/reminders/schemas';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { useLeaveGuard } from '@/components/ui/leave-guard';
+import { ErrorNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
+import { showFailure } from '@/lib/forms';
+import { errorText } from '@/lib/i18n';
+import { goBack } from '@/lib/navigation';
+import type { ListedReminder } from '@/lib/reminders/overlay';
+import { useAppSelector } from '@/store/hooks';
+import { allowNotifications } from '@/store/notifications';
+import { saveReminder, selectReminders } from '@/store/reminders';
+
+import { ReminderFields, useReminderForm } from './reminder-fields';
+
+function ReminderForm({ title, edited }: { title: string; edited?: ListedReminder }): ReactElement {
+  const { t } = useTranslation();
+  const form = useReminderForm(edited);
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const { question, allowLeaving } = useLeaveGuard(isDirty);
+  // Fixed, so that a second tap on Save makes no second reminder.
+  const [id] = useState(() => edited?.id ?? randomUUID());
+  const [isCautioning, setCautioning] = useState(false);
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await saveReminder(edited ? 'update' : 'insert', id, values);
+    } catch {
+      return showFailure(form, { error: 'not_saved' });
+    }
+    allowLeaving();
+    if (!edited) return setCautioning(true);
+    toast(t('reminders.saved'));
+    goBack('/reminders');
+  });
+
+  function acceptCaution(): void {
+    setCautioning(false);
+    void allowNotifications();
+    goBack('/reminders');
+  }
+
+  return (
+    <Screen
+      title={title}
+      back="/reminders"
+      footer={
+        <>
+          <ErrorNotice
+            text={errors.root?.message ?? (Object.keys(errors).length > 0 ? t('reminders.form.incomplete') : undefined)}
+          />
+          <Button icon="check" label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <ReminderFields control={form.control} />
+      {question}
+      {isCautioning && (
+        <Dialog title={t('reminders.saved')} onClose={acceptCaution}>
+          <Text variant="strong">{t('today.banner')}</Text>
+          <Text className="mb-2">{t('reminders.caution')}</Text>
+          <Button label={t('reminders.understood')} onPress={acceptCaution} />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}
+
+/** Adds a reminder, or with an id in the address, edits one of the patient's own. */
+export function ReminderScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const own = useAppSelector(selectReminders).filter((reminder) => !reminder.from_staff);
+  const [wasFull] = useState(own.length >= MAX_REMINDERS);
+  const edited = own.find((reminder) => reminder.id === id);
+  const title = t(id ? 'reminders.edit' : 'reminders.add');
+
+  if (id ? edited : !wasFull) return <ReminderForm title={title} edited={edited} />;
+  return (
+    <Screen title={title} back="/reminders">
+      <EmptyState icon="bell-off" title={errorText({ error: id ? 'not_found' : 'too_many_reminders' })} />
+    </Screen>
+  );
+}

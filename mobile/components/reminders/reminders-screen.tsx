@@ -1,0 +1,103 @@
+import { fallsOn, openTimes } from '@telehf/domain/reminders/schedule';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Actions, Card, DetailLine } from '@/components/ui/card';
+import { Chip } from '@/components/ui/choice';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { Screen, SettingsButton } from '@/components/ui/screen';
+import { EmptyState, Loaded } from '@/components/ui/states';
+import { formatTime } from '@/lib/format';
+import { errorText } from '@/lib/i18n';
+import type { ListedReminder } from '@/lib/reminders/overlay';
+import { remindersSource } from '@/lib/reminders/sources';
+import { useAppSelector, useNow, useSource } from '@/store/hooks';
+import { deleteReminder, markReminder, selectReminders } from '@/store/reminders';
+import { sync } from '@/store/sync';
+
+import { DeleteReminder } from './delete-reminder';
+import { NotificationWarning } from './notification-warning';
+import { ReminderSummary } from './reminder-summary';
+import { useWallClock } from './use-wall-clock';
+
+function ReminderCard({
+  reminder,
+  date,
+  time,
+}: {
+  reminder: ListedReminder;
+  date: string;
+  time: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [hasFailed, setFailed] = useState(false);
+  const [nextTime] = openTimes(reminder, date);
+  // The tick goes again when a later dose falls due.
+  const isDone = date in reminder.done_until && !(nextTime && nextTime <= time);
+
+  function attempt(change: Promise<void>): void {
+    setFailed(false);
+    change.catch(() => setFailed(true));
+  }
+
+  return (
+    <Card>
+      <ReminderSummary reminder={reminder} today={date}>
+        {reminder.from_staff && <DetailLine icon="lock">{t('reminders.fromCareTeam')}</DetailLine>}
+      </ReminderSummary>
+      {fallsOn(reminder, date) && (
+        <Chip
+          role="checkbox"
+          isRow
+          label={isDone && nextTime ? t('reminders.doneUntil', { time: nextTime }) : t('reminders.doneToday')}
+          isChosen={isDone}
+          onPress={() => attempt(markReminder(reminder, { date, done: !isDone, until: formatTime(Date.now()) }))}
+        />
+      )}
+      {!reminder.from_staff && (
+        <Actions>
+          <Button
+            kind="secondary"
+            className="grow"
+            icon="edit-2"
+            label={t('common.edit')}
+            aria-label={`${t('common.edit')}: ${reminder.title}`}
+            onPress={() => router.push(`/reminder/${reminder.id}`)}
+          />
+          <DeleteReminder title={reminder.title} onDelete={() => attempt(deleteReminder(reminder))} />
+        </Actions>
+      )}
+      <ErrorNotice text={hasFailed ? errorText({ error: 'not_saved' }) : undefined} />
+    </Card>
+  );
+}
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const source = useSource(remindersSource);
+  const reminders = useAppSelector(selectReminders);
+  const clock = useWallClock(useNow());
+  return (
+    <Screen
+      title={t('reminders.title')}
+      action={<SettingsButton />}
+      onRefresh={sync}
+      footer={<Button icon="plus" label={t('reminders.add')} onPress={() => router.push('/reminder/new')} />}
+    >
+      <NotificationWarning />
+      {Platform.OS === 'web' && <Notice tone="info" text={t('reminders.inBrowser')} />}
+      <Loaded query={{ ...source, data: reminders.length > 0 ? reminders : source.data, refetch: sync }}>
+        {() =>
+          reminders.length > 0 ? (
+            reminders.map((reminder) => <ReminderCard key={reminder.id} reminder={reminder} {...clock} />)
+          ) : (
+            <EmptyState icon="bell" title={t('reminders.none')} hint={t('reminders.noneHint')} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

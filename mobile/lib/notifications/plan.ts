@@ -1,0 +1,87 @@
+import { nextOccurrences, type Schedule } from '@telehf/domain/reminders/schedule';
+import { WEEKDAYS } from '@telehf/domain/reminders/schemas';
+
+import { toLocalDate } from '@/lib/format';
+
+import type { Message, PlannedNotification, Trigger } from './types';
+
+/** iOS drops any further ones without a word. */
+export const MAX_PENDING = 64;
+const MAX_VISITS = 8;
+/** The least room left for dated reminders, where there are any. */
+const DATED_RESERVE = 16;
+
+interface Subject {
+  id: string;
+  message: Message;
+}
+type Recurring = Subject & { schedule: Schedule };
+type Dated = Subject & { at: number };
+
+export interface Wanted {
+  reminders: Recurring[];
+  visits: Dated[];
+  /** Stands in for the first reminder that there is no room for. */
+  prompt: Message;
+}
+
+function planned({ id, message }: Subject, trigger: Trigger): PlannedNotification {
+  return { ...message, id: [id, ...Object.values(trigger)].join('/'), trigger };
+}
+
+function soonest(dated: Dated[], count: number): PlannedNotification[] {
+  return [...dated]
+    .sort((a, b) => a.at - b.at)
+    .slice(0, count)
+    .map((item) => planned(item, { type: 'date', at: item.at }));
+}
+
+function repeatingTriggers({ times, days }: Schedule): Trigger[] {
+  return times.flatMap((time): Trigger[] =>
+    days.length === WEEKDAYS.length
+      ? [{ type: 'daily', time }]
+      : days.map((weekday) => ({ type: 'weekly', time, weekday })),
+  );
+}
+
+function repeating(reminder: Recurring): PlannedNotification[] {
+  return repeatingTriggers(reminder.schedule).map((trigger) => planned(reminder, trigger));
+}
+
+function datedWindow(reminders: Recurring[], prompt: Message, now: number, room: number): PlannedNotification[] {
+  const dated = reminders.flatMap((reminder) =>
+    nextOccurrences(reminder.schedule, now, room + 1).map((at) => ({ ...reminder, at })),
+  );
+  const window = soonest(dated, room);
+  const last = dated.length > room && window.pop();
+  return last ? [...window, planned({ id: 'prompt', message: prompt }, last.trigger)] : window;
+}
+
+/** A repeating trigger never runs out, but has no first or last day. Reminders with either get dated ones. */
+export function planNotifications({ reminders, visits, prompt }: Wanted, now: number): PlannedNotification[] {
+  const plan = soonest(
+    visits.filter(({ at }) => at > now),
+    MAX_VISITS,
+  );
+  const canRepeat = ({ schedule }: Recurring): boolean => !schedule.end_date && schedule.start_date <= toLocalDate(now);
+  const running = reminders.filter(({ schedule }) => nextOccurrences(schedule, now, 1).length > 0);
+  const openEnded = running.filter(canRepeat).sort((a, b) => repeating(a).length - repeating(b).length);
+  const dated = running.filter((reminder) => !canRepeat(reminder));
+
+  const needsWindow = dated.length > 0 || plan.length + openEnded.flatMap(repeating).length > MAX_PENDING;
+  for (const reminder of openEnded) {
+    const notifications = repeating(reminder);
+    if (plan.length + notifications.length <= MAX_PENDING - (needsWindow ? DATED_RESERVE : 0))
+      plan.push(...notifications);
+    else dated.push(reminder);
+  }
+  return [...plan, ...datedWindow(dated, prompt, now, MAX_PENDING - plan.length)];
+}
+
+/** When a trigger next fires after `after`. Infinity if it never does. */
+export function nextFiring(trigger: Trigger, after: number): number {
+  if (trigger.type === 'date') return trigger.at > after ? trigger.at : Infinity;
+  const days = trigger.type === 'weekly' ? [trigger.weekday] : [...WEEKDAYS];
+  const schedule = { times: [trigger.time], days, start_date: toLocalDate(after), end_date: null };
+  return nextOccurrences(schedule, after, 1)[0] ?? Infinity;
+}

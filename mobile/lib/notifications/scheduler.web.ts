@@ -1,0 +1,73 @@
+import { HOUR, MINUTE } from '@telehf/domain/time';
+
+import { nextFiring } from './plan';
+import type { Message, PlannedNotification } from './types';
+
+/** After the computer has slept, anything older is no longer shown. */
+const STALE_AFTER = HOUR;
+
+let plan: PlannedNotification[] = [];
+let checkedUntil = Date.now();
+let timer: ReturnType<typeof setTimeout> | undefined;
+let reportTap: ((path: string) => void) | undefined;
+let showInPage: ((messages: Message[]) => void) | undefined;
+const shown = new Map<string, Notification>();
+
+function showInSystem({ id, title, body, path }: PlannedNotification): void {
+  try {
+    // The tag makes one of those that several tabs raise.
+    const notification = new Notification(title, {
+      body,
+      tag: `${id}/${new Date().toDateString()}`,
+      requireInteraction: true,
+    });
+    notification.onclick = () => {
+      window.focus();
+      notification.close();
+      reportTap?.(path);
+    };
+    shown.get(id)?.close();
+    shown.set(id, notification);
+  } catch {
+    // Browsers on phones let no page raise one. The page's own banner remains.
+  }
+}
+
+function fireDue(): void {
+  const now = Date.now();
+  const since = Math.max(checkedUntil, now - STALE_AFTER);
+  const due = plan.filter(({ trigger }) => nextFiring(trigger, since) <= now);
+  checkedUntil = now;
+  due.forEach(showInSystem);
+  if (due.length > 0) showInPage?.(due);
+
+  clearTimeout(timer);
+  // At least once a minute, because a timer does not follow a clock that is set.
+  const wait = Math.min(MINUTE, ...plan.map(({ trigger }) => nextFiring(trigger, now) - now));
+  if (plan.length > 0) timer = setTimeout(fireDue, wait);
+}
+
+/** A browser can only keep time while the page is open. */
+export async function applyPlan(next: PlannedNotification[]): Promise<void> {
+  // What has just fallen due is in the old plan only.
+  fireDue();
+  plan = next;
+  fireDue();
+}
+
+export async function cancelAllNotifications(): Promise<void> {
+  plan = [];
+  clearTimeout(timer);
+  for (const notification of shown.values()) notification.close();
+  shown.clear();
+}
+
+export function onNotificationTap(listener: (path: string) => void): () => void {
+  reportTap = listener;
+  return () => void (reportTap = undefined);
+}
+
+export function onDueInPage(listener: (messages: Message[]) => void): () => void {
+  showInPage = listener;
+  return () => void (showInPage = undefined);
+}
