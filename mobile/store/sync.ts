@@ -57,6 +57,6 @@ export async function changeQueue(change: (queue: Queue) => Promise<unknown>): P
 
 /** Resolves once the change is on disk, and rejects if it is not. Sending follows by itself. */
 export async function enqueue(change: Change): Promise<void> {
-  await changeQueue((queue) => queue.add(change, store.getState().device.lastContact));
+  await changeQueue((queue) => queue.add(change, store.getState().device));
   void sync();
 }

@@ -31,9 +31,7 @@ export interface Trigger {
 }
 
 function isInWindowOf(reading: Reading, other: Reading): boolean {
-  return (
-    other.id !== reading.id && other.measured_at >= reading.window_start && other.measured_at <= reading.measured_at
-  );
+  return other !== reading && other.measured_at >= reading.window_start && other.measured_at <= reading.measured_at;
 }
 
 function baselineOf(reading: Reading, history: readonly Reading[]): Reading | undefined {
@@ -78,15 +76,19 @@ function oxygen(reading: Reading, limits: Thresholds): Trigger[] {
   return [trigger(reading, 'spo2', 'high', reading.spo2, limits.spo2_min)];
 }
 
-/** A late or edited weight can be the new baseline of the entries after it. */
-function laterWeightGains(reading: Reading, history: readonly Reading[], limits: Thresholds): Trigger[] {
-  const later = history.filter((other) => isInWindowOf(other, reading));
-  if (later.length === 0) return [];
-  const updated = [...history.filter((other) => other.id !== reading.id), reading];
-  return later.flatMap((other) => {
-    const baseline = baselineOf(other, updated);
-    const gain = weightGain(other, baseline, limits);
-    return gain.length > 0 && baseline?.weight_tenths !== baselineOf(other, history)?.weight_tenths ? gain : [];
+/** A late or edited weight can change the baseline of the entries after it. */
+function laterWeightGains(
+  reading: Reading,
+  before: Reading | undefined,
+  others: Reading[],
+  limits: Thresholds,
+): Trigger[] {
+  return others.flatMap((later) => {
+    if (!isInWindowOf(later, reading)) return [];
+    const lowestOther = baselineOf(later, others);
+    const baseline = lowestOther && lowestOther.weight_tenths <= reading.weight_tenths ? lowestOther : reading;
+    const previous = Math.min(lowestOther?.weight_tenths ?? Infinity, before?.weight_tenths ?? Infinity);
+    return baseline.weight_tenths === previous ? [] : weightGain(later, baseline, limits);
   });
 }
 
@@ -98,9 +100,10 @@ export function evaluateReading(reading: Reading, history: readonly Reading[], l
   const before = history.find((other) => other.id === reading.id);
   const triggers: Trigger[] = [];
   if (reading.weight_tenths !== before?.weight_tenths) {
+    const others = history.filter((other) => other !== before);
     triggers.push(
-      ...weightGain(reading, baselineOf(reading, history), limits),
-      ...laterWeightGains(reading, history, limits),
+      ...weightGain(reading, baselineOf(reading, others), limits),
+      ...laterWeightGains(reading, before, others, limits),
     );
   }
   if (reading.systolic !== before?.systolic) triggers.push(...pressure(reading, limits));

@@ -8,6 +8,11 @@ export function clockShift(phoneTime: number, serverTime: number): number {
   return Math.abs(difference) > CLOCK_TOLERANCE ? difference : 0;
 }
 
+/** Whether the phone's clock was set between its last contact, when it needed `knownShift`, and a request that needs `shift`. */
+export function wasClockSet(knownShift: number | undefined, shift: number): boolean {
+  return Math.abs((knownShift ?? shift) - shift) > CLOCK_TOLERANCE;
+}
+
 export interface PhoneStamp {
   /** When the patient acted, by the phone's clock. */
   actedAt: number;

@@ -6,12 +6,16 @@ import { isPressureOrdered, PRESSURE_ORDER, vitalFields } from './values';
 
 export const MAX_BATCH_SIZE = 500;
 
+/** The milliseconds that had to be added to the phone's clock at its last contact. */
+const knownClockShift = z.coerce.number().optional();
+
 export const vitalItem = vitalFields
   .extend({
     id,
     measured_at: instant,
     recorded_at: instant.nullish(),
     last_contact: instant.nullish(),
+    clock_shift: knownClockShift,
     spo2: vitalFields.shape.spo2.default(null),
   })
   .refine(isPressureOrdered, PRESSURE_ORDER);
@@ -42,6 +46,7 @@ export const changeStamp = z.object({
   changed_at: instant.nullish(),
   sent_at: instant.nullish(),
   last_contact: instant.nullish(),
+  clock_shift: knownClockShift,
   /** Changes from one device apply in their order of arrival, whatever its clock did in between. */
   device_id: requiredText(64).nullish(),
 });

@@ -1,14 +1,16 @@
 import { WEIGHT_WINDOW } from '../alerts/rules';
-import { CLOCK_TOLERANCE, clockShift, parseOptionalInstant, trueTime } from '../sync/phone-clock';
+import { CLOCK_TOLERANCE, clockShift, parseOptionalInstant, trueTime, wasClockSet } from '../sync/phone-clock';
 import type { VitalItem } from './schemas';
 
-type ItemTimes = Pick<VitalItem, 'measured_at' | 'recorded_at' | 'last_contact'>;
+type ItemTimes = Pick<VitalItem, 'measured_at' | 'recorded_at' | 'last_contact' | 'clock_shift'>;
 
 export interface Timing {
   measuredAt: number;
   /** The weight rule looks for this entry's baseline from here on. */
   windowStart: number;
   isAdjusted: boolean;
+  /** The phone's clock was set in between, so `measuredAt` is only the best guess. */
+  isUncertain: boolean;
 }
 
 /** Each item with its times by the server's clock, in order. The timing is null if it was measured in the future. */
@@ -24,24 +26,24 @@ export function timeBatch<Item extends ItemTimes>(
     const phoneRecordedAt = parseOptionalInstant(item.recorded_at);
     const lastContact = parseOptionalInstant(item.last_contact);
     let shift = clockShift(sentAt ?? now, now);
-    let earliest = Infinity;
-    let isUnknown = false;
+    let isUncertain = wasClockSet(item.clock_shift, shift);
 
     if (phoneRecordedAt !== undefined) {
       const recordedAt = trueTime({ actedAt: phoneRecordedAt, sentAt, lastContact }, now);
       if (recordedAt === null) {
-        isUnknown = true;
+        isUncertain = true;
         shift = latestPossible - phoneRecordedAt;
-        // A false alert is better than a missed one, so the window covers every time that it could have been.
-        earliest = (lastContact ?? Infinity) - Math.max(0, phoneRecordedAt - phoneMeasuredAt);
       }
       latestPossible = Math.min(latestPossible, phoneRecordedAt + shift) - 1;
     }
 
     if (phoneMeasuredAt + shift > now + CLOCK_TOLERANCE) return { item, timing: null };
     const measuredAt = Math.min(phoneMeasuredAt + shift, now);
+    // A false alert is better than a missed one, so the window covers every time that it could have been.
+    const backdatedBy = Math.max(0, (phoneRecordedAt ?? phoneMeasuredAt) - phoneMeasuredAt);
+    const earliest = isUncertain && lastContact !== undefined ? lastContact - backdatedBy : measuredAt;
     const windowStart = Math.min(measuredAt, earliest) - WEIGHT_WINDOW;
-    return { item, timing: { measuredAt, windowStart, isAdjusted: isUnknown || shift !== 0 } };
+    return { item, timing: { measuredAt, windowStart, isUncertain, isAdjusted: isUncertain || shift !== 0 } };
   });
   return timed.reverse();
 }

@@ -17,17 +17,18 @@ export function isBatchable({ table, op }: QueueItem): boolean {
 }
 
 function batchRequest(run: Run, sent_at: string): ApiRequest {
-  const items = run.map(({ record_id, payload, acted_at, last_contact }) => ({
+  const items = run.map(({ record_id, payload, acted_at, last_contact, clock_shift }) => ({
     ...payload,
     id: record_id,
     recorded_at: acted_at,
     last_contact,
+    clock_shift,
   }));
   return { method: 'POST', url: '/vitals/batch', body: { sent_at, items } };
 }
 
 function singleRequest(item: QueueItem, sent_at: string, device_id: string): ApiRequest {
-  const { table, record_id, payload, acted_at, last_contact } = item;
+  const { table, record_id, payload, acted_at, last_contact, clock_shift } = item;
   if (item.op === 'insert') {
     return {
       method: 'POST',
@@ -36,7 +37,7 @@ function singleRequest(item: QueueItem, sent_at: string, device_id: string): Api
     };
   }
   const url = `/${table}/${record_id}`;
-  const stamp = { change_id: item.id, changed_at: acted_at, sent_at, last_contact, device_id };
+  const stamp = { change_id: item.id, changed_at: acted_at, sent_at, last_contact, clock_shift, device_id };
   return item.op === 'update'
     ? { method: 'PATCH', url, body: { ...payload, ...stamp } }
     : { method: 'DELETE', url, params: stamp };

@@ -15,6 +15,8 @@ export const queueItem = z.object({
   acted_at: instant,
   /** The last server time seen before that. */
   last_contact: instant.nullable(),
+  /** What was then known to be needed to correct the phone's clock. */
+  clock_shift: z.number(),
   /** A delivered item stays until the cached data includes it, and its advice has been dismissed. */
   state: z.enum(['pending', 'refused', 'delivered', 'cached']),
   attempts: z.int(),

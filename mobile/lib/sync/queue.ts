@@ -19,6 +19,11 @@ export interface Device {
   newId(): string;
 }
 
+export interface KnownTime {
+  lastContact: number | null;
+  clockShift: number;
+}
+
 export interface QueueContents {
   items: QueueItem[];
   /** Stored items that cannot be understood. They are left on disk, and hold up nothing. */
@@ -45,7 +50,7 @@ export class Queue {
   }
 
   /** Resolves once the item is on disk. */
-  add({ looksHigh, ...change }: Change, lastContact: number | null): Promise<QueueItem> {
+  add({ looksHigh, ...change }: Change, { lastContact, clockShift }: KnownTime): Promise<QueueItem> {
     return this.exclusively(async () => {
       const sequences = (await this.keys()).map((key) => parseInt(key.slice(this.prefix.length), 10) || 0);
       const item: QueueItem = {
@@ -55,6 +60,7 @@ export class Queue {
         ...change,
         acted_at: toInstant(this.device.now()),
         last_contact: toOptionalInstant(lastContact),
+        clock_shift: clockShift,
         state: 'pending',
         attempts: 0,
         last_error: null,

@@ -1,5 +1,5 @@
 import { evaluateReading, hasHighSeverity } from '@telehf/domain/alerts/rules';
-import { parseOptionalInstant, trueTime } from '@telehf/domain/sync/phone-clock';
+import { clockShift, parseOptionalInstant, trueTime, wasClockSet } from '@telehf/domain/sync/phone-clock';
 import type { ChangeStamp, EditBody, WriteReply } from '@telehf/domain/vitals/schemas';
 import { isEditable, vitalValues } from '@telehf/domain/vitals/values';
 
@@ -21,10 +21,11 @@ type Change = (EditBody & { op: 'update' }) | (ChangeStamp & { op: 'delete' });
 function timeChange(entry: VitalEntryRow, stamp: ChangeStamp, now: number): number {
   const actedAt = parseOptionalInstant(stamp.changed_at);
   const lastContact = parseOptionalInstant(stamp.last_contact);
-  const madeAt =
-    actedAt === undefined ? now : trueTime({ actedAt, lastContact, sentAt: parseOptionalInstant(stamp.sent_at) }, now);
+  const sentAt = parseOptionalInstant(stamp.sent_at);
+  const madeAt = actedAt === undefined ? now : trueTime({ actedAt, lastContact, sentAt }, now);
+  const isCertain = madeAt !== null && !wasClockSet(stamp.clock_shift, clockShift(sentAt ?? now, now));
   // Where a changed clock hides the true time, the patient gets the benefit of the doubt. Staff see every version.
-  if (!isEditable(entry.measured_at, madeAt ?? lastContact ?? now)) {
+  if (!isEditable(entry.measured_by ?? entry.measured_at, isCertain ? madeAt : (lastContact ?? madeAt ?? now))) {
     throw invalid('edit_window_closed', 'An entry can be changed for 24 hours after it was measured');
   }
   return Math.min(madeAt ?? now, now);

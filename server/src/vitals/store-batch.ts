@@ -34,6 +34,7 @@ function toRow(item: VitalItem, timing: Timing, patientId: string, now: number):
     measured_at: timing.measuredAt,
     window_start: timing.windowStart,
     phone_measured_at: timing.isAdjusted ? Date.parse(item.measured_at) : null,
+    measured_by: timing.isUncertain ? now : null,
     ...toValueColumns(item),
     synced_at: now,
     high_alert: 0,
@@ -65,7 +66,9 @@ async function judgeAndInsert(tx: Tx, patient: PatientRow, rows: VitalEntryRow[]
     return found;
   });
   await tx.db.insertInto('vital_entries').values(rows).execute();
-  await raiseAlerts(tx, patient, triggers, now);
+  // A backlog can lower one entry's baseline many times over. Only the last finding says anything new.
+  const distinct = new Map(triggers.map((trigger) => [`${trigger.source_id} ${trigger.kind}`, trigger]));
+  await raiseAlerts(tx, patient, [...distinct.values()], now);
 }
 
 /** Stores what is new and valid, and answers for each item. The patient must be locked. */

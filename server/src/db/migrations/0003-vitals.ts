@@ -20,6 +20,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('measured_at', 'bigint', required)
     .addColumn('window_start', 'bigint', required)
     .addColumn('phone_measured_at', 'bigint')
+    .addColumn('measured_by', 'bigint')
     .addColumn('deleted', 'integer', required)
     .addColumn('edited', 'integer', required)
     .addColumn('delivered_late', 'integer', required)

@@ -22,6 +22,8 @@ export interface VitalEntryRow extends ValueColumns, Delivery {
   window_start: Millis;
   /** Set only where the phone's clock was corrected. */
   phone_measured_at: Millis | null;
+  /** Set only where `measured_at` is a guess: the latest that it can have been. */
+  measured_by: Millis | null;
   deleted: Flag;
   edited: Flag;
   delivered_late: Flag;

@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { DEFAULT_THRESHOLDS } from '../patients/thresholds';
+import { HOUR } from '../time';
+import { evaluateReading, WEIGHT_WINDOW } from './rules';
+
+const reading = (id, hours, weight_tenths, rest = {}) => ({
+  id,
+  measured_at: hours * HOUR,
+  window_start: hours * HOUR - WEIGHT_WINDOW,
+  weight_tenths,
+  systolic: 120,
+  pulse: 70,
+  spo2: 97,
+  ...rest,
+});
+const readings = fc
+  .array(fc.tuple(fc.integer({ min: 0, max: 200 }), fc.integer({ min: 790, max: 825 })), { maxLength: 12 })
+  .map((pairs) => pairs.map(([hours, weight], index) => reading(`entry-${index}`, hours, weight)));
+
+test('in whatever order readings arrive, exactly those that gained 2 kg within 72 hours trigger', () => {
+  fc.assert(
+    fc.property(readings, (arrivals) => {
+      const triggered = arrivals.flatMap((next, index) =>
+        evaluateReading(next, arrivals.slice(0, index), DEFAULT_THRESHOLDS),
+      );
+      const gained = arrivals.filter((later) =>
+        arrivals.some((earlier) => {
+          const hours = (later.measured_at - earlier.measured_at) / HOUR;
+          return hours >= 0 && hours <= 72 && later.weight_tenths - earlier.weight_tenths >= 20;
+        }),
+      );
+      expect(new Set(triggered.map((trigger) => trigger.source_id))).toEqual(new Set(gained.map(({ id }) => id)));
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('an edit that changes nothing triggers nothing, even under tighter limits', () => {
+  const tight = { weight_gain_3d_kg: 0.1, sys_min: 125, sys_max: 126, pulse_min: 80, pulse_max: 81, spo2_min: 99 };
+  fc.assert(
+    fc.property(readings, (history) => history.every((entry) => evaluateReading(entry, history, tight).length === 0)),
+  );
+});
+
+test('an edit is judged only on the value that it changed', () => {
+  const before = reading('a', 0, 800, { systolic: 190, pulse: 70 });
+  expect(evaluateReading({ ...before, pulse: 120 }, [before], DEFAULT_THRESHOLDS)).toMatchObject([
+    { kind: 'pulse', value: 120, limit_value: 110 },
+  ]);
+});
+
+test('a late reading that leaves the baseline alone does not trigger the later gain again', () => {
+  const history = [reading('low', 0, 800), reading('high', 24, 825)];
+  expect(evaluateReading(reading('late', 10, 803), history, DEFAULT_THRESHOLDS)).toEqual([]);
+  expect(evaluateReading(reading('late', 10, 795), history, DEFAULT_THRESHOLDS)).toMatchObject([
+    { source_id: 'high', baseline_value: 79.5 },
+  ]);
+});
