@@ -156,3 +156,15 @@ test('staff see the answers with their points, the missed ones, and a new respon
   await expect(shown(page, 'With light tasks')).toHaveCount(0);
   await checkScreen(page, 'staff-questionnaires-phone');
 });
+
+test('History leads a patient to their earlier answers, also offline', async ({ openAs, programme }) => {
+  const patient = await programme.addPatient({ daysAgo: 1 });
+  await patient.call('POST', '/responses', responseTo((await duesFor(patient)).items[0], { swelling: 'same' }));
+  const page = await openAs(patient);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await button(page, 'Your questionnaires').click();
+  await page.context().setOffline(true);
+  await checkScreen(page, 'answered');
+  await card(page).click();
+  await expect(shown(page, 'Yes, but no worse than last week')).toBeVisible();
+});

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import type { VitalEntry } from '@telehf/domain/vitals/schemas';
 
+import type { Programme } from '../../server/src/testing/programme';
 import { button } from './screens';
 
 const USUAL = { Weight: '80', Systolic: '120', Diastolic: '75', Pulse: '70', Oxygen: '97' };
@@ -18,4 +20,9 @@ export async function recordVitals(page: Page, typed: Typed = {}): Promise<void>
   await fillVitals(page, typed);
   await button(page, 'Save').click();
   await page.waitForURL(/\/today$/);
+}
+
+/** As the patient's assistant sees them, newest first. */
+export async function storedVitals({ assistant, patient: usual }: Programme, patient = usual): Promise<VitalEntry[]> {
+  return (await assistant.call<{ items: VitalEntry[] }>('GET', `/patients/${patient.patientId}/vitals`)).body.items;
 }

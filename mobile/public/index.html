@@ -29,6 +29,10 @@
       textarea:focus-visible {
         outline: none !important;
       }
+      input:placeholder-shown,
+      textarea:placeholder-shown {
+        color: var(--muted) !important;
+      }
     </style>
   </head>
   <body>

@@ -1,28 +1,19 @@
 // Builds the browser app into dist/app: the bundle, its service worker, and Brotli and gzip copies.
-import { execFileSync } from 'node:child_process';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { generateSW } from 'workbox-build';
 
+import { exportApp } from './export-app.mjs';
+
 const MAX_BROTLI_JAVASCRIPT = 1_000_000;
 const BASE_URL = '/app';
-const project = fileURLToPath(new URL('..', import.meta.url));
-const output = join(project, '../dist/app');
 // --quick compresses lightly and skips the size check, for work on the screens.
 const isQuick = process.argv.includes('--quick');
 
-await rm(output, { recursive: true, force: true });
-const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', output], {
-  cwd: project,
-  stdio: 'inherit',
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TELEHF_BASE_URL: BASE_URL },
-});
+const output = exportApp('app', ['--platform', 'web'], { TELEHF_BASE_URL: BASE_URL });
 
 await generateSW({
   globDirectory: output,

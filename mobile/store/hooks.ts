@@ -9,7 +9,9 @@ import type { Source } from '@/lib/sync/sources';
 
 import { serverNow } from '.';
 import type { RootState } from './reducer';
-import { selectAccount, selectCached } from './selectors';
+import { selectAccount, selectCached, selectToken } from './selectors';
+
+const SIGNED_OUT: Failure = { status: 401, error: 'expired', message: 'Please sign in' };
 
 export const useAppSelector = useSelector.withTypes<RootState>();
 
@@ -31,7 +33,9 @@ export function useIsOnline(): boolean {
 export function useSource<Data>(source: Source<Data>): { data: Data | undefined; error: Failure | undefined } {
   return {
     data: useAppSelector((state) => selectCached(state, source)),
-    error: useAppSelector((state) => state.sync.loadFailures[source.name]),
+    error: useAppSelector(
+      (state) => state.sync.loadFailures[source.name] ?? (selectToken(state) ? undefined : SIGNED_OUT),
+    ),
   };
 }
 

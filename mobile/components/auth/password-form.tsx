@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { Button } from '@/components/ui/button';
+import { useFieldOrder } from '@/components/ui/field-order';
 import { ErrorNotice } from '@/components/ui/notice';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { changePassword } from '@/store/session';
@@ -33,8 +34,7 @@ export function PasswordForm({ knownPassword, currentLabel, onChanged }: Passwor
     else onChanged?.();
   });
 
-  const leadsTo = (name: 'new_password' | 'repeated') =>
-    ({ enterKeyHint: 'next', blurOnSubmit: false, onSubmitEditing: () => form.setFocus(name) }) as const;
+  const inOrder = useFieldOrder(['current_password', 'new_password', 'repeated'], submit);
   return (
     <>
       {(!knownPassword || formState.errors.current_password) && (
@@ -43,7 +43,7 @@ export function PasswordForm({ knownPassword, currentLabel, onChanged }: Passwor
           name="current_password"
           label={currentLabel}
           autoComplete="current-password"
-          {...leadsTo('new_password')}
+          {...inOrder('current_password')}
         />
       )}
       <PasswordField
@@ -52,15 +52,14 @@ export function PasswordForm({ knownPassword, currentLabel, onChanged }: Passwor
         label={t('auth.newPassword')}
         hint={t('auth.passwordRule')}
         autoComplete="new-password"
-        {...leadsTo('repeated')}
+        {...inOrder('new_password')}
       />
       <PasswordField
         control={control}
         name="repeated"
         label={t('auth.repeatPassword')}
         autoComplete="new-password"
-        enterKeyHint="done"
-        onSubmitEditing={() => void submit()}
+        {...inOrder('repeated')}
       />
       <ErrorNotice text={formState.errors.root?.message} />
       <Button label={t('auth.savePassword')} isBusy={formState.isSubmitting} onPress={submit} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/field';
+import { useFieldOrder } from '@/components/ui/field-order';
 import { RoundIcon } from '@/components/ui/icon';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -31,6 +32,7 @@ export function SignInScreen(): ReactElement {
     const failure = await signIn(body);
     if (failure) showFailure(form, failure);
   });
+  const inOrder = useFieldOrder(['user_id', 'password'], submit);
 
   return (
     <Screen title="TeleHF" subtitle={t('auth.tagline')} column="narrow" back={stage === 'ready' ? '/today' : undefined}>
@@ -50,9 +52,7 @@ export function SignInScreen(): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="username"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
-          blurOnSubmit={false}
+          {...inOrder('user_id')}
         />
       )}
       <PasswordField
@@ -61,8 +61,7 @@ export function SignInScreen(): ReactElement {
         label={t('auth.password')}
         autoComplete="current-password"
         autoFocus={isLocked}
-        enterKeyHint="go"
-        onSubmitEditing={() => void submit()}
+        {...inOrder('password')}
       />
       <ErrorNotice text={formState.errors.root?.message} />
       <Button label={t(isLocked ? 'auth.unlock' : 'auth.signIn')} isBusy={formState.isSubmitting} onPress={submit} />

@@ -17,7 +17,10 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Keeps the address that was asked for at the start, or that the user is shut out of, until they are back in. */
 function useReturnAddress(isReady: boolean): void {
-  const href = useUnstableGlobalHref();
+  // The router includes the browser build's base path, and writes a cleared parameter as `undefined`.
+  const href = useUnstableGlobalHref()
+    .replace(/^\/app(?=[/?]|$)/, '')
+    .replace(/\b\w+=undefined&?/g, '');
   const accountId = useAppSelector(selectAccount)?.id;
   useState(() => rememberAddress(href, undefined));
   // A layout effect, so that the address is noted before the start route asks for it.

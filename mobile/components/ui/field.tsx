@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
+import { type ReactElement, type ReactNode, useId, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
@@ -8,13 +8,16 @@ import { boxClass, FieldFrame, type Labelled } from './field-frame';
 import { Icon, type IconName } from './icon';
 import { Text, useTextClass } from './text';
 
+/** An error that appeared at once would move whatever the user is just pressing. */
+const CHECK_DELAY = 400;
+
 export interface FieldProps extends Labelled, TextInputProps {
   icon?: IconName;
   unit?: string;
   trailing?: ReactNode;
   /** Large digits, for a measured value. */
   isValue?: boolean;
-  ref?: Ref<TextInput>;
+  ref?(input: TextInput | null): void;
 }
 
 export function Field({
@@ -70,16 +73,20 @@ export interface Bound<Typed extends FieldValues, Parsed> {
 export function FormField<Typed extends FieldValues, Parsed>({
   control,
   name,
+  ref,
   ...props
 }: Bound<Typed, Parsed> & FieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field
-      ref={field.ref}
+      ref={(input) => {
+        field.ref(input);
+        ref?.(input);
+      }}
       value={field.value ?? ''}
       onChangeText={field.onChange}
-      // Passing an empty field is no mistake yet, and an error there would move what the user is about to press.
-      onBlur={() => field.value && field.onBlur()}
+      // Passing an empty field is no mistake yet.
+      onBlur={() => field.value && setTimeout(field.onBlur, CHECK_DELAY)}
       error={fieldState.error?.message}
       {...props}
     />

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Advice } from '@/components/patient/advice';
+import { AnsweredLink } from '@/components/questionnaires/answered-link';
 import { Trends } from '@/components/charts/trends';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
@@ -71,6 +72,7 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen title={t('vitals.history')} action={<SettingsButton />} onRefresh={sync}>
       <Advice />
+      <AnsweredLink />
       {history.length > 0 ? entries : <Loaded query={{ data: cached, error, refetch: sync }}>{() => empty}</Loaded>}
       {shown < history.length ? (
         <Button kind="secondary" label={t('common.showMore')} onPress={() => setShown(shown + 2 * ENTRIES_PER_STEP)} />

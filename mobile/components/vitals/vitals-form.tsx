@@ -1,8 +1,8 @@
 import { isSurprisingWeight, type TypedVitals, vitalsForm } from '@telehf/domain/vitals/form';
 import type { VitalValues } from '@telehf/domain/vitals/values';
 import type { Href } from 'expo-router';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
 import { Confirm } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/field';
+import { useFieldOrder } from '@/components/ui/field-order';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -68,6 +69,16 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
   const [problem, setProblem] = useState<string>();
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
+  const inOrder = useFieldOrder(
+    FIELDS.map(({ name }) => name),
+    Keyboard.dismiss,
+  );
+
+  // Correcting the upper value can mend the lower one's error.
+  const systolic = useWatch({ control, name: 'systolic' });
+  useEffect(() => {
+    if (form.getFieldState('diastolic').invalid) void form.trigger('diastolic');
+  }, [form, systolic]);
 
   async function store(values: VitalValues): Promise<void> {
     setDoubted(undefined);
@@ -117,7 +128,6 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
       footer={footer}
     >
       {FIELDS.map(({ name, icon, measure: { unit, decimals } }, index) => {
-        const next = FIELDS[index + 1]?.name;
         const lastValue = last?.[name];
         return (
           <FormField
@@ -129,9 +139,7 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
             autoFocus={index === 0 && !initial}
             autoComplete="off"
             inputMode={decimals > 0 ? 'decimal' : 'numeric'}
-            enterKeyHint={next ? 'next' : 'done'}
-            blurOnSubmit={false}
-            onSubmitEditing={() => (next ? form.setFocus(next) : Keyboard.dismiss())}
+            {...inOrder(name)}
           />
         );
       })}

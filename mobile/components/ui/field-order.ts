@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import type { FieldProps } from './field';
+
+type OrderProps = Pick<FieldProps, 'ref' | 'enterKeyHint' | 'blurOnSubmit' | 'onSubmitEditing'>;
+
+/** Gives each field the props with which Next moves on, and the last one calls `onDone`. */
+export function useFieldOrder<Name extends string>(
+  names: readonly Name[],
+  onDone: () => unknown,
+): (name: Name) => OrderProps {
+  // The form library's own focus waits for a timer, and a quick typist's digits would land in the field before.
+  const [inputs] = useState(() => new Map<Name, TextInput | null>());
+  return (name) => {
+    const next = names[names.indexOf(name) + 1];
+    return {
+      ref: (input) => void inputs.set(name, input),
+      enterKeyHint: next ? 'next' : 'done',
+      blurOnSubmit: false,
+      onSubmitEditing: () => (next ? inputs.get(next)?.focus() : onDone()),
+    };
+  };
+}
