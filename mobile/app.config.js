@@ -4,8 +4,11 @@ const { notificationPlugins } = require('./plugins/notifications');
 const { version } = require('../package.json');
 
 const appId = process.env.TELEHF_APP_ID ?? 'org.telehf.app';
-// Only the browser build lives under a path. On a phone it would prefix every deep link and asset.
+// Set by scripts/build-web.mjs alone, since only the browser build lives under a path.
 const baseUrl = process.env.TELEHF_BASE_URL;
+// On a phone it would prefix every deep link and asset.
+if (baseUrl && ['prebuild', 'export:embed'].some((command) => process.argv.includes(command)))
+  throw new Error('Unset TELEHF_BASE_URL for a phone build. The server’s address is EXPO_PUBLIC_SERVER_URL');
 
 module.exports = {
   name: 'TeleHF',
@@ -28,7 +31,7 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     'expo-font',
     '@react-native-community/datetimepicker',

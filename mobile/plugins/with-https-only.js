@@ -1,9 +1,9 @@
 const { AndroidConfig, withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
 
 function checkReleaseAddress(serverUrl) {
-  // Xcode and Gradle bundle with `export:embed`. Other exports, such as the browser's, need no address.
-  const needsAddress = serverUrl || process.argv.includes('export:embed');
-  if (process.env.NODE_ENV === 'production' && needsAddress && !serverUrl.startsWith('https://')) {
+  // Xcode and Gradle bundle with `export:embed`. The browser's build reads the same settings, and ignores the address.
+  const isPhoneRelease = process.env.NODE_ENV === 'production' && process.argv.includes('export:embed');
+  if (isPhoneRelease && !serverUrl.startsWith('https://')) {
     throw new Error('A release build needs EXPO_PUBLIC_SERVER_URL to be an https:// address');
   }
 }

@@ -1,0 +1,90 @@
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+import { beforeAll, expect, test } from 'vitest';
+
+const INTROSPECT = 'config --type introspect --json';
+const BUNDLE = 'export:embed --platform android --dev false --entry-file index.ts --bundle-output ../dist/refused.js';
+const HTTPS = { EXPO_PUBLIC_SERVER_URL: 'https://telehf.example.org' };
+
+function expo(command, settings) {
+  return spawnSync(process.execPath, [createRequire(import.meta.url).resolve('expo/bin/cli'), ...command.split(' ')], {
+    cwd: fileURLToPath(new URL('..', import.meta.url)),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production', ...settings },
+    encoding: 'utf8',
+  });
+}
+
+let config, ios, application, permissions;
+beforeAll(() => {
+  config = JSON.parse(expo(INTROSPECT, HTTPS).stdout);
+  ios = config._internal.modResults.ios;
+  const { manifest } = config._internal.modResults.android.manifest;
+  [application] = manifest.application;
+  permissions = Object.fromEntries(
+    manifest['uses-permission'].map(({ $ }) => [$['android:name'].split('.').at(-1), $['tools:node'] ?? 'ask']),
+  );
+});
+
+test('a call has its permissions, with reasons in both languages, and nothing more', () => {
+  const { en, de } = config.locales;
+  const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(reasons).toEqual(expect.arrayContaining(['NSCameraUsageDescription', 'NSMicrophoneUsageDescription']));
+  for (const key of reasons) {
+    expect([ios.infoPlist[key], en.ios[key], de.ios[key]]).toEqual([
+      en.ios[key],
+      expect.stringContaining('televisit'),
+      expect.stringContaining('Televisite'),
+    ]);
+  }
+  expect(ios.infoPlist.UIBackgroundModes).toContain('audio');
+
+  expect(permissions).toMatchObject({ CAMERA: 'ask', RECORD_AUDIO: 'ask', MODIFY_AUDIO_SETTINGS: 'ask' });
+  expect(permissions).toMatchObject({ WAKE_LOCK: 'ask', SYSTEM_ALERT_WINDOW: 'remove' });
+  expect(permissions).not.toHaveProperty('FOREGROUND_SERVICE_MEDIA_PLAYBACK');
+});
+
+test('check 12: exact alarms are declared on Android', () => {
+  expect(permissions.SCHEDULE_EXACT_ALARM).toBe('ask');
+});
+
+test('the queue is sent in the background, and stays out of Android’s backups', () => {
+  expect(ios.infoPlist.UIBackgroundModes).toContain('processing');
+  expect(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
+  expect(application.$['android:allowBackup']).toBe('false');
+});
+
+test('neither phone is set up for remote push or another hosted service', () => {
+  expect(permissions.RECEIVE).toBe('remove');
+  expect(application['meta-data'].map(({ $ }) => $)).toEqual(
+    expect.arrayContaining([
+      { 'android:name': 'firebase_messaging_auto_init_enabled', 'android:value': 'false' },
+      { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
+    ]),
+  );
+  expect(ios.entitlements).not.toHaveProperty('aps-environment');
+  expect(ios.infoPlist.UIBackgroundModes).not.toContain('remote-notification');
+});
+
+test('a build for an https server refuses cleartext on both platforms', () => {
+  expect(application.$['android:usesCleartextTraffic']).toBe('false');
+  expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: false,
+  });
+});
+
+test.for([
+  [{ EXPO_PUBLIC_SERVER_URL: 'http://127.0.0.1:8080' }, 'needs EXPO_PUBLIC_SERVER_URL to be an https:// address'],
+  [{ EXPO_PUBLIC_SERVER_URL: '' }, 'needs EXPO_PUBLIC_SERVER_URL to be an https:// address'],
+  [{ ...HTTPS, TELEHF_BASE_URL: '/app' }, 'Unset TELEHF_BASE_URL'],
+])('the release bundle is refused with %o', ([settings, reason]) => {
+  const { status, stderr } = expo(BUNDLE, settings);
+  expect(stderr).toContain(reason);
+  expect(status).not.toBe(0);
+});
+
+test('a development phone’s address does not stop the browser’s build', () => {
+  expect(expo('config', { EXPO_PUBLIC_SERVER_URL: 'http://127.0.0.1:8080', TELEHF_BASE_URL: '/app' }).status).toBe(0);
+});
