@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { onNotificationTap } from '@/lib/notifications/scheduler';
 
@@ -60,6 +60,7 @@ beforeEach(async () => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.OS === 'android' ? 34 : '18.0');
   mockPermission = { status: 'granted' };
   mockPending.clear();
+  AppState.currentState = 'active';
   credentials = {
     account: { id: `patient-${++mockIds}`, role: 'patient', locale: 'en' },
     token: 'token',
@@ -100,6 +101,21 @@ test('an edit replaces the triggers, a tick leaves them, and a deletion removes 
   expect(await triggers()).toEqual([{ type: 'date', date: new Date(2027, 2, 10, 20).getTime(), channelId }]);
   await deleteReminder({ id: 'a', ...TABLETS });
   expect(await triggers()).toEqual([]);
+});
+
+test('a renewal in the background leaves alone the alarms that Android is still holding back', async () => {
+  await saveReminder('insert', 'daily', TABLETS);
+  await saveReminder('insert', 'once', { ...TABLETS, end_date: '2027-03-10' });
+  const before = await pending();
+  jest.setSystemTime(new Date(2027, 2, 10, 8, 5));
+  AppState.currentState = 'background';
+  await saveReminder('insert', 'new', TABLETS);
+  const after = await pending();
+  expect(after).toHaveLength(3);
+  expect(after.filter((request) => before.includes(request))).toHaveLength(2);
+
+  jest.setSystemTime(new Date(2027, 2, 10, 9, 5));
+  expect(await triggers()).toMatchObject([{ type: 'daily' }, { type: 'daily' }]);
 });
 
 test('a televisit shares the 64 with a long course, which ends in a prompt to open the app', async () => {

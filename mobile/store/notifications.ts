@@ -5,7 +5,7 @@ import { useSyncExternalStore } from 'react';
 import { formatTime } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
 import { askPermission, hasAlarmSetting, openAlarmSetting, readPermission } from '@/lib/notifications/permission';
-import { planNotifications, type Wanted } from '@/lib/notifications/plan';
+import { LONGEST_DELAY, planNotifications, type Wanted } from '@/lib/notifications/plan';
 import { applyPlan, cancelAllNotifications } from '@/lib/notifications/scheduler';
 import type { Permission } from '@/lib/notifications/types';
 import { remindersSource } from '@/lib/reminders/sources';
@@ -44,7 +44,7 @@ export function useNotificationStatus(): NotificationStatus {
 }
 
 export function selectWanted(state: RootState): Wanted {
-  // In the background no screen has set the language.
+  // The app's own language follows the state only after the next render.
   const t = i18n.getFixedT(selectLanguage(state));
   const visits = (selectCached(state, visitsSource) ?? []).filter((visit) => visit.status === 'scheduled');
   return {
@@ -80,7 +80,7 @@ async function reconcile(): Promise<void> {
     report({ hasPlanned: false });
     return cancelAllNotifications();
   }
-  const plan = planNotifications(selectWanted(state), Date.now());
+  const plan = planNotifications(selectWanted(state), Date.now() - LONGEST_DELAY);
   if (plan.length === 0 && !selectCached(state, remindersSource)) return;
   report({ hasPlanned: plan.length > 0 });
   await applyPlan(plan);

@@ -1,5 +1,6 @@
 import { nextOccurrences, type Schedule } from '@telehf/domain/reminders/schedule';
 import { WEEKDAYS } from '@telehf/domain/reminders/schemas';
+import { HOUR } from '@telehf/domain/time';
 
 import { toLocalDate } from '@/lib/format';
 
@@ -7,6 +8,8 @@ import type { Message, PlannedNotification, Trigger } from './types';
 
 /** iOS drops any further ones without a word. */
 export const MAX_PENDING = 64;
+/** Android may hold an alarm back for this long, so one that has fallen due stays in the plan meanwhile. */
+export const LONGEST_DELAY = HOUR;
 const MAX_VISITS = 8;
 /** The least room left for dated reminders, where there are any. */
 const DATED_RESERVE = 16;

@@ -1,8 +1,10 @@
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 
 import { withLock } from '@/lib/platform/shared-storage';
 
 import { CHANNEL_ID, ensureChannel } from './channel';
+import { LONGEST_DELAY, nextFiring } from './plan';
 import type { Message, PlannedNotification, Trigger } from './types';
 
 const { DATE, DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
@@ -27,7 +29,7 @@ function toNativeTrigger(trigger: Trigger): Notifications.SchedulableNotificatio
 }
 
 async function schedule({ id, title, body, path, trigger }: PlannedNotification): Promise<void> {
-  // iOS refuses a moment that has passed since the plan was made.
+  // iOS refuses a moment that has passed.
   if (trigger.type === 'date' && trigger.at <= Date.now()) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -36,15 +38,19 @@ async function schedule({ id, title, body, path, trigger }: PlannedNotification)
   });
 }
 
-/** Sets every one anew: Android still lists alarms that a force-stop removed, or that were set as inexact. */
+/** Setting a delayed alarm anew would move it to its next day, with nobody there to see that it was due. */
+function mayStillCome({ trigger }: PlannedNotification): boolean {
+  return AppState.currentState === 'background' && nextFiring(trigger, Date.now() - LONGEST_DELAY) <= Date.now();
+}
+
+/** Sets them anew: Android still lists alarms that a force-stop removed, or that were set as inexact. */
 export function applyPlan(plan: PlannedNotification[]): Promise<void> {
   return withLock('notifications', async () => {
     await ensureChannel();
     const wanted = new Set(plan.map(({ id }) => id));
-    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
-    }
-    await Promise.all(plan.map(schedule));
+    const pending = (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+    for (const id of pending) if (!wanted.has(id)) await Notifications.cancelScheduledNotificationAsync(id);
+    await Promise.all(plan.filter((planned) => !(pending.includes(planned.id) && mayStillCome(planned))).map(schedule));
   });
 }
 

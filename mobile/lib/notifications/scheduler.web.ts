@@ -1,10 +1,7 @@
-import { HOUR, MINUTE } from '@telehf/domain/time';
+import { MINUTE } from '@telehf/domain/time';
 
-import { nextFiring } from './plan';
+import { LONGEST_DELAY, nextFiring } from './plan';
 import type { Message, PlannedNotification } from './types';
-
-/** After the computer has slept, anything older is no longer shown. */
-const STALE_AFTER = HOUR;
 
 let plan: PlannedNotification[] = [];
 let checkedUntil = Date.now();
@@ -35,7 +32,8 @@ function showInSystem({ id, title, body, path }: PlannedNotification): void {
 
 function fireDue(): void {
   const now = Date.now();
-  const since = Math.max(checkedUntil, now - STALE_AFTER);
+  // After the computer has slept, anything older is no longer shown.
+  const since = Math.max(checkedUntil, now - LONGEST_DELAY);
   const due = plan.filter(({ trigger }) => nextFiring(trigger, since) <= now);
   checkedUntil = now;
   due.forEach(showInSystem);
