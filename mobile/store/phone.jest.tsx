@@ -8,14 +8,15 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { DateTimeField } from '@/components/ui/date-time-field';
+import { i18n } from '@/lib/i18n';
 import { scheduleBackgroundSync } from '@/lib/platform/background-task';
 import { readCredentials, writeCredentials } from '@/lib/platform/credential-store';
 import { onNetworkChange } from '@/lib/platform/network';
 
-import { store } from '.';
+import { saveCredentials, store } from '.';
 import './background-sync';
 import { queueOf } from './queue';
-import { restoreSession } from './session';
+import { restoreSession, startSignedOut } from './session';
 
 const mockKeychain = new Map();
 const mockRequests = [];
@@ -67,13 +68,41 @@ const credentials = {
   },
 };
 
-test('a keychain that cannot be read is not a sign-out', async () => {
+const [[name, task]] = TaskManager.defineTask.mock.calls;
+const addReading = () =>
+  queueOf(id).add({ table: 'vitals', op: 'insert', record_id: id, payload: {} }, { lastContact: null, clockShift: 0 });
+
+afterEach(() => AsyncStorage.clear());
+
+test('woken with no screen, the task waits out a locked keychain, then sends the queue and keeps the advice', async () => {
   await writeCredentials(credentials);
+  await addReading();
+  await scheduleBackgroundSync();
+  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
+
   SecureStore.getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed'));
+  await task();
+  expect([store.getState().session.storage, mockRequests]).toEqual(['unreadable', []]);
+
+  expect(await task()).toBe(BackgroundTask.BackgroundTaskResult.Success);
+  expect(mockRequests[0]).toMatchObject({ url: '/vitals/batch', token: 'the-token' });
+  expect((await queueOf(id).read()).items).toMatchObject([{ state: 'delivered', advice: 'confirmed' }]);
+});
+
+test('starting signed out keeps the queue, which is on screen from the first moment of the next session', async () => {
+  await writeCredentials(credentials);
+  await addReading();
+  startSignedOut();
+  expect(store.getState().session).toEqual({ storage: 'read', credentials: null });
+
+  const shown = new Set();
+  const stop = store.subscribe(() => {
+    const { session, sync } = store.getState();
+    if (session.credentials) shown.add(sync.items.length);
+  });
   await restoreSession();
-  expect(store.getState().session.storage).toBe('unreadable');
-  await restoreSession();
-  expect(store.getState().session.credentials).toEqual(credentials);
+  stop();
+  expect([...shown]).toEqual([1]);
 });
 
 test('the token is in the keychain alone, readable while locked, and does not outlive a reinstall', async () => {
@@ -86,19 +115,12 @@ test('the token is in the keychain alone, readable while locked, and does not ou
   expect(await readCredentials()).toBeNull();
 });
 
-test('the background task sends the queue with no screen mounted, and keeps the advice for later', async () => {
-  await writeCredentials(credentials);
-  await queueOf(id).add(
-    { table: 'vitals', op: 'insert', record_id: id, payload: {} },
-    { lastContact: null, clockShift: 0 },
-  );
-  const [[name, task]] = TaskManager.defineTask.mock.calls;
-  await scheduleBackgroundSync();
-  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
-
-  expect(await task()).toBe(BackgroundTask.BackgroundTaskResult.Success);
-  expect(mockRequests[0]).toMatchObject({ url: '/vitals/batch', token: 'the-token' });
-  expect((await queueOf(id).read()).items).toMatchObject([{ state: 'delivered', advice: 'confirmed' }]);
+test('the background task signs nobody out whom the keychain did not keep, and speaks their language', async () => {
+  SecureStore.setItemAsync.mockRejectedValueOnce(new Error('Could not encrypt the value'));
+  await saveCredentials({ ...credentials, account: { ...credentials.account, locale: 'de' } });
+  await task();
+  expect([store.getState().session.credentials?.token, i18n.language]).toEqual(['the-token', 'de']);
+  await i18n.changeLanguage('en');
 });
 
 test('netinfo probes no outside host, and only a real change prompts a new attempt', () => {

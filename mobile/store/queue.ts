@@ -18,18 +18,22 @@ export function currentPatientProfileId(): string | undefined {
   return account?.role === 'patient' ? account.id : undefined;
 }
 
-/** Copies the queue on disk to the screens. A failed read keeps the last copy: it is not an empty queue. */
+/** The action that copies a queue to the screens. A failed read keeps the last copy: it is not an empty queue. */
+export function readQueue(ownerId: string): Promise<ReturnType<typeof syncChanged>> {
+  return queueOf(ownerId)
+    .read()
+    .then(
+      ({ items, damaged }) => syncChanged({ items, hasDiskFault: damaged > 0 }),
+      () => syncChanged({ hasDiskFault: true }),
+    );
+}
+
 export function showQueue(): Promise<void> {
   // In turn, so that an older read never replaces a newer one.
   return withLock('queue-show', async () => {
     const ownerId = currentPatientProfileId();
     if (!ownerId) return;
-    const contents = await queueOf(ownerId)
-      .read()
-      .catch(() => undefined);
-    if (ownerId !== currentPatientProfileId()) return;
-    store.dispatch(
-      syncChanged(contents ? { items: contents.items, hasDiskFault: contents.damaged > 0 } : { hasDiskFault: true }),
-    );
+    const copy = await readQueue(ownerId);
+    if (ownerId === currentPatientProfileId()) store.dispatch(copy);
   });
 }

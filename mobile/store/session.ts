@@ -8,7 +8,7 @@ import { isUnsent } from '@/lib/sync/item';
 
 import { currentCredentials, persistor, request, saveCredentials, store } from '.';
 import { api } from './api';
-import { queueOf, showQueue } from './queue';
+import { queueOf, readQueue, showQueue } from './queue';
 import { languageChosen } from './slices/device';
 import { credentialsChanged, credentialsUnreadable, patientDataCleared } from './slices/session';
 
@@ -31,17 +31,29 @@ function cacheRestored(): Promise<void> {
   });
 }
 
+/** Before a patient's screens appear, or they would say for a moment that everything has been sent. */
+async function preloadQueue({ id, role }: Account): Promise<void> {
+  if (role === 'patient' && id !== currentCredentials()?.account.id) store.dispatch(await readQueue(id));
+}
+
 /** Reads who is signed in: at start-up, and when another tab has changed it. */
 export async function restoreSession(): Promise<void> {
   try {
     const [credentials] = await Promise.all([readCredentials(), cacheRestored()]);
     const previous = currentCredentials();
     if (previous && previous.account.id !== credentials?.account.id) forgetOnScreen(previous);
+    if (credentials) await preloadQueue(credentials.account);
     store.dispatch(credentialsChanged(credentials));
     await showQueue();
   } catch {
     store.dispatch(credentialsUnreadable());
   }
+}
+
+/** The way on when the stored session stays unreadable. The queue waits for its patient's next sign-in. */
+export function startSignedOut(): void {
+  store.dispatch(patientDataCleared());
+  store.dispatch(credentialsChanged(null));
 }
 
 function forgetOnScreen({ account }: Credentials): void {
@@ -74,8 +86,8 @@ export async function signIn(body: { user_id: string; password: string }): Promi
   }
   if (previous && previous.account.id !== data.account.id) await forget(previous);
   oneTimePassword = data.must_change_password ? body.password : undefined;
+  await preloadQueue(data.account);
   await saveCredentials({ account: data.account, token: data.token, hasEnded: false });
-  await showQueue();
   return undefined;
 }
 

@@ -24,6 +24,7 @@ export const NETWORK_FAULTS = [
   'proxy 502',
   'portal',
   'json portal',
+  '408',
   '429',
 ] as const;
 export const DISK_FAULTS = ['fails', 'fails after', 'killed', 'killed after'] as const;
@@ -113,6 +114,7 @@ export class SimulatedPhone {
       return { status: 403, headers: {}, data: '{"error":"ended","message":"Buy a day pass"}' };
     if (fault === 'proxy 502') return { status: 502, headers: {}, data: 'Bad Gateway' };
     if (fault === '500 before') return ours(500, 'server_error');
+    if (fault === '408') return ours(408, 'timeout');
     if (fault === '429') return ours(429, 'too_many_requests');
 
     const response = await this.programme.app.inject(request);

@@ -25,7 +25,7 @@ export interface ApiClient {
 
 interface ClientOptions {
   baseUrl: string;
-  /** Told of every answer that is our server's. */
+  /** Told the time of every prompt answer that is our server's. */
   onContact(serverTime: number): void;
   adapter?: AxiosAdapter;
 }
@@ -45,6 +45,7 @@ export function createApiClient({ baseUrl, onContact, adapter }: ClientOptions):
     async send({ method = 'GET', url, params, body }, token) {
       // A timer of our own, because Android reports its timeouts as network errors.
       const deadline = new AbortController();
+      const sentAt = Date.now();
       const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT);
       const headers = token ? { Authorization: `Bearer ${token}` } : {};
       const data = body ?? (method === 'POST' ? {} : undefined);
@@ -55,7 +56,8 @@ export function createApiClient({ baseUrl, onContact, adapter }: ClientOptions):
 
       const answer = response && readAnswer(response);
       if (!answer) return { error: deadline.signal.aborted ? TIMED_OUT : UNREACHABLE };
-      onContact(answer.serverTime);
+      // An answer that waited while the device slept tells a time that is long past.
+      if (Date.now() - sentAt <= REQUEST_TIMEOUT) onContact(answer.serverTime);
       return answer.error ? { error: answer.error } : { data: answer.data };
     },
   };

@@ -34,13 +34,13 @@ afterEach(() => vi.useRealTimers());
 test('failed attempts wait 30 s, 2 min, 10 min, and then 30 min each', async ({ phone }) => {
   await phone.record();
   const delays = [];
-  for (const fault of ['lost request', '500 before', 'portal', '429', 'proxy 502']) {
+  for (const fault of ['lost request', '500 before', 'portal', '429', '408', 'proxy 502']) {
     phone.networkFault = () => fault;
     delays.push(await phone.flush());
   }
-  expect(delays).toEqual([30 * SECOND, 2 * MINUTE, 10 * MINUTE, 30 * MINUTE, 30 * MINUTE]);
+  expect(delays).toEqual([30 * SECOND, 2 * MINUTE, 10 * MINUTE, 30 * MINUTE, 30 * MINUTE, 30 * MINUTE]);
   expect(await phone.items()).toMatchObject([
-    { state: 'pending', attempts: 5, retry_at: toInstant(phone.now() + 30 * MINUTE) },
+    { state: 'pending', attempts: 6, retry_at: toInstant(phone.now() + 30 * MINUTE) },
   ]);
 });
 
@@ -88,6 +88,18 @@ test('an answer that stalls for 16 s leaves the entry pending, and the retry sto
   await phone.flush();
   expect(await phone.states()).toEqual(['delivered']);
   expect(await phone.stored()).toHaveLength(1);
+});
+
+test('an answer that waited while the phone slept counts, but does not set its clock back', async ({ phone }) => {
+  await phone.record();
+  vi.useFakeTimers({ toFake: ['Date'] });
+  phone.networkFault = () => {
+    vi.setSystemTime(Date.now() + 20 * HOUR);
+    phone.clockError = 20 * HOUR;
+  };
+  await phone.flush();
+  expect(await phone.states()).toEqual(['delivered']);
+  expect(phone.known.clockShift).toBe(0);
 });
 
 test('a refused entry keeps its reason, is not sent again, and holds up only its own changes', async ({ phone }) => {

@@ -10,6 +10,8 @@ import type { Queue } from './queue';
 
 /** After a timeout, a long backlog goes in pieces that a slow link can carry. */
 const BATCH_SIZE_AFTER_TIMEOUT = 20;
+/** No answer, too slow, too many: none of them is a verdict on what was sent. */
+const TRY_LATER = [0, 408, 429];
 
 /** The next items to send together. A refused or `failed` item holds up only later changes to its own record. */
 function nextRun(items: readonly QueueItem[], failed: ReadonlySet<string>, maxSize: number): Run | undefined {
@@ -65,7 +67,7 @@ async function sendInOrder(queue: Queue, send: Send, onProgress: () => Promise<v
     if (!error) await recordVerdicts(queue, run, verdicts);
     // The session needs the patient's attention. Signing in sends again.
     else if (error.status === 401 || error.status === 403) return null;
-    else if (error.status === 0 || error.status === 429)
+    else if (TRY_LATER.includes(error.status))
       return Math.min(retryIn ?? Infinity, await recordFailure(queue, run, error));
     else if (run.length > 1) maxSize = 1;
     else if (error.status < 500) await recordVerdicts(queue, run, [{ refusal: error }]);
