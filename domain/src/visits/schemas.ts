@@ -30,6 +30,9 @@ export const scheduleBody = z.object({
 });
 export type ScheduleBody = z.infer<typeof scheduleBody>;
 
+export const callNowBody = scheduleBody.pick({ patient_id: true });
+export type CallNowBody = z.infer<typeof callNowBody>;
+
 /** `following` also cancels the later visits of the same weekly series. */
 export const cancelBody = z.object({ following: z.boolean().optional() }).nullish();
 

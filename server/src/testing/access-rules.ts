@@ -187,6 +187,7 @@ export const ROUTE_RULES: Record<string, AccessRule> = {
   'GET /televisits': { roles: ROLES, scope: 'list', attempt: aVisit },
   'GET /televisits/:id': { roles: ROLES, scope: 'one', attempt: aVisit },
   'POST /televisits': { roles: ASSISTANT, scope: 'one', attempt: aSlot },
+  'POST /televisits/now': { roles: ASSISTANT, scope: 'one', attempt: aSlot },
   'POST /televisits/:id/cancel': { roles: ASSISTANT, scope: 'one', attempt: aVisit },
   'POST /televisits/:id/note': { roles: ASSISTANT, scope: 'one', attempt: aVisitToNote },
   'PUT /televisits/:id/draft': { roles: ASSISTANT, scope: 'one', attempt: aVisitToNote },

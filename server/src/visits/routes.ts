@@ -1,5 +1,6 @@
 import { ROLES } from '@telehf/domain/accounts/roles';
 import {
+  callNowBody,
   cancelBody,
   noteBody,
   noteDraft,
@@ -20,7 +21,7 @@ import { type LockedVisit, lockVisit } from './change';
 import { listVisits, readVisit } from './list';
 import { markNoShows, NO_SHOW_INTERVAL } from './no-shows';
 import { saveDraft, saveNote } from './notes';
-import { cancelVisit, scheduleVisits } from './schedule';
+import { cancelVisit, scheduleVisits, visitForNow } from './schedule';
 
 const EVERYONE = { roles: ROLES };
 const ASSISTANTS = { roles: ['assistant'] } as const;
@@ -55,6 +56,16 @@ export function registerVisits(app: App, services: Services): void {
         const now = clock.now();
         const id = await scheduleVisits(tx, actor, body, { now, timeZone: config.PROGRAMME_TIME_ZONE });
         return readVisit(tx.db, actor, id, now);
+      }),
+  );
+
+  app.post(
+    '/televisits/now',
+    { config: ASSISTANTS, schema: { body: callNowBody, response: { 200: visit } } },
+    ({ actor, body }) =>
+      store.write(async (tx) => {
+        const now = clock.now();
+        return readVisit(tx.db, actor, await visitForNow(tx, actor, body.patient_id, now), now);
       }),
   );
 

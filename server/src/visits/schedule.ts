@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
 import { MINUTE, toInstant } from '@telehf/domain/time';
 import { DURATION_MIN, type ScheduleBody, START_PROBLEMS, startProblem } from '@telehf/domain/visits/schemas';
-import { plannedEnd } from '@telehf/domain/visits/states';
+import { PARTIES, plannedEnd, step } from '@telehf/domain/visits/states';
 import { addWeeks } from 'date-fns/addWeeks';
 
 import { lockProfile } from '../accounts/profiles';
@@ -13,7 +13,7 @@ import type { VisitRow } from '../db/tables/visits';
 import type { Actor } from '../http/actor';
 import { invalid } from '../http/errors';
 import { announceChange, lockPatient } from '../patients/access';
-import { endVisit, type LockedVisit, stateOf, tellParties } from './change';
+import { endVisit, factsOfRow, type LockedVisit, stateOf, tellParties } from './change';
 import { isOpen } from './conditions';
 
 export function newVisit(patient: PatientRow, startsAt: number, durationMin: number, now: number): VisitRow {
@@ -41,17 +41,33 @@ export function weeksLater(startsAt: number, weeks: number, timeZone: string): n
   return weeks === 0 ? startsAt : addWeeks(new TZDate(startsAt, timeZone), weeks).getTime();
 }
 
-/** A patient's open visits are all with their assistant, so the assistant's diary covers both. */
-async function overlapsAnother({ db }: Tx, visit: VisitRow): Promise<boolean> {
+/** The open visits that take any of `visit`'s time, by start. A patient's are all in their assistant's diary. */
+async function overlapping({ db }: Tx, visit: VisitRow): Promise<VisitRow[]> {
   const near = await db
     .selectFrom('televisits')
-    .select(['starts_at', 'duration_min'])
+    .selectAll()
     .where('assistant_id', '=', visit.assistant_id)
     .where('starts_at', '>', visit.starts_at - DURATION_MIN.max * MINUTE)
     .where('starts_at', '<', plannedEnd(visit.starts_at, visit.duration_min))
     .where(isOpen)
+    .orderBy('starts_at')
     .execute();
-  return near.some((other) => plannedEnd(other.starts_at, other.duration_min) > visit.starts_at);
+  return near.filter((other) => plannedEnd(other.starts_at, other.duration_min) > visit.starts_at);
+}
+
+/** Locks the assistant too, or two patients could be given one slot at the same moment. */
+async function lockForScheduling(tx: Tx, actor: Actor, patientId: string): Promise<PatientRow> {
+  await lockProfile(tx, actor.id);
+  const patient = await lockPatient(tx, patientId, actor);
+  if (patient.status === 'ended')
+    throw invalid('visit_patient_ended', 'patient_id: This patient no longer takes part', 'patient_id');
+  return patient;
+}
+
+async function addVisits(tx: Tx, patient: PatientRow, visits: VisitRow[]): Promise<void> {
+  await tx.db.insertInto('televisits').values(visits).execute();
+  for (const visit of visits) tellParties(tx, patient, stateOf(visit));
+  announceChange(tx, patient);
 }
 
 /** Makes the whole series or none of it, and returns the first visit's id. */
@@ -61,11 +77,7 @@ export async function scheduleVisits(
   { patient_id, starts_at, duration_min, weeks }: ScheduleBody,
   { now, timeZone }: { now: number; timeZone: string },
 ): Promise<string> {
-  // The assistant too, or two patients could be given one slot at the same moment.
-  await lockProfile(tx, actor.id);
-  const patient = await lockPatient(tx, patient_id, actor);
-  if (patient.status === 'ended')
-    throw invalid('visit_patient_ended', 'patient_id: This patient no longer takes part', 'patient_id');
+  const patient = await lockForScheduling(tx, actor, patient_id);
   const problem = startProblem(Date.parse(starts_at), now);
   if (problem) throw invalid(problem, `starts_at: ${START_PROBLEMS[problem]}`, 'starts_at');
 
@@ -77,15 +89,30 @@ export async function scheduleVisits(
     week === 0 ? first : { ...first, id: randomUUID(), starts_at: weeksLater(first.starts_at, week, timeZone) },
   );
   for (const [week, visit] of visits.entries()) {
-    if (!(await overlapsAnother(tx, visit))) continue;
+    if ((await overlapping(tx, visit)).length === 0) continue;
     const field = week === 0 ? 'starts_at' : `weeks.${week}`;
     throw invalid('visit_overlap', `${field}: ${toInstant(visit.starts_at)} overlaps another visit`, field);
   }
 
-  await tx.db.insertInto('televisits').values(visits).execute();
-  for (const visit of visits) tellParties(tx, patient, stateOf(visit));
-  announceChange(tx, patient);
+  await addVisits(tx, patient, visits);
   return first.id;
+}
+
+/** The id of a visit to hold at once: the patient's own if both can join it, or a short new one up to the next. */
+export async function visitForNow(tx: Tx, actor: Actor, patientId: string, now: number): Promise<string> {
+  const patient = await lockForScheduling(tx, actor, patientId);
+  const visit = newVisit(patient, now, DURATION_MIN.min, now);
+  const others = await overlapping(tx, visit);
+  const isJoinable = (other: VisitRow): boolean =>
+    PARTIES.every((party) => step(factsOfRow(other), { type: 'join', party }, now).status);
+  const own = others.find((other) => other.patient_id === patient.id && isJoinable(other));
+  if (own) return own.id;
+
+  const [next] = others;
+  if (next) visit.duration_min = Math.floor((next.starts_at - now) / MINUTE);
+  if (visit.duration_min < 1) throw invalid('visit_overlap', 'Another of your visits is due now');
+  await addVisits(tx, patient, [visit]);
+  return visit.id;
 }
 
 export async function scheduledVisitsOf({ db }: Tx, patient: PatientRow): Promise<VisitRow[]> {

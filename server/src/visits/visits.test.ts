@@ -1,32 +1,18 @@
 import { createHmac, randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 
-import { DAY, MINUTE, SECOND } from '@telehf/domain/time';
-import { describe, expect } from 'vitest';
+import { MINUTE, SECOND } from '@telehf/domain/time';
+import { describe, expect, onTestFinished } from 'vitest';
 
 import { readConfig } from '../config';
 import { test } from '../testing/fixture';
+import { startProgramme } from '../testing/programme';
 import { startSecondServer } from '../testing/second-server';
-import { openSocket } from '../testing/socket';
-import { scheduleVisit, visitStatus } from '../testing/visits';
+import { inCall, joinOnSocket, scheduleVisit, visitStatus } from '../testing/visits';
 import { iceServers } from './relay';
 
 const NOTE = { status: 'completed', note: 'Ankles swollen', follow_up: false };
-
-async function join(app, user, visit_id, more = {}) {
-  const socket = await openSocket(app, user.token);
-  socket.send({ type: 'visit.join', visit_id, ...more });
-  await socket.settle();
-  return socket;
-}
-
-async function inCall(programme) {
-  const { id } = (await scheduleVisit(programme)).body;
-  return {
-    id,
-    patient: await join(programme.app, programme.patient, id),
-    assistant: await join(programme.app, programme.assistant, id),
-  };
-}
 
 const seats = ({ store }) => store.db.selectFrom('visit_seats').selectAll().execute();
 
@@ -42,86 +28,26 @@ async function passSeconds({ clock }, count, ...answering) {
   }
 }
 
-describe('scheduling', () => {
-  test('refuses a past start, a wrong length and an overlap, but not a visit straight after', async ({ programme }) => {
-    const other = { patient_id: (await programme.addPatient()).patientId };
-    expect((await scheduleVisit(programme, -3)).body.error).toBe('start_in_past');
-    expect((await scheduleVisit(programme, 5, { duration_min: 61 })).status).toBe(422);
-    expect((await scheduleVisit(programme, 60)).body.status).toBe('scheduled');
-    expect((await scheduleVisit(programme, 79, other)).body.error).toBe('visit_overlap');
-    expect((await scheduleVisit(programme, 80, other)).status).toBe(200);
-  });
-
-  test('gives one slot to one of two requests at once', async ({ programme }) => {
-    const other = { patient_id: (await programme.addPatient()).patientId };
-    const answers = await Promise.all([scheduleVisit(programme), scheduleVisit(programme, 5, other)]);
-    expect(answers.map(({ status }) => status).sort()).toEqual([200, 422]);
-  });
-
-  test('keeps a weekly time across a clock change, and makes all of a series or none', async ({ programme }) => {
-    await scheduleVisit(programme, (7 * DAY) / MINUTE + 120);
-    expect((await scheduleVisit(programme, 120, { weeks: 4 })).body.field).toBe('weeks.1');
-    await scheduleVisit(programme, 0, { weeks: 4 });
-    const { items } = (await programme.patient.call('GET', '/televisits')).body;
-    expect(items.map((visit) => visit.starts_at.slice(5, 16))).toEqual([
-      '03-10T09:00',
-      '03-17T09:00',
-      '03-17T11:00',
-      '03-24T09:00',
-      '03-31T08:00',
-    ]);
-  });
-
-  test('lets either a join or a cancel win', async ({ programme }) => {
-    const { id } = (await scheduleVisit(programme)).body;
-    const [socket, cancel] = await Promise.all([
-      join(programme.app, programme.patient, id),
-      programme.assistant.call('POST', `/televisits/${id}/cancel`),
-    ]);
-    const outcome = [
-      await visitStatus(programme, id),
-      cancel.status,
-      socket.inbox.some(({ type }) => type === 'error'),
-    ];
-    expect([
-      ['live', 409, false],
-      ['cancelled', 200, true],
-    ]).toContainEqual(outcome);
-  });
-
-  test('moves visits with a reassignment, and cancels them on deactivation', async ({ programme }) => {
-    const { id, assistant } = await inCall(programme);
-    const later = (await scheduleVisit(programme, 60)).body;
-    const successor = await programme.addStaff('assistant');
-    await programme.specialist.call('PUT', `/patients/${programme.patient.patientId}/assistant`, {
-      assistant_id: successor.id,
-    });
-    assistant.send({ type: 'signal', visit_id: id, data: {} });
-    expect(await assistant.next('error')).toMatchObject({ error: 'not_found' });
-    expect((await successor.call('GET', '/televisits')).body.items).toMatchObject([
-      { assistant_id: successor.id },
-      { assistant_id: successor.id },
-    ]);
-    await programme.admin.call('POST', `/admin/accounts/${programme.patient.id}/deactivate`, {});
-    expect(await visitStatus(programme, later.id)).toBe('cancelled');
-  });
-});
-
 describe('a call', () => {
   test('can be joined only inside its window, and rejoined after it', async ({ programme }) => {
     const { app, patient, assistant, clock } = programme;
     const { id } = (await scheduleVisit(programme, 11)).body;
-    expect(await (await join(app, patient, id)).next('error')).toMatchObject({ error: 'join_not_open' });
+    expect(await (await joinOnSocket(app, patient, id)).next('error')).toMatchObject({ error: 'join_not_open' });
     await clock.advance(MINUTE);
-    expect(await (await join(app, patient, id)).next('visit.state')).toMatchObject({ status: 'live', ice_servers: [] });
+    expect(await (await joinOnSocket(app, patient, id)).next('visit.state')).toMatchObject({
+      status: 'live',
+      ice_servers: [],
+    });
     await clock.advance(41 * MINUTE);
-    expect(await (await join(app, await assistant.renew(), id)).next('error')).toMatchObject({ error: 'join_closed' });
-    expect(await (await join(app, patient, id)).next('visit.state')).toMatchObject({ status: 'live' });
+    expect(await (await joinOnSocket(app, await assistant.renew(), id)).next('error')).toMatchObject({
+      error: 'join_closed',
+    });
+    expect(await (await joinOnSocket(app, patient, id)).next('visit.state')).toMatchObject({ status: 'live' });
   });
 
   test('passes any signal on, and answers a bad or foreign one only to its sender', async ({ programme }) => {
     const { id, patient, assistant } = await inCall(programme);
-    const stranger = await join(programme.app, await programme.addPatient(), id);
+    const stranger = await joinOnSocket(programme.app, await programme.addPatient(), id);
     stranger.send({ type: 'signal', visit_id: id, data: 'foreign' });
     await stranger.settle();
     patient.send({ type: 'signal', visit_id: id, data: 'x'.repeat(70_000) });
@@ -141,10 +67,10 @@ describe('a call', () => {
     const { app, patient } = programme;
     const { id } = (await scheduleVisit(programme)).body;
     const stay_id = randomUUID();
-    const first = await join(app, patient, id, { stay_id });
-    await join(app, patient, id);
+    const first = await joinOnSocket(app, patient, id, { stay_id });
+    await joinOnSocket(app, patient, id);
     expect(await first.next('error')).toMatchObject({ error: 'replaced' });
-    expect(await (await join(app, patient, id, { stay_id, resume: true })).next('error')).toMatchObject({
+    expect(await (await joinOnSocket(app, patient, id, { stay_id, resume: true })).next('error')).toMatchObject({
       error: 'replaced',
     });
   });
@@ -160,6 +86,15 @@ describe('a call', () => {
     expect([(await note()).status, (await note()).status]).toEqual([200, 409]);
   });
 
+  test('stays live after a hang-up, and is not aborted when the one left behind drops out', async ({ programme }) => {
+    const { id, patient, assistant } = await inCall(programme);
+    assistant.send({ type: 'visit.leave', visit_id: id });
+    await assistant.settle();
+    await drop(programme, patient);
+    await passSeconds(programme, 16);
+    expect([await visitStatus(programme, id), await seats(programme)]).toEqual(['live', []]);
+  });
+
   test('is aborted when a socket only looks open', async ({ programme }) => {
     const { id, patient, assistant } = await inCall(programme);
     patient.socket.pause();
@@ -170,7 +105,7 @@ describe('a call', () => {
 
   test('stays live when someone who waited alone drops out, until its note is overdue', async ({ programme }) => {
     const { id } = (await scheduleVisit(programme, 0)).body;
-    await drop(programme, await join(programme.app, programme.patient, id));
+    await drop(programme, await joinOnSocket(programme.app, programme.patient, id));
     const overdue = async () =>
       (await (await programme.specialist.renew()).call('GET', '/televisits?only=overdue')).body.items;
     await programme.clock.advance(49 * MINUTE);
@@ -215,6 +150,40 @@ test('a note and its draft never reach the patient, and the follow-up flag makes
   await call('POST', `/televisits/${id}/note`, { ...NOTE, follow_up: true });
   expect(await seenByPatient()).not.toContain('Ankles');
   expect((await call('GET', '/tasks')).body.items).toMatchObject([{ text: NOTE.note }]);
+});
+
+test('a no-show is noted only once the window has closed, and only once', async ({ programme }) => {
+  const { app, assistant, clock } = programme;
+  const waitedIn = (await scheduleVisit(programme, 0, { duration_min: 15 })).body;
+  const unjoined = (await scheduleVisit(programme, 15)).body;
+  const note = async ({ id }) =>
+    (await (await assistant.renew()).call('POST', `/televisits/${id}/note`, { ...NOTE, status: 'no_show' })).body;
+  await joinOnSocket(app, assistant, waitedIn.id);
+  expect([(await note(waitedIn)).error, (await note(unjoined)).error]).toEqual(['join_still_open', 'takes_no_note']);
+  await clock.advance(46 * MINUTE);
+  for (const visit of [waitedIn, unjoined]) {
+    expect(await note(visit)).toMatchObject({ status: 'no_show', note: NOTE.note });
+    expect((await note(visit)).error).toBe('takes_no_note');
+  }
+});
+
+test('a start finds the no-shows of the downtime, and gives a call its 15 seconds anew', async () => {
+  const DATA_DIR = mkdtempSync(`${tmpdir()}/telehf-visits-`);
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  const programme = await startProgramme({ settings: { DATA_DIR } });
+  const { id } = await inCall(programme);
+  const missed = (await scheduleVisit(programme, 25)).body;
+  await programme.close();
+  await programme.clock.advance(56 * MINUTE);
+
+  const restarted = await startSecondServer(programme);
+  onTestFinished(() => restarted.app.close());
+  await restarted.app.ready();
+  expect(await visitStatus(restarted, missed.id)).toBe('no_show');
+  await passSeconds(programme, 14);
+  expect(await visitStatus(restarted, id)).toBe('live');
+  await passSeconds(programme, 1);
+  expect(await visitStatus(restarted, id)).toBe('aborted');
 });
 
 test('relay credentials expire and are signed with the secret, and bad relay settings stop the start', () => {
