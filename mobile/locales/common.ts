@@ -3,9 +3,12 @@ import { defineTexts } from './define';
 export const common = defineTexts({
   en: {
     back: 'Back',
+    next: 'Next',
+    done: 'Done',
     cancel: 'Cancel',
     close: 'Close',
     save: 'Save',
+    notSavedYet: 'Not saved yet',
     delete: 'Delete',
     edit: 'Edit',
     retry: 'Try again',
@@ -56,9 +59,12 @@ export const common = defineTexts({
   },
   de: {
     back: 'Zurück',
+    next: 'Weiter',
+    done: 'Fertig',
     cancel: 'Abbrechen',
     close: 'Schließen',
     save: 'Speichern',
+    notSavedYet: 'Noch nicht gespeichert',
     delete: 'Löschen',
     edit: 'Ändern',
     retry: 'Erneut versuchen',

@@ -35,7 +35,6 @@ export const reminders = defineTexts({
       firstDay: 'First day',
       ends: 'Ends on a date',
       lastDay: 'Last day',
-      incomplete: 'Please check the marked fields.',
     },
     staff: {
       noneHint: 'Reminders from the patient and from their assistant appear here.',
@@ -110,7 +109,6 @@ export const reminders = defineTexts({
       firstDay: 'Erster Tag',
       ends: 'Endet an einem Datum',
       lastDay: 'Letzter Tag',
-      incomplete: 'Bitte die markierten Felder prüfen.',
     },
     staff: {
       noneHint: 'Hier stehen die eigenen Erinnerungen der Person und die ihrer Assistenz.',

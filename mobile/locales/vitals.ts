@@ -23,6 +23,7 @@ export const vitals = defineTexts({
     measuredNow: 'Measured just now',
     measuredAt: 'Measured: {{time}}',
     measuredEarlier: 'Set an earlier time',
+    backToNow: 'I measured just now',
     date: 'Date',
     time: 'Time',
     weightCheck: {
@@ -84,6 +85,7 @@ export const vitals = defineTexts({
     measuredNow: 'Gerade eben gemessen',
     measuredAt: 'Gemessen: {{time}}',
     measuredEarlier: 'Frühere Zeit angeben',
+    backToNow: 'Doch gerade eben gemessen',
     date: 'Datum',
     time: 'Uhrzeit',
     weightCheck: {

@@ -20,11 +20,33 @@
       #root {
         display: flex;
       }
+      #splash {
+        margin: auto;
+        color: var(--ink);
+        font: bold 1.5rem sans-serif;
+      }
+      #splash::before {
+        content: '';
+        display: block;
+        width: 48px;
+        height: 48px;
+        margin: 0 auto 16px;
+        border: 4px solid var(--line);
+        border-top-color: var(--primary);
+        border-radius: 50%;
+        animation: turn 1s linear infinite;
+      }
+      @keyframes turn {
+        to {
+          rotate: 1turn;
+        }
+      }
       :focus-visible {
         outline: 3px solid var(--link) !important;
         outline-offset: 2px;
       }
-      /* A field shows its focus on the frame around it. */
+      /* A field shows its focus on the frame around it, and a heading takes it only to be read out. */
+      [tabindex='-1']:focus-visible,
       input:focus-visible,
       textarea:focus-visible {
         outline: none !important;
@@ -37,6 +59,7 @@
   </head>
   <body>
     <noscript>TeleHF needs JavaScript.</noscript>
-    <div id="root"></div>
+    <!-- The app replaces this once it has loaded, which can take a while on a slow network. -->
+    <div id="root"><div id="splash" role="progressbar" aria-label="TeleHF">TeleHF</div></div>
   </body>
 </html>

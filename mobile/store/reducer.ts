@@ -6,6 +6,7 @@ import { api } from './api';
 import { cacheSlice } from './slices/cache';
 import { connectionSlice } from './slices/connection';
 import { deviceSlice } from './slices/device';
+import { questionnaireDraftsSlice } from './slices/questionnaire-drafts';
 import { sessionSlice } from './slices/session';
 import { syncSlice } from './slices/sync';
 
@@ -18,6 +19,7 @@ export const rootReducer = combineReducers({
   sync: syncSlice.reducer,
   device: persistReducer({ ...PERSISTED, key: 'settings' }, deviceSlice.reducer),
   cache: persistReducer({ ...PERSISTED, key: 'cache' }, cacheSlice.reducer),
+  questionnaires: persistReducer({ ...PERSISTED, key: 'questionnaires' }, questionnaireDraftsSlice.reducer),
   [api.reducerPath]: api.reducer,
 });
 

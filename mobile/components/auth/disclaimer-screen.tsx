@@ -17,19 +17,19 @@ export function DisclaimerScreen(): ReactElement {
   const { t, i18n } = useTranslation();
   const query = useDisclaimerQuery(i18n.language);
   const [failure, setFailure] = useState<Failure>();
+  const [isSending, setSending] = useState(false);
   const version = query.data?.version;
 
   async function accept(shownVersion: number): Promise<void> {
+    setSending(true);
     const refusal = await acceptDisclaimer(shownVersion);
+    setSending(false);
     setFailure(refusal);
     if (refusal) void query.refetch();
   }
 
   const footer = version !== undefined && (
-    <>
-      <ErrorNotice text={failureText(failure)} />
-      <Button label={t('auth.accept')} icon="check" onPress={() => accept(version)} />
-    </>
+    <Button label={t('auth.accept')} icon="check" isBusy={isSending} onPress={() => accept(version)} />
   );
   return (
     <Screen title={t('auth.disclaimer')} footer={footer}>
@@ -40,6 +40,7 @@ export function DisclaimerScreen(): ReactElement {
           </Card>
         )}
       </Loaded>
+      <ErrorNotice text={isSending ? undefined : failureText(failure)} />
       <SignOut />
     </Screen>
   );

@@ -1,15 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { type GestureResponderEvent, Platform, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 
+import { useFontScale } from '@/components/ui/font-scale';
 import { type Colour, useColours } from '@/constants/theme';
 import { dayTicks, periodOf, unbrokenRuns } from '@/lib/charts/geometry';
 import { formatShortDate } from '@/lib/format';
 
 const HEIGHT = 220;
-const MARGIN = { top: 12, right: 22, bottom: 28, left: 38 };
-const LABEL = { fontSize: 14, fontFamily: 'sans-serif' };
-const WIDTH_PER_DATE = 76;
+const LABEL_SIZE = 14;
+/** Beyond this, the axes would leave the lines no room. */
+const MOST_LABEL_SCALE = 1.5;
+const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' });
 
 export interface ChartLine {
   colour: Colour;
@@ -42,16 +44,18 @@ export function LineChart({
 }: LineChartProps): ReactElement {
   const colours = useColours();
   const [width, setWidth] = useState(0);
+  const label = { fontSize: LABEL_SIZE * Math.min(useFontScale(), MOST_LABEL_SCALE), fontFamily: FONT };
+  const margin = { top: 12, right: 12, bottom: 14 + label.fontSize, left: 12 + 1.8 * label.fontSize };
   const { from, to } = periodOf(days, now);
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
-  const plotWidth = width - MARGIN.left - MARGIN.right;
-  const bottom = HEIGHT - MARGIN.bottom;
-  const x = (at: number): number => MARGIN.left + ((at - from) / (to - from)) * plotWidth;
-  const y = (value: number): number => bottom - ((value - low) / (high - low)) * (bottom - MARGIN.top);
-  const across = (value: number) => ({ x1: MARGIN.left, x2: width - MARGIN.right, y1: y(value), y2: y(value) });
+  const plotWidth = width - margin.left - margin.right;
+  const bottom = HEIGHT - margin.bottom;
+  const x = (at: number): number => margin.left + ((at - from) / (to - from)) * plotWidth;
+  const y = (value: number): number => bottom - ((value - low) / (high - low)) * (bottom - margin.top);
+  const across = (value: number) => ({ x1: margin.left, x2: width - margin.right, y1: y(value), y2: y(value) });
   const dotRadius = Math.max(1.75, Math.min(4.5, plotWidth / days / 2.5));
   const touch = ({ nativeEvent }: GestureResponderEvent): void =>
-    onTouch(from + ((nativeEvent.locationX - MARGIN.left) / plotWidth) * (to - from));
+    onTouch(from + ((nativeEvent.locationX - margin.left) / plotWidth) * (to - from));
 
   return (
     <View
@@ -70,17 +74,23 @@ export function LineChart({
             {ticks.map((tick) => (
               <G key={tick}>
                 <Line {...across(tick)} stroke={colours.line} />
-                <SvgText {...LABEL} x={MARGIN.left - 8} y={y(tick) + 5} textAnchor="end" fill={colours.muted}>
+                <SvgText
+                  {...label}
+                  x={margin.left - 8}
+                  y={y(tick) + label.fontSize / 3}
+                  textAnchor="end"
+                  fill={colours.muted}
+                >
                   {tick}
                 </SvgText>
               </G>
             ))}
-            {dayTicks(days, now, Math.max(2, Math.floor(plotWidth / WIDTH_PER_DATE) + 1)).map((at) => (
+            {dayTicks(days, now, Math.max(2, Math.floor(plotWidth / (5.5 * label.fontSize)) + 1)).map((at) => (
               <G key={at}>
                 <Line x1={x(at)} x2={x(at)} y1={bottom} y2={bottom + 5} stroke={colours.outline} />
                 <SvgText
-                  {...LABEL}
-                  x={Math.min(x(at), width - 28)}
+                  {...label}
+                  x={Math.min(x(at), width - 2 * label.fontSize)}
                   y={HEIGHT - 6}
                   textAnchor="middle"
                   fill={colours.muted}
@@ -93,7 +103,7 @@ export function LineChart({
               <Line key={limit} {...across(limit)} stroke={colours.danger} strokeWidth={1.5} strokeDasharray="6 5" />
             ))}
             {selectedAt !== undefined && (
-              <Line x1={x(selectedAt)} x2={x(selectedAt)} y1={MARGIN.top} y2={bottom} stroke={colours.outline} />
+              <Line x1={x(selectedAt)} x2={x(selectedAt)} y1={margin.top} y2={bottom} stroke={colours.outline} />
             )}
             {lines.map(({ colour, isHollow, points }) => (
               <G key={colour} stroke={colours[colour]} strokeWidth={2}>

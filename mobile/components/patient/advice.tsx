@@ -1,8 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { ProgrammePhone } from '@/components/ui/programme-phone';
+import { useReveal } from '@/components/ui/reveal';
 import { feel } from '@/lib/platform/haptics';
 import { useAppSelector } from '@/store/hooks';
 import { changeQueue } from '@/store/sync';
@@ -15,6 +19,10 @@ export function Advice(): ReactElement | null {
   useEffect(() => {
     if (isShown) feel('attention');
   }, [isShown]);
+  // The screen may have been left scrolled down.
+  const [frame, reveal] = useReveal();
+  const newest = advised.at(-1)?.id;
+  useFocusEffect(useCallback(() => void (newest && reveal()), [newest, reveal]));
   if (!isShown) return null;
 
   function dismiss(): void {
@@ -28,8 +36,11 @@ export function Advice(): ReactElement | null {
 
   const status = advised.some((item) => item.advice === 'unconfirmed') ? 'unconfirmed' : 'confirmed';
   return (
-    <Notice tone="danger" icon="alert-triangle" variant="strong" text={t(`today.advice.${status}`)}>
-      <Button kind="secondary" label={t('today.advice.dismiss')} onPress={dismiss} />
-    </Notice>
+    <View ref={frame}>
+      <Notice tone="danger" icon="alert-triangle" variant="strong" text={t(`today.advice.${status}`)}>
+        {status === 'unconfirmed' && <ProgrammePhone />}
+        <Button kind="secondary" label={t('today.advice.dismiss')} onPress={dismiss} />
+      </Notice>
+    </View>
   );
 }

@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-scale';
 import { useVisitCards } from '@/components/visits/today-cards';
 import { EntryCard } from '@/components/vitals/entry-card';
 import { useVitalsCards } from '@/components/vitals/today-cards';
@@ -39,6 +40,9 @@ export function TodayScreen(): ReactElement {
     ...useQuestionnaireCards(now),
     ...useReminderCards(now),
   ];
+  // Enlarged, the banner would fill the first screen and push what is due out of sight.
+  const isCramped = useIsCramped();
+  const banner = <Notice tone="info" text={t('today.banner')} />;
 
   return (
     <Screen
@@ -51,7 +55,7 @@ export function TodayScreen(): ReactElement {
       <Advice />
       <SessionNotice />
       <SyncChip />
-      <Notice tone="info" text={t('today.banner')} />
+      {!isCramped && banner}
       <Text variant="heading">{t('today.due')}</Text>
       {cards.length > 0 ? (
         cards
@@ -60,9 +64,10 @@ export function TodayScreen(): ReactElement {
           {() => <EmptyState icon="check" title={t('today.nothingDue')} hint={t('today.nothingDueHint')} />}
         </Loaded>
       )}
+      {isCramped && banner}
       <NotificationWarning />
       {latest && <Text variant="heading">{t('today.lastEntry')}</Text>}
-      {latest && <EntryCard entry={latest} now={now} isReadOnly />}
+      {latest && <EntryCard entry={latest} now={now} />}
     </Screen>
   );
 }

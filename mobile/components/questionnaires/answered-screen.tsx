@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { PressableCard } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { LinkCard } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { questionnairesSource } from '@/lib/questionnaires/sources';
@@ -22,16 +20,9 @@ export function AnsweredScreen(): ReactElement {
   const responses = useAppSelector(selectResponses);
 
   const cards = responses.map((response) => (
-    <PressableCard
-      key={response.id}
-      className="flex-row items-center gap-2"
-      onPress={() => router.push(addressOf(response))}
-    >
-      <View className="flex-1">
-        <ResponseHeader response={response} now={now} />
-      </View>
-      <Icon name="chevron-right" size={24} />
-    </PressableCard>
+    <LinkCard key={response.id} onPress={() => router.push(addressOf(response))}>
+      <ResponseHeader response={response} now={now} />
+    </LinkCard>
   ));
   const empty = (
     <EmptyState icon="clipboard" title={t('questionnaires.noneAnswered')} hint={t('questionnaires.noneAnsweredHint')} />

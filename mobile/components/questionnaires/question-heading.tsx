@@ -23,14 +23,16 @@ export function QuestionHeading({ question, number, total }: QuestionHeadingProp
   }, [progress, question]);
 
   return (
-    <View ref={block} tabIndex={-1} className="gap-2" style={{ outlineWidth: 0 }}>
+    <View ref={block} tabIndex={-1} className="gap-2">
       <Text variant="label" colour="muted">
         {progress}
       </Text>
       <View aria-hidden className="mb-2 h-2 overflow-hidden rounded-full bg-line">
         <View className="h-2 rounded-full bg-primary" style={{ width: `${(100 * number) / total}%` }} />
       </View>
-      <Text variant="heading">{question.text}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={1.8}>
+        {question.text}
+      </Text>
     </View>
   );
 }

@@ -44,6 +44,7 @@ export function QuestionInput({ question, given, error, onChange, onEnter }: Que
       hint={t('questionnaires.numberHint', { min: question.min, max: question.max })}
       inputMode={question.decimals ? 'decimal' : 'numeric'}
       enterKeyHint="next"
+      inputAccessoryViewButtonLabel={t('common.next')}
       blurOnSubmit={false}
       value={String(given ?? '')}
       onChangeText={onChange}

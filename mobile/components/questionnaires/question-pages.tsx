@@ -5,28 +5,28 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Actions, DetailLine } from '@/components/ui/card';
-import { useLeaveGuard } from '@/components/ui/leave-guard';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { errorText } from '@/lib/i18n';
 import { feel } from '@/lib/platform/haptics';
 import { readAnswer } from '@/lib/questionnaires/draft';
 import type { OpenDue } from '@/lib/questionnaires/overlay';
-import { submitResponse } from '@/store/questionnaires';
+import { useAppSelector } from '@/store/hooks';
+import { keepProgress, selectProgress, submitResponse } from '@/store/questionnaires';
+import type { Progress } from '@/store/slices/questionnaire-drafts';
 
 import { QuestionHeading } from './question-heading';
 import { QuestionInput } from './question-input';
 
-/** One question a page. Nothing leaves the screen until the last is submitted. */
+const NOT_BEGUN: Progress = { page: 0, given: {} };
+
+/** One question a page. The answers stay on the device until the last is submitted. */
 export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(): void }): ReactElement | null {
   const { t } = useTranslation();
   const { title, note, questions } = due.questionnaire;
-  const [page, setPage] = useState(0);
-  const [draft, setDraft] = useState<Answers>({});
-  const [answers, setAnswers] = useState<Answers>({});
+  const { page, given } = useAppSelector((state) => selectProgress(state, due)) ?? NOT_BEGUN;
   const [problem, setProblem] = useState<string>();
   const [hasFailed, setFailed] = useState(false);
-  const guard = useLeaveGuard(Object.keys(draft).length > 0);
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
 
@@ -34,9 +34,9 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
   const isLast = page === questions.length - 1;
   if (!question) return null;
 
-  function turnTo(other: number): void {
-    setProblem(undefined);
-    setPage(other);
+  function turnTo(other: number, itsProblem?: string): void {
+    setProblem(itsProblem);
+    if (other !== page) keepProgress(due, { page: other, given });
   }
 
   async function submit(all: Answers): Promise<void> {
@@ -50,58 +50,52 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
       return setFailed(true);
     }
     feel('saved');
-    guard.allowLeaving();
     onSubmitted();
   }
 
-  const proceed = (): void => {
-    const read = readAnswer(question, draft[question.key]);
-    if ('problem' in read) return setProblem(read.problem);
-    const all = { ...answers, [question.key]: read.answer };
-    setAnswers(all);
-    if (isLast) void submit(all);
+  function proceed(): void {
+    const answers: Answers = {};
+    for (const [index, asked] of questions.slice(0, page + 1).entries()) {
+      const read = readAnswer(asked, given[asked.key]);
+      if ('problem' in read) return turnTo(index, read.problem);
+      answers[asked.key] = read.answer;
+    }
+    if (isLast) void submit(answers);
     else turnTo(page + 1);
-  };
+  }
 
   const footer = (
-    <>
-      <ErrorNotice text={hasFailed ? errorText({ error: 'not_saved' }) : undefined} />
-      <ErrorNotice text={question.type === 'number' ? undefined : problem} />
-      <Actions>
-        {page > 0 && (
-          <Button
-            kind="secondary"
-            className="grow"
-            label={t('questionnaires.previous')}
-            onPress={() => turnTo(page - 1)}
-          />
-        )}
+    <Actions>
+      {page > 0 && (
         <Button
-          className="grow-[2]"
-          label={t(isLast ? 'questionnaires.submit' : 'questionnaires.next')}
-          onPress={proceed}
+          kind="secondary"
+          className="grow"
+          label={t('questionnaires.previous')}
+          onPress={() => turnTo(page - 1)}
         />
-      </Actions>
-    </>
+      )}
+      <Button className="grow-[2]" label={t(isLast ? 'questionnaires.submit' : 'common.next')} onPress={proceed} />
+    </Actions>
   );
 
   return (
     // Keyed, so that each question starts at the top.
     <Screen key={page} title={title} back="/today" column="narrow" footer={footer}>
       <QuestionHeading question={question} number={page + 1} total={questions.length} />
+      <ErrorNotice text={question.type === 'number' ? undefined : problem} />
       <QuestionInput
         question={question}
-        given={draft[question.key]}
+        given={given[question.key]}
         error={problem}
-        onChange={(given) => {
+        onChange={(answer) => {
           setProblem(undefined);
-          setDraft({ ...draft, [question.key]: given });
+          keepProgress(due, { page, given: { ...given, [question.key]: answer } });
         }}
         onEnter={proceed}
       />
       {page === 0 && note && <DetailLine icon="info">{note}</DetailLine>}
       {isLast && <DetailLine icon="lock">{t('questionnaires.lockHint')}</DetailLine>}
-      {guard.question}
+      <ErrorNotice text={hasFailed ? errorText({ error: 'not_saved' }) : undefined} />
     </Screen>
   );
 }

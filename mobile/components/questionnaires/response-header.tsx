@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UNSENT_LOOKS } from '@/components/sync/unsent-looks';
 import { CardHeader } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
-import { UNSENT_LOOKS } from '@/components/vitals/entry-card';
 import { formatDayAndTime } from '@/lib/format';
 import type { OwnResponse } from '@/lib/questionnaires/overlay';
 

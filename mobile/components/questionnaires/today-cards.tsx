@@ -5,29 +5,30 @@ import { useTranslation } from 'react-i18next';
 
 import { DueCard } from '@/components/patient/due-card';
 import { formatLongDate } from '@/lib/format';
-import { openDues } from '@/lib/questionnaires/overlay';
+import { type OpenDue, openDues } from '@/lib/questionnaires/overlay';
 import { questionnairesSource } from '@/lib/questionnaires/sources';
 import { useAppSelector, useSource } from '@/store/hooks';
-import { selectResponses } from '@/store/questionnaires';
+import { selectProgress, selectResponses } from '@/store/questionnaires';
 
 export function addressOf({ questionnaire_id: id, due_date: date }: Occasion): Href {
   return { pathname: '/questionnaires/[id]/[date]', params: { id, date } };
 }
 
-export function useQuestionnaireCards(now: number): ReactElement[] {
+function QuestionnaireCard({ due }: { due: OpenDue }): ReactElement {
   const { t } = useTranslation();
+  const { title, questions } = due.questionnaire;
+  const progress = useAppSelector((state) => selectProgress(state, due));
+  const subtitle = progress
+    ? t('questionnaires.carryOn', { number: progress.page + 1, total: questions.length })
+    : due.closes_at
+      ? t('questionnaires.openUntil', { date: formatLongDate(Date.parse(due.closes_at) - 1) })
+      : t('questionnaires.one');
+  return <DueCard href={addressOf(due)} icon="clipboard" title={title} subtitle={subtitle} />;
+}
+
+export function useQuestionnaireCards(now: number): ReactElement[] {
   const { data } = useSource(questionnairesSource);
   return openDues(data, useAppSelector(selectResponses), now).map((due) => (
-    <DueCard
-      key={due.questionnaire_id}
-      href={addressOf(due)}
-      icon="clipboard"
-      title={due.questionnaire.title}
-      subtitle={
-        due.closes_at
-          ? t('questionnaires.openUntil', { date: formatLongDate(Date.parse(due.closes_at) - 1) })
-          : t('questionnaires.one')
-      }
-    />
+    <QuestionnaireCard key={due.questionnaire_id} due={due} />
   ));
 }

@@ -16,6 +16,7 @@ import { Chip, Choice } from '@/components/ui/choice';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { FormField } from '@/components/ui/field';
 import { FieldFrame } from '@/components/ui/field-frame';
+import { useRevealAsFocus } from '@/components/ui/reveal';
 import { toLocalDate } from '@/lib/format';
 import { useSchemaForm } from '@/lib/forms';
 
@@ -39,9 +40,10 @@ export function useReminderForm(initial?: ReminderValues): UseFormReturn<Reminde
 function Times({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'times' });
+  const frame = useRevealAsFocus(field.ref);
   const times = field.value;
   return (
-    <View className="gap-2">
+    <View ref={frame} className="gap-2">
       {times.map((time, index) => (
         <DateTimeField
           key={index}
@@ -77,6 +79,7 @@ function Times({ control }: FieldsProps): ReactElement {
 function Days({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'days' });
+  const frame = useRevealAsFocus(field.ref);
   const toggle = (toggled: number): void =>
     field.onChange(WEEKDAYS.filter((day) => field.value.includes(day) !== (day === toggled)));
   const hint =
@@ -86,19 +89,21 @@ function Days({ control }: FieldsProps): ReactElement {
           .map((day) => t(`reminders.weekdays.day${day}`))
           .join(', ');
   return (
-    <FieldFrame label={t('reminders.form.days')} aside={hint} error={fieldState.error?.message}>
-      <View role="group" aria-label={t('reminders.form.days')} className="flex-row flex-wrap gap-2">
-        {WEEKDAYS.map((day) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={t(`reminders.weekdays.day${day}`)}
-            isChosen={field.value.includes(day)}
-            onPress={() => toggle(day)}
-          />
-        ))}
-      </View>
-    </FieldFrame>
+    <View ref={frame}>
+      <FieldFrame isErrorFirst label={t('reminders.form.days')} aside={hint} error={fieldState.error?.message}>
+        <View role="group" aria-label={t('reminders.form.days')} className="flex-row flex-wrap gap-2">
+          {WEEKDAYS.map((day) => (
+            <Chip
+              key={day}
+              role="checkbox"
+              label={t(`reminders.weekdays.day${day}`)}
+              isChosen={field.value.includes(day)}
+              onPress={() => toggle(day)}
+            />
+          ))}
+        </View>
+      </FieldFrame>
+    </View>
   );
 }
 
@@ -106,9 +111,11 @@ function Period({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const start = useController({ control, name: 'start_date', rules: { deps: 'end_date' } });
   const end = useController({ control, name: 'end_date' });
+  const frame = useRevealAsFocus(start.field.ref);
+  const lastFrame = useRevealAsFocus(end.field.ref);
   const lastDay = end.field.value;
   return (
-    <>
+    <View ref={frame} className="gap-4">
       <DateTimeField
         mode="date"
         label={t('reminders.form.firstDay')}
@@ -124,15 +131,17 @@ function Period({ control }: FieldsProps): ReactElement {
         onPress={() => end.field.onChange(lastDay === null ? start.field.value : null)}
       />
       {lastDay !== null && (
-        <DateTimeField
-          mode="date"
-          label={t('reminders.form.lastDay')}
-          value={lastDay}
-          onChange={end.field.onChange}
-          error={end.fieldState.error?.message}
-        />
+        <View ref={lastFrame}>
+          <DateTimeField
+            mode="date"
+            label={t('reminders.form.lastDay')}
+            value={lastDay}
+            onChange={end.field.onChange}
+            error={end.fieldState.error?.message}
+          />
+        </View>
       )}
-    </>
+    </View>
   );
 }
 

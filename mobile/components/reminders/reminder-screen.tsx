@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, NotSavedYet } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -55,14 +55,13 @@ function ReminderForm({ title, edited }: { title: string; edited?: ListedReminde
       back="/reminders"
       footer={
         <>
-          <ErrorNotice
-            text={errors.root?.message ?? (Object.keys(errors).length > 0 ? t('reminders.form.incomplete') : undefined)}
-          />
+          {Object.keys(errors).length > 0 && <NotSavedYet />}
           <Button icon="check" label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
         </>
       }
     >
       <ReminderFields control={form.control} />
+      <ErrorNotice text={errors.root?.message} />
       {question}
       {isCautioning && (
         <Dialog title={t('reminders.saved')} onClose={acceptCaution}>

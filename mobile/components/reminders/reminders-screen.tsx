@@ -37,6 +37,7 @@ function ReminderCard({
   const [nextTime] = openTimes(reminder, date);
   // The tick goes again when a later dose falls due.
   const isDone = date in reminder.done_until && !(nextTime && nextTime <= time);
+  const tick = isDone && nextTime ? t('reminders.doneUntil', { time: nextTime }) : t('reminders.doneToday');
 
   function attempt(change: Promise<void>): void {
     setFailed(false);
@@ -52,7 +53,8 @@ function ReminderCard({
         <Chip
           role="checkbox"
           isRow
-          label={isDone && nextTime ? t('reminders.doneUntil', { time: nextTime }) : t('reminders.doneToday')}
+          label={tick}
+          aria-label={`${tick}: ${reminder.title}`}
           isChosen={isDone}
           onPress={() => attempt(markReminder(reminder, { date, done: !isDone, until: formatTime(Date.now()) }))}
         />
@@ -87,8 +89,6 @@ export function RemindersScreen(): ReactElement {
       onRefresh={sync}
       footer={<Button icon="plus" label={t('reminders.add')} onPress={() => router.push('/reminder/new')} />}
     >
-      <NotificationWarning />
-      {Platform.OS === 'web' && <Notice tone="info" text={t('reminders.inBrowser')} />}
       <Loaded query={{ ...source, data: reminders.length > 0 ? reminders : source.data, refetch: sync }}>
         {() =>
           reminders.length > 0 ? (
@@ -98,6 +98,8 @@ export function RemindersScreen(): ReactElement {
           )
         }
       </Loaded>
+      <NotificationWarning />
+      {Platform.OS === 'web' && <Notice tone="info" text={t('reminders.inBrowser')} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { LanguageChoice } from '@/components/auth/language-choice';
 import { SignOut } from '@/components/auth/sign-out';
 import { Card } from '@/components/ui/card';
+import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactElement {
         <LanguageChoice />
       </Card>
       <NotificationSettings isPatient={role === 'patient'} />
+      {role === 'patient' && <ProgrammePhone />}
       <SignOut />
       <Text variant="small" colour="muted" className="text-center">
         {programme.name} · {t('settings.version', { version: Constants.expoConfig?.version })}

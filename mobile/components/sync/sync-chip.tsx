@@ -7,8 +7,9 @@ import { Icon } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/notice';
 import { type Look, Pill } from '@/components/ui/pill';
 import { Touchable } from '@/components/ui/touchable';
-import { UNSENT_LOOKS } from '@/components/vitals/entry-card';
 import { useAppSelector, useIsOnline } from '@/store/hooks';
+
+import { UNSENT_LOOKS } from './unsent-looks';
 
 export function SyncChip(): ReactElement {
   const { t } = useTranslation();

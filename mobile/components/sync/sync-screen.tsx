@@ -1,26 +1,28 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SessionNotice } from '@/components/patient/session-notice';
 import { Button } from '@/components/ui/button';
 import { Actions, Card, DetailLine } from '@/components/ui/card';
 import { Confirm } from '@/components/ui/dialog';
-import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { ErrorNotice, Notice, useAnnouncement } from '@/components/ui/notice';
 import { Pill } from '@/components/ui/pill';
 import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { UNSENT_LOOKS } from '@/components/vitals/entry-card';
-import { formatTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { isBatchable } from '@/lib/sync/delivery';
 import { isUnsent, type QueueItem } from '@/lib/sync/item';
 import type { Queue } from '@/lib/sync/queue';
 import { useAppSelector } from '@/store/hooks';
+import { selectToken } from '@/store/selectors';
 import { changeQueue, sync } from '@/store/sync';
 
 import { ItemSummary } from './item-summary';
+import { UNSENT_LOOKS } from './unsent-looks';
+import { WaitingNotice } from './waiting-notice';
 
 function RefusedCard({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
@@ -34,9 +36,7 @@ function RefusedCard({ item }: { item: QueueItem }): ReactElement {
   return (
     <Card>
       <ItemSummary item={item} status={<Pill {...UNSENT_LOOKS.refused} label={t('sync.notAccepted')} />} />
-      <ErrorNotice
-        text={errorText(step === 'failed' ? { error: 'not_saved' } : (item.last_error ?? { error: 'invalid' }))}
-      />
+      <Notice tone="danger" text={errorText(item.last_error ?? { error: 'invalid' })} />
       <Actions>
         {isBatchable(item) ? (
           <Button
@@ -63,6 +63,7 @@ function RefusedCard({ item }: { item: QueueItem }): ReactElement {
           onPress={() => setStep('asking')}
         />
       </Actions>
+      <ErrorNotice text={step === 'failed' ? errorText({ error: 'not_saved' }) : undefined} />
       {step === 'asking' && (
         <Confirm
           {...t('sync.discardCheck', { returnObjects: true })}
@@ -82,8 +83,6 @@ function PendingCard({ item, isHeldUp }: { item: QueueItem; isHeldUp: boolean })
     <Card>
       <ItemSummary item={item} status={<Pill {...UNSENT_LOOKS.pending} label={t('sync.waiting')} />} />
       {isHeldUp && <DetailLine icon="info">{t('sync.heldUp')}</DetailLine>}
-      {item.last_error && <DetailLine icon="alert-circle">{errorText(item.last_error)}</DetailLine>}
-      {item.retry_at && <DetailLine icon="clock">{t('sync.nextTry', { time: formatTime(item.retry_at) })}</DetailLine>}
     </Card>
   );
 }
@@ -92,7 +91,11 @@ export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const { items, hasDiskFault, isSending } = useAppSelector((state) => state.sync);
   const unsent = items.filter(isUnsent);
-  const hasPending = unsent.some((item) => item.state === 'pending');
+  const pending = unsent.filter((item) => item.state === 'pending');
+  const canSend = useAppSelector(selectToken) !== null && (pending.length > 0 || hasDiskFault);
+  const isWaiting = canSend && pending.length > 0;
+  const isAllSent = unsent.length === 0 && !hasDiskFault;
+  useAnnouncement(isAllSent ? t('sync.allSentTitle') : undefined);
   const isHeldUp = (item: QueueItem): boolean =>
     unsent.some((other) => other.record_id === item.record_id && other.sequence < item.sequence);
 
@@ -101,11 +104,7 @@ export function SyncScreen(): ReactElement {
       title={t('sync.title')}
       back="/today"
       onRefresh={sync}
-      footer={
-        (hasPending || hasDiskFault) && (
-          <Button icon="upload-cloud" label={t('sync.sendNow')} isBusy={isSending} onPress={sync} />
-        )
-      }
+      footer={canSend && <Button icon="upload-cloud" label={t('sync.sendNow')} isBusy={isSending} onPress={sync} />}
     >
       <SessionNotice />
       {hasDiskFault && (
@@ -113,10 +112,10 @@ export function SyncScreen(): ReactElement {
           <ProgrammePhone />
         </Notice>
       )}
-      {hasPending && <Notice tone="info" text={t('sync.safeHint')} />}
-      {unsent.length === 0 && !hasDiskFault && (
-        <EmptyState icon="check" title={t('sync.allSentTitle')} hint={t('sync.allSentHint')} />
-      )}
+      <View role="status" aria-live="polite" className={isAllSent || isWaiting ? '' : '-mb-4'}>
+        {isWaiting && <WaitingNotice pending={pending} />}
+        {isAllSent && <EmptyState icon="check" title={t('sync.allSentTitle')} hint={t('sync.allSentHint')} />}
+      </View>
       {unsent.map((item) =>
         item.state === 'refused' ? (
           <RefusedCard key={item.id} item={item} />

@@ -5,6 +5,7 @@ import { type Colour, useColours } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useIsCramped } from './text-scale';
 import { Touchable } from './touchable';
 
 const KINDS = {
@@ -38,6 +39,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { frame, ink } = KINDS[kind];
   const colours = useColours();
+  const isCramped = useIsCramped();
   return (
     <Touchable
       frame={`max-w-full ${frame} ${className}`}
@@ -49,7 +51,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden size={20} color={colours[ink]} />
       ) : (
-        icon && <Icon name={icon} colour={ink} />
+        icon && !isCramped && <Icon name={icon} colour={ink} />
       )}
       <Text variant="strong" colour={ink} className="text-center">
         {label}

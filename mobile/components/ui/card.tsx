@@ -5,6 +5,7 @@ import type { Tone } from '@/constants/tones';
 
 import { Icon, type IconName, RoundIcon } from './icon';
 import { Text } from './text';
+import { useIsCramped } from './text-scale';
 import { Touchable, type TouchableProps } from './touchable';
 
 const SURFACE = 'border bg-surface shadow-sm shadow-black/5';
@@ -29,6 +30,16 @@ export function PressableCard({
   );
 }
 
+/** A pressable card with an arrow, for a header that leads to a screen of its own. */
+export function LinkCard({ children, onPress }: { children: ReactNode; onPress(): unknown }): ReactElement {
+  return (
+    <PressableCard className="flex-row items-center gap-1 pr-2" onPress={onPress}>
+      <View className="flex-1">{children}</View>
+      <Icon name="chevron-right" size={24} />
+    </PressableCard>
+  );
+}
+
 interface CardHeaderProps {
   title: string;
   subtitle?: string;
@@ -39,9 +50,10 @@ interface CardHeaderProps {
 }
 
 export function CardHeader({ title, subtitle, icon, tone = 'success', status }: CardHeaderProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <View className="flex-row items-start gap-3">
-      {icon && <RoundIcon name={icon} tone={tone} />}
+      {icon && !isCramped && <RoundIcon name={icon} tone={tone} />}
       <View className="flex-1 justify-center self-stretch">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="strong">{title}</Text>
@@ -59,7 +71,7 @@ export function CardHeader({ title, subtitle, icon, tone = 'success', status }: 
 
 export function DetailLine({ icon, children }: { icon: IconName; children: ReactNode }): ReactElement {
   return (
-    <View className="shrink flex-row items-center gap-2">
+    <View className="max-w-full shrink flex-row items-center gap-2">
       <Icon name={icon} size={16} />
       <Text variant="small" colour="muted">
         {children}

@@ -24,12 +24,15 @@ interface ChipProps {
   role: 'radio' | 'checkbox' | 'tab';
   /** A full-width row with a mark, in place of a pill. */
   isRow?: boolean;
+  /** A fuller name, where the same label appears on many rows. */
+  'aria-label'?: string;
 }
 
-export function Chip({ label, isChosen, onPress, role, isRow }: ChipProps): ReactElement {
+export function Chip({ label, isChosen, onPress, role, isRow, ...named }: ChipProps): ReactElement {
   const ink = isChosen ? 'on-link' : 'ink';
   return (
     <Touchable
+      {...named}
       role={role}
       {...(role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
       onPress={onPress}
@@ -38,7 +41,7 @@ export function Chip({ label, isChosen, onPress, role, isRow }: ChipProps): Reac
     >
       {isRow && (
         <Icon
-          name={isChosen ? 'check-circle' : role === 'checkbox' ? 'square' : 'circle'}
+          name={role === 'checkbox' ? (isChosen ? 'check-square' : 'square') : isChosen ? 'check-circle' : 'circle'}
           size={22}
           colour={isChosen ? ink : 'outline'}
         />
@@ -59,7 +62,7 @@ export function Choice<Value>({
   ...labelled
 }: ChoiceProps<Value> & { isRow?: boolean }): ReactElement {
   return (
-    <FieldFrame {...labelled}>
+    <FieldFrame {...labelled} isErrorFirst={isRow}>
       <View role="radiogroup" aria-label={labelled.label} className={isRow ? 'gap-2' : 'flex-row flex-wrap gap-2'}>
         {options.map((option) => (
           <Chip

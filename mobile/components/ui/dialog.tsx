@@ -4,6 +4,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from './button';
+import { RevealContext, useRevealer } from './reveal';
 import { Text } from './text';
 
 /** Shown for as long as it is mounted. Escape and Android's back button call `onClose`. */
@@ -16,14 +17,25 @@ export function Dialog({
   onClose(): void;
   children: ReactNode;
 }): ReactElement {
+  const { scrolling, setContent, reveal } = useRevealer();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 items-center justify-center bg-black/60 px-4 py-12">
+        <View className="flex-1 items-center justify-center bg-black/60 px-3 py-12">
           <View className="max-h-full w-full max-w-[480px] rounded-[20px] bg-surface">
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
-              <Text variant="heading">{title}</Text>
-              {children}
+            <ScrollView keyboardShouldPersistTaps="handled" {...scrolling}>
+              <View ref={setContent} className="gap-3 p-5">
+                <Text variant="heading" maxFontSizeMultiplier={1.8}>
+                  {title}
+                </Text>
+                <RevealContext value={reveal}>{children}</RevealContext>
+              </View>
             </ScrollView>
           </View>
         </View>

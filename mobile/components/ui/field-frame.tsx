@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { useAnnouncement } from './notice';
 import { Text } from './text';
+import { useIsCramped } from './text-scale';
 
 export interface Labelled {
   label: string;
@@ -20,6 +21,28 @@ export function boxClass(error: string | undefined, isFocused = false): string {
   return `border-2 bg-surface ${isFocused ? 'border-link' : error ? 'border-danger' : 'border-outline'}`;
 }
 
+function FieldError({ id, text }: { id: string | undefined; text: string }): ReactElement {
+  const isCramped = useIsCramped();
+  useAnnouncement(text);
+  return (
+    <View id={id} role="alert" aria-live="assertive" className={isCramped ? 'gap-1' : 'flex-row items-start gap-1.5'}>
+      <View className="pt-0.5">
+        <Icon name="alert-circle" size={isCramped ? 28 : 18} colour="danger" />
+      </View>
+      <Text variant="label" colour="danger">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+interface FieldFrameProps extends Labelled {
+  errorId?: string;
+  /** For a tall control, below which the error would be out of sight. */
+  isErrorFirst?: boolean;
+  children: ReactNode;
+}
+
 /** The label above a control, and its error below. */
 export function FieldFrame({
   label,
@@ -28,11 +51,12 @@ export function FieldFrame({
   error,
   isLabelHidden,
   errorId,
+  isErrorFirst,
   children,
-}: Labelled & { errorId?: string; children: ReactNode }): ReactElement {
-  useAnnouncement(error);
+}: FieldFrameProps): ReactElement {
+  const problem = error ? <FieldError id={errorId} text={error} /> : null;
   return (
-    <View className="gap-1.5">
+    <View className="max-w-full gap-1.5">
       {!isLabelHidden && (
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="strong">{label}</Text>
@@ -43,17 +67,10 @@ export function FieldFrame({
           ) : null}
         </View>
       )}
+      {isErrorFirst && problem}
       {children}
-      {error ? (
-        <View id={errorId} role="alert" aria-live="assertive" className="flex-row items-start gap-1.5">
-          <View className="pt-0.5">
-            <Icon name="alert-circle" size={18} colour="danger" />
-          </View>
-          <Text variant="label" colour="danger">
-            {error}
-          </Text>
-        </View>
-      ) : hint ? (
+      {!isErrorFirst && problem}
+      {hint && !error ? (
         <Text variant="small" colour="muted">
           {hint}
         </Text>

@@ -6,7 +6,8 @@ import { useColours } from '@/constants/theme';
 
 import { boxClass, FieldFrame, type Labelled } from './field-frame';
 import { Icon, type IconName } from './icon';
-import { Text, useTextClass } from './text';
+import { Text, useFont } from './text';
+import { useIsCramped } from './text-scale';
 
 /** An error that appeared at once would move whatever the user is just pressing. */
 const CHECK_DELAY = 400;
@@ -35,16 +36,19 @@ export function Field({
 }: FieldProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
   const errorId = useId();
+  const isCramped = useIsCramped();
+  const { fontSize, fontWeight } = useFont(isValue ? 'value' : 'body');
   return (
     <FieldFrame {...{ label, aside, hint, error, isLabelHidden, errorId }}>
       <View
         className={`flex-row items-center gap-3 rounded-[12px] pl-4 ${trailing ? '' : 'pr-4'} ${boxClass(error, isFocused)}`}
       >
-        {icon && <Icon name={icon} />}
+        {icon && !isCramped && <Icon name={icon} />}
         <TextInput
           aria-label={unit ? `${label}, ${unit}` : label}
           {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
-          className={`min-w-0 flex-1 py-2 text-ink ${useTextClass(isValue ? 'value' : 'body')} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 py-2 text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          style={{ fontSize, fontWeight }}
           placeholderTextColor={useColours().muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           onFocus={() => setFocused(true)}

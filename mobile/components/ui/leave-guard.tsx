@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Confirm } from './dialog';
 
@@ -14,6 +15,14 @@ export function useLeaveGuard(hasUnsavedInput: boolean): { question: ReactElemen
   usePreventRemove(hasUnsavedInput, ({ data }) =>
     isAllowed.current ? navigation.dispatch(data.action) : setAttempt(data.action),
   );
+
+  // A reload, or closing the tab, gets the browser's own question.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasUnsavedInput) return;
+    const ask = (event: Event): unknown => isAllowed.current || event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [hasUnsavedInput]);
 
   return {
     allowLeaving: () => void (isAllowed.current = true),

@@ -1,10 +1,13 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { type Tone, TONES } from '@/constants/tones';
 
 import { Icon, type IconName } from './icon';
+import { useReveal } from './reveal';
 import { Text, type TextVariant } from './text';
+import { useIsCramped } from './text-scale';
 
 /** Live regions do the same on Android and in a browser, but iOS has none. */
 export function useAnnouncement(text: string | undefined): void {
@@ -34,14 +37,18 @@ interface NoticeProps {
 export function Notice({ tone, text, icon = ICONS[tone], variant = 'small', children }: NoticeProps): ReactElement {
   const { ground, ink } = TONES[tone];
   const isUrgent = tone === 'danger' || tone === 'warning';
+  const isCramped = useIsCramped();
   useAnnouncement(isUrgent ? text : undefined);
   return (
     <View className={`gap-3 rounded-[12px] p-3 ${ground}`}>
-      <View className="flex-row items-start gap-2.5" {...(isUrgent && { role: 'alert', 'aria-live': 'assertive' })}>
+      <View
+        className={isCramped ? 'gap-1' : 'flex-row items-start gap-2.5'}
+        {...(isUrgent && { role: 'alert', 'aria-live': 'assertive' })}
+      >
         <View className="pt-0.5">
-          <Icon name={icon} colour={ink} />
+          <Icon name={icon} size={isCramped ? 28 : 20} colour={ink} />
         </View>
-        <Text variant={variant} colour={ink} className="flex-1">
+        <Text variant={variant} colour={ink}>
           {text}
         </Text>
       </View>
@@ -50,6 +57,26 @@ export function Notice({ tone, text, icon = ICONS[tone], variant = 'small', chil
   );
 }
 
+/** Why something that the user just did has failed. It scrolls into view. */
 export function ErrorNotice({ text }: { text: string | undefined }): ReactElement | null {
-  return text ? <Notice tone="danger" text={text} /> : null;
+  const [frame, reveal] = useReveal();
+  useEffect(reveal, [reveal, text]);
+  return text ? (
+    <View ref={frame}>
+      <Notice tone="danger" text={text} />
+    </View>
+  ) : null;
+}
+
+/** Stands above a form's Save button, and stays one line high, since the reason is beside its field. */
+export function NotSavedYet(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="alert" className="flex-row items-center justify-center gap-1.5">
+      <Icon name="alert-circle" colour="danger" />
+      <Text variant="label" colour="danger" maxFontSizeMultiplier={1.4}>
+        {t('common.notSavedYet')}
+      </Text>
+    </View>
+  );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName, RoundIcon } from './icon';
 import { Text } from './text';
+import { useIsCramped } from './text-scale';
 import { Touchable } from './touchable';
 
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
@@ -29,9 +30,10 @@ interface RowProps {
 const ROW = 'flex-row items-center gap-3 p-4';
 
 export function Row({ icon, label, detail, status, isDestructive, onPress }: RowProps): ReactElement {
+  const isCramped = useIsCramped();
   const content = (
     <>
-      <RoundIcon name={icon} size={40} tone={isDestructive ? 'danger' : 'neutral'} />
+      {!isCramped && <RoundIcon name={icon} size={40} tone={isDestructive ? 'danger' : 'neutral'} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View className="shrink">
           <Text variant="strong" colour={isDestructive ? 'danger' : 'ink'}>

@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type Href, router, useFocusEffect } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useContext, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, useWindowDimensions, View } from 'react-native';
+import { Platform, RefreshControl, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,9 @@ import { useIsOnline } from '@/store/hooks';
 
 import { IconButton } from './button';
 import { Notice } from './notice';
+import { RevealContext, useRevealer } from './reveal';
 import { Text } from './text';
+import { raiseToasts } from './toast';
 
 const DESK_WIDTH = 900;
 const COLUMNS = { narrow: 'max-w-[480px]', reading: 'max-w-[720px]', full: '' };
@@ -25,6 +27,22 @@ export function useIsDesk(): boolean {
 export function usePageTitle(title: string): void {
   const { language } = useTranslation().i18n;
   useFocusEffect(useCallback(() => describePage(title, language), [title, language]));
+}
+
+/** In a browser, the control that led to a screen is hidden now, and the keyboard would start again from nowhere. */
+function useFocusOnArrival(): RefObject<View | null> {
+  const target = useRef<View>(null);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'web') return;
+      const timer = setTimeout(() => {
+        const { activeElement, body } = document;
+        if (activeElement === body || !activeElement?.getClientRects().length) target.current?.focus();
+      });
+      return () => clearTimeout(timer);
+    }, []),
+  );
+  return target;
 }
 
 export function SettingsButton(): ReactElement {
@@ -64,12 +82,17 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const bottomInset = useContext(BottomTabBarHeightContext) ? 0 : insets.bottom;
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const bottomInset = tabBarHeight ? 0 : insets.bottom;
   const isOnline = useIsOnline();
   const [isRefreshing, setRefreshing] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const centred = `w-full self-center ${COLUMNS[column]}`;
+  const { scrolling, setContent, reveal } = useRevealer();
+  const controlsHeight = tabBarHeight + (footer ? footerHeight : bottomInset);
+  const heading = useFocusOnArrival();
   usePageTitle(title);
+  useFocusEffect(useCallback(() => raiseToasts(controlsHeight), [controlsHeight]));
 
   function refresh(): void {
     setRefreshing(true);
@@ -81,22 +104,13 @@ export function Screen({
       <View className="border-b border-line bg-surface" style={{ paddingTop: insets.top }}>
         <View className={`min-h-16 flex-row items-center gap-1 py-2 ${back ? 'pl-1' : 'pl-4'} pr-2 ${centred}`}>
           {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(back)} />}
-          <View className="flex-1">
+          <View ref={heading} tabIndex={-1} className="flex-1">
             {/* Capped, so that the band leaves room for the content at the largest text sizes. */}
-            <Text
-              variant="title"
-              maxFontSizeMultiplier={1.3}
-              className="web:text-[length:min(1.5rem,30px)] web:leading-tight"
-            >
+            <Text variant="title" maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
             {subtitle ? (
-              <Text
-                variant="small"
-                colour="muted"
-                maxFontSizeMultiplier={1.5}
-                className="web:text-[length:min(1rem,24px)] web:leading-snug"
-              >
+              <Text variant="small" colour="muted" maxFontSizeMultiplier={1.3}>
                 {subtitle}
               </Text>
             ) : null}
@@ -113,13 +127,14 @@ export function Screen({
         <View className={`flex-1 ${centred}`}>{children}</View>
       ) : (
         <KeyboardAwareScrollView
+          {...scrolling}
           tabIndex={0}
           bottomOffset={footerHeight + 48}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
         >
-          <View className={`gap-4 p-4 ${centred}`} style={{ marginBottom: footer ? 0 : bottomInset }}>
-            {children}
+          <View ref={setContent} className={`gap-4 p-4 ${centred}`} style={{ marginBottom: footer ? 0 : bottomInset }}>
+            <RevealContext value={reveal}>{children}</RevealContext>
           </View>
         </KeyboardAwareScrollView>
       )}

@@ -24,8 +24,8 @@ export function EmptyState({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <Card className="items-center py-8">
-      <RoundIcon name={icon} size={64} />
+    <Card className="items-center py-6">
+      <RoundIcon name={icon} size={56} />
       <View className="max-w-full gap-1">
         <Text variant="strong" className="text-center">
           {title}
@@ -44,8 +44,11 @@ export function EmptyState({
 export function Loading(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="items-center p-10">
+    <View className="items-center gap-3 p-10">
       <ActivityIndicator size={32} aria-label={t('common.loading')} />
+      <Text aria-hidden variant="small" colour="muted" className="text-center">
+        {t('common.loading')}
+      </Text>
     </View>
   );
 }

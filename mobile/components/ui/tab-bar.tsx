@@ -1,10 +1,18 @@
-import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { type ReactElement, useContext } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useIsCramped } from './text-scale';
 import { Touchable } from './touchable';
+
+/** As far as five labels fit side by side on a small phone. */
+const MOST_SCALE = 1.25;
 
 /** Options for a tab. A route without them gets no tab. */
 export function tab(title: string, icon: IconName, badge?: number): BottomTabNavigationOptions {
@@ -18,10 +26,10 @@ export function tab(title: string, icon: IconName, badge?: number): BottomTabNav
 function Badge({ count }: { count: string | number | undefined }): ReactElement | null {
   if (!count) return null;
   return (
-    <View className="min-w-5 items-center rounded-full bg-danger px-1.5">
-      <NativeText allowFontScaling={false} className="text-[12px] font-bold leading-[20px] text-surface">
+    <View className="min-w-5 items-center rounded-full bg-danger px-1.5 py-0.5">
+      <Text variant="caption" colour="surface" maxFontSizeMultiplier={MOST_SCALE}>
         {count}
-      </NativeText>
+      </Text>
     </View>
   );
 }
@@ -29,6 +37,8 @@ function Badge({ count }: { count: string | number | undefined }): ReactElement 
 /** Along the bottom, or down the side where `tabBarPosition` is `left`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const isSide = Object.values(descriptors).some(({ options }) => options.tabBarPosition === 'left');
+  const isCramped = useIsCramped();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   const tabs = state.routes.map((route, index) => {
     const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
@@ -55,20 +65,20 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       <Touchable
         key={route.key}
         {...shared}
-        frame="max-w-[144px] flex-1"
+        frame={isCramped ? 'grow' : 'max-w-[144px] flex-1'}
         className="h-16 items-center justify-center gap-0.5"
       >
         <View className={`flex-row items-center gap-1 rounded-full px-4 py-1 ${ground}`}>
           {icon}
           <Badge count={tabBarBadge} />
         </View>
-        {/* Fixed in size, as in the platforms' own tab bars. */}
-        <NativeText
-          allowFontScaling={false}
-          className={`text-[13px] font-bold ${focused ? 'text-success' : 'text-muted'}`}
+        <Text
+          variant="caption"
+          colour={focused ? 'success' : 'muted'}
+          maxFontSizeMultiplier={isCramped ? MOST_SCALE : 1}
         >
           {title}
-        </NativeText>
+        </Text>
       </Touchable>
     );
   });
@@ -78,6 +88,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       role="navigation"
       className={`border-line bg-surface ${isSide ? 'w-[220px] gap-4 border-r p-3' : 'border-t'}`}
       style={isSide ? { marginTop: insets.top } : { paddingBottom: insets.bottom }}
+      onLayout={({ nativeEvent }) => reportHeight?.(isSide ? 0 : nativeEvent.layout.height)}
     >
       {isSide && (
         <View className="h-10 flex-row items-center gap-3 px-3">

@@ -1,22 +1,26 @@
 import { createContext, type ReactElement, useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, Platform } from 'react-native';
 
 import { type Colour, useColours } from '@/constants/theme';
 
-export type TextSize = 'roomy' | 'compact';
+import { useFontScale } from './font-scale';
 
 /** Patients get large type. Staff at a desk see more at once. */
-export const TextSizeContext = createContext<TextSize>('roomy');
+export const TextSizeContext = createContext<'roomy' | 'compact'>('roomy');
 
 const VARIANTS = {
-  title: { roomy: 'text-2xl font-bold', compact: 'text-2xl font-bold' },
-  heading: { roomy: 'text-xl font-bold', compact: 'text-lg font-bold' },
-  value: { roomy: 'text-[1.75rem] leading-9 font-bold', compact: 'text-xl font-bold' },
-  strong: { roomy: 'text-lg font-semibold', compact: 'text-base font-semibold' },
-  body: { roomy: 'text-lg', compact: 'text-base' },
-  label: { roomy: 'text-base font-bold', compact: 'text-sm font-bold' },
-  small: { roomy: 'text-base', compact: 'text-sm' },
-};
+  title: { roomy: 24, compact: 24, weight: '700', leading: 1.3 },
+  heading: { roomy: 20, compact: 18, weight: '700', leading: 1.4 },
+  value: { roomy: 28, compact: 20, weight: '700', leading: 1.3 },
+  strong: { roomy: 18, compact: 16, weight: '600', leading: 1.45 },
+  body: { roomy: 18, compact: 16, weight: '400', leading: 1.5 },
+  label: { roomy: 16, compact: 14, weight: '700', leading: 1.45 },
+  small: { roomy: 16, compact: 14, weight: '400', leading: 1.45 },
+  caption: { roomy: 13, compact: 13, weight: '700', leading: 1.3 },
+} as const;
+
+/** Enlarged text makes short lines, which read well closer together. */
+const ENLARGED = { from: 1.3, leading: 1.25 };
 
 export type TextVariant = keyof typeof VARIANTS;
 
@@ -25,17 +29,30 @@ export interface TextProps extends NativeTextProps {
   colour?: Colour;
 }
 
-export function useTextClass(variant: TextVariant): string {
-  return VARIANTS[variant][useContext(TextSizeContext)];
+interface Font {
+  fontSize: number;
+  fontWeight: (typeof VARIANTS)[TextVariant]['weight'];
+  lineHeight: number;
+}
+
+export function useFont(variant: TextVariant, mostScale = Infinity): Font {
+  const { weight, leading, ...sizes } = VARIANTS[variant];
+  const scale = Math.min(useFontScale(), mostScale);
+  // A phone applies the scale by itself.
+  const fontSize = sizes[useContext(TextSizeContext)] * (Platform.OS === 'web' ? scale : 1);
+  const lineHeight = Math.round(fontSize * (scale < ENLARGED.from ? leading : ENLARGED.leading));
+  return { fontSize, fontWeight: weight, lineHeight };
 }
 
 export function Text({ variant = 'body', colour = 'ink', className = '', style, ...props }: TextProps): ReactElement {
   const level = variant === 'title' ? 1 : variant === 'heading' ? 2 : undefined;
+  const font = useFont(variant, props.maxFontSizeMultiplier ?? undefined);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      className={`shrink ${useTextClass(variant)} ${className}`}
-      style={[{ color: useColours()[colour] }, style]}
+      android_hyphenationFrequency="normal"
+      className={`shrink web:min-w-0 web:max-w-full ${className}`}
+      style={[{ ...font, color: useColours()[colour] }, style]}
       {...props}
     />
   );

@@ -1,27 +1,35 @@
 import { SECOND } from '@telehf/domain/time';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './icon';
 import { useAnnouncement } from './notice';
 import { Text } from './text';
 
-const SHOWN_FOR = 4 * SECOND;
+const SHOWN_FOR = 5 * SECOND;
 let show: ((toast: { text: string }) => void) | undefined;
+let raise: ((height: number) => void) | undefined;
 
 /** Confirms that something worked. A failure belongs beside what failed, and stays. */
 export function toast(text: string): void {
   show?.({ text });
 }
 
+/** The screen in front says how high its footer and tabs reach, so that a toast covers no control of theirs. */
+export function raiseToasts(height: number): void {
+  raise?.(height);
+}
+
 export function ToastHost(): ReactElement {
   const [current, setCurrent] = useState<{ text: string }>();
-  const { top } = useSafeAreaInsets();
+  const [floor, setFloor] = useState(0);
   useAnnouncement(current?.text);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     show = setCurrent;
+    raise = setFloor;
+  }, []);
+  useEffect(() => {
     const timer = setTimeout(() => setCurrent(undefined), SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [current]);
@@ -31,12 +39,12 @@ export function ToastHost(): ReactElement {
       role="status"
       aria-live="polite"
       className="absolute inset-x-4 items-center"
-      style={{ top: top + 12, pointerEvents: 'none' }}
+      style={{ bottom: floor + 12, pointerEvents: 'none' }}
     >
       {current && (
         <View className="max-w-full flex-row items-center gap-2 rounded-[24px] bg-ink px-5 py-3 shadow-lg">
           <Icon name="check-circle" colour="page" />
-          <Text variant="strong" colour="page">
+          <Text variant="strong" colour="page" maxFontSizeMultiplier={1.5}>
             {current.text}
           </Text>
         </View>

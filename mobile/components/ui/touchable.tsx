@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps, KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 export interface TouchableProps extends Omit<ComponentProps<typeof TouchableRipple>, 'children' | 'style'> {
@@ -20,9 +20,22 @@ export function Touchable({
   role = 'button',
   ...props
 }: TouchableProps): ReactElement {
+  // React Native for Web takes Space for buttons alone.
+  function onKeyDown(event: KeyboardEvent & GestureResponderEvent): void {
+    if (event.key !== ' ' || role === 'button' || props.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) props.onPress?.(event);
+  }
+
   return (
     <View className={`${frame} ${props.disabled ? 'opacity-60' : ''}`} style={{ borderRadius: radius }}>
-      <TouchableRipple borderless role={role} style={{ borderRadius: radius, flexGrow: 1 }} {...props}>
+      <TouchableRipple
+        borderless
+        role={role}
+        style={{ borderRadius: radius, flexGrow: 1 }}
+        {...{ onKeyDown }}
+        {...props}
+      >
         <View className={`min-h-12 grow ${className}`}>{children}</View>
       </TouchableRipple>
     </View>

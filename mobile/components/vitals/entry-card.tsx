@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UNSENT_LOOKS } from '@/components/sync/unsent-looks';
 import { Button } from '@/components/ui/button';
 import { Actions, Card, CardHeader } from '@/components/ui/card';
 import { Confirm } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/notice';
-import { type Look, Pill } from '@/components/ui/pill';
+import { Pill } from '@/components/ui/pill';
 import { toast } from '@/components/ui/toast';
 import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
@@ -15,11 +16,6 @@ import type { HistoryEntry } from '@/lib/vitals/history';
 import { deleteVitals } from '@/store/vitals';
 
 import { ValueGrid } from './value-grid';
-
-export const UNSENT_LOOKS: Record<'pending' | 'refused', Look> = {
-  pending: { tone: 'warning', icon: 'clock' },
-  refused: { tone: 'danger', icon: 'x-circle' },
-};
 
 function EntryActions({ entry, time }: { entry: HistoryEntry; time: string }): ReactElement {
   const { t } = useTranslation();
@@ -67,15 +63,7 @@ function EntryActions({ entry, time }: { entry: HistoryEntry; time: string }): R
   );
 }
 
-export function EntryCard({
-  entry,
-  now,
-  isReadOnly,
-}: {
-  entry: HistoryEntry;
-  now: number;
-  isReadOnly?: boolean;
-}): ReactElement {
+export function EntryCard({ entry, now }: { entry: HistoryEntry; now: number }): ReactElement {
   const { t } = useTranslation();
   const { delivery } = entry;
   const time = formatDayAndTime(entry.measuredAt, now);
@@ -89,7 +77,7 @@ export function EntryCard({
       {delivery === 'refused' ? (
         <Button kind="secondary" label={t('sync.correct')} onPress={() => router.push('/sync')} />
       ) : (
-        !isReadOnly && isEditable(entry.measuredAt, now) && <EntryActions entry={entry} time={time} />
+        isEditable(entry.measuredAt, now) && <EntryActions entry={entry} time={time} />
       )}
     </Card>
   );

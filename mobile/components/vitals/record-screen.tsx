@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/button';
 import { DetailLine } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { formatTime, fromLocal, toLocalDate } from '@/lib/format';
-import { errorText } from '@/lib/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { changeQueue } from '@/store/sync';
 import { recordVitals, selectHistory } from '@/store/vitals';
@@ -48,7 +47,6 @@ export function RecordScreen(): ReactElement {
     if (refusedItem) await changeQueue((queue) => queue.discard(refusedItem)).catch(() => undefined);
   }
 
-  const problem = timeProblem(earlier);
   const time = earlier ? (
     <>
       <DateTimeField
@@ -62,8 +60,8 @@ export function RecordScreen(): ReactElement {
         label={t('vitals.time')}
         value={earlier.time}
         onChange={(clock) => setEarlier({ ...earlier, time: clock })}
-        error={problem && errorText({ error: problem })}
       />
+      <Button kind="link" className="self-start" label={t('vitals.backToNow')} onPress={() => setEarlier(undefined)} />
     </>
   ) : (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">

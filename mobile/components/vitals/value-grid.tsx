@@ -20,7 +20,7 @@ export function ValueGrid({ values }: { values: VitalValues }): ReactElement {
               </Text>
               <Text variant="value">
                 {text}{' '}
-                <Text variant="small" colour="muted" className="font-normal">
+                <Text variant="small" colour="muted">
                   {MEASURES[name].unit}
                 </Text>
               </Text>

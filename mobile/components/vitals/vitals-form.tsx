@@ -2,25 +2,26 @@ import { isSurprisingWeight, type TypedVitals, vitalsForm } from '@telehf/domain
 import type { VitalValues } from '@telehf/domain/vitals/values';
 import type { Href } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Choice } from '@/components/ui/choice';
 import { Confirm } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/field';
 import { useFieldOrder } from '@/components/ui/field-order';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, NotSavedYet } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { toast } from '@/components/ui/toast';
 import { formatNumber, formatWeight } from '@/lib/format';
 import { useSchemaForm } from '@/lib/forms';
 import { errorText } from '@/lib/i18n';
 import { feel } from '@/lib/platform/haptics';
-import { FEELINGS, MEASURES } from '@/lib/vitals/measures';
+import { MEASURES } from '@/lib/vitals/measures';
 import { useAccount } from '@/store/hooks';
+
+import { FeelingChoice } from './feeling-choice';
 
 const FIELDS = [
   { name: 'weight_kg', icon: 'user', measure: MEASURES.weight },
@@ -66,12 +67,15 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
   const { control, formState } = form;
   const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
   const [doubted, setDoubted] = useState<VitalValues>();
-  const [problem, setProblem] = useState<string>();
+  const [setback, setSetback] = useState<'refused' | 'failed'>();
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
   const inOrder = useFieldOrder(
     FIELDS.map(({ name }) => name),
-    Keyboard.dismiss,
+    () => {
+      Keyboard.dismiss();
+      form.setFocus('wellbeing');
+    },
   );
 
   // Correcting the upper value can mend the lower one's error.
@@ -83,7 +87,7 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
   async function store(values: VitalValues): Promise<void> {
     setDoubted(undefined);
     const refusal = check();
-    setProblem(refusal);
+    setSetback(refusal ? 'refused' : undefined);
     if (isSaving.current || refusal) return;
     isSaving.current = true;
     try {
@@ -91,7 +95,7 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
     } catch {
       isSaving.current = false;
       feel('refused');
-      return setProblem('not_saved');
+      return setSetback('failed');
     }
     feel('saved');
     toast(t('vitals.saved'));
@@ -112,9 +116,10 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
   }
 
   const hasErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0;
+  const problem = setback === 'failed' ? 'not_saved' : setback && check();
   const footer = (
     <>
-      <ErrorNotice text={hasErrors ? t('vitals.checkFields') : problem && errorText({ error: problem })} />
+      {(hasErrors || problem !== undefined) && <NotSavedYet />}
       <Button icon="check" label={t('common.save')} onPress={submit} />
     </>
   );
@@ -143,24 +148,9 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
           />
         );
       })}
-      <Controller
-        control={control}
-        name="wellbeing"
-        render={({ field, fieldState }) => (
-          <Choice
-            isRow
-            label={t('vitals.fields.wellbeing')}
-            options={FEELINGS.map((level) => ({
-              value: level,
-              label: `${level} – ${t(`vitals.feelings.level${level}`)}`,
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FeelingChoice control={control} />
       {time}
+      <ErrorNotice text={problem && errorText({ error: problem })} />
       {question}
       {doubted && last && (
         <Confirm
