@@ -3,6 +3,9 @@ import * as z from 'zod';
 import { person } from '../patients/people';
 import { id, instant, pageQuery } from '../wire';
 
+/** The status of a write that is under way, or during which the server stopped. */
+export const UNANSWERED = 0;
+
 export const auditQuery = pageQuery.extend({ patient_id: id.optional(), actor_id: id.optional() });
 
 export const auditEvent = z.object({
@@ -12,5 +15,5 @@ export const auditEvent = z.object({
   action: z.string().describe('The method and the route, such as GET /patients/:id'),
   target_id: id.nullable().describe('The id in the address, or of what was created'),
   patient_id: id.nullable(),
-  status: z.int().describe('The HTTP status of the answer'),
+  status: z.int().describe('The HTTP status of the answer, or 0 for a write that has none: it may have taken effect'),
 });

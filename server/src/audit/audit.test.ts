@@ -1,6 +1,6 @@
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
 import { MINUTE } from '@telehf/domain/time';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { test } from '../testing/fixture';
 import { monitoring } from '../testing/monitoring';
@@ -52,17 +52,33 @@ test('a repeated read counts once in five minutes, a repeated write every time, 
   expect(methods).toEqual(['GET', 'PUT', 'PUT', 'GET', 'PUT']);
 });
 
-test('when the trail cannot be written no data is handed out, and a write still reports the truth', async ({
-  programme,
-}) => {
+test('when the trail cannot be written, no data is handed out and none is changed', async ({ programme }) => {
   const { patient, specialist, store, log } = programme;
   const path = `/patients/${patient.patientId}`;
   log.level = 'silent';
   await store.db.schema.dropTable('audit_events').execute();
 
-  expect(await specialist.call('GET', path)).toEqual({
-    status: 500,
-    body: { error: 'server_error', message: expect.any(String) },
+  const refused = { status: 500, body: { error: 'server_error', message: expect.any(String) } };
+  expect(await specialist.call('GET', path)).toEqual(refused);
+  expect(await specialist.call('PUT', `${path}/thresholds`, { ...DEFAULT_THRESHOLDS, sys_max: 200 })).toEqual(refused);
+  expect(await store.db.selectFrom('threshold_changes').selectAll().execute()).toEqual([]);
+});
+
+test('a write stays on the patient’s trail although nothing can be stored after its commit', async ({ programme }) => {
+  const { raise, act } = monitoring(programme);
+  const { patient, store, log } = programme;
+  const alert = await raise(patient, { spo2: 85 });
+  log.level = 'silent';
+  const { write } = store;
+  const failing = vi.spyOn(store, 'write').mockImplementation(async (work) => {
+    const { status } = await store.db.selectFrom('alerts').select('status').executeTakeFirstOrThrow();
+    if (status === 'acknowledged') throw new Error('The server has gone');
+    return write(work);
   });
-  expect((await specialist.call('PUT', `${path}/thresholds`, DEFAULT_THRESHOLDS)).status).toBe(200);
+
+  expect((await act(alert, 'acknowledge')).status).toBe(200);
+  failing.mockRestore();
+  expect((await trail(programme, { patient_id: patient.patientId })).at(-1)).toBe(
+    'Test specialist: POST /alerts/:id/acknowledge 0',
+  );
 });

@@ -1,4 +1,5 @@
 import { isStaff } from '@telehf/domain/accounts/roles';
+import { UNANSWERED } from '@telehf/domain/audit/schemas';
 import { MINUTE } from '@telehf/domain/time';
 import { idParams } from '@telehf/domain/wire';
 import type { FastifyRequest } from 'fastify';
@@ -12,24 +13,26 @@ import { endTrail, notePatients, startTrail, type Trail, trailOf } from './trail
 
 /** A live screen loads again every few seconds. Within this time the same read by the same session counts once. */
 const REPEATED_READ = 5 * MINUTE;
+const PATIENTS_RECORDS = ['alerts', 'tasks', 'televisits', 'reminders'] as const;
 
-function* patientIdsIn(answer: unknown): Generator<string> {
-  if (typeof answer !== 'object' || answer === null) return;
-  for (const [key, value] of Object.entries(answer)) {
+function* patientIdsIn(json: unknown): Generator<string> {
+  if (typeof json !== 'object' || json === null) return;
+  for (const [key, value] of Object.entries(json)) {
     if (key === 'patient_id' && typeof value === 'string') yield value;
     else if (typeof value === 'object') yield* patientIdsIn(value);
   }
 }
 
-/** For a request that was refused, or that names a patient by their account. */
+/** For a request that has not run or was refused: the patient whose own id, account or record the address names. */
 async function patientNamedBy(db: Db, id: string | null): Promise<string | null> {
   if (!id) return null;
-  const patient = await db
+  const owner = await db
     .selectFrom('patients')
-    .select('id')
+    .select('id as patient_id')
     .where((row) => row.or([row('id', '=', id), row('profile_id', '=', id)]))
+    .unionAll(PATIENTS_RECORDS.map((table) => db.selectFrom(table).select('patient_id').where('id', '=', id)))
     .executeTakeFirst();
-  return patient?.id ?? null;
+  return owner?.patient_id ?? null;
 }
 
 function isRead({ method }: FastifyRequest): boolean {
@@ -38,7 +41,7 @@ function isRead({ method }: FastifyRequest): boolean {
 
 /**
  * Records every request of a member of staff, on any route but those of their own session. The patients are
- * those whom the access functions noted and those whom the answer names, so a new route has nothing to remember.
+ * those whom the access functions noted and those whom the body or the answer names, so a new route has nothing to remember.
  */
 export function recordStaffRequests(app: App, { store, clock, log }: Services): void {
   const recentReads = new LRUCache<string, number>({ max: 20_000 });
@@ -55,14 +58,33 @@ export function recordStaffRequests(app: App, { store, clock, log }: Services): 
     if (unrecorded.length === 0) return;
 
     const event = { at, actor_id: actor.id, action, target_id, status };
-    const rows = unrecorded.map((patient_id) => ({ ...event, id: timeOrderedId(), patient_id }));
-    await store.write(({ db }) => db.insertInto('audit_events').values(rows).execute());
+    const rows = unrecorded.map((patient_id, index) => ({
+      ...event,
+      id: (index === 0 && trail.attemptId) || timeOrderedId(),
+      patient_id,
+    }));
+    await store.write(({ db }) =>
+      db
+        .insertInto('audit_events')
+        .values(rows)
+        .onConflict((attempt) => attempt.column('id').doUpdateSet({ status, target_id, patient_id: unrecorded[0] }))
+        .execute(),
+    );
     if (isRead(request)) for (const id of unrecorded) recentReads.set(keyOf(id), at);
   }
 
   app.addHook('onRequest', ({ actor, routeOptions: { config } }, _reply, next) => {
     if (actor && isStaff(actor.role) && config.openDuring !== 'setup' && !config.isSocket) startTrail(actor);
     next();
+  });
+
+  // A write is on record before it begins, so that no crash can leave a change without one.
+  app.addHook('preHandler', (request, _reply, next) => {
+    const trail = trailOf(request.actor);
+    if (!trail || isRead(request)) return next();
+    notePatients(request.actor, patientIdsIn(request.body));
+    trail.attemptId = timeOrderedId();
+    record(request, trail, UNANSWERED).then(() => next(), next);
   });
 
   app.addHook('preSerialization', ({ actor }, _reply, answer, next) => {
@@ -83,7 +105,7 @@ export function recordStaffRequests(app: App, { store, clock, log }: Services): 
       (error: Error) => {
         // No data leaves unrecorded. A write has already happened, though, and its answer must say so.
         if (isRead(request) && statusCode < 400) return next(error);
-        log.error({ err: error, route: request.routeOptions.url }, 'A request went unaudited');
+        log.error({ err: error, route: request.routeOptions.url }, 'The outcome of a request went unaudited');
         next(null, payload);
       },
     );

@@ -3,6 +3,8 @@ import type { Actor } from '../http/actor';
 export interface Trail {
   patientIds: Set<string>;
   createdId?: string;
+  /** The record that was made before a write began. */
+  attemptId?: string;
 }
 
 // Each request has an actor object of its own, and every query about patients is handed it.
