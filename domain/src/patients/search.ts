@@ -16,12 +16,12 @@ function withoutUmlautE(word: string): string {
   return word.replace(/([aou])e+/g, '$1');
 }
 
-/** A patient matches if each of these is part of their `searchText`. They hold only letters and digits. */
+/** A patient or an account matches if each of these is part of their `searchText`. They hold only letters and digits. */
 export function searchWords(typed: string): string[] {
   return [...new Set(plainWords(typed).map(withoutUmlautE))];
 }
 
-/** Every spelling under which a code and a name are found, "hf123" for "HF-00123" among them. */
+/** Every spelling under which a code or user ID and a name are found, "hf123" for "HF-00123" among them. */
 export function searchText(codeAndName: string): string {
   const spellings = plainWords(codeAndName).flatMap((word) => [
     word,

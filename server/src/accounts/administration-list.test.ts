@@ -24,13 +24,14 @@ test('the list shows each account’s state, and nothing secret', async ({ progr
   ]);
 });
 
-test('a search ignores case and word order, and takes % and _ as they are', async ({ programme }) => {
+test('a search ignores case, word order and the spelling of umlauts, and knows no wildcards', async ({ programme }) => {
   await programme.addPatient({ code: 'A_1', display_name: 'Änne Müller' });
   await programme.addPatient({ code: 'AB1', display_name: '100% Ann!' });
-  expect(await found(programme, { q: '  MÜLLER   änne ' })).toEqual(['A_1']);
-  expect(await found(programme, { q: 'a_' })).toEqual(['A_1']);
-  for (const q of ['%', '!']) expect(await found(programme, { q })).toEqual(['AB1']);
-  expect(await found(programme, { q: '\\' })).toEqual([]);
+  for (const q of ['  MÜLLER   änne ', 'Mueller, Aenne', 'muller', 'a_1'])
+    expect(await found(programme, { q })).toEqual(['A_1']);
+  expect(await found(programme, { q: '100%' })).toEqual(['AB1']);
+  expect(await found(programme, { q: 'hf1' })).toEqual(['HF-001']);
+  for (const q of ['%', '_', '\\']) expect(await found(programme, { q })).toEqual([]);
   expect(await found(programme, { q: 'ann', role: 'assistant' })).toEqual([]);
   expect(await list(programme, { q: '\0' })).toMatchObject({ field: 'q' });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Role } from '@telehf/domain/accounts/roles';
+import { searchText } from '@telehf/domain/patients/search';
 
 import { fold } from '../db/columns';
 import type { Tx } from '../db/store';
@@ -17,7 +18,7 @@ export async function createProfile({ db }: Tx, profile: NewProfile, now: number
       ...profile,
       id: randomUUID(),
       user_key: fold(profile.user_id),
-      search_text: fold(`${profile.user_id} ${profile.display_name}`),
+      search_text: searchText(`${profile.user_id} ${profile.display_name}`),
       must_change_password: 1,
       active: 1,
       disclaimer_version: 0,

@@ -103,7 +103,7 @@ test('a word too common for the index gives the same answer', async ({ programme
     patient_id: programme.patient.patientId,
   }));
   await programme.store.write(({ db }) => db.insertInto('patient_search').values(manyTerms).execute());
-  expect(await findCandidates(programme.store.db, ['anna'])).toBeUndefined();
+  expect(await findCandidates(programme.store.db, 'anna')).toBeUndefined();
   expect((await programme.specialist.call('GET', '/patients?q=anna')).body.items).toMatchObject([{ id: patientId }]);
 });
 

@@ -1,6 +1,5 @@
 import { RANK } from '@telehf/domain/alerts/ranking';
 import type { Dashboard, DashboardQuery, PatientsQuery, Urgency } from '@telehf/domain/patients/schemas';
-import { searchWords } from '@telehf/domain/patients/search';
 import { type Page, text } from '@telehf/domain/wire';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import * as z from 'zod';
@@ -13,7 +12,7 @@ import type { PatientRow } from '../db/tables/patients';
 import type { Actor } from '../http/actor';
 import { readCursor, toPage } from '../http/paging';
 import { visibleTo } from './access';
-import { findCandidates } from './search';
+import { findCandidates, matchesSearch } from './search';
 
 const RANK_OF: Record<Urgency, number> = { high: RANK.openHigh, low: RANK.openLow, escalated: RANK.escalated };
 const LATEST_HIGH_ALERTS = 5;
@@ -27,15 +26,12 @@ function inScope(actor: Actor, { region, assistant_id }: DashboardQuery): Expres
 /** A page in the dashboard's order. Once their alerts are handled, former participants show only in a search. */
 export async function rankPatients(db: Db, actor: Actor, query: PatientsQuery): Promise<Page<PatientRow>> {
   const after = readCursor(query.cursor, rankingKey);
-  const words = searchWords(query.q ?? '');
-  if (query.q && words.length === 0) return { items: [], next: null };
-
-  const conditions = [inScope(actor, query), ...words.map((word) => where('search_text', 'like', `%${word}%`))];
+  const conditions = [inScope(actor, query), matchesSearch('patients', query.q)];
   if (!query.q) conditions.push(where.or([where('status', '!=', 'ended'), where('rank', '<', RANK.none)]));
   if (query.urgency) conditions.push(where('rank', '=', RANK_OF[query.urgency]));
   if (after) conditions.push(where(where.refTuple('rank', 'waiting_since', 'code'), '>', where.tuple(...after)));
 
-  const candidates = await findCandidates(db, words);
+  const candidates = await findCandidates(db, query.q);
   // A cross join makes SQLite start from the candidates, and not from an index that is already in order.
   const source = candidates
     ? db

@@ -1,4 +1,5 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { searchWords } from '@telehf/domain/patients/search';
+import { type Expression, expressionBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import type { Db, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
@@ -9,6 +10,13 @@ const MOST_CANDIDATES = 1000;
 const WORDS_LOOKED_UP = 4;
 
 type Candidates = SelectQueryBuilder<Tables, 'patient_search', { patient_id: string }>;
+
+/** Every row matches an empty search, and none matches one that holds nothing but punctuation. */
+export function matchesSearch(table: 'patients' | 'profiles', typed = ''): Expression<SqlBool> {
+  const where = expressionBuilder<Tables, typeof table>();
+  const conditions = searchWords(typed).map((word) => where(`${table}.search_text`, 'like', `%${word}%`));
+  return typed && conditions.length === 0 ? where.or([]) : where.and(conditions);
+}
 
 /** In hexadecimal, terms that start alike are neighbours in the index whatever the database's collation. */
 function toTerm(text: string): string {
@@ -30,8 +38,10 @@ function containing(db: Db, word: string): Candidates {
 }
 
 /** The few patients who can match all the words, or undefined if each word is common. */
-export async function findCandidates(db: Db, words: readonly string[]): Promise<Candidates | undefined> {
-  const longest = [...words].sort((a, b) => b.length - a.length).slice(0, WORDS_LOOKED_UP);
+export async function findCandidates(db: Db, typed = ''): Promise<Candidates | undefined> {
+  const longest = searchWords(typed)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, WORDS_LOOKED_UP);
   for (const word of longest) {
     const candidates = containing(db, word);
     const oneTooMany = await candidates.orderBy('term').limit(1).offset(MOST_CANDIDATES).executeTakeFirst();
