@@ -1,13 +1,15 @@
 import type { IssuedAccess, ListedAccount } from '@telehf/domain/accounts/administration';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { DetailLine } from '@/components/ui/card';
-import { Confirm, Dialog } from '@/components/ui/dialog';
+import { Dialog } from '@/components/ui/dialog';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { failureText, Loading } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import type { Failure } from '@/lib/api/client';
 import { formatDate } from '@/lib/format';
@@ -15,72 +17,102 @@ import { errorText } from '@/lib/i18n';
 import { deactivateAccount, resetPassword } from '@/store/administration';
 import { useAccount } from '@/store/hooks';
 
-import { AccessDialog } from './access-dialog';
+import { AccessData } from './access-data';
 import { DeactivationCheck } from './deactivation-check';
 
 type Action = 'reset' | 'deactivate';
+type Step = 'menu' | Action | 'working' | IssuedAccess;
 
-export function AccountDialog({ account, onClose }: { account: ListedAccount; onClose(): void }): ReactElement {
+interface AccountDialogProps {
+  account: ListedAccount;
+  onClose(): void;
+}
+
+function Menu({
+  account: { id, user_id, role, patient_id, active, created_at },
+  failure,
+  onChoose,
+  onClose,
+}: AccountDialogProps & { failure: Failure | undefined; onChoose(action: Action): void }): ReactElement {
   const { t } = useTranslation();
-  const { id, display_name: name, user_id, role, patient_id, active } = account;
   // Either action would end this very session, and a reset would take its new password with it.
   const isOwn = useAccount().id === id;
-  const [step, setStep] = useState<Action | 'working'>();
+
+  function openRecord(): void {
+    onClose();
+    router.push(`/staff/patient/${patient_id}`);
+  }
+
+  return (
+    <>
+      <DetailLine icon="user">{`${t(`common.roles.${role}`)} · ${user_id}`}</DetailLine>
+      <DetailLine icon="calendar">{t('admin.created', { date: formatDate(created_at) })}</DetailLine>
+      <ErrorNotice text={failureText(failure)} />
+      {isOwn && <Notice tone="info" text={t('admin.ownAccount')} />}
+      {!active && <Notice tone="neutral" text={errorText({ error: 'account_inactive' })} />}
+      {patient_id && <Button kind="secondary" icon="file-text" label={t('admin.openRecord')} onPress={openRecord} />}
+      {active && !isOwn && (
+        <>
+          <Button kind="secondary" icon="key" label={t('admin.reset')} onPress={() => onChoose('reset')} />
+          <Button kind="danger" icon="user-x" label={t('admin.deactivate')} onPress={() => onChoose('deactivate')} />
+        </>
+      )}
+      <Button kind="link" label={t('common.close')} onPress={onClose} />
+    </>
+  );
+}
+
+/** One dialog for every step, since iOS may not present a dialog while it is dismissing another. */
+export function AccountDialog({ account, onClose }: AccountDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, display_name: name } = account;
+  const [step, setStep] = useState<Step>('menu');
   const [failure, setFailure] = useState<Failure>();
-  const [access, setAccess] = useState<IssuedAccess>();
+  const body = useRef<View>(null);
+  // On no button, so that a second press of Enter confirms nothing.
+  useEffect(() => body.current?.focus(), [step]);
+  const toMenu = (): void => setStep('menu');
+  const stay = (): void => undefined;
 
   async function run(action: Action): Promise<void> {
     setStep('working');
     const { data, error } = action === 'reset' ? await resetPassword(id) : await deactivateAccount(id);
     setFailure(error);
-    setStep(undefined);
-    if (error) return;
-    if ('one_time_password' in data) return setAccess(data);
+    if (error) return toMenu();
+    if ('one_time_password' in data) return setStep(data);
     toast(t('admin.deactivated', { name }));
     onClose();
   }
 
-  function openRecord(patientId: string): void {
-    onClose();
-    router.push({ pathname: '/staff/patient/[id]', params: { id: patientId } });
-  }
-
-  if (access) return <AccessDialog access={access} onDone={onClose} />;
-  if (step === 'working') {
+  function show(title: string, onDismiss: () => void, content: ReactNode): ReactElement {
     return (
-      <Dialog title={name} onClose={() => undefined}>
-        <Loading />
+      <Dialog title={title} onClose={onDismiss}>
+        <View ref={body} tabIndex={-1} role="group" aria-label={title} className="gap-3 rounded-[12px]">
+          {content}
+        </View>
       </Dialog>
     );
   }
-  const check = step && { onConfirm: () => run(step), onCancel: () => setStep(undefined) };
-  if (check && step === 'deactivate') return <DeactivationCheck account={account} {...check} />;
-  if (check)
-    return (
-      <Confirm {...t('admin.checks.reset', { returnObjects: true, name })} confirm={t('admin.reset')} {...check} />
-    );
-  return (
-    <Dialog title={name} onClose={onClose}>
-      <DetailLine icon="user">{`${t(`common.roles.${role}`)} · ${user_id}`}</DetailLine>
-      <DetailLine icon="calendar">{t('admin.created', { date: formatDate(account.created_at) })}</DetailLine>
-      <ErrorNotice text={failureText(failure)} />
-      {isOwn && <Notice tone="info" text={t('admin.ownAccount')} />}
-      {!active && <Notice tone="neutral" text={errorText({ error: 'account_inactive' })} />}
-      {patient_id && (
-        <Button
-          kind="secondary"
-          icon="file-text"
-          label={t('admin.openRecord')}
-          onPress={() => openRecord(patient_id)}
-        />
-      )}
-      {active && !isOwn && (
+
+  if (step === 'menu') return show(name, onClose, <Menu {...{ account, failure, onClose }} onChoose={setStep} />);
+  if (step === 'working') return show(name, stay, <Loading />);
+  if (typeof step === 'object')
+    return show(t('admin.access.title'), stay, <AccessData access={step} onDone={onClose} />);
+
+  const check = step === 'deactivate' && account.role === 'patient' ? 'endParticipation' : step;
+  return show(
+    t(`admin.checks.${check}.title`, { name }),
+    toMenu,
+    <>
+      <Text>{t(`admin.checks.${check}.message`)}</Text>
+      {step === 'deactivate' ? (
+        <DeactivationCheck onConfirm={() => run(step)} onCancel={toMenu} />
+      ) : (
         <>
-          <Button kind="secondary" icon="key" label={t('admin.reset')} onPress={() => setStep('reset')} />
-          <Button kind="danger" icon="user-x" label={t('admin.deactivate')} onPress={() => setStep('deactivate')} />
+          <Button kind="secondary" label={t('common.cancel')} onPress={toMenu} />
+          <Button label={t('admin.reset')} onPress={() => run(step)} />
         </>
       )}
-      <Button kind="link" label={t('common.close')} onPress={onClose} />
-    </Dialog>
+    </>,
   );
 }

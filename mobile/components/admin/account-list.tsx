@@ -3,13 +3,13 @@ import { type Role, ROLES } from '@telehf/domain/accounts/roles';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
+import { Paged } from '@/components/staff/paged';
 import { Choice } from '@/components/ui/choice';
 import { Field } from '@/components/ui/field';
 import type { IconName } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
 import { Row, RowGroup } from '@/components/ui/rows';
-import { EmptyState, Loaded } from '@/components/ui/states';
+import { EmptyState } from '@/components/ui/states';
 import { useAccountsInfiniteQuery } from '@/store/endpoints/accounts';
 
 import { AccountDialog } from './account-dialog';
@@ -46,13 +46,9 @@ export function AccountList(): ReactElement {
   const [typed, setTyped] = useState('');
   const [role, setRole] = useState<Role>();
   const [chosen, setChosen] = useState<ListedAccount>();
-  const { data, currentData, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
-    useAccountsInfiniteQuery({
-      q: typed.trim(),
-      role,
-    });
+  const query = useAccountsInfiniteQuery({ q: typed.trim(), role });
   // The last result stays while the next one loads, but never stands in for one that failed.
-  const accounts = (error ? currentData : data)?.pages.flatMap((page) => page.items);
+  const data = query.error ? query.currentData : query.data;
   const roles = [undefined, ...ROLES].map((value) => ({
     value,
     label: value ? t(`common.roles.${value}`) : t('admin.allRoles'),
@@ -70,22 +66,18 @@ export function AccountList(): ReactElement {
         {...VERBATIM}
       />
       <Choice isLabelHidden label={t('admin.role')} options={roles} value={role} onChange={setRole} />
-      <Loaded query={{ data: accounts, error, refetch }}>
-        {(listed) =>
-          listed.length === 0 ? (
-            <EmptyState icon="search" title={t('admin.noneFound')} hint={t('admin.noneFoundHint')} />
-          ) : (
-            <RowGroup>
-              {listed.map((account) => (
-                <AccountRow key={account.id} account={account} onPress={() => setChosen(account)} />
-              ))}
-            </RowGroup>
-          )
-        }
-      </Loaded>
-      {hasNextPage && (
-        <Button kind="secondary" label={t('common.showMore')} isBusy={isFetchingNextPage} onPress={fetchNextPage} />
-      )}
+      <Paged
+        query={{ ...query, data }}
+        empty={<EmptyState icon="search" title={t('admin.noneFound')} hint={t('admin.noneFoundHint')} />}
+      >
+        {(accounts) => (
+          <RowGroup>
+            {accounts.map((account) => (
+              <AccountRow key={account.id} account={account} onPress={() => setChosen(account)} />
+            ))}
+          </RowGroup>
+        )}
+      </Paged>
       {chosen && <AccountDialog account={chosen} onClose={() => setChosen(undefined)} />}
     </>
   );

@@ -4,14 +4,16 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import type { Outcome } from '@/lib/api/client';
 import { showFailure } from '@/lib/forms';
 import { goBack } from '@/lib/navigation';
+import { useKeptThroughLock } from '@/lib/staff/drafts';
 
-import { AccessDialog } from './access-dialog';
+import { AccessData } from './access-data';
 
 /** For a user ID, which no keyboard should correct. */
 export const VERBATIM = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
@@ -36,6 +38,7 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
   const { isDirty, isSubmitted, isSubmitting, errors } = form.formState;
   const { question, allowLeaving } = useLeaveGuard(isDirty);
   const [access, setAccess] = useState<IssuedAccess>();
+  useKeptThroughLock(form, title);
 
   const submit = form.handleSubmit(async (parsed) => {
     const { data, error } = await create(parsed);
@@ -61,7 +64,11 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
     <Screen title={title} back="/admin/accounts" column="narrow" needsConnection footer={footer}>
       {children}
       {question}
-      {access && <AccessDialog access={access} onDone={finish} />}
+      {access && (
+        <Dialog title={t('admin.access.title')} onClose={() => undefined}>
+          <AccessData access={access} onDone={finish} />
+        </Dialog>
+      )}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { isFailure } from '@/lib/api/client';
 import { formatDayAndTime, formatNumber } from '@/lib/format';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { patientTitle } from '@/lib/staff/alert-texts';
+import { useKeptThroughLock } from '@/lib/staff/drafts';
 import { MEASURES } from '@/lib/vitals/measures';
 import {
   usePatientQuery,
@@ -60,6 +61,7 @@ function ThresholdsForm({ patient: { id, thresholds } }: { patient: PatientDetai
   const { question } = useLeaveGuard(Object.keys(dirtyFields).length > 0);
   // A colleague's change shows in the fields that were left alone, so that saving does not undo it.
   useEffect(() => reset(asTyped(thresholds), { keepDirtyValues: true, keepErrors: true }), [thresholds, reset]);
+  useKeptThroughLock(form, `thresholds ${id}`);
 
   const submit = form.handleSubmit(async (limits) => {
     const { data, error } = await save({ id, limits });

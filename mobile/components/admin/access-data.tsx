@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Dialog } from '@/components/ui/dialog';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 
@@ -22,15 +21,15 @@ function Credential({ label, value }: { label: string; value: string }): ReactEl
   );
 }
 
-/** The only place where a one-time password is ever shown, so no stray Escape or back gesture closes it. */
-export function AccessDialog({ access, onDone }: { access: IssuedAccess; onDone(): void }): ReactElement {
+/** The only place where a one-time password is ever shown, so its dialog must not close on Escape or a back gesture. */
+export function AccessData({ access, onDone }: { access: IssuedAccess; onDone(): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Dialog title={t('admin.access.title')} onClose={() => undefined}>
+    <>
       <Credential label={t('auth.userId')} value={access.user_id} />
       <Credential label={t('admin.access.password')} value={access.one_time_password} />
       <Notice tone="warning" icon="eye-off" text={t('admin.access.shownOnce')} />
       <Button label={t('admin.access.done')} onPress={onDone} />
-    </Dialog>
+    </>
   );
 }
