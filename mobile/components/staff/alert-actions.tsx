@@ -90,6 +90,7 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
   function confirmSeen(): void {
     setSeenRevision(alert.revision);
     form.clearErrors();
+    form.setFocus('comment');
   }
 
   if (actions.length === 0 && !draft) return null;
@@ -126,6 +127,22 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
           />
         ))}
       </Actions>
+      <View className="-my-2 flex-row flex-wrap justify-between">
+        {actions.includes('escalate') && !unfolded.assistant && (
+          <Button
+            kind="link"
+            label={t('staff.review.taskGoesTo', { name: patient.assistant.display_name })}
+            onPress={() => setUnfolded({ ...unfolded, assistant: true })}
+          />
+        )}
+        {alert.kind === 'missing_data' && actions.includes('acknowledge') && !unfolded.pause && (
+          <Button
+            kind="link"
+            label={t('staff.review.pause')}
+            onPress={() => setUnfolded({ ...unfolded, pause: true })}
+          />
+        )}
+      </View>
       {actions.includes('escalate') && unfolded.assistant && (
         <AssistantChoice
           value={assistantId ?? patient.assistant_id}
@@ -146,22 +163,6 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
           onChange={(date) => form.setValue('paused_until', date || null, { shouldValidate: true })}
         />
       )}
-      <View className="-my-2 flex-row flex-wrap justify-between">
-        {actions.includes('escalate') && !unfolded.assistant && (
-          <Button
-            kind="link"
-            label={t('staff.review.taskGoesTo', { name: patient.assistant.display_name })}
-            onPress={() => setUnfolded({ ...unfolded, assistant: true })}
-          />
-        )}
-        {alert.kind === 'missing_data' && actions.includes('acknowledge') && !unfolded.pause && (
-          <Button
-            kind="link"
-            label={t('staff.review.pause')}
-            onPress={() => setUnfolded({ ...unfolded, pause: true })}
-          />
-        )}
-      </View>
     </View>
   );
 }

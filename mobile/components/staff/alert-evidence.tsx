@@ -1,94 +1,20 @@
-import type { AlertDetail, AlertStep, AlertTrigger } from '@telehf/domain/alerts/schemas';
+import type { AlertDetail, AlertStep, AlertSummary } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Card, CardHeader, DetailLine, PressableCard } from '@/components/ui/card';
+import { Card, CardHeader, DetailLine } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { ValueGrid } from '@/components/vitals/value-grid';
 import { formatDate, formatDayAndTime } from '@/lib/format';
-import { limitText, MEASURE_OF, reasonText, triggerText, valuesText, waitingText } from '@/lib/staff/alert-texts';
+import { MEASURE_OF } from '@/lib/staff/alert-texts';
 
+import { AlertLink } from './alert-link';
+import { AllTriggers, LatestTrigger } from './alert-triggers';
 import { Figures, PatientTrends } from './patient-trends';
-import { AlertPill, ReadingChangePill, StatusPill } from './status-pills';
-
-const EARLIER_TRIGGERS_SHOWN = 3;
-
-function TriggerLine({
-  alert,
-  trigger,
-  now,
-}: {
-  alert: AlertDetail;
-  trigger: AlertTrigger;
-  now: number;
-}): ReactElement {
-  const { kind } = alert;
-  const isLatest = trigger === alert.triggers[0];
-  return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant={isLatest ? 'value' : 'label'} colour={trigger.severity === 'high' ? 'danger' : 'ink'}>
-          {triggerText(kind, trigger)}
-        </Text>
-        {kind !== 'missing_data' && (
-          <Text variant="small" colour="muted">
-            {formatDayAndTime(trigger.measured_at, now)}
-          </Text>
-        )}
-      </View>
-      <Text variant="small" colour="muted">
-        {limitText(kind, trigger)}
-      </Text>
-      <ReadingChangePill trigger={trigger} />
-    </View>
-  );
-}
-
-function Triggers({ alert, now }: { alert: AlertDetail; now: number }): ReactElement {
-  const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  const { triggers, status, trigger_count } = alert;
-  // The trigger that made the alert high is never folded away.
-  const firstHigh = triggers.find((trigger) => trigger.severity === 'high');
-  const shown = triggers.filter(
-    (trigger, index) => showsAll || index <= EARLIER_TRIGGERS_SHOWN || trigger === firstHigh,
-  );
-  const isWaiting = status === 'open' || status === 'escalated';
-  return (
-    <Card>
-      <CardHeader
-        title={[t(`staff.kinds.${alert.kind}`), isWaiting && waitingText(alert.created_at, now)]
-          .filter(Boolean)
-          .join(' · ')}
-        status={
-          <View className="shrink flex-row flex-wrap gap-2">
-            {status !== 'open' && <StatusPill status={alert.severity} />}
-            <AlertPill alert={alert} />
-          </View>
-        }
-      />
-      {shown.map((trigger, index) => (
-        <View key={index} className={index > 0 ? 'border-t border-line pt-2' : ''}>
-          <TriggerLine {...{ alert, trigger, now }} />
-        </View>
-      ))}
-      {shown.length < triggers.length && (
-        <Button
-          kind="link"
-          label={t('staff.review.allTriggers', { count: triggers.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
-      {showsAll && trigger_count > triggers.length && (
-        <DetailLine icon="info">
-          {t('staff.review.olderTriggers', { count: trigger_count - triggers.length })}
-        </DetailLine>
-      )}
-    </Card>
-  );
-}
+import { ScoredAnswers } from './scored-answers';
+import { shownStatus } from './status-pills';
 
 function Step({ step, now }: { step: AlertStep; now: number }): ReactElement {
   const { t } = useTranslation();
@@ -110,51 +36,69 @@ function Step({ step, now }: { step: AlertStep; now: number }): ReactElement {
   );
 }
 
+function OtherAlerts({ alerts, onOpen }: { alerts: AlertSummary[]; onOpen(alertId: string): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={t('staff.review.others')} className="flex-row flex-wrap gap-2">
+      {alerts.map((alert) => (
+        <AlertLink
+          key={alert.id}
+          alert={alert}
+          detail={t('staff.review.also', { status: t(`staff.status.${shownStatus(alert)}`) })}
+          className="max-w-full grow"
+          onOpen={onOpen}
+        />
+      ))}
+    </View>
+  );
+}
+
 interface AlertEvidenceProps {
   alert: AlertDetail;
   patient: PatientDetail;
   now: number;
   onOpen(alertId: string): void;
+  /** Stands after the chart, before the background. */
+  children?: ReactNode;
 }
 
-/** Everything that a decision on an alert rests on. */
-export function AlertEvidence({ alert, patient, now, onOpen }: AlertEvidenceProps): ReactElement {
+/** Everything that a decision on an alert rests on, with the background beside it where there is room. */
+export function AlertEvidence({ alert, patient, now, onOpen, children }: AlertEvidenceProps): ReactElement {
   const { t } = useTranslation();
   const others = patient.alerts.filter((other) => other.id !== alert.id);
   const entry = patient.last_entry;
   return (
-    <>
-      <Triggers alert={alert} now={now} />
-      {others.map((other) => (
-        <PressableCard
-          key={other.id}
-          className="flex-row flex-wrap content-center items-center justify-between gap-x-3 !py-1"
-          onPress={() => onOpen(other.id)}
-        >
-          <Text variant="small" colour="muted">
-            {t('staff.review.also')} <Text variant="label">{reasonText(other)}</Text>
-          </Text>
-          <View>
-            <AlertPill alert={other} />
-          </View>
-        </PressableCard>
-      ))}
-      <Figures patient={patient} />
-      <PatientTrends patient={patient} now={now} firstMeasure={MEASURE_OF[alert.kind]} triggers={alert.triggers} />
-      {entry && (
+    <View className="flex-row flex-wrap items-start gap-3">
+      <View className="shrink grow-[3] basis-[560px] gap-2">
+        <LatestTrigger alert={alert} now={now} />
+        {others.length > 0 && <OtherAlerts alerts={others} onOpen={onOpen} />}
+        {alert.kind === 'questionnaire' && <ScoredAnswers alert={alert} />}
+        <Figures patient={patient} />
+        <PatientTrends
+          {...{ patient, now }}
+          isChartFirst
+          firstMeasure={MEASURE_OF[alert.kind]}
+          triggers={alert.triggers}
+        />
+        {children}
+      </View>
+      <View className="shrink grow basis-[320px] gap-2">
+        {entry && (
+          <Card>
+            <Text variant="heading">
+              {t('staff.list.lastVitals', { time: formatDayAndTime(entry.measured_at, now) })}
+            </Text>
+            <ValueGrid values={entry} />
+          </Card>
+        )}
+        <AllTriggers alert={alert} now={now} />
         <Card>
-          <CardHeader
-            title={valuesText(entry)}
-            subtitle={t('staff.list.lastVitals', { time: formatDayAndTime(entry.measured_at, now) })}
-          />
+          <Text variant="heading">{t('staff.review.history')}</Text>
+          {alert.history.map((step, index) => (
+            <Step key={index} step={step} now={now} />
+          ))}
         </Card>
-      )}
-      <Text variant="heading">{t('staff.review.history')}</Text>
-      <Card>
-        {alert.history.map((step, index) => (
-          <Step key={index} step={step} now={now} />
-        ))}
-      </Card>
-    </>
+      </View>
+    </View>
   );
 }

@@ -63,23 +63,29 @@ function PatientHeading({ patient }: { patient: PatientDetail }): ReactElement {
 
 interface ReviewPaneProps {
   alertId: string;
-  /** Without an id, closes the pane. */
-  onOpen(alertId: string | undefined): void;
+  onOpen(alertId: string): void;
+  onClose(): void;
   onHandled(alert: Alert): unknown;
 }
 
 /** Beside the list, with the actions always in view. */
-export function ReviewPane({ alertId, onOpen, onHandled }: ReviewPaneProps): ReactElement {
+export function ReviewPane({ alertId, onOpen, onClose, onHandled }: ReviewPaneProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const review = useReview(alertId);
   const { data } = review;
   const acts = useAccount().role === 'specialist';
+  // The focus arrives in the comment, so the pane's name is all that tells a screen reader whose alert this is.
+  const name = [
+    t('staff.review.title'),
+    data && patientTitle(data.patient),
+    data && t(`staff.kinds.${data.alert.kind}`),
+  ];
   return (
-    <View role="region" aria-label={t('staff.review.title')} className="flex-1">
+    <View role="region" aria-label={name.filter(Boolean).join(', ')} className="flex-1">
       <View className="flex-row items-center justify-end py-1 pl-4 pr-2">
         {data && <PatientHeading patient={data.patient} />}
-        <IconButton icon="x" label={t('staff.review.close')} onPress={() => onOpen(undefined)} />
+        <IconButton icon="x" label={t('staff.review.close')} onPress={onClose} />
       </View>
       <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4 pt-1">
         <Loaded query={review}>{(loaded) => <AlertEvidence {...loaded} now={now} onOpen={onOpen} />}</Loaded>
@@ -112,12 +118,13 @@ export function AlertScreen(): ReactElement {
             <View className="flex-row">
               <PatientHeading patient={loaded.patient} />
             </View>
-            <AlertEvidence {...loaded} now={now} onOpen={(other) => router.push(`/staff/alert/${other}`)} />
-            {acts && loaded.alert.status !== 'closed' && (
-              <Card>
-                <AlertActions key={id} {...loaded} onHandled={() => goBack('/staff/patients')} />
-              </Card>
-            )}
+            <AlertEvidence {...loaded} now={now} onOpen={(other) => router.push(`/staff/alert/${other}`)}>
+              {acts && loaded.alert.status !== 'closed' && (
+                <Card>
+                  <AlertActions key={id} {...loaded} onHandled={() => goBack('/staff/patients')} />
+                </Card>
+              )}
+            </AlertEvidence>
           </>
         )}
       </Loaded>

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { failureText } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { formatDayAndTime } from '@/lib/format';
-import { reasonText } from '@/lib/staff/alert-texts';
+
+import { AlertLink } from './alert-link';
 
 interface LatestHighProps {
   alerts: Dashboard['latest_high'] | undefined;
@@ -29,22 +28,12 @@ export function LatestHigh({ alerts, error, now, onOpen }: LatestHighProps): Rea
       {alerts?.length ? (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2">
           {alerts.map((alert) => (
-            <Touchable
+            <AlertLink
               key={alert.id}
-              frame="bg-danger-soft"
-              className="flex-row items-center gap-2 px-3 py-1"
-              onPress={() => onOpen(alert.id)}
-            >
-              <Icon name="alert-octagon" size={18} colour="danger" />
-              <View>
-                <Text variant="label" colour="danger">
-                  {reasonText(alert)}
-                </Text>
-                <Text variant="small" colour="danger">
-                  {`${alert.patient.code} · ${formatDayAndTime(alert.triggered_at, now)}`}
-                </Text>
-              </View>
-            </Touchable>
+              alert={alert}
+              detail={`${alert.patient.code} · ${formatDayAndTime(alert.triggered_at, now)}`}
+              onOpen={onOpen}
+            />
           ))}
         </ScrollView>
       ) : (

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, DetailLine } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/states';
+import { isFailure } from '@/lib/api/client';
 import { usePatientQuery } from '@/store/endpoints/patients';
 import { useNow } from '@/store/hooks';
 import { useLivePatients } from '@/store/live-patients';
@@ -11,28 +12,36 @@ import { useLivePatients } from '@/store/live-patients';
 import { AlertCard } from './alert-card';
 import { Figures, PatientTrends } from './patient-trends';
 
-/** A patient's open alerts and trends, kept live. Nothing in it leads elsewhere, so it can stand beside a call. */
-export function PatientOverview({ patientId }: { patientId: string }): ReactElement {
+/**
+ * A patient's open alerts, then `children`, then the trends, kept live. Nothing in it leads elsewhere, so it can
+ * stand beside a call.
+ */
+export function PatientOverview({ patientId, children }: { patientId: string; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const query = usePatientQuery(patientId);
+  const isGone = isFailure(query.error) && query.error.status === 404;
   useLivePatients();
   return (
-    <Loaded query={query}>
-      {(patient) => (
-        <View className="gap-3">
-          {patient.alerts.map((alert) => (
-            <AlertCard key={alert.id} alert={alert} now={now} />
-          ))}
-          {patient.alerts.length === 0 && (
+    <View className="gap-3">
+      <Loaded query={query}>
+        {({ alerts }) =>
+          alerts.length > 0 ? (
+            alerts.map((alert) => <AlertCard key={alert.id} alert={alert} now={now} />)
+          ) : (
             <Card>
               <DetailLine icon="bell-off">{t('staff.list.noAlerts')}</DetailLine>
             </Card>
-          )}
-          <Figures patient={patient} />
-          <PatientTrends patient={patient} now={now} />
-        </View>
+          )
+        }
+      </Loaded>
+      {children}
+      {query.data && !isGone && (
+        <>
+          <Figures patient={query.data} />
+          <PatientTrends patient={query.data} now={now} />
+        </>
       )}
-    </Loaded>
+    </View>
   );
 }

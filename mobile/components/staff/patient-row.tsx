@@ -1,5 +1,5 @@
 import type { PatientSummary } from '@telehf/domain/patients/schemas';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,7 @@ interface PatientRowProps {
   patient: PatientSummary;
   now: number;
   isSelected: boolean;
+  selectedRow: Ref<View>;
   /** No longer on this page, but kept in place while the list is held still. */
   hasMoved: boolean;
   showsVisit: boolean;
@@ -26,7 +27,7 @@ interface PatientRowProps {
 }
 
 export const PatientRow = memo(function PatientRow(props: PatientRowProps): ReactElement {
-  const { patient, now, isSelected, hasMoved, showsVisit, isDense, onOpen } = props;
+  const { patient, now, isSelected, selectedRow, hasMoved, showsVisit, isDense, onOpen } = props;
   const { t } = useTranslation();
   const { last_entry: entry, next_visit_at: visitAt } = patient;
   const [alert, ...others] = patient.alerts;
@@ -39,7 +40,13 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
   ].filter(Boolean);
 
   return (
-    <PressableCard isSelected={isSelected} aria-current={isSelected} className="!py-3" onPress={() => onOpen(patient)}>
+    <PressableCard
+      ref={isSelected ? selectedRow : null}
+      isSelected={isSelected}
+      aria-current={isSelected}
+      className="!py-3"
+      onPress={() => onOpen(patient)}
+    >
       <View className={`min-h-7 flex-row items-center justify-between gap-x-3 ${isDense ? '' : 'flex-wrap'}`}>
         <Text variant="strong" colour={isSelected ? 'link' : 'ink'} {...line}>
           {patientTitle(patient)}

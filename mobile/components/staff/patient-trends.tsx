@@ -46,16 +46,17 @@ interface PatientTrendsProps {
   patient: PatientDetail;
   now: number;
   firstMeasure?: MeasureName;
+  isChartFirst?: boolean;
   /** Their readings are ringed. */
   triggers?: readonly AlertTrigger[];
 }
 
-export function PatientTrends({ patient, now, firstMeasure, triggers = [] }: PatientTrendsProps): ReactElement {
+export function PatientTrends({ patient, triggers = [], ...chart }: PatientTrendsProps): ReactElement {
   const trend = useTrendQuery(patient.id, KEPT_FRESH);
   const markedIds = triggers.flatMap((trigger) => trigger.source_id ?? []);
   return (
     <Loaded query={{ ...trend, data: trend.currentData }}>
-      {(entries) => <Trends {...{ entries, now, firstMeasure, markedIds }} thresholds={patient.thresholds} />}
+      {(entries) => <Trends {...{ ...chart, entries, markedIds }} thresholds={patient.thresholds} />}
     </Loaded>
   );
 }

@@ -27,6 +27,10 @@ function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboar
   const count = counts.high + counts.low;
   const isFiltered = Boolean(list.filters.region ?? list.filters.assistant_id);
   const first = nextAlert(list.query.data?.items ?? []);
+  function showOpen(): void {
+    list.search('');
+    list.filter({ urgency: undefined });
+  }
   return (
     <View className="w-full max-w-[480px] flex-1 justify-center self-center p-4">
       {count === 0 ? (
@@ -37,7 +41,11 @@ function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboar
         />
       ) : (
         <EmptyState icon="inbox" title={t('staff.review.waiting', { count })} hint={t('staff.review.waitingHint')}>
-          {first && <Button label={t('staff.review.start')} onPress={() => list.select(first)} />}
+          {first ? (
+            <Button label={t('staff.review.start')} onPress={() => list.select(first)} />
+          ) : (
+            list.query.data && <Button label={t('staff.review.showOpen')} onPress={showOpen} />
+          )}
         </EmptyState>
       )}
     </View>
@@ -58,12 +66,20 @@ export function PatientsScreen(): ReactElement {
   const isConnected = useAppSelector(({ connection }) => connection.isLive && connection.isOnline);
   const isLive = isConnected && !error && !list.query.error;
   const [actions, setActions] = useState(0);
+  const [pane, selectedRow] = [useRef<View>(null), useRef<View>(null)];
   const selected = useRef(list.selectedAlertId);
   useEffect(() => void (selected.current = list.selectedAlertId));
 
   function openAlert(id: string): void {
-    if (hasPane) list.select(id);
-    else router.push(`/staff/alert/${id}`);
+    if (!hasPane) return router.push(`/staff/alert/${id}`);
+    list.select(id);
+    // A specialist's focus goes to the comment.
+    if (role === 'admin') pane.current?.focus();
+  }
+
+  function closeReview(): void {
+    (selectedRow.current ?? pane.current)?.focus();
+    list.select(undefined);
   }
 
   function openRow({ id, alerts: [alert] }: PatientSummary): void {
@@ -76,7 +92,10 @@ export function PatientsScreen(): ReactElement {
     const { data } = await list.query.refetch();
     setActions((count) => count + 1);
     // The user may have chosen another in the meantime.
-    if (selected.current === alert.id) list.select(nextAlert(data?.items ?? [], { alert, listed }));
+    if (selected.current !== alert.id) return;
+    const next = nextAlert(data?.items ?? [], { alert, listed });
+    list.select(next);
+    if (!next) pane.current?.focus();
   }
 
   const freshness = <Freshness loadedAt={list.loadedAt} isLive={isLive} />;
@@ -89,7 +108,7 @@ export function PatientsScreen(): ReactElement {
   );
   return (
     <Screen
-      title={t(monitors ? 'staff.tabs.dashboard' : 'staff.tabs.patients')}
+      title={t(monitors ? 'staff.dashboard' : 'staff.tabs.patients')}
       back={role === 'admin' ? HOME.admin : undefined}
       action={
         <View className="flex-row items-center gap-2">
@@ -104,15 +123,16 @@ export function PatientsScreen(): ReactElement {
       <View className="flex-1 flex-row">
         <View className={hasPane ? 'w-[44%] max-w-[520px] border-r border-line' : 'flex-1'}>
           {isDesk && <View className="px-4 pb-2 pt-3">{header}</View>}
-          <RankedList {...{ list, now, actions }} header={!isDesk && header} onOpen={openRow} />
+          <RankedList {...{ list, now, actions, selectedRow }} header={!isDesk && header} onOpen={openRow} />
         </View>
         {hasPane && (
-          <View className="flex-1">
+          <View ref={pane} tabIndex={-1} className="flex-1 web:!-outline-offset-4">
             {list.selectedAlertId ? (
               <ReviewPane
                 key={list.selectedAlertId}
                 alertId={list.selectedAlertId}
-                onOpen={list.select}
+                onOpen={openAlert}
+                onClose={closeReview}
                 onHandled={openNext}
               />
             ) : (

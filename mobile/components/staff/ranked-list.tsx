@@ -1,5 +1,5 @@
 import type { PatientSummary } from '@telehf/domain/patients/schemas';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { PatientRow } from './patient-row';
 
 const NO_ROWS: PatientSummary[] = [];
 
-function Pager({ list }: { list: PatientList }): ReactElement {
+function Pager({ list, onTurn }: { list: PatientList; onTurn(): void }): ReactElement {
   const { t } = useTranslation();
   const next = list.query.data?.next;
   return (
@@ -24,9 +24,12 @@ function Pager({ list }: { list: PatientList }): ReactElement {
         <Button
           kind="secondary"
           className="grow"
-          icon="arrow-up"
-          label={t('staff.list.first')}
-          onPress={() => list.turnTo(undefined)}
+          icon="arrow-left"
+          label={t(list.knowsPageBefore ? 'staff.list.previous' : 'staff.list.first')}
+          onPress={() => {
+            onTurn();
+            list.turnBack();
+          }}
         />
       )}
       {next ? (
@@ -35,7 +38,10 @@ function Pager({ list }: { list: PatientList }): ReactElement {
           className="grow"
           icon="arrow-right"
           label={t('staff.list.next')}
-          onPress={() => list.turnTo(next)}
+          onPress={() => {
+            onTurn();
+            list.turnTo(next);
+          }}
         />
       ) : null}
     </Actions>
@@ -60,15 +66,18 @@ interface RankedListProps {
   actions: number;
   /** Scrolls away with the rows. */
   header?: ReactNode;
+  /** Is given the row whose alert is under review. */
+  selectedRow: Ref<View>;
   onOpen(patient: PatientSummary): void;
 }
 
 /** No row moves under a pointer or a finger, or on a phone while the list is scrolled. */
-export function RankedList({ list, now, actions, header, onOpen }: RankedListProps): ReactElement {
+export function RankedList({ list, now, actions, header, selectedRow, onOpen }: RankedListProps): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const showsVisit = useAccount().role === 'assistant';
   const scroller = useRef<ScrollView>(null);
+  const top = useRef<View>(null);
   const [isPointedAt, setPointedAt] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
   const [isRefreshing, setRefreshing] = useState(false);
@@ -109,27 +118,29 @@ export function RankedList({ list, now, actions, header, onOpen }: RankedListPro
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
       >
         {header}
-        <Loaded query={list.query}>
-          {() =>
-            rows.length === 0 ? (
-              <NoPatients list={list} />
-            ) : (
-              <View role="list" className="gap-2">
-                {rows.map(({ row, hasMoved }) => (
-                  <View key={row.id} role="listitem">
-                    <PatientRow
-                      {...{ now, hasMoved, showsVisit, onOpen }}
-                      patient={row}
-                      isDense={isDesk}
-                      isSelected={row.alerts.some((alert) => alert.id === list.selectedAlertId)}
-                    />
-                  </View>
-                ))}
-              </View>
-            )
-          }
-        </Loaded>
-        <Pager list={list} />
+        <View ref={top} tabIndex={-1} role="region" aria-label={t('staff.list.title')} className="gap-3 rounded-[16px]">
+          <Loaded query={list.query}>
+            {() =>
+              rows.length === 0 ? (
+                <NoPatients list={list} />
+              ) : (
+                <View role="list" className="gap-2">
+                  {rows.map(({ row, hasMoved }) => (
+                    <View key={row.id} role="listitem">
+                      <PatientRow
+                        {...{ now, hasMoved, showsVisit, selectedRow, onOpen }}
+                        patient={row}
+                        isDense={isDesk}
+                        isSelected={row.alerts.some((alert) => alert.id === list.selectedAlertId)}
+                      />
+                    </View>
+                  ))}
+                </View>
+              )
+            }
+          </Loaded>
+        </View>
+        <Pager list={list} onTurn={() => top.current?.focus()} />
       </ScrollView>
       {isBehind && (
         <View className="absolute bottom-4 self-center rounded-[12px] shadow-lg">

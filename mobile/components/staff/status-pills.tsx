@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Look, Pill } from '@/components/ui/pill';
 
-const LOOKS = {
+export const LOOKS = {
   high: { tone: 'danger', icon: 'alert-octagon' },
   low: { tone: 'warning', icon: 'alert-triangle' },
   escalated: { tone: 'info', icon: 'arrow-up-right' },
@@ -20,8 +20,12 @@ export function StatusPill({ status }: { status: keyof typeof LOOKS }): ReactEle
 }
 
 /** An open alert shows its severity, any other its status. */
-export function AlertPill({ alert: { status, severity } }: { alert: Alert }): ReactElement {
-  return <StatusPill status={status === 'open' ? severity : status} />;
+export function shownStatus({ status, severity }: Alert): keyof typeof LOOKS {
+  return status === 'open' ? severity : status;
+}
+
+export function AlertPill({ alert }: { alert: Alert }): ReactElement {
+  return <StatusPill status={shownStatus(alert)} />;
 }
 
 export function ParticipationPill({ status }: Pick<PatientSummary, 'status'>): ReactElement | null {

@@ -30,7 +30,10 @@ export interface PatientList {
   filter(change: Filters): void;
   search(typed: string): void;
   clear(): void;
-  turnTo(cursor: string | undefined): void;
+  turnTo(cursor: string): void;
+  /** To the page before, or after a reload to the first. */
+  turnBack(): void;
+  knowsPageBefore: boolean;
   select(alertId: string | undefined): void;
 }
 
@@ -44,6 +47,7 @@ export function usePatientList(): PatientList {
   const { cursor, ...filters } = placeInList.safeParse(address).data ?? {};
   const [typed, setTyped] = useDraft('search');
   const [q, setQ] = useState(typed);
+  const [pageBefore, setPageBefore] = useState<Record<string, string | undefined>>({});
   useEffect(() => {
     const timer = setTimeout(() => setQ(typed), TYPING_PAUSE);
     return () => clearTimeout(timer);
@@ -71,7 +75,12 @@ export function usePatientList(): PatientList {
       setTyped('');
       filter({ region: undefined, assistant_id: undefined, urgency: undefined });
     },
-    turnTo: (page) => setParams({ cursor: page }),
+    turnTo(next) {
+      setPageBefore({ ...pageBefore, [next]: cursor });
+      setParams({ cursor: next });
+    },
+    turnBack: () => setParams({ cursor: cursor && pageBefore[cursor] }),
+    knowsPageBefore: cursor !== undefined && cursor in pageBefore,
     select: (alert) => setParams({ alert }),
   };
 }

@@ -1,0 +1,41 @@
+import type { AlertSummary } from '@telehf/domain/alerts/schemas';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { TONES } from '@/constants/tones';
+import { reasonText } from '@/lib/staff/alert-texts';
+
+import { LOOKS, shownStatus } from './status-pills';
+
+interface AlertLinkProps {
+  alert: AlertSummary;
+  detail: string;
+  className?: string;
+  onOpen(alertId: string): void;
+}
+
+/** An alert in two short lines, in the look of its status. */
+export function AlertLink({ alert, detail, className = '', onOpen }: AlertLinkProps): ReactElement {
+  const { tone, icon } = LOOKS[shownStatus(alert)];
+  const { ground, ink } = TONES[tone];
+  return (
+    <Touchable
+      frame={`${ground} ${className}`}
+      className="flex-row items-center gap-2 px-3 py-1"
+      onPress={() => onOpen(alert.id)}
+    >
+      <Icon name={icon} size={18} colour={ink} />
+      <View className="shrink">
+        <Text variant="label" colour={ink}>
+          {reasonText(alert)}
+        </Text>
+        <Text variant="small" colour={ink}>
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
