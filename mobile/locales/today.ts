@@ -9,6 +9,8 @@ export const today = defineTexts({
     nothingDueHint: 'You can record your vitals at any time.',
     vitals: 'Daily vitals',
     vitalsHint: 'Weight, blood pressure and pulse',
+    recorded: 'Vitals recorded',
+    recordedAt: 'Measured today at {{time}}',
     lastEntry: 'Your last entry',
     advice: {
       confirmed:
@@ -29,6 +31,8 @@ export const today = defineTexts({
     nothingDueHint: 'Ihre Werte können Sie jederzeit eintragen.',
     vitals: 'Tägliche Werte',
     vitalsHint: 'Gewicht, Blutdruck und Puls',
+    recorded: 'Werte eingetragen',
+    recordedAt: 'Heute um {{time}} gemessen',
     lastEntry: 'Ihr letzter Eintrag',
     advice: {
       confirmed:
@@ -38,7 +42,7 @@ export const today = defineTexts({
       dismiss: 'Gelesen',
     },
     sessionExpired:
-      'Ihre Anmeldung ist abgelaufen. Sie können weiter Werte eintragen: Sie warten auf diesem Gerät, bis Sie sich wieder anmelden.',
+      'Ihre Anmeldung ist abgelaufen. Sie können weiter Werte eintragen. Gesendet werden diese erst, wenn Sie sich wieder anmelden.',
     errors: {},
   },
 });

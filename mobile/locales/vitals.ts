@@ -50,6 +50,7 @@ export const vitals = defineTexts({
       limits: 'Agreed limit: {{limits}}',
       systolicLimits: 'Agreed systolic range: {{limits}}',
       weightLimit: 'Agreed limit: a gain of {{gain}} in 3 days',
+      feelings: '1 is very bad, 5 very good',
       triggered: 'Triggered an alert',
       summary:
         '{{measure}}, last {{days}} days. Values: {{count}}. Lowest {{lowest}}, highest {{highest}}, latest {{latest}}.',
@@ -71,8 +72,8 @@ export const vitals = defineTexts({
     deleted: 'Eintrag gelöscht',
     fields: {
       weight_kg: 'Gewicht',
-      systolic: 'Systolisch (oberer Wert)',
-      diastolic: 'Diastolisch (unterer Wert)',
+      systolic: 'Systolisch (oberer\u00A0Wert)',
+      diastolic: 'Diastolisch (unterer\u00A0Wert)',
       pulse: 'Puls',
       spo2: 'Sauerstoff (SpO₂)',
       wellbeing: 'Wie fühlen Sie sich?',
@@ -82,10 +83,10 @@ export const vitals = defineTexts({
     feelings: { level1: 'Sehr schlecht', level2: 'Schlecht', level3: 'Mittel', level4: 'Gut', level5: 'Sehr gut' },
     last: 'Zuletzt: {{value}}',
     checkFields: 'Noch nicht gespeichert. Bitte prüfen Sie die markierten Felder.',
-    measuredNow: 'Gerade eben gemessen',
+    measuredNow: 'Eben gemessen',
     measuredAt: 'Gemessen: {{time}}',
-    measuredEarlier: 'Frühere Zeit angeben',
-    backToNow: 'Doch gerade eben gemessen',
+    measuredEarlier: 'Andere Zeit',
+    backToNow: 'Doch eben gemessen',
     date: 'Datum',
     time: 'Uhrzeit',
     weightCheck: {
@@ -115,6 +116,7 @@ export const vitals = defineTexts({
       limits: 'Vereinbarte Grenze: {{limits}}',
       systolicLimits: 'Vereinbarter Bereich, systolisch: {{limits}}',
       weightLimit: 'Vereinbarte Grenze: {{gain}} Zunahme in 3 Tagen',
+      feelings: '1 ist sehr schlecht, 5 sehr gut',
       triggered: 'Hat einen Alarm ausgelöst',
       summary:
         '{{measure}}, letzte {{days}} Tage. Werte: {{count}}. Niedrigster {{lowest}}, höchster {{highest}}, letzter {{latest}}.',

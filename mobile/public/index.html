@@ -14,6 +14,8 @@
       }
       body {
         overflow: hidden;
+        /* As React Native for Web sets it on text, here for charts and date fields. */
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
         hyphens: auto;
         hyphenate-limit-chars: 14 5 5;
       }
@@ -23,7 +25,8 @@
       #splash {
         margin: auto;
         color: var(--ink);
-        font: bold 1.5rem sans-serif;
+        font-size: 1.5rem;
+        font-weight: bold;
       }
       #splash::before {
         content: '';

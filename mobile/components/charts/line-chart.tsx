@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type GestureResponderEvent, Platform, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 
 import { useFontScale } from '@/components/ui/font-scale';
@@ -9,9 +9,10 @@ import { formatShortDate } from '@/lib/format';
 
 const HEIGHT = 220;
 const LABEL_SIZE = 14;
+/** The room that a date needs, in font sizes. */
+const DATE_WIDTH = 5.5;
 /** Beyond this, the axes would leave the lines no room. */
 const MOST_LABEL_SCALE = 1.5;
-const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' });
 
 export interface ChartLine {
   colour: Colour;
@@ -44,7 +45,7 @@ export function LineChart({
 }: LineChartProps): ReactElement {
   const colours = useColours();
   const [width, setWidth] = useState(0);
-  const label = { fontSize: LABEL_SIZE * Math.min(useFontScale(), MOST_LABEL_SCALE), fontFamily: FONT };
+  const label = { fontSize: LABEL_SIZE * Math.min(useFontScale(), MOST_LABEL_SCALE) };
   const margin = { top: 12, right: 12, bottom: 14 + label.fontSize, left: 12 + 1.8 * label.fontSize };
   const { from, to } = periodOf(days, now);
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
@@ -85,7 +86,7 @@ export function LineChart({
                 </SvgText>
               </G>
             ))}
-            {dayTicks(days, now, Math.max(2, Math.floor(plotWidth / (5.5 * label.fontSize)) + 1)).map((at) => (
+            {dayTicks(days, now, Math.max(2, Math.floor(plotWidth / (DATE_WIDTH * label.fontSize)))).map((at) => (
               <G key={at}>
                 <Line x1={x(at)} x2={x(at)} y1={bottom} y2={bottom + 5} stroke={colours.outline} />
                 <SvgText

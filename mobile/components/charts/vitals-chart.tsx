@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { DetailLine } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import type { Colour } from '@/constants/theme';
+import { MeasuredValue } from '@/components/vitals/measured-value';
 import { axisTicks, periodOf } from '@/lib/charts/geometry';
 import { formatDayAndTime, formatWeight } from '@/lib/format';
 import { type MeasureName, MEASURES, measureWithUnit } from '@/lib/vitals/measures';
@@ -21,17 +21,6 @@ export interface VitalsChartProps {
   now: number;
   /** Entries to ring, because they triggered an alert. */
   markedIds?: readonly string[];
-}
-
-function Key({ icon, colour, label }: { icon: IconName; colour: Colour; label: string }): ReactElement {
-  return (
-    <View className="max-w-full flex-row items-center gap-1.5">
-      <Icon name={icon} size={16} colour={colour} />
-      <Text variant="small" colour="muted">
-        {label}
-      </Text>
-    </View>
-  );
 }
 
 /** One measure over time, with the patient's limits. It shows the latest value, or the one that was touched. */
@@ -86,7 +75,7 @@ export function VitalsChart({
   return (
     <View className="gap-2">
       <View aria-live="polite" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="value">{measureWithUnit(measure, selected)}</Text>
+        <MeasuredValue name={measure} values={selected} />
         <Text variant="small" colour="muted">
           {formatDayAndTime(selected.measuredAt, now)}
         </Text>
@@ -98,26 +87,19 @@ export function VitalsChart({
         onTouch={setTouchedAt}
       />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        {measure === 'pressure' && <Key icon="disc" colour="primary" label={t('vitals.series.systolic')} />}
-        {measure === 'pressure' && <Key icon="circle" colour="link" label={t('vitals.series.diastolic')} />}
+        {measure === 'pressure' && <DetailLine icon="disc" colour="primary">{t('vitals.series.systolic')}</DetailLine>}
+        {measure === 'pressure' && <DetailLine icon="circle" colour="link">{t('vitals.series.diastolic')}</DetailLine>}
         {limits.length > 0 && (
-          <Key
-            icon="minus"
-            colour="danger"
-            label={t(measure === 'pressure' ? 'vitals.chart.systolicLimits' : 'vitals.chart.limits', {
+          <DetailLine icon="minus" colour="danger">{t(measure === 'pressure' ? 'vitals.chart.systolicLimits' : 'vitals.chart.limits', {
               limits: limits.join('–'),
-            })}
-          />
+            })}</DetailLine>
         )}
         {measure === 'weight' && (
-          <Key
-            icon="trending-up"
-            colour="danger"
-            label={t('vitals.chart.weightLimit', { gain: formatWeight(thresholds.weight_gain_3d_kg) })}
-          />
+          <DetailLine icon="trending-up" colour="danger">{t('vitals.chart.weightLimit', { gain: formatWeight(thresholds.weight_gain_3d_kg) })}</DetailLine>
         )}
+        {measure === 'wellbeing' && <DetailLine icon="smile">{t('vitals.chart.feelings')}</DetailLine>}
         {shown.some((entry) => markedIds.includes(entry.id)) && (
-          <Key icon="circle" colour="danger" label={t('vitals.chart.triggered')} />
+          <DetailLine icon="circle" colour="danger">{t('vitals.chart.triggered')}</DetailLine>
         )}
       </View>
     </View>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
+import { Advice } from '@/components/patient/advice';
 import { CardHeader, PressableCard } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
@@ -39,9 +40,7 @@ function ArticleList({ articles }: { articles: Article[] }): ReactElement {
   if (!first) return <EmptyState icon="book-open" title={t('information.none')} hint={t('information.noneHint')} />;
   return (
     <>
-      {isOnline ? (
-        <Notice tone="info" text={t('information.hint')} />
-      ) : (
+      {!isOnline && (
         <Notice
           tone="warning"
           icon="wifi-off"
@@ -51,6 +50,7 @@ function ArticleList({ articles }: { articles: Article[] }): ReactElement {
       {articles.map((article) => (
         <ArticleCard key={article.id} article={article} />
       ))}
+      <Notice tone="info" text={t('information.hint')} />
     </>
   );
 }
@@ -60,6 +60,7 @@ export function InformationScreen(): ReactElement {
   const source = useSource(articlesSource);
   return (
     <Screen title={t('information.title')} action={<SettingsButton />} onRefresh={sync}>
+      <Advice />
       <Loaded query={{ ...source, refetch: sync }}>{(articles) => <ArticleList articles={articles} />}</Loaded>
     </Screen>
   );

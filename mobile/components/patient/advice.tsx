@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,19 +11,25 @@ import { feel } from '@/lib/platform/haptics';
 import { useAppSelector } from '@/store/hooks';
 import { changeQueue } from '@/store/sync';
 
+// Every tab shows the advice, and the phone should buzz once.
+let lastFelt: string | undefined;
+
 /** Stays until it is dismissed. While any value is unconfirmed, it does not claim that the care team knows. */
 export function Advice(): ReactElement | null {
   const { t } = useTranslation();
   const advised = useAppSelector((state) => state.sync.items).filter((item) => item.advice);
-  const isShown = advised.length > 0;
-  useEffect(() => {
-    if (isShown) feel('attention');
-  }, [isShown]);
-  // The screen may have been left scrolled down.
-  const [frame, reveal] = useReveal();
   const newest = advised.at(-1)?.id;
-  useFocusEffect(useCallback(() => void (newest && reveal()), [newest, reveal]));
-  if (!isShown) return null;
+  const [frame, reveal] = useReveal();
+  useFocusEffect(
+    useCallback(() => {
+      if (!newest) return;
+      // The screen may have been left scrolled down.
+      reveal();
+      if (newest !== lastFelt) feel('attention');
+      lastFelt = newest;
+    }, [newest, reveal]),
+  );
+  if (!newest) return null;
 
   function dismiss(): void {
     const wasSeen = (id: string, advice: string | null): boolean =>
@@ -38,7 +44,7 @@ export function Advice(): ReactElement | null {
   return (
     <View ref={frame}>
       <Notice tone="danger" icon="alert-triangle" variant="strong" text={t(`today.advice.${status}`)}>
-        {status === 'unconfirmed' && <ProgrammePhone />}
+        {status === 'unconfirmed' && <ProgrammePhone isNamed />}
         <Button kind="secondary" label={t('today.advice.dismiss')} onPress={dismiss} />
       </Notice>
     </View>

@@ -15,13 +15,14 @@ import { useIsCramped } from '@/components/ui/text-scale';
 import { useVisitCards } from '@/components/visits/today-cards';
 import { EntryCard } from '@/components/vitals/entry-card';
 import { useVitalsCards } from '@/components/vitals/today-cards';
-import { formatLongDate } from '@/lib/format';
+import { formatLongDate, formatTime, toLocalDate } from '@/lib/format';
 import { todaySource } from '@/lib/vitals/sources';
 import { useAppSelector, useNow, useSource } from '@/store/hooks';
 import { sync } from '@/store/sync';
 import { selectHistory } from '@/store/vitals';
 
 import { Advice } from './advice';
+import { DueCard } from './due-card';
 import { SessionNotice } from './session-notice';
 
 function partOfDay(now: number): 'morning' | 'afternoon' | 'evening' {
@@ -34,6 +35,7 @@ export function TodayScreen(): ReactElement {
   const now = useNow();
   const dues = useSource(todaySource);
   const [latest] = useAppSelector(selectHistory);
+  const recorded = latest?.delivery !== 'refused' && latest && toLocalDate(latest.measuredAt) === toLocalDate(now) ? latest : undefined;
   const cards = [
     ...useVisitCards(now),
     ...useVitalsCards(now),
@@ -50,12 +52,13 @@ export function TodayScreen(): ReactElement {
       subtitle={formatLongDate(now)}
       action={<SettingsButton />}
       onRefresh={sync}
-      footer={<Button icon="plus" label={t('vitals.record')} onPress={() => router.push('/record')} />}
+      footer={<Button kind={recorded ? 'secondary' : 'primary'} icon="plus" label={t('vitals.record')} onPress={() => router.navigate('/record')} />}
     >
       <Advice />
       <SessionNotice />
       <SyncChip />
       {!isCramped && banner}
+      {recorded && <DueCard href="/history" icon="check" title={t('today.recorded')} subtitle={t('today.recordedAt', { time: formatTime(recorded.measuredAt) })} />}
       <Text variant="heading">{t('today.due')}</Text>
       {cards.length > 0 ? (
         cards

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { Advice } from '@/components/patient/advice';
 import { Button } from '@/components/ui/button';
 import { Actions, Card, DetailLine } from '@/components/ui/card';
 import { Chip } from '@/components/ui/choice';
@@ -89,6 +90,7 @@ export function RemindersScreen(): ReactElement {
       onRefresh={sync}
       footer={<Button icon="plus" label={t('reminders.add')} onPress={() => router.push('/reminder/new')} />}
     >
+      <Advice />
       <Loaded query={{ ...source, data: reminders.length > 0 ? reminders : source.data, refetch: sync }}>
         {() =>
           reminders.length > 0 ? (

@@ -2,13 +2,14 @@ import { SplashScreen, Stack, usePathname, useUnstableGlobalHref } from 'expo-ro
 import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/button';
 import { i18n } from '@/lib/i18n';
 import { useNewRelease } from '@/lib/platform/page';
 import { forgetAddress, isDestination, rememberAddress } from '@/lib/session/return-address';
 import { store } from '@/store';
 import { useAppSelector } from '@/store/hooks';
 import { selectAccount, selectLanguage, selectStage, selectToken } from '@/store/selectors';
-import { restoreSession } from '@/store/session';
+import { restoreSession, startSignedOut } from '@/store/session';
 import { useConnection } from '@/store/use-connection';
 
 import { Trouble } from './trouble';
@@ -57,7 +58,7 @@ export function RootNavigator(): ReactElement | null {
         hint={t('auth.unreadableHint')}
         action={t('common.retry')}
         onPress={restoreSession}
-      />
+      ><Button kind="secondary" label={t('auth.signInAgain')} onPress={startSignedOut} /></Trouble>
     );
 
   return (

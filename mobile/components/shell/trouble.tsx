@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/states';
@@ -10,19 +10,23 @@ export function Trouble({
   hint,
   action,
   onPress,
+  children,
 }: {
   title: string;
   hint?: string;
   action: string;
   onPress(): unknown;
+  /** Another way out. */
+  children?: ReactNode;
 }): ReactElement {
   return (
-    <View role="main" className="flex-1 items-center justify-center bg-page p-4">
+    <ScrollView role="main" className="bg-page" contentContainerClassName="grow items-center justify-center px-4 py-12">
       <View className="w-full max-w-[480px]">
         <EmptyState icon="alert-circle" title={title} hint={hint}>
           <Button label={action} onPress={onPress} />
+          {children}
         </EmptyState>
       </View>
-    </View>
+    </ScrollView>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Colour } from '@/constants/theme';
 import type { Tone } from '@/constants/tones';
 
 import { Icon, type IconName, RoundIcon } from './icon';
-import { Text } from './text';
+import { Text, useLineHeight } from './text';
 import { useIsCramped } from './text-scale';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -69,10 +70,20 @@ export function CardHeader({ title, subtitle, icon, tone = 'success', status }: 
   );
 }
 
-export function DetailLine({ icon, children }: { icon: IconName; children: ReactNode }): ReactElement {
+interface DetailLineProps {
+  icon: IconName;
+  /** The icon's. */
+  colour?: Colour;
+  children: ReactNode;
+}
+
+export function DetailLine({ icon, colour, children }: DetailLineProps): ReactElement {
+  const isCramped = useIsCramped();
   return (
-    <View className="max-w-full shrink flex-row items-center gap-2">
-      <Icon name={icon} size={16} />
+    <View className="max-w-full shrink flex-row items-start gap-2">
+      <View className="justify-center" style={{ height: useLineHeight('small') }}>
+        <Icon name={icon} size={isCramped ? 22 : 16} colour={colour} />
+      </View>
       <Text variant="small" colour="muted">
         {children}
       </Text>

@@ -36,6 +36,7 @@ export function Chip({ label, isChosen, onPress, role, isRow, ...named }: ChipPr
       role={role}
       {...(role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
       onPress={onPress}
+      radius={isRow ? 12 : 26}
       frame={`max-w-full border-2 ${isChosen ? 'border-link bg-link' : 'border-line bg-surface'}`}
       className={`min-w-12 flex-row items-center px-3 py-1.5 ${isRow ? 'gap-3' : 'justify-center gap-1.5'}`}
     >

@@ -5,6 +5,7 @@ import { type Tone, TONES } from '@/constants/tones';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useIsCramped } from './text-scale';
 
 export interface Look {
   tone: Tone;
@@ -14,9 +15,10 @@ export interface Look {
 /** A status, always as an icon and a word, never as a colour alone. */
 export function Pill({ tone, icon, label }: Look & { label: string }): ReactElement {
   const { ground, ink } = TONES[tone];
+  const isCramped = useIsCramped();
   return (
     <View className={`max-w-full flex-row items-center gap-1.5 self-start rounded-[16px] px-3 py-1 ${ground}`}>
-      <Icon name={icon} size={16} colour={ink} />
+      <Icon name={icon} size={isCramped ? 22 : 16} colour={ink} />
       <Text variant="label" colour={ink}>
         {label}
       </Text>

@@ -12,7 +12,7 @@ import { useIsCramped } from './text-scale';
 import { Touchable } from './touchable';
 
 /** As far as five labels fit side by side on a small phone. */
-const MOST_SCALE = 1.25;
+const MOST_SCALE = 1.15;
 
 /** Options for a tab. A route without them gets no tab. */
 export function tab(title: string, icon: IconName, badge?: number): BottomTabNavigationOptions {

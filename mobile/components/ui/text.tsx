@@ -16,7 +16,7 @@ const VARIANTS = {
   body: { roomy: 18, compact: 16, weight: '400', leading: 1.5 },
   label: { roomy: 16, compact: 14, weight: '700', leading: 1.45 },
   small: { roomy: 16, compact: 14, weight: '400', leading: 1.45 },
-  caption: { roomy: 13, compact: 13, weight: '700', leading: 1.3 },
+  caption: { roomy: 14, compact: 13, weight: '700', leading: 1.2 },
 } as const;
 
 /** Enlarged text makes short lines, which read well closer together. */
@@ -42,6 +42,12 @@ export function useFont(variant: TextVariant, mostScale = Infinity): Font {
   const fontSize = sizes[useContext(TextSizeContext)] * (Platform.OS === 'web' ? scale : 1);
   const lineHeight = Math.round(fontSize * (scale < ENLARGED.from ? leading : ENLARGED.leading));
   return { fontSize, fontWeight: weight, lineHeight };
+}
+
+/** The height of one line on the screen, so that an icon can stand beside the first of several. */
+export function useLineHeight(variant: TextVariant): number {
+  const scale = useFontScale();
+  return useFont(variant).lineHeight * (Platform.OS === 'web' ? 1 : scale);
 }
 
 export function Text({ variant = 'body', colour = 'ink', className = '', style, ...props }: TextProps): ReactElement {

@@ -7,12 +7,17 @@ import { useAnnouncement } from './notice';
 import { Text } from './text';
 
 const SHOWN_FOR = 5 * SECOND;
-let show: ((toast: { text: string }) => void) | undefined;
+let show: ((toast: { text: string } | undefined) => void) | undefined;
 let raise: ((height: number) => void) | undefined;
 
 /** Confirms that something worked. A failure belongs beside what failed, and stays. */
 export function toast(text: string): void {
   show?.({ text });
+}
+
+/** At the next press, so that "Saved" is never read as said of another screen. */
+export function hideToast(): void {
+  show?.(undefined);
 }
 
 /** The screen in front says how high its footer and tabs reach, so that a toast covers no control of theirs. */

@@ -2,6 +2,8 @@ import type { ComponentProps, KeyboardEvent, ReactElement, ReactNode } from 'rea
 import { type GestureResponderEvent, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { hideToast } from './toast';
+
 export interface TouchableProps extends Omit<ComponentProps<typeof TouchableRipple>, 'children' | 'style'> {
   children: ReactNode;
   /** The outer shape: ground, border, and place in the layout. */
@@ -33,7 +35,7 @@ export function Touchable({
         borderless
         role={role}
         style={{ borderRadius: radius, flexGrow: 1 }}
-        {...{ onKeyDown }}
+        onPressIn={hideToast} {...{ onKeyDown }}
         {...props}
       >
         <View className={`min-h-12 grow ${className}`}>{children}</View>

@@ -50,19 +50,21 @@ export function FeelingChoice({ control }: { control: Control<TypedVitals, unkno
             const isChosen = level === field.value;
             const ink = isChosen ? 'on-link' : 'ink';
             const feeling = t(`vitals.feelings.level${level}`);
+            const name = `${level} – ${feeling}`;
             return (
               <Touchable
                 key={level}
                 role="radio"
                 aria-checked={isChosen}
-                aria-label={`${level} – ${feeling}`}
+                aria-label={name}
                 onPress={() => field.onChange(level)}
                 frame={`border-2 ${isRow ? 'flex-1' : ''} ${isChosen ? 'border-link bg-link' : 'border-outline bg-surface'}`}
-                className={`items-center py-2 ${isRow ? 'gap-1' : 'flex-row gap-3 px-3'}`}
+                className={`items-center py-2 ${isRow ? 'gap-1 pt-3' : 'flex-row gap-3 px-3'}`}
               >
+                {isRow && <Text variant="caption" colour={ink} className="absolute left-1 top-0.5">{level}</Text>}
                 <Face level={level} colour={ink} />
                 <Text variant={isRow ? 'caption' : 'strong'} colour={ink} className={isRow ? 'text-center' : ''}>
-                  {feeling}
+                  {isRow ? feeling : name}
                 </Text>
               </Touchable>
             );

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Trends } from '@/components/charts/trends';
 import { Advice } from '@/components/patient/advice';
 import { AnsweredLink } from '@/components/questionnaires/answered-link';
-import { Trends } from '@/components/charts/trends';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
@@ -57,6 +57,7 @@ export function HistoryScreen(): ReactElement {
     <>
       {!cached && <Notice tone="info" text={t('vitals.onlyLocal')} />}
       <Trends entries={history} thresholds={thresholds} now={now} />
+      <AnsweredLink />
       <Text variant="heading">{t('vitals.entries')}</Text>
       {history.slice(0, shown).map((entry) => (
         <EntryCard key={entry.id} entry={entry} now={now} />
@@ -65,15 +66,15 @@ export function HistoryScreen(): ReactElement {
   );
   const empty = (
     <EmptyState icon="bar-chart-2" title={t('vitals.noEntries')} hint={t('vitals.noEntriesHint')}>
-      <Button icon="plus" label={t('vitals.record')} onPress={() => router.push('/record')} />
+      <Button icon="plus" label={t('vitals.record')} onPress={() => router.navigate('/record')} />
     </EmptyState>
   );
 
   return (
     <Screen title={t('vitals.history')} action={<SettingsButton />} onRefresh={sync}>
       <Advice />
-      <AnsweredLink />
       {history.length > 0 ? entries : <Loaded query={{ data: cached, error, refetch: sync }}>{() => empty}</Loaded>}
+      {history.length === 0 && <AnsweredLink />}
       {shown < history.length ? (
         <Button kind="secondary" label={t('common.showMore')} onPress={() => setShown(shown + 2 * ENTRIES_PER_STEP)} />
       ) : (
