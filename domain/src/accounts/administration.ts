@@ -4,9 +4,21 @@ import { isRegion } from '../patients/regions';
 import { date, id, instant, pageQuery, problem, requiredText, text } from '../wire';
 import { ROLES, STAFF_ROLES } from './roles';
 
-export const userId = requiredText(64);
+/** Line breaks and invisible marks come with pasted text. Nobody can type them back, and some reverse a whole line. */
+function printable(field: z.ZodString): z.ZodString {
+  return field.refine(
+    (value) => !/[\p{Cc}\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/u.test(value),
+    problem('invisible_character', 'Contains an invisible character'),
+  );
+}
 
-export const staffBody = z.object({ user_id: userId, display_name: requiredText(120), role: z.enum(STAFF_ROLES) });
+const userId = printable(requiredText(64));
+
+export const staffBody = z.object({
+  user_id: userId,
+  display_name: printable(requiredText(120)),
+  role: z.enum(STAFF_ROLES),
+});
 export type StaffBody = z.infer<typeof staffBody>;
 
 // A date field takes a year typed as "26" for the year 26.
@@ -22,7 +34,7 @@ export const enrolmentBody = z.object({
   diagnosing_specialist_id: id,
   assistant_id: id,
   discharge_date: recentDate,
-  display_name: text(120).nullish(),
+  display_name: printable(text(120)).nullish(),
   phone: text(40).nullish(),
 });
 export type EnrolmentBody = z.infer<typeof enrolmentBody>;

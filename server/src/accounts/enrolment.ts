@@ -5,7 +5,7 @@ import { standingOf } from '@telehf/domain/alerts/ranking';
 import { searchText } from '@telehf/domain/patients/search';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
 
-import { dateAt } from '../calendar';
+import { addDays, dateAt } from '../calendar';
 import type { Tx } from '../db/store';
 import { invalid } from '../http/errors';
 import { indexForSearch } from '../patients/search';
@@ -18,8 +18,13 @@ export async function enrolPatient(
   { passwordHash, now, timeZone }: { passwordHash: string; now: number; timeZone: string },
 ): Promise<Omit<EnrolmentReply, 'one_time_password'>> {
   const { code, diagnosis_date, diagnosing_specialist_id, assistant_id } = enrolment;
-  if (diagnosis_date > dateAt(now, timeZone)) {
+  const today = dateAt(now, timeZone);
+  if (diagnosis_date > today) {
     throw invalid('diagnosis_in_future', 'diagnosis_date: Must not be in the future', 'diagnosis_date');
+  }
+  // A patient may be enrolled while still in hospital.
+  if (enrolment.discharge_date > addDays(today, 365)) {
+    throw invalid('implausible_year', 'discharge_date: Must not be over a year ahead', 'discharge_date');
   }
   await requireActiveStaff(tx, diagnosing_specialist_id, 'specialist', 'diagnosing_specialist_id');
   await requireActiveStaff(tx, assistant_id, 'assistant', 'assistant_id');
