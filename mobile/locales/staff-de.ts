@@ -98,7 +98,6 @@ export const staffInGerman = {
     triggered: '{{count}}-mal ausgelöst',
     triggers: 'Auslöser dieses Alarms',
     others: 'Weitere Alarme dieser Person',
-    also: 'Weiterer Alarm: {{status}}',
     scoredAnswers: '{{title}}: Antworten mit Punkten',
     answersElsewhere: 'Die Antworten stehen in der Akte unter „Fragebögen“.',
     history: 'Verlauf dieses Alarms',
@@ -127,6 +126,7 @@ export const staffInGerman = {
   patient: {
     title: 'Patient/in',
     open: 'Akte öffnen',
+    waitingAlerts: 'Wartende Alarme',
     sections: 'Bereiche',
     tabs: {
       vitals: 'Werte',

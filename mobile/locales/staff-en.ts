@@ -98,7 +98,6 @@ export const staffInEnglish = {
     triggered: 'triggered {{count}} times',
     triggers: 'Triggers of this alert',
     others: 'The patient’s other alerts',
-    also: 'Other alert: {{status}}',
     scoredAnswers: '{{title}}: answers that scored',
     answersElsewhere: 'The answers are in the patient’s Questionnaires tab.',
     history: 'History of this alert',
@@ -127,6 +126,7 @@ export const staffInEnglish = {
   patient: {
     title: 'Patient',
     open: 'Open patient',
+    waitingAlerts: 'Waiting alerts',
     sections: 'Sections',
     tabs: {
       vitals: 'Vitals',
@@ -168,7 +168,7 @@ export const staffInEnglish = {
       pulse_max: 'Pulse maximum',
       spo2_min: 'SpO₂ minimum',
     },
-    hint: 'A change applies to readings from now on. A gain alerts from its limit; the other values alert beyond theirs.',
+    hint: 'A change applies to readings from now on. A weight gain alerts when it reaches its limit, any other value when it passes it.',
     saved: 'Thresholds saved',
     changes: 'Changes',
     change: '{{field}}: from {{from}} to {{to}}',

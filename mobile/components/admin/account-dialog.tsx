@@ -87,7 +87,7 @@ export function AccountDialog({ account, onClose }: AccountDialogProps): ReactEl
   function show(title: string, onDismiss: () => void, content: ReactNode): ReactElement {
     return (
       <Dialog title={title} onClose={onDismiss}>
-        <View ref={body} tabIndex={-1} role="group" aria-label={title} className="gap-3 rounded-[12px]">
+        <View ref={body} tabIndex={-1} role="group" aria-label={title} className="gap-3">
           {content}
         </View>
       </Dialog>

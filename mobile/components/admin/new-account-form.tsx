@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, NotSavedYet } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import type { Outcome } from '@/lib/api/client';
 import { showFailure } from '@/lib/forms';
@@ -55,7 +55,7 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
   const hasErrors = isSubmitted && Object.keys(errors).length > 0;
   const footer = (
     <>
-      <ErrorNotice text={errors.root?.message ?? (hasErrors ? t('vitals.checkFields') : undefined)} />
+      {hasErrors && <NotSavedYet />}
       <Button icon="check" label={action} isBusy={isSubmitting} onPress={submit} />
     </>
   );
@@ -63,6 +63,7 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
   return (
     <Screen title={title} back="/admin/accounts" column="narrow" needsConnection footer={footer}>
       {children}
+      <ErrorNotice text={errors.root?.message} />
       {question}
       {access && (
         <Dialog title={t('admin.access.title')} onClose={() => undefined}>

@@ -107,7 +107,7 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
         control={form.control}
         name="comment"
         label={t('staff.review.comment')}
-        placeholder={t('staff.review.commentHint')}
+        placeholder={isDesk ? t('staff.review.commentHint') : undefined}
         isLabelHidden={isDesk}
         autoComplete="off"
         autoFocus={isDesk}

@@ -1,4 +1,4 @@
-import type { AlertDetail, AlertStep, AlertSummary } from '@telehf/domain/alerts/schemas';
+import type { AlertDetail, AlertStep } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +10,10 @@ import { ValueGrid } from '@/components/vitals/value-grid';
 import { formatDate, formatDayAndTime } from '@/lib/format';
 import { MEASURE_OF } from '@/lib/staff/alert-texts';
 
-import { AlertLink } from './alert-link';
+import { AlertLinks } from './alert-link';
 import { AllTriggers, LatestTrigger } from './alert-triggers';
 import { Figures, PatientTrends } from './patient-trends';
 import { ScoredAnswers } from './scored-answers';
-import { shownStatus } from './status-pills';
 
 function Step({ step, now }: { step: AlertStep; now: number }): ReactElement {
   const { t } = useTranslation();
@@ -32,23 +31,6 @@ function Step({ step, now }: { step: AlertStep; now: number }): ReactElement {
           {t('staff.review.pausedUntil', { date: formatDate(step.paused_until) })}
         </DetailLine>
       ) : null}
-    </View>
-  );
-}
-
-function OtherAlerts({ alerts, onOpen }: { alerts: AlertSummary[]; onOpen(alertId: string): void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View role="group" aria-label={t('staff.review.others')} className="flex-row flex-wrap gap-2">
-      {alerts.map((alert) => (
-        <AlertLink
-          key={alert.id}
-          alert={alert}
-          detail={t('staff.review.also', { status: t(`staff.status.${shownStatus(alert)}`) })}
-          className="max-w-full grow"
-          onOpen={onOpen}
-        />
-      ))}
     </View>
   );
 }
@@ -71,7 +53,7 @@ export function AlertEvidence({ alert, patient, now, onOpen, children }: AlertEv
     <View className="flex-row flex-wrap items-start gap-3">
       <View className="shrink grow-[3] basis-[560px] gap-2">
         <LatestTrigger alert={alert} now={now} />
-        {others.length > 0 && <OtherAlerts alerts={others} onOpen={onOpen} />}
+        <AlertLinks label={t('staff.review.others')} alerts={others} {...{ now, onOpen }} />
         {alert.kind === 'questionnaire' && <ScoredAnswers alert={alert} />}
         <Figures patient={patient} />
         <PatientTrends

@@ -1,12 +1,13 @@
 import type { AlertSummary } from '@telehf/domain/alerts/schemas';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { TONES } from '@/constants/tones';
-import { reasonText } from '@/lib/staff/alert-texts';
+import { reasonText, waitingText } from '@/lib/staff/alert-texts';
 
 import { LOOKS, shownStatus } from './status-pills';
 
@@ -37,5 +38,31 @@ export function AlertLink({ alert, detail, className = '', onOpen }: AlertLinkPr
         </Text>
       </View>
     </Touchable>
+  );
+}
+
+interface AlertLinksProps {
+  label: string;
+  alerts: readonly AlertSummary[];
+  now: number;
+  onOpen(alertId: string): void;
+}
+
+/** One patient's waiting alerts, side by side. */
+export function AlertLinks({ label, alerts, now, onOpen }: AlertLinksProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (alerts.length === 0) return null;
+  return (
+    <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+      {alerts.map((alert) => (
+        <AlertLink
+          key={alert.id}
+          alert={alert}
+          detail={`${t(`staff.status.${shownStatus(alert)}`)} · ${waitingText(alert.created_at, now)}`}
+          className="max-w-full grow"
+          onOpen={onOpen}
+        />
+      ))}
+    </View>
   );
 }

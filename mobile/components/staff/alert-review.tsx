@@ -13,6 +13,7 @@ import { Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { goBack } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
+import { openAlertScreen } from '@/lib/staff/open-alert';
 import { useAlertQuery } from '@/store/endpoints/alerts';
 import { usePatientQuery } from '@/store/endpoints/patients';
 import { useAccount, useNow } from '@/store/hooks';
@@ -42,7 +43,7 @@ function PatientHeading({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-      <View className="shrink">
+      <View className="shrink grow basis-[240px]">
         <Text variant="heading">{patientTitle(patient)}</Text>
         {patient.phone ? (
           <Text variant="small" colour="muted" selectable>
@@ -83,7 +84,7 @@ export function ReviewPane({ alertId, onOpen, onClose, onHandled }: ReviewPanePr
   ];
   return (
     <View role="region" aria-label={name.filter(Boolean).join(', ')} className="flex-1">
-      <View className="flex-row items-center justify-end py-1 pl-4 pr-2">
+      <View className="flex-row items-center justify-end pb-1 pt-2 pl-4 pr-2">
         {data && <PatientHeading patient={data.patient} />}
         <IconButton icon="x" label={t('staff.review.close')} onPress={onClose} />
       </View>
@@ -118,7 +119,7 @@ export function AlertScreen(): ReactElement {
             <View className="flex-row">
               <PatientHeading patient={loaded.patient} />
             </View>
-            <AlertEvidence {...loaded} now={now} onOpen={(other) => router.push(`/staff/alert/${other}`)}>
+            <AlertEvidence {...loaded} now={now} onOpen={openAlertScreen}>
               {acts && loaded.alert.status !== 'closed' && (
                 <Card>
                   <AlertActions key={id} {...loaded} onHandled={() => goBack('/staff/patients')} />

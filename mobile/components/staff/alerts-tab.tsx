@@ -1,9 +1,9 @@
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/states';
+import { openAlertScreen } from '@/lib/staff/open-alert';
 import { useAlertsOfInfiniteQuery } from '@/store/endpoints/alerts';
 import { useNow } from '@/store/hooks';
 
@@ -23,7 +23,7 @@ export function AlertsTab({ patient }: { patient: PatientDetail }): ReactElement
     >
       {(alerts) =>
         [...patient.alerts, ...alerts.filter((alert) => !waiting.has(alert.id))].map((alert) => (
-          <AlertCard key={alert.id} alert={alert} now={now} onOpen={(id) => router.push(`/staff/alert/${id}`)} />
+          <AlertCard key={alert.id} alert={alert} now={now} onOpen={openAlertScreen} />
         ))
       }
     </Paged>

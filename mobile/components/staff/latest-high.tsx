@@ -26,7 +26,7 @@ export function LatestHigh({ alerts, error, now, onOpen }: LatestHighProps): Rea
         {title}
       </Text>
       {alerts?.length ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2">
+        <ScrollView horizontal contentContainerClassName="gap-2">
           {alerts.map((alert) => (
             <AlertLink
               key={alert.id}

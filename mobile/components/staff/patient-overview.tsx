@@ -39,7 +39,7 @@ export function PatientOverview({ patientId, children }: { patientId: string; ch
       {query.data && !isGone && (
         <>
           <Figures patient={query.data} />
-          <PatientTrends patient={query.data} now={now} />
+          <PatientTrends patient={query.data} now={now} isChartFirst />
         </>
       )}
     </View>

@@ -2,10 +2,12 @@ import type { PatientSummary } from '@telehf/domain/patients/schemas';
 import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { DetailLine, PressableCard } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-scale';
 import { formatDay, formatDayAndTime } from '@/lib/format';
 import { patientTitle, reasonText, valuesText, waitingText } from '@/lib/staff/alert-texts';
 import { measureText } from '@/lib/vitals/measures';
@@ -26,9 +28,15 @@ interface PatientRowProps {
   onOpen(patient: PatientSummary): void;
 }
 
+/** Each load brings new objects, and drawing a page of rows again takes far longer than comparing them. */
+function isSameRow({ patient: before, ...a }: PatientRowProps, { patient: after, ...b }: PatientRowProps): boolean {
+  return shallowEqual(a, b) && JSON.stringify(before) === JSON.stringify(after);
+}
+
 export const PatientRow = memo(function PatientRow(props: PatientRowProps): ReactElement {
   const { patient, now, isSelected, selectedRow, hasMoved, showsVisit, isDense, onOpen } = props;
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const { last_entry: entry, next_visit_at: visitAt } = patient;
   const [alert, ...others] = patient.alerts;
   const line = { numberOfLines: isDense ? 1 : undefined };
@@ -47,7 +55,7 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
       className="!py-3"
       onPress={() => onOpen(patient)}
     >
-      <View className={`min-h-7 flex-row items-center justify-between gap-x-3 ${isDense ? '' : 'flex-wrap'}`}>
+      <View className={`min-h-7 flex-row items-center justify-between gap-x-3 ${isCramped ? 'flex-wrap' : ''}`}>
         <Text variant="strong" colour={isSelected ? 'link' : 'ink'} {...line}>
           {patientTitle(patient)}
         </Text>
@@ -74,7 +82,7 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
               })
             : t('staff.list.noVitals')}
         </Text>
-        <Sparkline weights={patient.recent_weights} now={now} />
+        {!isCramped && <Sparkline weights={patient.recent_weights} now={now} />}
       </View>
       {/* Never cut short: half a number misleads. */}
       <Text variant="small">{entry ? valuesText(entry, { withWellbeing: false }) : '\u00A0'}</Text>
@@ -85,4 +93,4 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
       )}
     </PressableCard>
   );
-});
+}, isSameRow);

@@ -15,13 +15,15 @@ import { VisitsTab } from '@/components/visits/staff-tab';
 import { isFailure } from '@/lib/api/client';
 import { formatDate } from '@/lib/format';
 import { patientTitle } from '@/lib/staff/alert-texts';
+import { openAlertScreen } from '@/lib/staff/open-alert';
 import { usePatientQuery } from '@/store/endpoints/patients';
-import { useAccount } from '@/store/hooks';
+import { useAccount, useNow } from '@/store/hooks';
 import { KEPT_FRESH, reloadPatients } from '@/store/live-patients';
 
+import { AlertLinks } from './alert-link';
 import { AlertsTab } from './alerts-tab';
 import { AssignDialog } from './assign-dialog';
-import { AlertPill, ParticipationPill } from './status-pills';
+import { ParticipationPill } from './status-pills';
 import { VitalsTab } from './vitals-tab';
 
 const TABS = ['vitals', 'questionnaires', 'alerts', 'visits', 'reminders'] as const;
@@ -38,7 +40,6 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const { role, programme } = useAccount();
   const [isAssigning, setAssigning] = useState(false);
-  const [alert] = patient.alerts;
   const diagnosis = { date: formatDate(patient.diagnosis_date), name: patient.diagnosing_specialist.display_name };
   return (
     <Card>
@@ -47,7 +48,6 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
           {t('staff.patient.assistantIs', { name: patient.assistant.display_name })}
         </DetailLine>
         <ParticipationPill status={patient.status} />
-        {alert && <AlertPill alert={alert} />}
       </View>
       <View className="flex-row flex-wrap gap-x-5 gap-y-2">
         <DetailLine icon="map-pin">{programme.regions[patient.region]}</DetailLine>
@@ -80,6 +80,7 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
 
 export function PatientScreen(): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const address = useLocalSearchParams<{ id: string; tab?: string }>();
   const tab = TABS.find((name) => name === address.tab) ?? 'vitals';
   const { currentData, error, refetch } = usePatientQuery(address.id, KEPT_FRESH);
@@ -95,6 +96,12 @@ export function PatientScreen(): ReactElement {
         {(patient) => (
           <>
             <Facts patient={patient} />
+            <AlertLinks
+              label={t('staff.patient.waitingAlerts')}
+              alerts={patient.alerts}
+              now={now}
+              onOpen={openAlertScreen}
+            />
             <View role="tablist" aria-label={t('staff.patient.sections')} className="flex-row flex-wrap gap-2">
               {TABS.map((name) => (
                 <Chip

@@ -2,7 +2,7 @@ import type { Alert } from '@telehf/domain/alerts/schemas';
 import type { Dashboard, PatientSummary } from '@telehf/domain/patients/schemas';
 import { MINUTE } from '@telehf/domain/time';
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { Screen, SettingsButton, useIsDesk } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { HOME } from '@/lib/navigation';
 import { nextAlert } from '@/lib/staff/next-alert';
+import { openAlertScreen } from '@/lib/staff/open-alert';
 import { type PatientList, usePatientList } from '@/lib/staff/use-patient-list';
 import { useDashboardQuery } from '@/store/endpoints/patients';
 import { useAccount, useAppSelector, useNow } from '@/store/hooks';
@@ -61,30 +62,36 @@ export function PatientsScreen(): ReactElement {
   const monitors = role !== 'assistant';
   const hasPane = isDesk && monitors;
   const list = usePatientList();
+  const { select } = list;
   const { region, assistant_id } = list.filters;
   const { currentData: dashboard, error } = useDashboardQuery({ region, assistant_id }, KEPT_FRESH);
   const isConnected = useAppSelector(({ connection }) => connection.isLive && connection.isOnline);
   const isLive = isConnected && !error && !list.query.error;
   const [actions, setActions] = useState(0);
-  const [pane, selectedRow] = [useRef<View>(null), useRef<View>(null)];
+  const pane = useRef<View>(null);
+  const selectedRow = useRef<View>(null);
   const selected = useRef(list.selectedAlertId);
   useEffect(() => void (selected.current = list.selectedAlertId));
 
-  function openAlert(id: string): void {
-    if (!hasPane) return router.push(`/staff/alert/${id}`);
-    list.select(id);
-    // A specialist's focus goes to the comment.
-    if (role === 'admin') pane.current?.focus();
-  }
+  const openAlert = useCallback(
+    (id: string) => {
+      if (!hasPane) return openAlertScreen(id);
+      select(id);
+      // A specialist's focus goes to the comment.
+      if (role === 'admin') pane.current?.focus();
+    },
+    [hasPane, role, select],
+  );
+
+  const openRow = useCallback(
+    ({ id, alerts: [alert] }: PatientSummary) =>
+      monitors && alert ? openAlert(alert.id) : router.push(`/staff/patient/${id}`),
+    [monitors, openAlert],
+  );
 
   function closeReview(): void {
     (selectedRow.current ?? pane.current)?.focus();
-    list.select(undefined);
-  }
-
-  function openRow({ id, alerts: [alert] }: PatientSummary): void {
-    if (monitors && alert) openAlert(alert.id);
-    else router.push(`/staff/patient/${id}`);
+    select(undefined);
   }
 
   async function openNext(alert: Alert): Promise<void> {
@@ -94,7 +101,7 @@ export function PatientsScreen(): ReactElement {
     // The user may have chosen another in the meantime.
     if (selected.current !== alert.id) return;
     const next = nextAlert(data?.items ?? [], { alert, listed });
-    list.select(next);
+    select(next);
     if (!next) pane.current?.focus();
   }
 
@@ -126,7 +133,7 @@ export function PatientsScreen(): ReactElement {
           <RankedList {...{ list, now, actions, selectedRow }} header={!isDesk && header} onOpen={openRow} />
         </View>
         {hasPane && (
-          <View ref={pane} tabIndex={-1} className="flex-1 web:!-outline-offset-4">
+          <View ref={pane} tabIndex={-1} className="flex-1">
             {list.selectedAlertId ? (
               <ReviewPane
                 key={list.selectedAlertId}

@@ -118,7 +118,7 @@ export function RankedList({ list, now, actions, header, selectedRow, onOpen }: 
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
       >
         {header}
-        <View ref={top} tabIndex={-1} role="region" aria-label={t('staff.list.title')} className="gap-3 rounded-[16px]">
+        <View ref={top} tabIndex={-1} role="region" aria-label={t('staff.list.title')} className="gap-3">
           <Loaded query={list.query}>
             {() =>
               rows.length === 0 ? (

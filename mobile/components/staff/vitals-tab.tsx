@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { ValueGrid } from '@/components/vitals/value-grid';
 import { formatDayAndTime } from '@/lib/format';
-import { valuesText } from '@/lib/staff/alert-texts';
+import { MEASURE_OF, valuesText } from '@/lib/staff/alert-texts';
 import { useEntriesInfiniteQuery } from '@/store/endpoints/patients';
 import { useNow } from '@/store/hooks';
 import { KEPT_FRESH } from '@/store/live-patients';
@@ -82,6 +82,7 @@ export function VitalsTab({ patient }: { patient: PatientDetail }): ReactElement
           <PatientTrends
             patient={patient}
             now={now}
+            firstMeasure={patient.alerts[0] && MEASURE_OF[patient.alerts[0].kind]}
             triggers={patient.alerts.flatMap((alert) => alert.trigger ?? [])}
           />
           <Text variant="heading">{t('vitals.entries')}</Text>

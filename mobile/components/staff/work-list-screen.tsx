@@ -2,6 +2,7 @@ import { commentBody, type Task } from '@telehf/domain/alerts/schemas';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Actions, Card, CardHeader, DetailLine } from '@/components/ui/card';
@@ -116,7 +117,11 @@ export function WorkListScreen(): ReactElement {
           items.length === 0 ? (
             <EmptyState icon="check-square" title={t('staff.tasks.empty')} hint={t('staff.tasks.emptyHint')} />
           ) : (
-            items.map((task) => <TaskCard key={task.id} task={task} now={now} onComplete={() => setCompleting(task)} />)
+            items.map((task) => (
+              <View key={task.id} role="group" aria-label={patientTitle(task.patient)}>
+                <TaskCard task={task} now={now} onComplete={() => setCompleting(task)} />
+              </View>
+            ))
           )
         }
       </Loaded>

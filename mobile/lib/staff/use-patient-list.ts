@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { type PatientsQuery, patientsQuery, type PatientSummary } from '@telehf/domain/patients/schemas';
 import type { Page } from '@telehf/domain/wire';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { usePatientsQuery } from '@/store/endpoints/patients';
 import { KEPT_FRESH } from '@/store/live-patients';
@@ -55,6 +55,7 @@ export function usePatientList(): PatientList {
 
   const request = { ...filters, cursor, q: q.trim() || undefined, limit: PAGE_SIZE };
   const { currentData, error, refetch, fulfilledTimeStamp } = usePatientsQuery(request, KEPT_FRESH);
+  const select = useCallback((alert: string | undefined) => setParams({ alert }), [setParams]);
   const filter = (change: Filters): void => setParams({ ...change, cursor: undefined });
 
   return {
@@ -81,6 +82,6 @@ export function usePatientList(): PatientList {
     },
     turnBack: () => setParams({ cursor: cursor && pageBefore[cursor] }),
     knowsPageBefore: cursor !== undefined && cursor in pageBefore,
-    select: (alert) => setParams({ alert }),
+    select,
   };
 }

@@ -45,7 +45,9 @@ export const {
   endpoints: (build) => ({
     staff: build.query<StaffMember[], StaffMember['role']>({
       query: (role) => ({ url: '/staff', params: { role, limit: MAX_PAGE_SIZE } }),
-      transformResponse: (page: Page<StaffMember>) => page.items,
+      // SQLite puts Ö after Z.
+      transformResponse: ({ items }: Page<StaffMember>) =>
+        items.sort((a, b) => a.display_name.localeCompare(b.display_name)),
       providesTags: ['Accounts'],
     }),
     patients: build.query<Page<PatientSummary>, PatientsQuery>({
