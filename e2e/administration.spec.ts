@@ -1,6 +1,6 @@
 import { TEST_PASSWORD } from '../server/src/testing/programme';
 import { DESK, expect, signIn, test } from './support/fixtures';
-import { button, checkScreen, doubleTextSize, shown } from './support/screens';
+import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
 
 const ONE_TIME_PASSWORD = /^\w{4}(-\w{4}){3}$/;
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -134,7 +134,7 @@ test('an account is found, reset and deactivated, and a refusal says why', async
   await checkScreen(page, 'account-refused');
   await button(page, 'Close').click();
 
-  await page.getByLabel(/^Search by name/).fill('MÜLLER');
+  await page.getByLabel(/^Search by name/).fill('MUELLER');
   await expect(button(page, /^Test Patient/)).toHaveCount(0);
   await button(page, /^Test Müller/).click();
   await button(page, 'Reset password').click();
@@ -155,14 +155,17 @@ test('the administration holds in German at 360 px and double text size', async 
   const page = await openAs(programme.admin, { locale: 'de-DE', viewport: { width: 360, height: 720 } });
   await doubleTextSize(page);
   await checkScreen(page, 'accounts-large');
+  await checkFit(page, 'accounts-large');
   await button(page, /^HF-001/).click();
   await checkScreen(page, 'account-large');
+  await checkFit(page, 'account-large');
   await button(page, 'Schließen').click();
   await checkScreen(page, 'accounts-large-rows');
   await button(page, 'Patient/in einschreiben').click();
   await button(page, 'Einschreiben').click();
   await expect(shown(page, 'Bitte auswählen.')).toHaveCount(3);
   await checkScreen(page, 'enrol-large');
+  await checkFit(page, 'enrol-large');
 });
 
 test('the patient list and a patient’s record are a step away, with a way back', async ({ openAs, programme }) => {

@@ -1,9 +1,11 @@
 import { DAY } from '@telehf/domain/time';
 
 import { monitoring } from '../server/src/testing/monitoring';
+import { duesFor, responseTo } from '../server/src/testing/questionnaires';
+import { scheduleVisit } from '../server/src/testing/visits';
 import { addWithHistory, comment, review, rows } from './support/alerts';
 import { DESK, expect, test } from './support/fixtures';
-import { button, checkScreen, doubleTextSize, shown } from './support/screens';
+import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
 import { recordVitals } from './support/vitals';
 
 const AT_DESK = { viewport: DESK };
@@ -49,6 +51,7 @@ test('a specialist clears the alerts with two keys each, the high ones first', a
   await expect(review(page)).toContainText('80.0 kg to 82.4 kg. Alerts from +2.0 kg');
   await expect(review(page)).toContainText('Triggered an alert');
   await expect(review(page)).toContainText(/Weight, 7 days\+1\.9\skgWeight, 28 days\+2\.2\skgWellbeingBad/);
+  await expect(review(page).getByRole('img', { name: /^Weight/ })).toBeInViewport({ ratio: 1 });
   await checkScreen(page, 'dashboard-review');
 
   for (const reason of [/^\+2\.4\skg/, /^SpO₂ 87/, /^Pulse 118/, /^Systolic 168/]) {
@@ -86,10 +89,11 @@ test('an empty comment and a changed alert get inline errors, and what was typed
   await record(patient, { spo2: 79 });
   await expect(review(page)).toContainText('This alert has changed since you opened it.');
   await button(page, 'Acknowledge').click();
-  await expect(review(page)).toContainText(/SpO₂ 79.*Nothing was saved/);
+  await expect(review(page)).toContainText(/SpO₂ 79.*Nothing was saved/s);
   await checkScreen(page, 'dashboard-changed');
 
   await button(page, 'I have looked').click();
+  await expect(comment(page)).toBeFocused();
   await act((await alertsOf(patient))[0], 'close', { comment: 'Admitted' });
   await expect(review(page)).toContainText('Closed by Test specialist');
   await expect(comment(page)).toHaveValue('Borderline, will watch');
@@ -138,6 +142,10 @@ test('the list is paged, searched and filtered', async ({ openAs, programme }) =
   const page = await openAs(programme.specialist, AT_DESK);
   await button(page, 'Next page').click();
   await expect(rows(page)).toHaveText([/HF-124/, /HF-200/, /HF-201/]);
+  await expect(page.getByRole('region', { name: 'Patients' })).toBeFocused();
+  await button(page, 'Previous page').click();
+  await expect(rows(page)).toHaveCount(25);
+  await button(page, 'Next page').click();
 
   await page.getByLabel('Search by code or name').fill('MUELLER');
   await expect(rows(page)).toHaveText([/HF-200/]);
@@ -156,6 +164,25 @@ test('the list is paged, searched and filtered', async ({ openAs, programme }) =
   await checkScreen(page, 'dashboard-filtered');
   await button(page, 'Clear search and filters').click();
   await expect(rows(page)).toHaveCount(25);
+});
+
+test('a questionnaire alert shows the answers that scored, and an overdue note is counted', async ({
+  openAs,
+  programme,
+}) => {
+  const { store, clock } = programme;
+  const patient = await programme.addPatient({ code: 'HF-101', daysAgo: 2 });
+  const [due] = (await duesFor(patient)).items;
+  await patient.call('POST', '/responses', responseTo(due, { chest_pain_or_fainting: true, tiredness: 5 }));
+  await scheduleVisit(programme);
+  const abandoned = { status: 'live', starts_at: clock.now() - DAY } as const;
+  await store.write(({ db }) => db.updateTable('televisits').set(abandoned).execute());
+
+  const page = await openAs(programme.specialist, AT_DESK);
+  await button(page, 'Review the first alert').click();
+  await expect(review(page).getByRole('listitem')).toHaveText([/chest.*Yes/i, /tired/i]);
+  await expect(page.getByRole('tab', { name: /^Overdue notes\D*1/ })).toBeVisible();
+  await checkScreen(page, 'dashboard-questionnaire');
 });
 
 test('a missing-data alert can be paused, and an administrator only reads it', async ({ openAs, programme }) => {
@@ -194,10 +221,12 @@ test('an alert is handled on a small phone, in German with large text', async ({
   await doubleTextSize(page);
   await rows(page).first().scrollIntoViewIfNeeded();
   await checkScreen(page, 'dashboard-large');
+  await checkFit(page, 'dashboard-large');
 
   await rows(page).first().click();
   await expect(shown(page, /Von 80,0\skg auf 82,4\skg/)).toBeVisible();
   await checkScreen(page, 'review-large');
+  await checkFit(page, 'review-large');
   await comment(page).fill('Bitte heute anrufen');
   await button(page, 'Eskalieren').scrollIntoViewIfNeeded();
   await checkScreen(page, 'review-actions-large');

@@ -48,9 +48,10 @@ test('an assistant sees entries arrive, with their markers and every version', a
   await shown(page, /^Original.*128/).scrollIntoViewIfNeeded();
   await checkScreen(page, 'patient-markers');
 
+  await expect(page.getByRole('group', { name: 'Waiting alerts' })).toContainText(/Pulse 128.*Low/);
   await tab(page, 'Alerts').click();
   await page.reload();
-  await expect(button(page, /^Pulse 128/)).toContainText('Reading since edited');
+  await expect(button(page.getByRole('tabpanel'), /^Pulse 128/)).toContainText('Reading since edited');
   await checkScreen(page, 'patient-alerts');
 });
 

@@ -84,6 +84,22 @@ test('the server locks by itself an app that has gone quiet', async ({ openAs, p
   await expect(rows(page)).toHaveCount(1);
 });
 
+test('unsaved thresholds are there again after the lock, but not after leaving', async ({ openAs, programme }) => {
+  const page = await openAs(programme.specialist, { viewport: DESK });
+  const limit = page.getByLabel(/^Pulse maximum/);
+  await rows(page).first().click();
+  await button(page, 'Thresholds').click();
+  await limit.fill('125');
+  await programme.clock.advance(16 * MINUTE);
+  await unlock(page);
+  await expect(limit).toHaveValue('125');
+
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await rows(page).first().or(button(page, 'Thresholds')).click();
+  await expect(limit).toHaveValue('110');
+});
+
 test('a call is not idle, also after a reload, but its preview is', async ({ openApp, programme }) => {
   const { assistant, patient, clock } = programme;
   const slot = { patient_id: patient.patientId, starts_at: toInstant(clock.now()), duration_min: 60 };
