@@ -40,6 +40,7 @@ test('three taps, digits and Next lead from Today to a saved entry', async ({ op
 
   await page.waitForURL(/\/today$/);
   await expect(button(page, /Daily vitals/)).toHaveCount(0);
+  await expect(button(page, /^Vitals recorded/)).toBeVisible();
   await expect(shown(page, 'All sent')).toBeVisible();
   expect((await storedVitals(programme, patient))[0]).toMatchObject({
     weight_kg: 80.4,
@@ -63,6 +64,7 @@ test('check 7: an entry can be changed for 24 hours, and one of 25 hours ago can
 
   await button(page, /^Edit the entry/).click();
   await expect(page.getByLabel(/^Pulse/)).toHaveValue('62');
+  await checkScreen(page, 'edit-entry');
   await page.goto(`entries/${old.id}`);
   await expect(shown(page, 'An entry can be changed for 24 hours after it was measured.')).toBeVisible();
   await expect(button(page, 'Save')).toHaveCount(0);
@@ -106,11 +108,17 @@ test('a weight 5 kg from the last one is questioned once, and leaving typed valu
   await button(page, 'Record vitals').click();
   await fillVitals(page, { Weight: '75' });
   await button(page, 'Back').click();
+  await checkScreen(page, 'leave');
   await button(page, 'Keep editing').click();
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL(/\/record$/);
   await button(page, 'Save').click();
   await expect(shown(page, /You entered 75.0.kg. Your last weight was 80.0.kg/)).toBeVisible();
+  await checkScreen(page, 'weight-check');
   await button(page, 'Yes, save it').click();
   await expect.poll(() => storedVitals(programme, patient)).toMatchObject([{ weight_kg: 75 }, { weight_kg: 80 }]);
+  await expect(page).toHaveURL(/\/today$/);
 });
 
 test('three quick taps on Save make one entry, and a cleared SpO₂ is left out', async ({ openAs, programme }) => {
@@ -162,6 +170,10 @@ test('a reading at 00:30 in Berlin is listed and charted on that date', async ({
   await button(page, 'Record vitals').click();
   await fillVitals(page);
   await button(page, 'Set an earlier time').click();
+  await page.getByLabel('Date').fill(`${berlinDate.slice(0, 4) - 1}-01-15`);
+  await button(page, 'Save').click();
+  await expect(shown(page, /more than 90 days ago/)).toBeInViewport();
+  await checkScreen(page, 'record-earlier');
   await page.getByLabel('Date').fill(berlinDate);
   await page.getByLabel('Time').fill('00:30');
   await button(page, 'Save').click();

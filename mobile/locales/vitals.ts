@@ -60,6 +60,7 @@ export const vitals = defineTexts({
       out_of_range_get_help:
         'Only values from {{min}} to {{max}} can be saved. If this value is right, get medical help now.',
       time_incomplete: 'Please enter the date and the time of measurement.',
+      too_long_ago: 'This date is more than 90 days ago. Please check the month and the year.',
       in_future: 'The time of measurement cannot be in the future.',
       edit_window_closed: 'An entry can be changed for 24 hours after it was measured.',
     },
@@ -114,7 +115,7 @@ export const vitals = defineTexts({
     chart: {
       empty: 'Keine Werte in diesem Zeitraum.',
       limits: 'Vereinbarte Grenze: {{limits}}',
-      systolicLimits: 'Vereinbarter Bereich, systolisch: {{limits}}',
+      systolicLimits: 'Vereinbart, systolisch: {{limits}}',
       weightLimit: 'Vereinbarte Grenze: {{gain}} Zunahme in 3 Tagen',
       feelings: '1 ist sehr schlecht, 5 sehr gut',
       triggered: 'Hat einen Alarm ausgelöst',
@@ -126,6 +127,7 @@ export const vitals = defineTexts({
       out_of_range_get_help:
         'Nur Werte von {{min}} bis {{max}} können gespeichert werden. Wenn dieser Wert stimmt, holen Sie sofort ärztliche Hilfe.',
       time_incomplete: 'Bitte Datum und Uhrzeit der Messung angeben.',
+      too_long_ago: 'Dieses Datum liegt über 90 Tage zurück. Bitte prüfen Sie Monat und Jahr.',
       in_future: 'Die Messzeit darf nicht in der Zukunft liegen.',
       edit_window_closed: 'Ein Eintrag lässt sich bis 24 Stunden nach der Messung ändern.',
     },

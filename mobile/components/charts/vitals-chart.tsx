@@ -87,19 +87,33 @@ export function VitalsChart({
         onTouch={setTouchedAt}
       />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        {measure === 'pressure' && <DetailLine icon="disc" colour="primary">{t('vitals.series.systolic')}</DetailLine>}
-        {measure === 'pressure' && <DetailLine icon="circle" colour="link">{t('vitals.series.diastolic')}</DetailLine>}
+        {measure === 'pressure' && (
+          <DetailLine icon="disc" colour="primary">
+            {t('vitals.series.systolic')}
+          </DetailLine>
+        )}
+        {measure === 'pressure' && (
+          <DetailLine icon="circle" colour="link">
+            {t('vitals.series.diastolic')}
+          </DetailLine>
+        )}
         {limits.length > 0 && (
-          <DetailLine icon="minus" colour="danger">{t(measure === 'pressure' ? 'vitals.chart.systolicLimits' : 'vitals.chart.limits', {
+          <DetailLine icon="minus" colour="danger">
+            {t(measure === 'pressure' ? 'vitals.chart.systolicLimits' : 'vitals.chart.limits', {
               limits: limits.join('–'),
-            })}</DetailLine>
+            })}
+          </DetailLine>
         )}
         {measure === 'weight' && (
-          <DetailLine icon="trending-up" colour="danger">{t('vitals.chart.weightLimit', { gain: formatWeight(thresholds.weight_gain_3d_kg) })}</DetailLine>
+          <DetailLine icon="trending-up" colour="danger">
+            {t('vitals.chart.weightLimit', { gain: formatWeight(thresholds.weight_gain_3d_kg) })}
+          </DetailLine>
         )}
         {measure === 'wellbeing' && <DetailLine icon="smile">{t('vitals.chart.feelings')}</DetailLine>}
         {shown.some((entry) => markedIds.includes(entry.id)) && (
-          <DetailLine icon="circle" colour="danger">{t('vitals.chart.triggered')}</DetailLine>
+          <DetailLine icon="circle" colour="danger">
+            {t('vitals.chart.triggered')}
+          </DetailLine>
         )}
       </View>
     </View>

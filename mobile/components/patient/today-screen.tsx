@@ -35,7 +35,10 @@ export function TodayScreen(): ReactElement {
   const now = useNow();
   const dues = useSource(todaySource);
   const [latest] = useAppSelector(selectHistory);
-  const recorded = latest?.delivery !== 'refused' && latest && toLocalDate(latest.measuredAt) === toLocalDate(now) ? latest : undefined;
+  const recorded =
+    latest?.delivery !== 'refused' && latest && toLocalDate(latest.measuredAt) === toLocalDate(now)
+      ? latest
+      : undefined;
   const cards = [
     ...useVisitCards(now),
     ...useVitalsCards(now),
@@ -52,13 +55,27 @@ export function TodayScreen(): ReactElement {
       subtitle={formatLongDate(now)}
       action={<SettingsButton />}
       onRefresh={sync}
-      footer={<Button kind={recorded ? 'secondary' : 'primary'} icon="plus" label={t('vitals.record')} onPress={() => router.navigate('/record')} />}
+      footer={
+        <Button
+          kind={recorded ? 'secondary' : 'primary'}
+          icon="plus"
+          label={t('vitals.record')}
+          onPress={() => router.navigate('/record')}
+        />
+      }
     >
       <Advice />
       <SessionNotice />
       <SyncChip />
       {!isCramped && banner}
-      {recorded && <DueCard href="/history" icon="check" title={t('today.recorded')} subtitle={t('today.recordedAt', { time: formatTime(recorded.measuredAt) })} />}
+      {recorded && (
+        <DueCard
+          href="/history"
+          icon="check"
+          title={t('today.recorded')}
+          subtitle={t('today.recordedAt', { time: formatTime(recorded.measuredAt) })}
+        />
+      )}
       <Text variant="heading">{t('today.due')}</Text>
       {cards.length > 0 ? (
         cards

@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Confirm } from '@/components/ui/dialog';
 
+interface DeleteReminderProps {
+  title: string;
+  className: string;
+  onDelete(): void;
+}
+
 /** A button that asks first. */
-export function DeleteReminder({ title, onDelete }: { title: string; onDelete(): void }): ReactElement {
+export function DeleteReminder({ title, className, onDelete }: DeleteReminderProps): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
 
@@ -18,7 +24,7 @@ export function DeleteReminder({ title, onDelete }: { title: string; onDelete():
     <>
       <Button
         kind="danger"
-        className="grow"
+        className={className}
         icon="trash-2"
         label={t('common.delete')}
         aria-label={`${t('common.delete')}: ${title}`}

@@ -2,7 +2,7 @@ import { HOUR } from '@telehf/domain/time';
 import { type Href, router, usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
+import { AppState, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
@@ -51,7 +51,8 @@ export function NotificationPlanner(): ReactElement | null {
   const [first] = due;
   if (!first || isInCall) return null;
   return (
-    <View className="bg-surface p-2">
+    // Bounded, so that several reminders in large text leave the screen below usable.
+    <ScrollView className="max-h-[50%] shrink-0 grow-0 bg-surface" contentContainerClassName="p-2">
       <View className="w-full max-w-[720px] self-center">
         <Notice
           tone="warning"
@@ -70,6 +71,6 @@ export function NotificationPlanner(): ReactElement | null {
           </Actions>
         </Notice>
       </View>
-    </View>
+    </ScrollView>
   );
 }

@@ -64,10 +64,13 @@ function ReminderForm({ title, edited }: { title: string; edited?: ListedReminde
       <ErrorNotice text={errors.root?.message} />
       {question}
       {isCautioning && (
-        <Dialog title={t('reminders.saved')} onClose={acceptCaution}>
+        <Dialog
+          title={t('reminders.saved')}
+          onClose={acceptCaution}
+          footer={<Button className="grow" label={t('reminders.understood')} onPress={acceptCaution} />}
+        >
           <Text variant="strong">{t('today.banner')}</Text>
-          <Text className="mb-2">{t('reminders.caution')}</Text>
-          <Button label={t('reminders.understood')} onPress={acceptCaution} />
+          <Text>{t('reminders.caution')}</Text>
         </Dialog>
       )}
     </Screen>

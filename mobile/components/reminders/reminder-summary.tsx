@@ -43,7 +43,7 @@ export function ReminderSummary({ reminder, today, children }: SummaryProps): Re
         subtitle={t(`reminders.kinds.${kind}`)}
         status={hasEnded(reminder, today) && <Pill tone="neutral" icon="minus-circle" label={t('reminders.ended')} />}
       />
-      <View className="gap-1">
+      <View className="flex-row flex-wrap gap-x-5 gap-y-1">
         <DetailLine icon="clock">{times.join(', ')}</DetailLine>
         <DetailLine icon="calendar">{period.filter(Boolean).join(' · ')}</DetailLine>
         {children}

@@ -70,7 +70,7 @@ function ReminderCard({
             aria-label={`${t('common.edit')}: ${reminder.title}`}
             onPress={() => router.push(`/reminder/${reminder.id}`)}
           />
-          <DeleteReminder title={reminder.title} onDelete={() => attempt(deleteReminder(reminder))} />
+          <DeleteReminder className="grow" title={reminder.title} onDelete={() => attempt(deleteReminder(reminder))} />
         </Actions>
       )}
       <ErrorNotice text={hasFailed ? errorText({ error: 'not_saved' }) : undefined} />

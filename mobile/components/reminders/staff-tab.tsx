@@ -37,13 +37,17 @@ function AddDialog({ patientId, onClose }: { patientId: string; onClose(): void 
     onClose();
   });
 
+  const footer = (
+    <>
+      <Button kind="secondary" className="grow" label={t('common.cancel')} onPress={cancel} />
+      <Button className="grow-[2]" label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
+    </>
+  );
   return (
-    <Dialog title={t('reminders.add')} onClose={cancel}>
+    <Dialog title={t('reminders.add')} onClose={cancel} footer={footer}>
       <ReminderFields control={form.control} />
       <Notice tone="info" text={t('reminders.staff.caution')} />
       <ErrorNotice text={failureText(error)} />
-      <Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />
-      <Button kind="secondary" label={t('common.cancel')} onPress={cancel} />
       {isAsking && (
         <Confirm
           {...t('common.leave', { returnObjects: true })}
@@ -79,7 +83,7 @@ function StaffCard({
         </DetailLine>
       </ReminderSummary>
       {canChange && reminder.from_staff && (
-        <DeleteReminder title={reminder.title} onDelete={() => void remove(reminder.id)} />
+        <DeleteReminder className="self-start" title={reminder.title} onDelete={() => void remove(reminder.id)} />
       )}
       <ErrorNotice text={failureText(error)} />
     </Card>

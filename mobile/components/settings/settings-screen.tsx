@@ -28,7 +28,11 @@ export function SettingsScreen(): ReactElement {
         <LanguageChoice />
       </Card>
       <NotificationSettings isPatient={role === 'patient'} />
-      {role === 'patient' && programme.phone ? <Card><ProgrammePhone isNamed /></Card> : null}
+      {role === 'patient' && programme.phone ? (
+        <Card>
+          <ProgrammePhone isNamed />
+        </Card>
+      ) : null}
       <SignOut />
       <Text variant="small" colour="muted" className="text-center">
         {programme.name} · {t('settings.version', { version: Constants.expoConfig?.version })}

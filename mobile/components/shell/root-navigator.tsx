@@ -58,7 +58,9 @@ export function RootNavigator(): ReactElement | null {
         hint={t('auth.unreadableHint')}
         action={t('common.retry')}
         onPress={restoreSession}
-      ><Button kind="secondary" label={t('auth.signInAgain')} onPress={startSignedOut} /></Trouble>
+      >
+        <Button kind="secondary" label={t('auth.signInAgain')} onPress={startSignedOut} />
+      </Trouble>
     );
 
   return (

@@ -38,7 +38,7 @@ export function Chip({ label, isChosen, onPress, role, isRow, ...named }: ChipPr
       onPress={onPress}
       radius={isRow ? 12 : 26}
       frame={`max-w-full border-2 ${isChosen ? 'border-link bg-link' : 'border-line bg-surface'}`}
-      className={`min-w-12 flex-row items-center px-3 py-1.5 ${isRow ? 'gap-3' : 'justify-center gap-1.5'}`}
+      className={`min-w-12 flex-row items-center py-1.5 ${isRow ? 'gap-3' : 'justify-center'} ${isRow || role === 'checkbox' ? 'px-3' : 'px-4'}`}
     >
       {isRow && (
         <Icon

@@ -4,19 +4,20 @@ import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from './button';
+import { Actions } from './card';
 import { RevealContext, useRevealer } from './reveal';
 import { Text } from './text';
 
-/** Shown for as long as it is mounted. Escape and Android's back button call `onClose`. */
-export function Dialog({
-  title,
-  onClose,
-  children,
-}: {
+interface DialogProps {
   title: string;
   onClose(): void;
+  /** Buttons that stay in view below a long content. */
+  footer?: ReactNode;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Shown for as long as it is mounted. Escape and Android's back button call `onClose`. */
+export function Dialog({ title, onClose, footer, children }: DialogProps): ReactElement {
   const { scrolling, setContent, reveal } = useRevealer();
   return (
     <Modal
@@ -29,7 +30,7 @@ export function Dialog({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 items-center justify-center bg-black/60 px-3 py-12">
           <View className="max-h-full w-full max-w-[480px] rounded-[20px] bg-surface">
-            <ScrollView keyboardShouldPersistTaps="handled" {...scrolling}>
+            <ScrollView keyboardShouldPersistTaps="handled" tabIndex={footer ? 0 : undefined} {...scrolling}>
               <View ref={setContent} className="gap-3 p-5">
                 <Text variant="heading" maxFontSizeMultiplier={1.8}>
                   {title}
@@ -37,6 +38,11 @@ export function Dialog({
                 <RevealContext value={reveal}>{children}</RevealContext>
               </View>
             </ScrollView>
+            {footer ? (
+              <View className="border-t border-line px-5 py-3">
+                <Actions>{footer}</Actions>
+              </View>
+            ) : null}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -10,6 +10,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean): { question: ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAllowed = useRef(false);
+  const ownPath = useRef<string>(undefined);
   const [attempt, setAttempt] = useState<NavigationAction>();
 
   usePreventRemove(hasUnsavedInput, ({ data }) =>
@@ -19,10 +20,17 @@ export function useLeaveGuard(hasUnsavedInput: boolean): { question: ReactElemen
   // A reload, or closing the tab, gets the browser's own question.
   useEffect(() => {
     if (Platform.OS !== 'web' || !hasUnsavedInput) return;
+    ownPath.current = location.pathname;
     const ask = (event: Event): unknown => isAllowed.current || event.preventDefault();
     window.addEventListener('beforeunload', ask);
     return () => window.removeEventListener('beforeunload', ask);
   }, [hasUnsavedInput]);
+
+  function stay(): void {
+    setAttempt(undefined);
+    // A browser's back button has already changed the address, and another press would leave the app.
+    if (ownPath.current && ownPath.current !== location.pathname) history.forward();
+  }
 
   return {
     allowLeaving: () => void (isAllowed.current = true),
@@ -31,7 +39,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean): { question: ReactElemen
         {...t('common.leave', { returnObjects: true })}
         isDestructive
         onConfirm={() => navigation.dispatch(attempt)}
-        onCancel={() => setAttempt(undefined)}
+        onCancel={stay}
       />
     ),
   };

@@ -11,6 +11,7 @@ import { describePage } from '@/lib/platform/page';
 import { useIsOnline } from '@/store/hooks';
 
 import { IconButton } from './button';
+import { useFontScale } from './font-scale';
 import { Notice } from './notice';
 import { RevealContext, useRevealer } from './reveal';
 import { Text } from './text';
@@ -21,7 +22,7 @@ const COLUMNS = { narrow: 'max-w-[480px]', reading: 'max-w-[720px]', full: '' };
 
 /** From here on, staff get side navigation and the list beside the detail. */
 export function useIsDesk(): boolean {
-  return useWindowDimensions().width >= DESK_WIDTH;
+  return useWindowDimensions().width / useFontScale() >= DESK_WIDTH;
 }
 
 export function usePageTitle(title: string): void {
@@ -30,7 +31,7 @@ export function usePageTitle(title: string): void {
 }
 
 /** In a browser, the control that led to a screen is hidden now, and the keyboard would start again from nowhere. */
-function useFocusOnArrival(): RefObject<View | null> {
+export function useFocusOnArrival(): RefObject<View | null> {
   const target = useRef<View>(null);
   useFocusEffect(
     useCallback(() => {

@@ -35,7 +35,8 @@ export function Touchable({
         borderless
         role={role}
         style={{ borderRadius: radius, flexGrow: 1 }}
-        onPressIn={hideToast} {...{ onKeyDown }}
+        onPressIn={hideToast}
+        {...{ onKeyDown }}
         {...props}
       >
         <View className={`min-h-12 grow ${className}`}>{children}</View>

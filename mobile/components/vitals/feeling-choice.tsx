@@ -14,8 +14,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { type Colour, useColours } from '@/constants/theme';
 import { FEELINGS } from '@/lib/vitals/measures';
 
-/** What five buttons need to stand side by side. */
-const ROW_WIDTH = 360;
+/** What five buttons with German labels need to stand side by side. */
+const ROW_WIDTH = 375;
 
 function Face({ level, colour }: { level: number; colour: Colour }): ReactElement {
   const ink = useColours()[colour];
@@ -33,7 +33,7 @@ function Face({ level, colour }: { level: number; colour: Colour }): ReactElemen
   );
 }
 
-/** Five faces side by side, or with enlarged text one below the other. */
+/** Five faces side by side, or where that is too tight, one below the other. */
 export function FeelingChoice({ control }: { control: Control<TypedVitals, unknown, VitalValues> }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'wellbeing' });
@@ -61,7 +61,11 @@ export function FeelingChoice({ control }: { control: Control<TypedVitals, unkno
                 frame={`border-2 ${isRow ? 'flex-1' : ''} ${isChosen ? 'border-link bg-link' : 'border-outline bg-surface'}`}
                 className={`items-center py-2 ${isRow ? 'gap-1 pt-3' : 'flex-row gap-3 px-3'}`}
               >
-                {isRow && <Text variant="caption" colour={ink} className="absolute left-1 top-0.5">{level}</Text>}
+                {isRow && (
+                  <Text variant="caption" colour={ink} className="absolute left-1 top-0.5">
+                    {level}
+                  </Text>
+                )}
                 <Face level={level} colour={ink} />
                 <Text variant={isRow ? 'caption' : 'strong'} colour={ink} className={isRow ? 'text-center' : ''}>
                   {isRow ? feeling : name}

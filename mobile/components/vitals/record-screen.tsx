@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { DetailLine } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { formatTime, fromLocal, toLocalDate } from '@/lib/format';
+import { timeProblem } from '@/lib/vitals/measured-time';
 import { useAppSelector } from '@/store/hooks';
 import { changeQueue } from '@/store/sync';
 import { recordVitals, selectHistory } from '@/store/vitals';
@@ -22,12 +23,6 @@ interface WallTime {
 
 function toWallTime(epochMs: number): WallTime {
   return { date: toLocalDate(epochMs), time: formatTime(epochMs) };
-}
-
-function timeProblem(earlier: WallTime | undefined): string | undefined {
-  const measuredAt = earlier ? fromLocal(earlier.date, earlier.time) : 0;
-  if (Number.isNaN(measuredAt) || measuredAt < 0) return 'time_incomplete';
-  return measuredAt > Date.now() ? 'in_future' : undefined;
 }
 
 /** With `?correct=<queue item>`, it starts from an entry that the server refused, and replaces it. */
@@ -77,7 +72,7 @@ export function RecordScreen(): ReactElement {
       initial={refused}
       last={history.find((entry) => entry.delivery !== 'refused')}
       time={time}
-      check={() => timeProblem(earlier)}
+      check={() => earlier && timeProblem(fromLocal(earlier.date, earlier.time), Date.now())}
       save={save}
       onSaved={() => router.dismissTo('/today')}
     />
