@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { createServer } from '../server/src/server';
 import { createTestDatabase } from '../server/src/testing/database';
 import { startSecondServer } from '../server/src/testing/second-server';
-import { scheduleVisit, visitStatus } from '../server/src/testing/visits';
+import { joinOnSocket, scheduleVisit, visitStatus } from '../server/src/testing/visits';
 import { connect, test } from './support/call-fixture';
 import {
   CAMERA_DENIED,
@@ -50,11 +50,16 @@ test('both join at once, see mute and camera changes, survive a reload, and end 
   programme,
 }) => {
   await programme.patient.call('POST', '/vitals/batch', { items: [programme.reading({ spo2: 86 })] });
+  const earlier = (await scheduleVisit(programme, 0)).body;
+  await joinOnSocket(programme.app, programme.patient, earlier.id);
+  const lastNote = { status: 'completed', note: 'Sleeps on two pillows.', follow_up: false };
+  await programme.assistant.call('POST', `/televisits/${earlier.id}/note`, lastNote);
   const meeting = await meet();
   const { id, patient, assistant } = meeting;
   await expect(button(patient, 'Start the call')).toBeEnabled();
   await checkScreen(patient, 'call-preview');
   await connect(meeting);
+  for (const beside of [/86\s?%/, lastNote.note]) await expect(shown(assistant, beside).first()).toBeInViewport();
   await button(assistant, 'Mute').click();
   await expect(shown(patient, 'Test assistant is muted')).toBeVisible();
   await assistant.getByRole('textbox', { name: 'Note' }).fill('Ankles swollen.');
@@ -82,6 +87,7 @@ test('both join at once, see mute and camera changes, survive a reload, and end 
   await checkScreen(assistant, 'visit-note');
   await button(assistant, 'Save note').click();
   await expect(shown(patient, 'This visit is over.')).toBeVisible();
+  await checkScreen(patient, 'call-over');
   expect((await programme.specialist.call('GET', `/televisits/${id}`)).body).toMatchObject({
     status: 'completed',
     note: 'Ankles swollen.',
@@ -93,6 +99,7 @@ test('an assistant who is first and has no camera still sees the patient', async
   const { patient, assistant } = await meet({ assistant: CAMERA_DENIED });
   await startCall(assistant);
   await expect(shown(assistant, /^Waiting for/)).toBeVisible();
+  await checkScreen(assistant, 'call-waiting');
   await startCall(patient);
   await Promise.all([expectMedia(assistant), expectMedia(patient, ['sound'])]);
   expect((await received(patient)).frames).toBe(0);
@@ -106,7 +113,9 @@ test('a call survives 5 seconds without its socket, and is aborted by a longer d
   await connect(meeting);
 
   await socket.cut();
-  await patient.waitForTimeout(5000);
+  await expect(shown(patient, /^You are offline/)).toBeVisible();
+  await expect.poll(lostSeats).toHaveLength(1);
+  await Promise.all([patient.waitForTimeout(5000), programme.clock.advance(5000)]);
   socket.mend();
   await expect.poll(lostSeats).toEqual([]);
   await programme.clock.advance(20_000);
@@ -120,11 +129,17 @@ test('a call survives 5 seconds without its socket, and is aborted by a longer d
   socket.mend();
   await expect(shown(patient, 'The connection was lost')).toBeVisible();
   await checkScreen(patient, 'call-lost');
+  await checkScreen(assistant, 'visit-note-aborted');
+  await scheduleVisit(programme, 5, { patient_id: (await programme.addPatient()).patientId });
   await button(assistant, 'Call again now').click();
+  await expect(shown(assistant, /^This call has to be short/)).toBeVisible();
   await startCall(assistant);
   await button(patient, 'Join now').click();
   await startCall(patient);
   await expectMedia(patient);
+  await button(patient, 'Hang up').click();
+  await button(patient, 'Done').click();
+  await expect(patient).toHaveURL(/today/);
 });
 
 const onDisk = test.extend({

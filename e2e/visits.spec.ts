@@ -1,9 +1,11 @@
 import { MINUTE } from '@telehf/domain/time';
 
-import { scheduleVisit, visitStatus } from '../server/src/testing/visits';
+import { TEST_PASSWORD } from '../server/src/testing/programme';
+import { joinOnSocket, scheduleVisit, visitStatus } from '../server/src/testing/visits';
+import { test } from './support/call-fixture';
 import { startCall, WITH_CAMERA } from './support/calls';
-import { DESK, expect, test } from './support/fixtures';
-import { button, checkScreen, doubleTextSize, shown } from './support/screens';
+import { DESK, expect, signIn } from './support/fixtures';
+import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
 
 test('check 10: a visit that nobody joins is a no-show 31 minutes after its start', async ({ openAs, programme }) => {
   const { id } = (await scheduleVisit(programme, 15)).body;
@@ -42,11 +44,101 @@ test('the patient sees a weekly series at once, and its cancellation too', async
   await checkScreen(assistant, 'cancel-visit');
   await button(assistant, 'Cancel this and the following').click();
   await expect(shown(patient, 'Cancelled')).toHaveCount(3);
+});
 
-  await scheduleVisit(programme, 0);
-  await assistant.goto('staff/agenda');
-  await expect(button(assistant, 'Join')).toBeVisible();
-  await checkScreen(assistant, 'agenda');
+test('“Call now” shows the visit that is in its way, and works once that is cancelled', async ({
+  openAs,
+  programme,
+}) => {
+  const other = await programme.addPatient({ display_name: 'Made-up Neighbour' });
+  await scheduleVisit(programme, 0, { patient_id: other.patientId });
+  const page = await openAs(programme.assistant, { ...WITH_CAMERA, viewport: DESK });
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await expect(button(page.getByRole('group', { name: /Made-up Neighbour/ }), 'Join')).toBeVisible();
+  await checkScreen(page, 'agenda');
+
+  await page.goto(`staff/patient/${programme.patient.patientId}?tab=visits`);
+  await button(page, 'Call now').click();
+  const inTheWay = page.getByRole('group', { name: /Made-up Neighbour/ });
+  await expect(inTheWay).toBeVisible();
+  await checkScreen(page, 'call-now-blocked');
+  await button(inTheWay, 'Cancel visit').click();
+  await button(page, 'Cancel this visit').click();
+  await expect(shown(page, /^Nothing is in the way/)).toBeVisible();
+  await button(page, 'Call now').click();
+  await expect(button(page, 'Start the call')).toBeEnabled();
+});
+
+test('an assistant who waits in vain can note the no-show once the window has closed', async ({ meet, programme }) => {
+  const { id, assistant } = await meet();
+  await startCall(assistant);
+  await expect(shown(assistant, /^Waiting for/)).toBeVisible();
+  await button(assistant, 'Hang up').click();
+  await expect(assistant.getByRole('radio', { name: 'No-show' })).toBeChecked();
+  await button(assistant, 'Save note').click();
+  await expect(shown(assistant, /^A no-show can be saved from/)).toBeVisible();
+  await checkScreen(assistant, 'visit-note-too-early');
+
+  await button(assistant, 'Back to the call').click();
+  await startCall(assistant);
+  await expect(shown(assistant, /^Waiting for/)).toBeVisible();
+  for (let step = 0; step < 3; step++) {
+    // In steps with a request between them, or the server would lock the session.
+    await programme.clock.advance(12 * MINUTE);
+    await Promise.all([
+      assistant.waitForResponse('**/draft'),
+      assistant.getByLabel('Note', { exact: true }).fill(`Rang ${step + 1} times.`),
+    ]);
+  }
+  await expect(shown(assistant, 'Hang up to record the no-show.')).toBeVisible();
+  await button(assistant, 'Hang up').click();
+  await button(assistant, 'Save note').click();
+  await expect(assistant).toHaveURL(/staff\/agenda/);
+  expect(await visitStatus(programme, id)).toBe('no_show');
+});
+
+test('a note’s draft survives a lost connection, the idle lock and a reload', async ({ openApp, programme }) => {
+  const { id } = (await scheduleVisit(programme)).body;
+  (await joinOnSocket(programme.app, programme.patient, id)).send({ type: 'visit.leave', visit_id: id });
+  const onServer = async () => (await programme.assistant.call('GET', `/televisits/${id}`)).body.draft?.note;
+  const page = await openApp({ viewport: DESK });
+  const note = page.getByRole('textbox', { name: 'Note' });
+  await page.clock.install();
+  await page.goto(`staff/note/${id}`);
+  await signIn(page, programme.assistant.userId);
+  await note.fill('Ankles swollen.');
+  await expect.poll(onServer).toBe('Ankles swollen.');
+
+  await page.context().setOffline(true);
+  await note.fill('Ankles swollen. Short of breath.');
+  await expect(shown(page, /^The draft has not reached the server/)).toBeVisible();
+  await checkScreen(page, 'visit-note-offline');
+  await page.clock.fastForward(16 * MINUTE);
+  await expect(page.getByRole('heading', { name: 'Locked' })).toBeVisible();
+  const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  expect((await page.content()) + stored).not.toContain('Ankles');
+
+  await programme.clock.advance(16 * MINUTE);
+  await programme.assistant.renew();
+  await page.context().setOffline(false);
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await button(page, 'Unlock').click();
+  await expect(note).toHaveValue('Ankles swollen. Short of breath.');
+  await expect.poll(onServer).toBe('Ankles swollen. Short of breath.');
+  await page.reload();
+  await expect(note).toHaveValue('Ankles swollen. Short of breath.');
+});
+
+test('a specialist sees a visit whose note is overdue', async ({ openAs, programme }) => {
+  const { id } = (await scheduleVisit(programme, 0)).body;
+  const socket = await joinOnSocket(programme.app, programme.patient, id);
+  socket.send({ type: 'visit.leave', visit_id: id });
+  await socket.settle();
+  await programme.clock.advance(50 * MINUTE);
+  const page = await openAs(programme.specialist);
+  await page.goto('staff/agenda');
+  await expect(shown(page, /^Note overdue$/)).toBeVisible();
+  await checkScreen(page, 'overdue-notes');
 });
 
 test('without a microphone the app says how to allow it, and shows the phone number', async ({ openAs, programme }) => {
@@ -74,4 +166,5 @@ test('a patient left waiting is told so, also in German at double text size', as
   await expect(button(page, /anrufen$/)).toBeVisible();
   await expect(button(page, 'Auflegen')).toBeInViewport();
   await checkScreen(page, 'call-german-large');
+  await checkFit(page, 'call-german-large');
 });

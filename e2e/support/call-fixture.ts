@@ -25,6 +25,8 @@ export async function connect({ patient, assistant }: Meeting): Promise<void> {
 
 /** `meet` schedules a visit, and brings both parties as far as its preview. */
 export const test = programmeTest.extend<{ meet(options?: MeetingOptions): Promise<Meeting> }>({
+  // Or a reload or a reconnect that takes 15 seconds on a slow machine would abort the call.
+  isClockStill: true,
   meet: ({ programme, openAs }, provide) =>
     provide(async (options = {}) => {
       const { id } = (await scheduleVisit(programme)).body;

@@ -43,9 +43,16 @@ export function received(page: Page): Promise<{ sound: number; frames: number }>
 /** Waits until more arrives than had arrived by now. */
 export async function expectMedia(page: Page, kinds: ('sound' | 'frames')[] = ['sound', 'frames']): Promise<void> {
   await expect(page.getByText(/^(Connected|Verbunden)$/)).toBeVisible();
-  const before = await received(page);
-  for (const kind of kinds)
-    await expect.poll(async () => (await received(page))[kind], kind).toBeGreaterThan(before[kind] + 0.001);
+  for (const kind of kinds) {
+    // The lowest total seen, since a new peer connection counts from zero.
+    let lowest = Infinity;
+    const growth = async (): Promise<number> => {
+      const total = (await received(page))[kind];
+      lowest = Math.min(lowest, total);
+      return total - lowest;
+    };
+    await expect.poll(growth, { message: kind, intervals: [100] }).toBeGreaterThan(0.001);
+  }
 }
 
 /** Puts a switch into the socket of every later page load. */

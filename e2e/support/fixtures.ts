@@ -21,6 +21,8 @@ export interface RunningProgramme extends Programme {
 interface Fixtures {
   /** Server settings, for `test.use`. */
   settings: Record<string, string>;
+  /** Whether the server's clock moves only when the test moves it. */
+  isClockStill: boolean;
   leakWatch: LeakWatch;
   /** A fresh real server for each test. Its clock runs, and can be moved on. */
   programme: RunningProgramme;
@@ -39,6 +41,7 @@ export async function signIn(page: Page, userId: string, password = TEST_PASSWOR
 
 export const test = plainTest.extend<Fixtures>({
   settings: [{}, { option: true }],
+  isClockStill: [false, { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   leakWatch: async ({}, provide) => {
@@ -47,9 +50,9 @@ export const test = plainTest.extend<Fixtures>({
     expect(watch.findings()).toEqual([]);
   },
 
-  programme: async ({ settings, leakWatch }, provide) => {
+  programme: async ({ settings, isClockStill, leakWatch }, provide) => {
     const programme = await startProgramme({
-      clock: new TestClock(),
+      clock: new TestClock(isClockStill ? Date.now() : undefined),
       settings: { DATA_DIR: ':memory:', LOG_LEVEL: 'debug', ...settings },
       logDestination: leakWatch.log,
     });

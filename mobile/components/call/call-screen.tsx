@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { SECOND } from '@telehf/domain/time';
 import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
 import { awaitsNote, type Party } from '@telehf/domain/visits/states';
@@ -5,26 +6,24 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Loaded } from '@/components/ui/states';
 import type { Ending } from '@/lib/call/engine';
 import { formatDayAndTime } from '@/lib/format';
-import { errorText } from '@/lib/i18n';
-import { goBack } from '@/lib/navigation';
-import { callMode, counterpartOf, joinRefusal } from '@/lib/visits/joining';
+import { callMode, counterpartOf, joinRefusal, noteAddress, partyOf } from '@/lib/visits/joining';
+import { visitsSource } from '@/lib/visits/sources';
 import { useVisitQuery } from '@/store/endpoints/visits';
-import { useAccount, useNow } from '@/store/hooks';
+import { useAccount, useNow, useSource } from '@/store/hooks';
 
 import { Lobby, NoMicrophone } from './lobby';
-import { CallFrame, Column, Message } from './parts';
+import { OutOfCall } from './out-of-call';
+import { CallFrame } from './parts';
 import { Room } from './room';
-import { Fallback } from './stage';
 
 const ENDINGS_BEFORE_NOTE: Ending[] = ['hung_up', 'connection_lost', 'visit_over'];
 
-function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactElement {
-  const { t } = useTranslation();
+function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactElement | null {
+  const isFocused = useIsFocused();
   const now = useNow(5 * SECOND);
   // Kept in the address too, so that a reload in mid-call goes straight back in.
   const { joined } = useLocalSearchParams<{ joined?: string }>();
@@ -42,41 +41,28 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
     (reason: Ending) => {
       setMode(undefined);
       setEnding(reason);
-      if (leadsToNote && ENDINGS_BEFORE_NOTE.includes(reason)) router.replace(`/staff/note/${visit.id}`);
+      if (leadsToNote && ENDINGS_BEFORE_NOTE.includes(reason)) router.replace(noteAddress(visit.id));
       else router.setParams({ joined: 'no' });
     },
     [leadsToNote, visit.id],
   );
 
+  // Covered by another screen, such as a tapped notification's, it must not go on sending picture and sound.
+  if (!isFocused && mode) setMode(undefined);
+  if (!isFocused) return null;
   if (mode) return <Room visit={visit} party={party} withCamera={mode === 'video'} onEnded={onEnded} />;
 
-  function content(): ReactElement {
-    const again = (): void => setEnding(undefined);
-    if (ending === 'no_microphone') return <NoMicrophone onRetry={again} />;
-    if (!ending && !refusal) return <Lobby onJoin={join} />;
-    const isLost = visit.status === 'aborted' || ending === 'connection_lost';
-    const reason = ending ?? refusal ?? 'visit_over';
-    const title = isLost
-      ? t('visits.call.lost')
-      : reason === 'hung_up'
-        ? t('visits.call.ended')
-        : errorText({ error: reason });
-    return (
-      <Column>
-        <Message icon="phone-off" title={title} hint={isLost ? t('visits.call.lostHint') : undefined} />
-        <Button label={t('visits.call.done')} onPress={() => goBack()} />
-        {!refusal && <Button kind="secondary" icon="video" label={t('visits.call.rejoin')} onPress={again} />}
-        {(isLost || reason === 'join_closed') && <Fallback visit={visit} party={party} />}
-      </Column>
-    );
-  }
-
+  const reason = ending ?? refusal;
+  const again = (): void => setEnding(undefined);
   return (
-    <CallFrame
-      title={t('visits.with', { name: counterpartOf(visit, party) })}
-      subtitle={formatDayAndTime(visit.starts_at, now)}
-    >
-      {content()}
+    <CallFrame title={counterpartOf(visit, party)} subtitle={formatDayAndTime(visit.starts_at, now)}>
+      {reason === 'no_microphone' ? (
+        <NoMicrophone onRetry={again} />
+      ) : reason ? (
+        <OutOfCall visit={visit} party={party} reason={reason} onRejoin={refusal ? undefined : again} />
+      ) : (
+        <Lobby visit={visit} party={party} onJoin={join} />
+      )}
     </CallFrame>
   );
 }
@@ -84,9 +70,12 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
 export function CallScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const party = useAccount().role === 'patient' ? 'patient' : 'assistant';
+  const party = partyOf(useAccount().role);
   const query = useVisitQuery(id);
-  if (query.currentData) return <VisitCall key={id} visit={query.currentData} party={party} />;
+  // A patient on a slow network need not wait for what their device already holds.
+  const cached = useSource(visitsSource).data?.find((candidate) => candidate.id === id);
+  const visit = query.currentData ?? cached;
+  if (visit) return <VisitCall key={id} visit={visit} party={party} />;
   return (
     <Screen title={t('visits.title')} back="/">
       <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>

@@ -17,30 +17,25 @@ interface ControlProps {
   onPress(): unknown;
 }
 
-export function Control({ icon, label, look = 'usual', onPress }: ControlProps): ReactElement {
+function Control({ icon, label, look = 'usual', onPress }: ControlProps): ReactElement {
   return (
-    <Touchable frame="w-[84px]" className="items-center gap-1 py-1" onPress={onPress}>
+    <Touchable frame="max-w-[112px] flex-1" className="items-center gap-1 py-1" onPress={onPress}>
       <View className={`h-16 w-16 items-center justify-center rounded-full ${GROUNDS[look]}`}>
         <Icon name={icon} size={28} colour={look === 'changed' ? 'call-page' : 'call-ink'} />
       </View>
       {/* Capped, so that the controls leave room for the picture at the largest text sizes. */}
-      <Text
-        variant="label"
-        colour="call-ink"
-        maxFontSizeMultiplier={1.1}
-        className="text-center web:text-[length:min(1rem,17px)] web:leading-tight"
-      >
+      <Text variant="label" colour="call-ink" maxFontSizeMultiplier={1.1} className="text-center">
         {label}
       </Text>
     </Touchable>
   );
 }
 
-export function Controls({ engine, view, extra }: Call & { extra?: ReactElement | false }): ReactElement {
+export function Controls({ engine, view }: Call): ReactElement {
   const { t } = useTranslation();
   const { own, hasCamera, isLoudspeakerOn } = view;
   return (
-    <View className="flex-row flex-wrap justify-center gap-1 px-1 py-3">
+    <View className="flex-row justify-center gap-1 px-1 py-3">
       <Control
         icon={own.microphone ? 'mic' : 'mic-off'}
         label={t(own.microphone ? 'visits.call.mute' : 'visits.call.unmute')}
@@ -55,9 +50,6 @@ export function Controls({ engine, view, extra }: Call & { extra?: ReactElement 
           onPress={() => engine.toggle('camera')}
         />
       )}
-      {hasCamera && (
-        <Control icon="refresh-cw" label={t('visits.call.turnCamera')} onPress={() => engine.turnCamera()} />
-      )}
       {callMedia.setLoudspeaker && (
         <Control
           icon={isLoudspeakerOn ? 'volume-2' : 'volume-1'}
@@ -66,7 +58,6 @@ export function Controls({ engine, view, extra }: Call & { extra?: ReactElement 
           onPress={() => engine.toggle('loudspeaker')}
         />
       )}
-      {extra}
       <Control icon="phone-off" look="end" label={t('visits.call.hangUp')} onPress={() => engine.end('hung_up')} />
     </View>
   );

@@ -1,12 +1,17 @@
+import { DURATION_MIN, type Visit } from '@telehf/domain/visits/schemas';
+import type { Party } from '@telehf/domain/visits/states';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ProgrammePhone } from '@/components/ui/programme-phone';
+import { Text } from '@/components/ui/text';
 import type { MediaAccess } from '@/lib/call/media';
-import { goBack } from '@/lib/navigation';
+import { formatTime } from '@/lib/format';
 import { callMedia } from '@/lib/platform/call-media';
+import { endOf } from '@/lib/visits/diary';
+import { counterpartOf, isWaitedFor } from '@/lib/visits/joining';
 
 import { Column, Message } from './parts';
 import { CameraPreview } from './video';
@@ -17,19 +22,24 @@ export function NoMicrophone({ onRetry }: { onRetry(): void }): ReactElement {
   const hint = t(isBrowser ? 'visits.call.allowInBrowser' : 'visits.call.allowOnPhone');
   return (
     <Column>
-      <Message icon="mic-off" title={t('visits.call.noMicrophone')} hint={hint} />
+      <Message isAlert icon="mic-off" title={t('visits.call.noMicrophone')} hint={hint} />
       {!isBrowser && (
         <Button icon="settings" label={t('visits.call.openSettings')} onPress={() => Linking.openSettings()} />
       )}
       <Button icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
       <ProgrammePhone />
-      <Button kind="secondary" label={t('common.back')} onPress={() => goBack()} />
     </Column>
   );
 }
 
+interface LobbyProps {
+  visit: Visit;
+  party: Party;
+  onJoin(withCamera: boolean): void;
+}
+
 /** Asks for the camera and the microphone, and shows people their own picture before anyone else sees it. */
-export function Lobby({ onJoin }: { onJoin(withCamera: boolean): void }): ReactElement {
+export function Lobby({ visit, party, onJoin }: LobbyProps): ReactElement {
   const { t } = useTranslation();
   const [access, setAccess] = useState<MediaAccess>();
   const ask = useCallback(
@@ -37,7 +47,19 @@ export function Lobby({ onJoin }: { onJoin(withCamera: boolean): void }): ReactE
     [],
   );
   useEffect(ask, [ask]);
-  if (access && !access.microphone) return <NoMicrophone onRetry={ask} />;
+
+  function remark(): string {
+    if (isWaitedFor(visit, party)) return t('visits.alreadyThere', { name: counterpartOf(visit, party) });
+    const isShortened = party === 'assistant' && visit.duration_min < DURATION_MIN.min;
+    return isShortened ? t('visits.now.shortened', { time: formatTime(endOf(visit)) }) : t('visits.call.askingHint');
+  }
+
+  function askAgain(): void {
+    setAccess(undefined);
+    ask();
+  }
+
+  if (access && !access.microphone) return <NoMicrophone onRetry={askAgain} />;
 
   return (
     <>
@@ -45,15 +67,21 @@ export function Lobby({ onJoin }: { onJoin(withCamera: boolean): void }): ReactE
         {!access && <Message icon="mic" title={t('visits.call.asking')} hint={t('visits.call.askingHint')} />}
         {access?.camera && (
           <View
+            accessible
             role="img"
             aria-label={t('visits.call.ownPicture')}
-            className="aspect-square w-full overflow-hidden rounded-[20px] bg-call-surface"
+            className="aspect-[4/3] w-full overflow-hidden rounded-[20px] bg-call-surface"
           >
             <CameraPreview />
           </View>
         )}
         {access?.camera === false && (
           <Message icon="video-off" title={t('visits.call.soundOnly')} hint={t('visits.call.soundOnlyHint')} />
+        )}
+        {access && (
+          <Text colour="call-muted" className="text-center">
+            {remark()}
+          </Text>
         )}
       </Column>
       <View className="w-full max-w-[512px] gap-2 self-center p-4">
@@ -63,7 +91,6 @@ export function Lobby({ onJoin }: { onJoin(withCamera: boolean): void }): ReactE
           disabled={!access}
           onPress={() => onJoin(access?.camera ?? false)}
         />
-        <Button kind="secondary" label={t('common.back')} onPress={() => goBack()} />
       </View>
     </>
   );

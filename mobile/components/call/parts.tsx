@@ -1,25 +1,41 @@
+import type { Visit } from '@telehf/domain/visits/schemas';
+import type { Party } from '@telehf/domain/visits/states';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/notice';
-import { usePageTitle } from '@/components/ui/screen';
+import { ProgrammePhone } from '@/components/ui/programme-phone';
+import { useFocusOnArrival, usePageTitle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-scale';
+import { Touchable } from '@/components/ui/touchable';
+import { PatientPhone } from '@/components/visits/patient-phone';
+import { goBack } from '@/lib/navigation';
+
+/** For text that must leave room for the picture at the largest text sizes. */
+export const CAPPED = 1.3;
+
+interface CallFrameProps {
+  title: string;
+  subtitle: string;
+  /** The only way out is then to hang up. */
+  isInCall?: boolean;
+  /** At the right of the title. */
+  action?: ReactNode;
+  children: ReactNode;
+}
 
 /** The dark page of every step of a call. */
-export function CallFrame({
-  title,
-  subtitle,
-  children,
-}: {
-  title: string;
-  subtitle?: string;
-  children: ReactNode;
-}): ReactElement {
+export function CallFrame({ title, subtitle, isInCall, action, children }: CallFrameProps): ReactElement {
+  const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const heading = useFocusOnArrival();
   usePageTitle(title);
+  useAnnouncement(isInCall ? subtitle : undefined);
   return (
     <View
       role="main"
@@ -27,20 +43,28 @@ export function CallFrame({
       style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
     >
       <StatusBar style="light" />
-      <View className="px-4 py-3">
-        <Text
-          variant="title"
-          colour="call-ink"
-          maxFontSizeMultiplier={1.3}
-          className="web:text-[length:min(1.5rem,30px)] web:leading-tight"
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" colour="call-muted" aria-live="polite">
-            {subtitle}
+      <View className={`flex-row items-center gap-1 py-2 pr-4 ${isInCall ? 'pl-4' : 'pl-1'}`}>
+        {!isInCall && (
+          <Touchable
+            aria-label={t('common.back')}
+            radius={24}
+            className="w-12 items-center justify-center"
+            onPress={() => goBack()}
+          >
+            <Icon name="arrow-left" size={24} colour="call-ink" />
+          </Touchable>
+        )}
+        <View ref={heading} tabIndex={-1} className="flex-1">
+          <Text variant="title" colour="call-ink" maxFontSizeMultiplier={1.1} numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
+          <View aria-live="polite">
+            <Text variant="small" colour="call-muted" maxFontSizeMultiplier={CAPPED}>
+              {subtitle}
+            </Text>
+          </View>
+        </View>
+        {action}
       </View>
       {children}
     </View>
@@ -55,18 +79,40 @@ export function Column({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function Message({ icon, title, hint }: { icon: IconName; title: string; hint?: string }): ReactElement {
+export interface MessageProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  /** Announced as it appears. Other messages are announced by the live region that they stand in. */
+  isAlert?: boolean;
+  maxScale?: number;
+}
+
+export function Message({ icon, title, hint, isAlert, maxScale }: MessageProps): ReactElement {
+  const isCramped = useIsCramped();
   useAnnouncement(title);
   return (
-    <View role="status" aria-live="polite" className="items-center gap-2 py-2">
-      <View className="h-20 w-20 items-center justify-center rounded-full bg-call-control">
-        <Icon name={icon} size={36} colour="call-ink" />
-      </View>
-      <Text variant="heading" colour="call-ink" className="max-w-full text-center">
+    <View className="items-center gap-2 py-2" {...(isAlert && { role: 'alert', 'aria-live': 'assertive' })}>
+      {!isCramped && (
+        <View className="h-20 w-20 items-center justify-center rounded-full bg-call-control">
+          <Icon name={icon} size={36} colour="call-ink" />
+        </View>
+      )}
+      <Text
+        variant={isCramped ? 'strong' : 'heading'}
+        colour="call-ink"
+        maxFontSizeMultiplier={maxScale}
+        className="max-w-full text-center"
+      >
         {title}
       </Text>
       {hint ? (
-        <Text colour="call-muted" className="max-w-full text-center">
+        <Text
+          variant={isCramped ? 'small' : 'body'}
+          colour="call-muted"
+          maxFontSizeMultiplier={maxScale}
+          className="max-w-full text-center"
+        >
           {hint}
         </Text>
       ) : null}
@@ -74,14 +120,7 @@ export function Message({ icon, title, hint }: { icon: IconName; title: string; 
   );
 }
 
-export function Badge({ icon, label }: { icon: IconName; label: string }): ReactElement {
-  useAnnouncement(label);
-  return (
-    <View className="max-w-full flex-row items-center gap-2 self-start rounded-[16px] bg-call-page px-3 py-1.5">
-      <Icon name={icon} size={18} colour="call-ink" />
-      <Text variant="label" colour="call-ink">
-        {label}
-      </Text>
-    </View>
-  );
+/** The telephone number at which the other side can be reached. */
+export function OtherPhone({ visit, party }: { visit: Visit; party: Party }): ReactElement {
+  return party === 'patient' ? <ProgrammePhone /> : <PatientPhone visit={visit} colour="call-ink" />;
 }

@@ -2,15 +2,18 @@ import type { Visit } from '@telehf/domain/visits/schemas';
 import type { Party } from '@telehf/domain/visits/states';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 
+import { Icon } from '@/components/ui/icon';
 import { useIsDesk } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import type { Ending } from '@/lib/call/engine';
 import { useCall } from '@/lib/call/use-call';
 import { counterpartOf } from '@/lib/visits/joining';
 import { useAppSelector } from '@/store/hooks';
 
-import { Control, Controls } from './controls';
+import { Controls } from './controls';
 import { CallFrame, Column, Message } from './parts';
 import { PatientPanel } from './patient-panel';
 import { Stage } from './stage';
@@ -33,35 +36,53 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
   useEffect(() => {
     if (ending) onEnded(ending);
   }, [ending, onEnded]);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    // A slip onto the back button or the screen's edge must not end the call.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
 
   const isAssistant = party === 'assistant';
   const phase = call?.view.phase ?? 'joining';
-  const status = isLive || phase === 'connected' ? t(`visits.call.phase.${phase}`) : t('common.offline');
-  const panelControl = isAssistant && !isDesk && (
-    <Control
-      icon="clipboard"
-      label={t('visits.call.chart')}
-      look={isPanelOpen ? 'changed' : 'usual'}
+  const status = t(isLive ? `visits.call.phase.${phase}` : 'visits.call.offline');
+  const panelInk = isPanelOpen ? 'call-page' : 'call-ink';
+  const panelButton = isAssistant && !isDesk && (
+    <Touchable
+      aria-expanded={isPanelOpen}
+      frame={isPanelOpen ? 'bg-call-ink' : 'bg-call-control'}
+      className="max-w-36 flex-row items-center gap-2 px-3"
       onPress={() => setPanelOpen(!isPanelOpen)}
-    />
+    >
+      <Icon name="clipboard" colour={panelInk} />
+      <Text variant="label" colour={panelInk} maxFontSizeMultiplier={1.1}>
+        {t('visits.call.chart')}
+      </Text>
+    </Touchable>
   );
 
   return (
-    <CallFrame title={counterpartOf(visit, party)} subtitle={status}>
+    <CallFrame isInCall title={counterpartOf(visit, party)} subtitle={status} action={panelButton}>
       {call && !ending ? (
         <View className={`flex-1 ${isDesk ? 'flex-row' : ''}`}>
           <View className="flex-1">
-            <Stage visit={visit} party={party} view={call.view} />
+            <Stage
+              visit={visit}
+              party={party}
+              view={call.view}
+              isSmall={!isDesk && isPanelOpen}
+              onTurnCamera={isAssistant && isDesk ? undefined : () => call.engine.turnCamera()}
+            />
             {isDesk && <Controls {...call} />}
           </View>
           {isAssistant && (isDesk || isPanelOpen) && (
             <View
-              className={`overflow-hidden rounded-[20px] bg-page ${isDesk ? 'mb-3 mr-3 w-[440px]' : 'mx-3 mt-3 flex-[2]'}`}
+              className={`overflow-hidden rounded-[20px] bg-page ${isDesk ? 'mb-3 mr-3 w-[440px]' : 'mx-3 mt-3 flex-[3]'}`}
             >
-              <PatientPanel visit={visit} />
+              <PatientPanel visit={visit} isDesk={isDesk} />
             </View>
           )}
-          {!isDesk && <Controls {...call} extra={panelControl} />}
+          {!isDesk && <Controls {...call} />}
         </View>
       ) : (
         <Column>

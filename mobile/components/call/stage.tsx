@@ -1,103 +1,134 @@
 import type { Visit } from '@telehf/domain/visits/schemas';
-import { LONG_WAIT, type Party } from '@telehf/domain/visits/states';
+import type { Party } from '@telehf/domain/visits/states';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProgrammePhone } from '@/components/ui/programme-phone';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { useAnnouncement } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/components/ui/text-scale';
 import type { CallView } from '@/lib/call/engine';
-import { counterpartOf } from '@/lib/visits/joining';
+import { type Situation, situationOf } from '@/lib/call/situation';
+import { counterpartOf, lastJoinTime } from '@/lib/visits/joining';
 import { useNow } from '@/store/hooks';
 
-import { Badge, Column, Message } from './parts';
+import { OwnPicture } from './own-picture';
+import { CAPPED, Column, Message, type MessageProps, OtherPhone } from './parts';
 import { Video } from './video';
 
 interface StageProps {
   visit: Visit;
   party: Party;
   view: CallView;
+  /** Shares a phone's screen with the patient's chart. */
+  isSmall: boolean;
+  onTurnCamera: (() => unknown) | undefined;
 }
 
-/** The telephone number at which the other side can be reached. */
-export function Fallback({ visit, party }: Omit<StageProps, 'view'>): ReactElement {
-  const { t } = useTranslation();
-  if (party === 'patient' || !visit.patient_phone) return <ProgrammePhone />;
+function Badge({ icon, label }: { icon: IconName; label: string }): ReactElement {
+  useAnnouncement(label);
   return (
-    <Text selectable variant="strong" colour="call-ink" className="text-center">
-      {t('visits.call.patientPhone', { phone: visit.patient_phone })}
-    </Text>
+    <View className="max-w-full flex-row items-center gap-2 self-start rounded-[16px] bg-call-page px-3 py-1.5">
+      <Icon name={icon} size={18} colour="call-ink" />
+      <Text variant="label" colour="call-ink" maxFontSizeMultiplier={CAPPED}>
+        {label}
+      </Text>
+    </View>
   );
 }
 
-function InPlaceOfPicture({ visit, party, view: { phase, other } }: StageProps): ReactElement {
+function InPlaceOfPicture({
+  visit,
+  party,
+  isSmall,
+  situation,
+}: StageProps & { situation: Exclude<Situation, 'picture'> }): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const name = counterpartOf(visit, party);
-  const isLongWait =
-    phase === 'waiting' &&
-    !visit.joined.includes(party === 'patient' ? 'assistant' : 'patient') &&
-    now >= Date.parse(visit.starts_at) + LONG_WAIT;
-
-  if (phase === 'unreachable' || isLongWait) {
-    const title = isLongWait ? t('visits.call.longWait', { name }) : t('visits.call.cannotConnect');
+  const isPatient = party === 'patient';
+  const staffHint = t('visits.call.waitingHintStaff', { time: lastJoinTime(visit) });
+  const messages: Record<typeof situation, MessageProps & { hasPhone?: boolean }> = {
+    waiting: {
+      icon: 'clock',
+      title: t('visits.call.waitingFor', { name }),
+      hint: isPatient ? t('visits.call.waitingHint') : staffHint,
+      hasPhone: !isPatient,
+    },
+    long_wait: {
+      icon: 'clock',
+      title: t('visits.call.longWait', { name }),
+      hint: isPatient ? t('visits.call.waitOrPhone') : staffHint,
+      hasPhone: true,
+    },
+    missed: {
+      icon: 'user-x',
+      title: t('visits.call.missed', { name }),
+      hint: t(`visits.call.missedHint.${party}`),
+      hasPhone: true,
+    },
+    left: { icon: 'log-out', title: t('visits.call.left', { name }), hint: t('visits.call.leftHint') },
+    connecting: { icon: 'wifi', title: t('visits.call.oneMoment') },
+    interrupted: { icon: 'wifi-off', title: t('visits.call.interrupted'), hint: t('visits.call.interruptedHint') },
+    unreachable: {
+      icon: 'wifi-off',
+      title: t('visits.call.cannotConnect'),
+      hint: t('visits.call.waitOrPhone'),
+      hasPhone: true,
+    },
+    no_camera: { icon: 'video-off', title: t('visits.call.otherNoCamera', { name }) },
+    weak: { icon: 'wifi', title: t('visits.call.weak'), hint: t('visits.call.weakHint') },
+  };
+  const { hasPhone, ...message } = messages[situation];
+  if (isSmall)
     return (
-      <>
-        <Message icon={isLongWait ? 'clock' : 'wifi-off'} title={title} hint={t('visits.call.waitOrPhone')} />
-        <Fallback visit={visit} party={party} />
-      </>
+      <View className="mt-auto p-3">
+        <Badge icon={message.icon} label={message.title} />
+      </View>
     );
-  }
-  if (phase === 'waiting') {
-    const hasLeft = visit.joined.length > 1;
-    const title = t(hasLeft ? 'visits.call.left' : 'visits.call.waitingFor', { name });
-    return (
-      <Message icon="clock" title={title} hint={t(hasLeft ? 'visits.call.leftHint' : 'visits.call.waitingHint')} />
-    );
-  }
-  if (phase !== 'connected') return <Message icon="wifi" title={t('visits.call.oneMoment')} />;
-  if (!other.camera) return <Message icon="video-off" title={t('visits.call.otherNoCamera', { name })} />;
-  return <Message icon="wifi" title={t('visits.call.weak')} hint={t('visits.call.weakHint')} />;
+  return (
+    <Column>
+      <Message {...message} maxScale={1.5} />
+      {hasPhone && <OtherPhone visit={visit} party={party} />}
+    </Column>
+  );
 }
 
 export function Stage(props: StageProps): ReactElement {
   const { t } = useTranslation();
-  const { phase, local, remote, own, other, facing } = props.view;
-  const isWeak = own.isWeak || other.isWeak;
+  const { visit, party, view, isSmall, onTurnCamera } = props;
+  const { phase, local, remote, own, other, facing } = view;
+  const situation = situationOf(view, visit, party, useNow());
+  const hasPicture = situation === 'picture';
   const isConnected = phase === 'connected';
-  const hasPicture = isConnected && other.camera && !isWeak;
+  // There, what a message says goes before one's own picture.
+  const isCramped = useIsCramped();
   return (
     <View className="mx-3 flex-1 overflow-hidden rounded-[20px] bg-call-surface">
       {/* Stays mounted under a message, because it carries the sound. */}
       {remote && <Video stream={remote} />}
-      <View className={`flex-1 ${hasPicture ? '' : 'bg-call-surface'}`}>
-        <View className="flex-row items-start gap-2 p-3">
-          <View aria-live="polite" className="flex-1 gap-2">
+      <View aria-live="polite" className={`flex-1 ${hasPicture ? '' : 'bg-call-surface'}`}>
+        <View className="flex-row items-start gap-2 px-3 pt-3">
+          <View className="flex-1 gap-2">
             {isConnected && !other.microphone && (
-              <Badge
-                icon="mic-off"
-                label={t('visits.call.otherMuted', { name: counterpartOf(props.visit, props.party) })}
-              />
+              <Badge icon="mic-off" label={t('visits.call.otherMuted', { name: counterpartOf(visit, party) })} />
             )}
             {!own.microphone && <Badge icon="mic-off" label={t('visits.call.ownMuted')} />}
-            {!own.camera && <Badge icon="video-off" label={t('visits.call.soundOnly')} />}
-            {isConnected && isWeak && !other.camera && <Badge icon="wifi" label={t('visits.call.weak')} />}
+            {!own.camera && !isSmall && <Badge icon="video-off" label={t('visits.call.soundOnly')} />}
+            {situation === 'no_camera' && (own.isWeak || other.isWeak) && (
+              <Badge icon="wifi" label={t('visits.call.weak')} />
+            )}
           </View>
-          {local && own.camera && (
-            <View
-              role="img"
-              aria-label={t('visits.call.ownPicture')}
-              className="h-32 w-24 overflow-hidden rounded-[12px] border border-call-muted bg-call-page"
-            >
-              <Video isOwn isMirrored={facing === 'user'} stream={local} />
-            </View>
+          {local && own.camera && (isConnected || !isCramped) && (
+            <OwnPicture
+              stream={local}
+              isMirrored={facing === 'user'}
+              isSmall={isSmall || (isCramped && !hasPicture)}
+              onTurn={onTurnCamera}
+            />
           )}
         </View>
-        {!hasPicture && (
-          <Column>
-            <InPlaceOfPicture {...props} />
-          </Column>
-        )}
+        {!hasPicture && <InPlaceOfPicture {...props} situation={situation} />}
       </View>
     </View>
   );

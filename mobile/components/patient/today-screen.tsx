@@ -12,7 +12,7 @@ import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useIsCramped } from '@/components/ui/text-scale';
-import { useVisitCards } from '@/components/visits/today-cards';
+import { LaterVisit, useVisitCards } from '@/components/visits/today-cards';
 import { EntryCard } from '@/components/vitals/entry-card';
 import { useVitalsCards } from '@/components/vitals/today-cards';
 import { formatLongDate, formatTime, toLocalDate } from '@/lib/format';
@@ -85,6 +85,7 @@ export function TodayScreen(): ReactElement {
         </Loaded>
       )}
       {isCramped && banner}
+      <LaterVisit now={now} />
       <NotificationWarning />
       {latest && <Text variant="heading">{t('today.lastEntry')}</Text>}
       {latest && <EntryCard entry={latest} now={now} />}

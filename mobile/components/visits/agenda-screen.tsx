@@ -1,26 +1,18 @@
-import { toInstant } from '@telehf/domain/time';
 import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { formatDay } from '@/lib/format';
-import { store } from '@/store';
-import { api } from '@/store/api';
+import { formatDay, formatLongDate } from '@/lib/format';
+import { dayOf } from '@/lib/visits/diary';
+import { reloadVisits } from '@/store/endpoints/visits';
 import { useAccount, useNow } from '@/store/hooks';
 
 import { StaffVisitList } from './staff-visit-list';
-
-/** The device's day on which `moment` falls, as a query. */
-export function dayOf(moment: number): { since: string; before: string } {
-  const start = startOfDay(moment);
-  return { since: toInstant(start.getTime()), before: toInstant(addDays(start, 1).getTime()) };
-}
 
 function AssistantsDay(): ReactElement {
   const { t } = useTranslation();
@@ -37,12 +29,21 @@ function AssistantsDay(): ReactElement {
       )}
       <View className="flex-row items-center justify-between">
         <IconButton icon="chevron-left" label={t('visits.agenda.previous')} onPress={() => setOffset(offset - 1)} />
-        <Text variant="heading" aria-live="polite">
-          {formatDay(day, now)}
-        </Text>
+        <View aria-live="polite" className="flex-1">
+          <Text variant="heading" className="text-center">
+            {formatDay(day, now)}
+          </Text>
+          {Math.abs(offset) <= 1 && (
+            <Text variant="small" colour="muted" className="text-center">
+              {formatLongDate(day)}
+            </Text>
+          )}
+        </View>
         <IconButton icon="chevron-right" label={t('visits.agenda.next')} onPress={() => setOffset(offset + 1)} />
       </View>
+      {Math.abs(offset) > 1 && <Button kind="link" label={t('visits.agenda.toToday')} onPress={() => setOffset(0)} />}
       <StaffVisitList
+        isOneDay
         query={dayOf(day)}
         empty={<EmptyState icon="calendar" title={t('visits.agenda.free')} hint={t('visits.agenda.freeHint')} />}
       />
@@ -59,7 +60,7 @@ export function AgendaScreen(): ReactElement {
       title={t(isAssistant ? 'visits.agenda.title' : 'visits.agenda.overdue')}
       action={<SettingsButton />}
       needsConnection
-      onRefresh={() => store.dispatch(api.util.invalidateTags(['Visits']))}
+      onRefresh={reloadVisits}
     >
       {isAssistant ? (
         <AssistantsDay />

@@ -1,26 +1,55 @@
-import { toInstant } from '@telehf/domain/time';
+import { MINUTE, toInstant } from '@telehf/domain/time';
 import { DURATION_MIN } from '@telehf/domain/visits/schemas';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { failureText } from '@/components/ui/states';
+import { isFailure } from '@/lib/api/client';
+import { endOf } from '@/lib/visits/diary';
 import { openCall } from '@/lib/visits/joining';
 import { serverNow } from '@/store';
-import { useScheduleMutation } from '@/store/endpoints/visits';
+import { useCallNowMutation } from '@/store/endpoints/visits';
 
-/** Makes a visit that starts now, and opens its call. It is of the shortest length, which fits the most gaps. */
+import { StaffVisitList } from './staff-visit-list';
+
+/** The visit that takes up the minute from `at`, with what can be done about it. */
+function InTheWay({ at }: { at: number }): ReactElement {
+  const { t } = useTranslation();
+  const [since, before] = [toInstant(at - DURATION_MIN.max * MINUTE), toInstant(at + MINUTE)];
+  return (
+    <StaffVisitList
+      isOneDay
+      query={{ only: 'open', since, before }}
+      keep={(visit) => endOf(visit) > at}
+      lead={<Notice tone="warning" text={t('visits.now.blocked')} />}
+      empty={<Notice tone="success" text={t('visits.now.free')} />}
+    />
+  );
+}
+
+/** Opens a call with the patient at once, in a visit that the server finds or makes. */
 export function CallNow({ patientId, label }: { patientId: string; label: string }): ReactElement {
-  const [schedule, { error, isLoading }] = useScheduleMutation();
+  const [callNow, { error, isLoading }] = useCallNowMutation();
+  const [triedAt, setTriedAt] = useState(0);
+
   async function call(): Promise<void> {
-    const starts_at = toInstant(serverNow());
-    const { data } = await schedule({ patient_id: patientId, starts_at, duration_min: DURATION_MIN.min, weeks: 1 });
+    const { data } = await callNow({ patient_id: patientId });
     if (data) openCall(data.id);
+    else setTriedAt(serverNow());
   }
+
+  const isBlocked = isFailure(error) && error.error === 'visit_overlap';
   return (
     <>
       <Button kind="secondary" icon="video" label={label} isBusy={isLoading} onPress={call} />
-      <ErrorNotice text={failureText(error)} />
+      {error && triedAt > 0 ? (
+        <View className="w-full gap-2">
+          {isBlocked ? <InTheWay at={triedAt} /> : <ErrorNotice text={failureText(error)} />}
+        </View>
+      ) : null}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
 import { awaitsNote, NOTE_STATUSES, type NoteStatus, step } from '@telehf/domain/visits/states';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -13,30 +13,41 @@ import { toast } from '@/components/ui/toast';
 import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { goBack } from '@/lib/navigation';
-import { joinRefusal, openCall } from '@/lib/visits/joining';
+import { joinRefusal, lastJoinTime, openCall } from '@/lib/visits/joining';
 import { useSaveNoteMutation, useVisitQuery } from '@/store/endpoints/visits';
 import { useAccount, useNow } from '@/store/hooks';
 import { useNoteDraft } from '@/store/note-drafts';
 
 import { CallNow } from './call-now';
 import { DraftFields } from './draft-fields';
+import { PatientPhone } from './patient-phone';
 import { VisitCard } from './visit-card';
 
 const BACK = '/staff/agenda';
 
 function likelyStatus({ status, joined }: Visit): NoteStatus {
   if (status === 'aborted') return status;
-  return joined.includes('patient') ? 'completed' : 'no_show';
+  if (!joined.includes('patient')) return 'no_show';
+  return joined.includes('assistant') ? 'completed' : 'aborted';
 }
 
 function NoteForm({ visit, now }: { visit: Visit; now: number }): ReactElement {
   const { t } = useTranslation();
   const drafting = useNoteDraft(visit);
   const [saveNote, { error, isLoading }] = useSaveNoteMutation();
+  const [hasTried, setTried] = useState(false);
   const status = drafting.draft.status ?? likelyStatus(visit);
   const { refusal } = step(factsOf(visit), { type: 'note', status }, now);
+  const canStillCome = !visit.joined.includes('patient') && !joinRefusal(visit, 'patient', now);
+
+  /** The note opens again after the call, so this one gives way. */
+  function rejoin(): void {
+    goBack(BACK);
+    openCall(visit.id);
+  }
 
   async function save(): Promise<void> {
+    setTried(true);
     if (refusal || (await saveNote({ ...drafting.draft, status, id: visit.id })).error) return;
     drafting.forget();
     toast(t('visits.note.done'));
@@ -58,22 +69,26 @@ function NoteForm({ visit, now }: { visit: Visit; now: number }): ReactElement {
     >
       {visit.status === 'aborted' && (
         <Notice tone="warning" icon="phone-off" text={t('visits.note.wasAborted')}>
-          <CallNow patientId={visit.patient_id} label={t('visits.callAgain')} />
+          <CallNow patientId={visit.patient_id} label={t('visits.now.callAgain')} />
+          <PatientPhone visit={visit} colour="warning" />
         </Notice>
       )}
       {!joinRefusal(visit, 'assistant', now) && (
-        <Notice tone="info" text={t('visits.note.stillLive')}>
-          <Button kind="secondary" icon="video" label={t('visits.call.rejoin')} onPress={() => openCall(visit.id)} />
+        <Notice
+          tone="info"
+          text={canStillCome ? t('visits.note.notJoined', { time: lastJoinTime(visit) }) : t('visits.note.stillLive')}
+        >
+          <Button kind="secondary" icon="video" label={t('visits.call.rejoin')} onPress={rejoin} />
         </Notice>
       )}
       <Choice
         label={t('visits.note.outcome')}
         options={NOTE_STATUSES.map((value) => ({ value, label: t(`visits.status.${value}`) }))}
         value={status}
-        error={refusal && errorText({ error: refusal })}
+        error={hasTried && refusal ? errorText({ error: refusal }) : undefined}
         onChange={(chosen) => drafting.change({ status: chosen })}
       />
-      <DraftFields {...drafting} />
+      <DraftFields visit={visit} lines={8} />
     </Screen>
   );
 }
@@ -83,11 +98,13 @@ export function NoteScreen(): ReactElement {
   const query = useVisitQuery(useLocalSearchParams<{ id: string }>().id);
   const now = useNow();
   const { id: accountId } = useAccount();
-  const { data } = query;
+  const data = query.currentData;
   if (data?.assistant_id === accountId && awaitsNote(factsOf(data))) return <NoteForm visit={data} now={now} />;
   return (
     <Screen title={t('visits.note.title')} back={BACK} needsConnection>
-      <Loaded query={query}>{(visit) => <VisitCard visit={visit} now={now} who={visit.patient_name} />}</Loaded>
+      <Loaded query={{ ...query, data }}>
+        {(visit) => <VisitCard visit={visit} now={now} name={visit.patient_name} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
@@ -24,9 +25,8 @@ import { serverNow } from '@/store';
 import { usePatientQuery } from '@/store/endpoints/patients';
 import { useScheduleMutation } from '@/store/endpoints/visits';
 
-import { dayOf } from './agenda-screen';
 import { CallNow } from './call-now';
-import { StaffVisitList } from './staff-visit-list';
+import { TakenSlots } from './taken-slots';
 
 const SERIES_LENGTHS = [1, 4, 8, 12, MAX_WEEKS];
 
@@ -45,7 +45,7 @@ export function ScheduleScreen(): ReactElement {
   const { control, formState } = form;
   const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
   const day = fromLocal(useWatch({ control, name: 'date' }), '12:00');
-  const back = `/staff/patient/${patientId}` as const;
+  const back = `/staff/patient/${patientId}?tab=visits` as const;
 
   const submit = form.handleSubmit(async (visit) => {
     const { error } = await schedule({ ...visit, patient_id: patientId });
@@ -76,22 +76,29 @@ export function ScheduleScreen(): ReactElement {
       }
     >
       <ErrorNotice text={formState.errors.root?.message ?? failureText(patient.error)} />
-      <CallNow patientId={patientId} label={t('visits.callNow')} />
-      {(['date', 'time'] as const).map((name) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field: { value, onChange }, fieldState }) => (
-            <DateTimeField
-              mode={name}
-              label={t(`visits.schedule.${name}`)}
-              error={fieldState.error?.message}
-              {...{ value, onChange }}
-            />
-          )}
-        />
-      ))}
+      <CallNow patientId={patientId} label={t('visits.now.call')} />
+      <View className="flex-row flex-wrap gap-4">
+        {(['date', 'time'] as const).map((name) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            // The server's refusal of the start stands at the time, and a new date settles it too.
+            rules={{ deps: 'time' }}
+            render={({ field: { value, onChange }, fieldState }) => (
+              <View className="max-w-full grow basis-40">
+                <DateTimeField
+                  mode={name}
+                  label={t(`visits.schedule.${name}`)}
+                  error={fieldState.error?.message}
+                  {...{ value, onChange }}
+                />
+              </View>
+            )}
+          />
+        ))}
+      </View>
+      {day > 0 && <TakenSlots day={day} />}
       <FormField
         control={control}
         name="duration_min"
@@ -113,9 +120,6 @@ export function ScheduleScreen(): ReactElement {
           />
         )}
       />
-      {day > 0 && (
-        <StaffVisitList isReadOnly heading={t('visits.schedule.sameDay')} query={{ ...dayOf(day), only: 'open' }} />
-      )}
       {question}
     </Screen>
   );

@@ -22,7 +22,7 @@ export function VisitsTab({ patientId }: { patientId: string }): ReactElement {
             label={t('visits.schedule.title')}
             onPress={() => router.push(`/staff/schedule/${patientId}`)}
           />
-          <CallNow patientId={patientId} label={t('visits.callNow')} />
+          <CallNow patientId={patientId} label={t('visits.now.call')} />
         </Actions>
       )}
       <StaffVisitList

@@ -1,8 +1,10 @@
 import { SECOND } from '@telehf/domain/time';
 import type { Visit } from '@telehf/domain/visits/schemas';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Advice } from '@/components/patient/advice';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -11,7 +13,10 @@ import { visitsSource } from '@/lib/visits/sources';
 import { useNow, useSource } from '@/store/hooks';
 import { refreshSources } from '@/store/sync';
 
-import { JoinButton, VisitCard } from './visit-card';
+import { PatientVisitCard } from './patient-visit-card';
+
+/** A weekly series can be half a year long. */
+const SHOWN_AHEAD = 4;
 
 export function VisitsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,24 +27,33 @@ export function VisitsScreen(): ReactElement {
     isUpcoming(visit, 'patient', now) || (visit.status === 'cancelled' && Date.parse(visit.starts_at) > now);
   const next = source.data?.find((visit) => isUpcoming(visit, 'patient', now));
 
+  const [isExpanded, setExpanded] = useState(false);
+
   const card = (visit: Visit): ReactElement => (
-    <VisitCard key={visit.id} visit={visit} now={now} who={t('visits.with', { name: visit.assistant_name })}>
-      {(visit === next || !joinRefusal(visit, 'patient', now)) && (
-        <JoinButton visit={visit} party="patient" now={now} />
-      )}
-    </VisitCard>
+    <PatientVisitCard
+      key={visit.id}
+      visit={visit}
+      now={now}
+      hasJoin={visit === next || !joinRefusal(visit, 'patient', now)}
+    />
   );
 
   return (
     <Screen title={t('visits.title')} needsConnection onRefresh={refreshSources}>
+      <Advice />
       <Loaded query={{ ...source, refetch: refreshSources }}>
         {(visits) => {
+          const ahead = visits.filter(isAhead);
+          const shownAhead = ahead.filter((visit, index) => isExpanded || index < SHOWN_AHEAD || visit === next);
           const past = visits.filter((visit) => !isAhead(visit)).reverse();
           return (
             <>
               <Text variant="heading">{t('visits.upcoming')}</Text>
               {!next && <EmptyState icon="video" title={t('visits.none')} hint={t('visits.noneHint')} />}
-              {visits.filter(isAhead).map(card)}
+              {shownAhead.map(card)}
+              {shownAhead.length < ahead.length && (
+                <Button kind="link" label={t('common.showMore')} onPress={() => setExpanded(true)} />
+              )}
               {past.length > 0 && <Text variant="heading">{t('visits.past')}</Text>}
               {past.map(card)}
             </>

@@ -21,6 +21,8 @@ export interface CallView {
   remote?: MediaStream;
   own: SideState;
   other: SideState;
+  /** Whether the other side has been there during this stay. */
+  hasMet: boolean;
   hasCamera: boolean;
   facing: Facing;
   isLoudspeakerOn: boolean;
@@ -49,6 +51,7 @@ export class CallEngine {
   private isTurningCamera = false;
   private toldSide = '';
   private shownView = '';
+  private hasMet = false;
   private hasConnected = false;
   private ending: Ending | undefined;
   private timer: ReturnType<typeof setInterval> | undefined;
@@ -130,6 +133,7 @@ export class CallEngine {
         this.other = UNKNOWN_SIDE;
       }
       this.otherStay = stay;
+      this.hasMet = true;
       this.times.linked = this.times.retried = Date.now();
     }
     if (isNewStay || hasArrival) {
@@ -225,8 +229,9 @@ export class CallEngine {
   }
 
   private show(): void {
-    const { phase, ending, local, own, other, hasCamera, wishes } = this;
-    const facts = { phase, ending, own, other, hasCamera, facing: wishes.facing, isLoudspeakerOn: wishes.loudspeaker };
+    const { phase, ending, local, own, other, hasMet, hasCamera } = this;
+    const { facing, loudspeaker: isLoudspeakerOn } = this.wishes;
+    const facts = { phase, ending, own, other, hasMet, hasCamera, facing, isLoudspeakerOn };
     const remote = this.link?.remote;
     const shown = JSON.stringify([facts, local?.id, remote?.id, this.link?.id]);
     if (shown === this.shownView) return;

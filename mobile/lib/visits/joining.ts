@@ -1,22 +1,36 @@
+import type { Role } from '@telehf/domain/accounts/roles';
 import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
 import {
+  JOIN_CLOSES_AFTER,
+  JOIN_OPENS_BEFORE,
   NOTE_OVERDUE_AFTER,
   otherParty,
   type Party,
-  plannedEnd,
   type Refusal,
   step,
 } from '@telehf/domain/visits/states';
 import { router } from 'expo-router';
 
+import { formatTime } from '@/lib/format';
+
+import { endOf } from './diary';
+
 export function joinRefusal(visit: Visit, party: Party, now: number): Refusal | undefined {
   return step(factsOf(visit), { type: 'join', party }, now).refusal;
+}
+
+export function firstJoinTime({ starts_at }: Visit): string {
+  return formatTime(Date.parse(starts_at) - JOIN_OPENS_BEFORE);
+}
+
+export function lastJoinTime({ starts_at }: Visit): string {
+  return formatTime(Date.parse(starts_at) + JOIN_CLOSES_AFTER);
 }
 
 /** Can be joined now or later. Judged by the clock too, since a cached status may be days old. */
 export function isUpcoming(visit: Visit, party: Party, now: number): boolean {
   // A visit stays live until its note is written, but must not stand in front of the next one for days.
-  const isLongPast = now > plannedEnd(Date.parse(visit.starts_at), visit.duration_min) + NOTE_OVERDUE_AFTER;
+  const isLongPast = now > endOf(visit) + NOTE_OVERDUE_AFTER;
   if (isLongPast && visit.present.length === 0) return false;
   return [undefined, 'join_not_open'].includes(joinRefusal(visit, party, now));
 }
@@ -25,12 +39,20 @@ export function isWaitedFor({ present }: Visit, party: Party): boolean {
   return present.includes(otherParty(party)) && !present.includes(party);
 }
 
+export function partyOf(role: Role): Party {
+  return role === 'patient' ? 'patient' : 'assistant';
+}
+
 export function counterpartOf(visit: Visit, party: Party): string {
   return party === 'patient' ? visit.assistant_name : visit.patient_name;
 }
 
-export function openCall(visitId: string): void {
-  router.navigate(`/call/${visitId}`);
+export function openCall(visitId: string, how: 'navigate' | 'replace' = 'navigate'): void {
+  router[how](`/call/${visitId}`);
+}
+
+export function noteAddress(visitId: string): `/staff/note/${string}` {
+  return `/staff/note/${visitId}`;
 }
 
 /** Reads the call screen's `joined` parameter. Undefined before and after the call itself. */

@@ -1,6 +1,7 @@
-import type { NoteBody, ScheduleBody, Visit, VisitsQuery } from '@telehf/domain/visits/schemas';
+import type { CallNowBody, NoteBody, ScheduleBody, Visit, VisitsQuery } from '@telehf/domain/visits/schemas';
 import type { Page } from '@telehf/domain/wire';
 
+import { store } from '..';
 import { api } from '../api';
 import { BY_CURSOR, patientTag } from './patients';
 
@@ -8,6 +9,7 @@ export const {
   useVisitQuery,
   useVisitsInfiniteQuery,
   useScheduleMutation,
+  useCallNowMutation,
   useCancelVisitMutation,
   useSaveNoteMutation,
 } = api.injectEndpoints({
@@ -25,6 +27,10 @@ export const {
       query: (body) => ({ method: 'POST', url: '/televisits', body }),
       invalidatesTags: ['Visits'],
     }),
+    callNow: build.mutation<Visit, CallNowBody>({
+      query: (body) => ({ method: 'POST', url: '/televisits/now', body }),
+      invalidatesTags: ['Visits'],
+    }),
     cancelVisit: build.mutation<Visit, { id: string; following: boolean }>({
       query: ({ id, ...body }) => ({ method: 'POST', url: `/televisits/${id}/cancel`, body }),
       invalidatesTags: ['Visits'],
@@ -35,3 +41,7 @@ export const {
     }),
   }),
 });
+
+export function reloadVisits(): void {
+  store.dispatch(api.util.invalidateTags(['Visits']));
+}
