@@ -1,3 +1,5 @@
+import { centre } from '@/testing/notification-centre';
+
 import { act, renderHook } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
@@ -10,30 +12,8 @@ import { deleteReminder, markReminder, saveReminder } from './reminders';
 import { restoreSession, signOut } from './session';
 import { sourceLoaded } from './slices/cache';
 
-const mockPending = new Map();
-let mockPermission;
 let mockIds = 0;
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(async (_id, channel) => channel),
-  getPermissionsAsync: async () => mockPermission,
-  requestPermissionsAsync: async () => (mockPermission = { status: 'granted' }),
-  scheduleNotificationAsync: jest.fn(async (request) => {
-    // The library's own check, which throws on a trigger that a phone would not get.
-    jest.requireActual('expo-notifications/build/scheduleNotificationAsync').parseTrigger(request.trigger);
-    mockPending.set(request.identifier, request);
-  }),
-  getAllScheduledNotificationsAsync: async () => [...mockPending.values()],
-  cancelScheduledNotificationAsync: async (id) => mockPending.delete(id),
-  cancelAllScheduledNotificationsAsync: async () => mockPending.clear(),
-  dismissAllNotificationsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => `id-${++mockIds}` }));
 jest.mock('axios', () => ({ create: () => ({ request: () => Promise.reject(new Error('Flight mode')) }) }));
 
@@ -51,15 +31,15 @@ let credentials;
 const cache = (name, data) => store.dispatch(sourceLoaded({ ownerId: credentials.account.id, name, data }));
 async function pending() {
   await act(renewNotifications);
-  return [...mockPending.values()];
+  return [...centre.pending.values()];
 }
 const triggers = async () => (await pending()).map(({ trigger }) => trigger);
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 2, 10, 7, 58), advanceTimers: true });
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.OS === 'android' ? 34 : '18.0');
-  mockPermission = { status: 'granted' };
-  mockPending.clear();
+  centre.permission = { status: 'granted' };
+  centre.pending.clear();
   AppState.currentState = 'active';
   credentials = {
     account: { id: `patient-${++mockIds}`, role: 'patient', locale: 'en' },
@@ -143,19 +123,19 @@ test('an expired session keeps the notifications, but the end of participation a
   await saveCredentials(credentials);
   expect(await pending()).toHaveLength(1);
   await signOut();
-  expect(mockPending.size).toBe(0);
+  expect(centre.pending.size).toBe(0);
 });
 
 test('the status tells of a permission to ask for, a denied one, a failure and Android’s alarm setting', async () => {
   const { result } = renderHook(useNotificationStatus);
   await saveReminder('insert', 'a', TABLETS);
-  mockPermission = { status: 'denied', canAskAgain: true };
+  centre.permission = { status: 'denied', canAskAgain: true };
   await pending();
   expect(result.current).toMatchObject({ permission: 'unasked', isAlarmSettingUnseen: Platform.OS === 'android' });
   await act(allowNotifications);
   expect(result.current).toMatchObject({ permission: 'allowed', hasFailed: false });
 
-  mockPermission = { status: 'denied', canAskAgain: false };
+  centre.permission = { status: 'denied', canAskAgain: false };
   Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Refused'));
   await pending();
   expect(result.current).toMatchObject({ permission: 'denied', hasFailed: true });

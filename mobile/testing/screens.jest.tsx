@@ -1,0 +1,229 @@
+// The whole app as a phone runs it, against the real server. Only the libraries' native halves are stand-ins.
+import 'expo-router/build/testing-library/mocks';
+import './notification-centre';
+import '@/lib/zod-settings';
+
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
+import { ExpoRoot, router } from 'expo-router';
+import { store as routes } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { StyleSheet, UIManager } from 'react-native';
+
+import { light } from '@/constants/palette.json';
+import { i18n } from '@/lib/i18n';
+import { liveSocket } from '@/lib/realtime/live-socket';
+import { currentCredentials, request, saveCredentials } from '@/store';
+import { changePassword, signOut } from '@/store/session';
+
+import { granted, inCall } from './call-modules';
+import { startDemoServer } from './demo-server';
+import { loadPhoneStyles } from './phone-styles';
+
+jest.mock('@/lib/api/client', () => {
+  const client = jest.requireActual('@/lib/api/client');
+  const adapter = (config) => mockDemo.adapter(config);
+  return { ...client, createApiClient: (options) => client.createApiClient({ ...options, adapter }) };
+});
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
+
+let mockDemo;
+const context = getMockContext('./app');
+const visited = new Set();
+const complaints = [];
+let unsupportedStyles;
+const { t } = i18n;
+
+const firstOf = async (url, params) => (await request({ url, params })).data.items[0];
+const fill = (label, text) => fireEvent.changeText(screen.getByLabelText(label, { exact: false }), text);
+const withProp = (name, value) => screen.UNSAFE_root.findAll((node) => node.props[name] === value);
+
+/** Fails as soon as anything warns or crashes. */
+async function until(check) {
+  await waitFor(() => complaints.length > 0 || check(), { timeout: 60_000, interval: 25 });
+  expect(complaints).toEqual([]);
+}
+
+// Not the library's `findBy`, which prints the whole tree after every attempt.
+const see = (text) => until(() => expect([text, screen.queryAllByText(text).length > 0]).toEqual([text, true]));
+
+async function press(label) {
+  await see(label);
+  fireEvent.press(screen.getAllByText(label).at(-1));
+}
+
+/** A browser shows text that is outside a Text. A phone does not. */
+function strayTexts(node, parent) {
+  if (typeof node === 'string') return parent === 'Text' ? [] : [node];
+  return (Array.isArray(node) ? node : (node.children ?? [])).flatMap((child) => strayTexts(child, node.type));
+}
+
+/** Waits until the screen at that address shows its data. */
+async function arriveAt(address) {
+  await until(() => {
+    const { pathname, params } = routes.getRouteInfo();
+    expect([params.tab ? `${pathname}?tab=${params.tab}` : pathname, mockDemo.busy]).toEqual([address, 0]);
+    expect(screen.queryAllByLabelText(t('common.loading')).length).toBe(0);
+  });
+  // Charts draw once they know their width.
+  for (const chart of withProp('role', 'img'))
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 328, height: 220 } } });
+  expect(withProp('role', 'heading').length).toBeGreaterThan(0);
+  expect(screen.queryAllByText(t('common.couldNotLoad')).length).toBe(0);
+  expect(strayTexts(screen.toJSON())).toEqual([]);
+  visited.add(routes.getRouteInfo().segments.join('/'));
+}
+
+/** Opens each, and goes back as Android's button does. */
+async function visit(...addresses) {
+  const start = routes.getRouteInfo().pathname;
+  for (const address of addresses) {
+    router.navigate(address);
+    await arriveAt(address);
+    router.back();
+    await until(() => expect(routes.getRouteInfo().pathname).toBe(start));
+  }
+}
+
+async function signInAs(userId, nextAddress, password = 'made-up-demo') {
+  await arriveAt('/sign-in');
+  fill(t('auth.userId'), userId);
+  fill(new RegExp(`^${t('auth.password')}$`), password);
+  await press(t('auth.signIn'));
+  await arriveAt(nextAddress);
+}
+
+async function joinCall(id) {
+  router.navigate(`/call/${id}`);
+  await arriveAt(`/call/${id}`);
+  await until(() => expect(screen.queryAllByText(t('visits.call.asking')).length).toBe(0));
+  await press(t('visits.call.start'));
+  await see(t('visits.call.phase.waiting'));
+}
+
+beforeAll(async () => {
+  mockDemo = startDemoServer();
+  unsupportedStyles = loadPhoneStyles();
+  // React takes a stack trace for every element.
+  Error.stackTraceLimit = 6;
+  UIManager.getViewManagerConfig.mockReturnValue({});
+  // Hermes has none of these.
+  for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'])
+    delete Intl[name];
+  // The app runs by itself here, on real timers and sockets.
+  Object.assign(globalThis, { WebSocket: mockDemo.WebSocket, IS_REACT_ACT_ENVIRONMENT: false });
+  for (const level of ['warn', 'error'])
+    jest.spyOn(console, level).mockImplementation((...said) => complaints.push(said));
+  await mockDemo.ready;
+  render(<ExpoRoot context={context} location="/" />);
+});
+afterEach(async () => {
+  await signOut();
+  await until(() => expect(mockDemo.busy).toBe(0));
+});
+afterAll(async () => {
+  screen.unmount();
+  liveSocket.connectTo(null);
+  await mockDemo.stop();
+});
+
+test('a patient records vitals, gets the advice, and opens every screen', async () => {
+  await signInAs('HF-001', '/today');
+  expect(StyleSheet.flatten(withProp('role', 'main').at(-1).props.style)).toMatchObject({
+    backgroundColor: light.page.toLowerCase(),
+  });
+
+  await press(t('vitals.record'));
+  await arriveAt('/record');
+  const { patient_id } = currentCredentials().account;
+  const { weight_kg } = await firstOf(`/patients/${patient_id}/vitals`);
+  const typed = { weight_kg, systolic: 190, diastolic: 90, pulse: 70 };
+  for (const [name, value] of Object.entries(typed)) fill(`${t(`vitals.fields.${name}`)},`, `${value}`);
+  await press(new RegExp(t('vitals.feelings.level4')));
+  await press(t('common.save'));
+  await see(t('today.advice.confirmed'));
+  const entry = await firstOf(`/patients/${patient_id}/vitals`);
+  expect(entry).toMatchObject(typed);
+
+  const { questionnaire_id, due_date } = await firstOf(`/patients/${patient_id}/questionnaires`);
+  await visit('/sync', `/entries/${entry.id}`, '/questionnaires', `/questionnaires/${questionnaire_id}/${due_date}`);
+  await visit('/reminder/new', `/reminder/${(await firstOf('/reminders')).id}`, '/settings', '/settings/password');
+  router.navigate(`/articles/${(await firstOf('/articles')).id}`);
+  await until(() => expect(withProp('incognito', true).length).toBeGreaterThan(0));
+  visited.add(routes.getRouteInfo().segments.join('/'));
+  router.back();
+  await arriveAt('/today');
+  await visit('/information', '/reminders', '/visits', '/history');
+});
+
+test('check 9: a patient who denies the camera joins with sound, and the visit is live', async () => {
+  await signInAs('HF-001', '/today');
+  const { id } = await firstOf('/televisits', { only: 'open' });
+  granted.camera = false;
+  await joinCall(id);
+  await see(t('visits.call.soundOnly'));
+  expect((await request({ url: `/televisits/${id}` })).data.status).toBe('live');
+  await press(t('visits.call.hangUp'));
+  await until(() => expect(inCall.stop).toHaveBeenCalled());
+});
+
+test('an assistant opens every screen, and goes from a call to its note', async () => {
+  await signInAs('assistant', '/staff/patients');
+  const { id: patient_id } = await firstOf('/patients', { q: 'HF-001' });
+  const { id } = await firstOf('/televisits', { patient_id, only: 'open' });
+  const tabs = ['vitals', 'questionnaires', 'alerts', 'visits', 'reminders'];
+  await visit(...tabs.map((tab) => `/staff/patient/${patient_id}?tab=${tab}`), `/staff/schedule/${patient_id}`);
+
+  granted.camera = true;
+  await joinCall(id);
+  await press(t('visits.call.chart'));
+  await arriveAt(`/call/${id}`);
+  await press(t('visits.call.hangUp'));
+  await arriveAt(`/staff/note/${id}`);
+  router.dismissTo('/staff/patients');
+  await arriveAt('/staff/patients');
+  await visit('/staff/tasks', '/staff/agenda');
+});
+
+test('a specialist opens every screen', async () => {
+  await signInAs('specialist', '/staff/patients');
+  const { id, patient_id } = await firstOf('/alerts', { status: 'open' });
+  await visit(`/staff/alert/${id}`, `/staff/thresholds/${patient_id}`, '/staff/agenda');
+});
+
+test('an administrator opens every screen, and a new colleague goes through the first sign-in', async () => {
+  await signInAs('admin', '/admin/accounts');
+  await visit('/admin/enrol', '/admin/new-staff');
+  const body = { user_id: 'colleague', display_name: 'Test Colleague', role: 'assistant' };
+  const { data } = await request({ method: 'POST', url: '/admin/staff', body });
+  await signOut();
+
+  await signInAs('colleague', '/new-password', data.one_time_password);
+  await changePassword({ current_password: data.one_time_password, new_password: 'correct horse battery' });
+  await arriveAt('/disclaimer');
+  await saveCredentials({ ...currentCredentials(), token: null, hasEnded: true });
+  await arriveAt('/ended');
+});
+
+test('no route was left out above', () => {
+  const files = context.keys().filter((file) => !/_layout|\+not-found|^\.\/index/.test(file));
+  expect(
+    files.map((file) => file.replace(/^\.\/|(\/index)?\.tsx$/g, '')).filter((route) => !visited.has(route)),
+  ).toEqual([]);
+});
+
+test('every class on those screens means something on a phone', () => {
+  expect(unsupportedStyles()).toEqual([]);
+});
