@@ -11,7 +11,8 @@ import { sessionSlice } from './slices/session';
 import { syncSlice } from './slices/sync';
 
 // Only what can be fetched or chosen again: redux-persist drops its state when the disk fails.
-const PERSISTED = { storage: AsyncStorage, keyPrefix: 'telehf.' };
+// It would also do so when a read is slow, unless its timeout is off.
+const PERSISTED = { storage: AsyncStorage, keyPrefix: 'telehf.', timeout: 0 };
 
 export const rootReducer = combineReducers({
   session: sessionSlice.reducer,

@@ -49,7 +49,8 @@ export function useConnection(): void {
   const language = useAppSelector(selectLanguage);
 
   useEffect(() => {
-    void restoreSession();
+    // Without a token nothing else calls the server, whose time the app goes by.
+    void restoreSession().then(() => selectToken(store.getState()) ?? checkSession());
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && tryNow());
     const stops = [
       onNetworkChange(tryNow),
