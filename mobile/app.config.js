@@ -20,6 +20,8 @@ module.exports = {
   ios: { bundleIdentifier: appId, supportsTablet: true },
   android: {
     package: appId,
+    // A store takes an update only with a higher number.
+    versionCode: version.split('.').reduce((code, part) => code * 1000 + parseInt(part, 10), 0),
     // A restored backup would hand one phone's queue and readings to another.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: light.primary },
