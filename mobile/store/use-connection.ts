@@ -50,7 +50,7 @@ export function useConnection(): void {
 
   useEffect(() => {
     // Without a token nothing else calls the server, whose time the app goes by.
-    void restoreSession().then(() => selectToken(store.getState()) ?? checkSession());
+    void restoreSession().then(() => (selectToken(store.getState()) ? undefined : checkSession()));
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && tryNow());
     const stops = [
       onNetworkChange(tryNow),
