@@ -21,7 +21,11 @@ export function problemCode(issue: z.core.$ZodIssue): string | undefined {
 }
 
 export const id = z.guid().toLowerCase();
-export const instant = z.iso.datetime({ offset: true });
+/** Seconds may be left out, as Java does on the full minute. */
+export const instant = z.union(
+  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
+  'Must be an ISO 8601 time with an offset, such as 2027-03-10T08:30:00+01:00',
+);
 export const date = z.iso.date();
 
 /** Trimmed free text. NUL is refused because PostgreSQL cannot store it. */

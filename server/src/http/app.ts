@@ -37,6 +37,11 @@ declare module 'fastify' {
 
 const IDLE_SWEEP_INTERVAL = 50;
 
+/** `?status=` names no status, as when a form's field is left empty. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 function speakJson(app: App): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
@@ -44,9 +49,9 @@ function speakJson(app: App): void {
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: object) => {
     try {
-      return { value: parseInput(schema, input) };
+      return { value: parseInput(schema, httpPart === 'querystring' ? withoutBlanks(input) : input) };
     } catch (error) {
       return { error: ApiError.from(error) };
     }

@@ -40,6 +40,13 @@ describe('a batch', () => {
     expect(await vitals.forStaff()).toHaveLength(1);
   });
 
+  test('takes a time without seconds, and is listed with blank filters', async ({ programme, vitals }) => {
+    await vitals.post([programme.reading({ measured_at: '2027-03-10T09:30+01:00' })]);
+    const { patient } = programme;
+    const { body } = await patient.call('GET', `/patients/${patient.patientId}/vitals?since=&limit=&cursor=`);
+    expect(body.items).toMatchObject([{ measured_at: '2027-03-10T08:30:00.000Z' }]);
+  });
+
   test('holds at most 500 items', async ({ programme: { reading, patient }, vitals }) => {
     const items = Array.from({ length: 501 }, (_, index) =>
       reading({ hours_ago: index / 10, weight_kg: 200 - index / 4 }),
