@@ -45,7 +45,9 @@ export function useNow(interval = 15 * SECOND): number {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
     const renew = (): void => setNow(serverNow());
-    renew();
+    // Just after mounting it is still right, and a second render of the whole screen would only cost time.
+    const current = serverNow();
+    setNow((shown) => (Math.abs(current - shown) < SECOND ? shown : current));
     const timer = setInterval(renew, interval);
     const subscription = AppState.addEventListener('change', renew);
     return () => {

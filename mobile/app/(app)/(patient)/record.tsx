@@ -1,1 +1,5 @@
-export { RecordScreen as default } from '@/components/vitals/record-screen';
+import { memo } from 'react';
+
+import { RecordScreen } from '@/components/vitals/record-screen';
+
+export default memo(RecordScreen);

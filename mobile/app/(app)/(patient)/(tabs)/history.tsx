@@ -1,1 +1,5 @@
-export { HistoryScreen as default } from '@/components/vitals/history-screen';
+import { memo } from 'react';
+
+import { HistoryScreen } from '@/components/vitals/history-screen';
+
+export default memo(HistoryScreen);

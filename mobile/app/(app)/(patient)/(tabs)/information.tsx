@@ -1,1 +1,5 @@
-export { InformationScreen as default } from '@/components/information/information-screen';
+import { memo } from 'react';
+
+import { InformationScreen } from '@/components/information/information-screen';
+
+export default memo(InformationScreen);

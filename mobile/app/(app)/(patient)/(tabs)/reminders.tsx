@@ -1,1 +1,5 @@
-export { RemindersScreen as default } from '@/components/reminders/reminders-screen';
+import { memo } from 'react';
+
+import { RemindersScreen } from '@/components/reminders/reminders-screen';
+
+export default memo(RemindersScreen);

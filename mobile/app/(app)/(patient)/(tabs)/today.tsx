@@ -1,1 +1,5 @@
-export { TodayScreen as default } from '@/components/patient/today-screen';
+import { memo } from 'react';
+
+import { TodayScreen } from '@/components/patient/today-screen';
+
+export default memo(TodayScreen);

@@ -1,1 +1,5 @@
-export { VisitsScreen as default } from '@/components/visits/visits-screen';
+import { memo } from 'react';
+
+import { VisitsScreen } from '@/components/visits/visits-screen';
+
+export default memo(VisitsScreen);

@@ -1,1 +1,5 @@
-export { AgendaScreen as default } from '@/components/visits/agenda-screen';
+import { memo } from 'react';
+
+import { AgendaScreen } from '@/components/visits/agenda-screen';
+
+export default memo(AgendaScreen);

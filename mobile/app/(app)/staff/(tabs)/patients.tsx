@@ -1,1 +1,5 @@
-export { PatientsScreen as default } from '@/components/staff/patients-screen';
+import { memo } from 'react';
+
+import { PatientsScreen } from '@/components/staff/patients-screen';
+
+export default memo(PatientsScreen);

@@ -1,1 +1,5 @@
-export { WorkListScreen as default } from '@/components/staff/work-list-screen';
+import { memo } from 'react';
+
+import { WorkListScreen } from '@/components/staff/work-list-screen';
+
+export default memo(WorkListScreen);

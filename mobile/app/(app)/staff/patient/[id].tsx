@@ -1,1 +1,5 @@
-export { PatientScreen as default } from '@/components/staff/patient-screen';
+import { memo } from 'react';
+
+import { PatientScreen } from '@/components/staff/patient-screen';
+
+export default memo(PatientScreen);
