@@ -35,7 +35,6 @@ export const programme = z.object({
   time_zone: z.string(),
   regions: z.object({ region_a: z.string(), region_b: z.string() }),
 });
-export type Programme = z.infer<typeof programme>;
 
 export const account = z.object({
   id,
