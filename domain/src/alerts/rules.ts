@@ -34,12 +34,8 @@ function isInWindowOf(reading: Reading, other: Reading): boolean {
   return other !== reading && other.measured_at >= reading.window_start && other.measured_at <= reading.measured_at;
 }
 
-function baselineOf(reading: Reading, history: readonly Reading[]): Reading | undefined {
-  let lowest: Reading | undefined;
-  for (const other of history) {
-    if (isInWindowOf(reading, other) && other.weight_tenths < (lowest?.weight_tenths ?? Infinity)) lowest = other;
-  }
-  return lowest;
+function baselineOf(reading: Reading, lightestFirst: readonly Reading[]): Reading | undefined {
+  return lightestFirst.find((other) => isInWindowOf(reading, other));
 }
 
 function trigger(reading: Reading, kind: AlertKind, severity: Severity, value: number, limit: number): Trigger {
@@ -76,7 +72,7 @@ function oxygen(reading: Reading, limits: Thresholds): Trigger[] {
   return [trigger(reading, 'spo2', 'high', reading.spo2, limits.spo2_min)];
 }
 
-/** A late or edited weight can change the baseline of the entries after it. */
+/** A late or edited weight can change the baseline of the entries after it. `others` come lightest first. */
 function laterWeightGains(
   reading: Reading,
   before: Reading | undefined,
@@ -100,7 +96,7 @@ export function evaluateReading(reading: Reading, history: readonly Reading[], l
   const before = history.find((other) => other.id === reading.id);
   const triggers: Trigger[] = [];
   if (reading.weight_tenths !== before?.weight_tenths) {
-    const others = history.filter((other) => other !== before);
+    const others = history.filter((other) => other !== before).sort((a, b) => a.weight_tenths - b.weight_tenths);
     triggers.push(
       ...weightGain(reading, baselineOf(reading, others), limits),
       ...laterWeightGains(reading, before, others, limits),

@@ -1,6 +1,7 @@
 import { type Account, SESSION_LIFETIME } from '@telehf/domain/accounts/session';
 import { toInstant } from '@telehf/domain/time';
 
+import { compiledOnce } from '../db/compiled-once';
 import type { Db, Tx } from '../db/store';
 import type { AccountTables, ProfileRow } from '../db/tables/accounts';
 import { ApiError } from '../http/errors';
@@ -12,15 +13,18 @@ export type Session = Omit<AccountTables['sessions'], 'profile_id'> &
     patient_id: string | null;
   };
 
-export function findSession(db: Db, tokenHash: string): Promise<Session | undefined> {
-  return db
+const sessionsWithHash = compiledOnce<{ tokenHash: string }, Session>((db, parameter) =>
+  db
     .selectFrom('sessions')
     .innerJoin('profiles', 'profiles.id', 'sessions.profile_id')
     .leftJoin('patients', 'patients.profile_id', 'profiles.id')
     .select(['token_hash', 'expires_at', 'last_request_at', 'profiles.id', 'patients.id as patient_id'])
     .select(['role', 'active', 'must_change_password', 'disclaimer_version'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('token_hash', '=', parameter('tokenHash')),
+);
+
+export async function findSession(db: Db, tokenHash: string): Promise<Session | undefined> {
+  return (await sessionsWithHash(db, { tokenHash }))[0];
 }
 
 /** Returns the token, of which only the hash is kept. */
