@@ -23,6 +23,9 @@ const enrol = ({ admin, specialist, assistant }, changes) =>
 describe('signing in', () => {
   test('leads through the new password and the disclaimer, which the server enforces', async ({ programme }) => {
     const { one_time_password } = (await enrol(programme)).body;
+    for (const dash of ['', ' ', ' – ']) {
+      expect((await login(programme, 'Müller-7', one_time_password.replaceAll('-', dash))).status).toBe(200);
+    }
     const { body } = await login(programme, '  MÜLLER-7 ', `${one_time_password.toUpperCase()} `);
     expect(body).toMatchObject({ role: 'patient', must_change_password: true });
     const call = programme.callWith(body.token);

@@ -4,7 +4,7 @@ import type { Tx } from '../db/store';
 import type { ProfileRow } from '../db/tables/accounts';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
-import { hashPassword, matchesPassword, newToken, sha256 } from './secrets';
+import { asIssued, hashPassword, matchesPassword, newToken, sha256 } from './secrets';
 
 const FREE_FAILURES = 5;
 const FIRST_WAIT = 15 * SECOND;
@@ -61,8 +61,7 @@ export function createPasswordCheck({ store, clock }: Services): (attempt: Attem
       .executeTakeFirst();
     // An unknown user ID takes as long as a known one.
     const passwordHash = profile?.password_hash ?? (await (decoyHash ??= hashPassword(newToken())));
-    // One-time passwords are lower case without spaces, whatever a keyboard or a paste makes of them.
-    const candidates = new Set([password, ...(profile?.must_change_password ? [password.trim().toLowerCase()] : [])]);
+    const candidates = new Set([password, ...(profile?.must_change_password ? [asIssued(password)] : [])]);
     const matches = await Promise.all([...candidates].map((candidate) => matchesPassword(passwordHash, candidate)));
 
     if (profile && matches.includes(true)) {

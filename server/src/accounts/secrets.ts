@@ -11,6 +11,12 @@ export function newOneTimePassword(): string {
   return Array.from({ length: 4 }, group).join('-');
 }
 
+/** A one-time password as it was issued, whatever case, spaces or dashes it was typed with. */
+export function asIssued(typed: string): string {
+  const characters = typed.toLowerCase().replace(/[\s\p{Pd}]/gu, '');
+  return characters.replace(/.{4}(?=.)/g, '$&-');
+}
+
 /** Argon2id. Keyboards compose ü in two ways, so the text is normalised first. */
 export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
