@@ -54,7 +54,7 @@ test('each refusal stands at its field, and then the password is shown once', as
   openApp,
   programme,
 }) => {
-  const page = await openAs(programme.admin);
+  const page = await openAs(programme.admin, { viewport: { width: 360, height: 560 } });
   await button(page, 'Enrol patient').click();
   await fillEnrolment(page, { code: ' hf-001', diagnosed: '' });
   for (const [diagnosed, refusal] of [
@@ -64,8 +64,9 @@ test('each refusal stands at its field, and then the password is shown once', as
     ['2024-02-29', 'An account with this user ID exists already.'],
   ]) {
     await page.getByLabel(/^Date of the specialist/).fill(diagnosed);
+    await field(page, 'Phone number').click();
     await button(page, 'Enrol').click();
-    await expect(shown(page, refusal)).toBeVisible();
+    await expect(shown(page, refusal)).toBeInViewport();
   }
   await checkScreen(page, 'enrol-phone');
 

@@ -116,7 +116,7 @@ export const staffInGerman = {
     changed: 'Dieser Alarm hat sich seit dem Öffnen geändert. Bitte prüfen Sie ihn erneut.',
     seen: 'Erneut geprüft',
     taskFor: 'Eskalieren an',
-    taskGoesTo: 'Eskaliert an {{name}} · ändern',
+    taskGoesTo: 'Eskalation geht an {{name}} · ändern',
     reassigns: 'Beim Eskalieren wird die Person dieser Assistenz zugewiesen.',
     pause: 'Bis zu einem Datum pausieren',
     pauseUntil: 'Kein neuer Alarm bis',

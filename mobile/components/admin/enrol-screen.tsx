@@ -2,9 +2,7 @@ import { enrolmentBody } from '@telehf/domain/accounts/administration';
 import type { StaffMember } from '@telehf/domain/patients/people';
 import { REGIONS } from '@telehf/domain/patients/regions';
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type * as z from 'zod';
 
 import { Choice } from '@/components/ui/choice';
 import { DateTimeField } from '@/components/ui/date-time-field';
@@ -18,24 +16,9 @@ import { useAccount } from '@/store/hooks';
 
 import { type ClinicalStaff, missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
 import { NewAccountForm, VERBATIM } from './new-account-form';
-
-type Typed = z.input<typeof enrolmentBody>;
+import { PickedField } from './picked-field';
 
 const EMPTY = { code: '', diagnosis_date: '', discharge_date: '', display_name: '', phone: '' };
-
-function usePicker(
-  control: Control<Typed, unknown, z.output<typeof enrolmentBody>>,
-  name: Exclude<keyof Typed, 'code' | 'display_name' | 'phone'>,
-): { label: string; value: string; onChange(value: string): void; error: string | undefined } {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  return {
-    label: t(`admin.fields.${name}`),
-    value: field.value,
-    onChange: field.onChange,
-    error: fieldState.error?.message,
-  };
-}
 
 function toOptions(members: StaffMember[]): { value: string; label: string }[] {
   return members.map(({ id, display_name }) => ({ value: id, label: display_name }));
@@ -62,15 +45,21 @@ function EnrolmentForm({ staff }: { staff: ClinicalStaff }): ReactElement {
         icon="hash"
         {...VERBATIM}
       />
-      <Choice {...usePicker(control, 'region')} options={regions} />
-      <DateTimeField {...usePicker(control, 'diagnosis_date')} mode="date" />
-      <Select
-        {...usePicker(control, 'diagnosing_specialist_id')}
-        icon="briefcase"
-        options={toOptions(staff.specialist)}
-      />
-      <Select {...usePicker(control, 'assistant_id')} icon="user-check" options={toOptions(staff.assistant)} />
-      <DateTimeField {...usePicker(control, 'discharge_date')} mode="date" />
+      <PickedField control={control} name="region" label={t('admin.fields.region')}>
+        {(picker) => <Choice {...picker} options={regions} />}
+      </PickedField>
+      <PickedField control={control} name="diagnosis_date" label={t('admin.fields.diagnosis_date')}>
+        {(picker) => <DateTimeField {...picker} mode="date" />}
+      </PickedField>
+      <PickedField control={control} name="diagnosing_specialist_id" label={t('admin.fields.diagnosing_specialist_id')}>
+        {(picker) => <Select {...picker} icon="briefcase" options={toOptions(staff.specialist)} />}
+      </PickedField>
+      <PickedField control={control} name="assistant_id" label={t('admin.fields.assistant_id')}>
+        {(picker) => <Select {...picker} icon="user-check" options={toOptions(staff.assistant)} />}
+      </PickedField>
+      <PickedField control={control} name="discharge_date" label={t('admin.fields.discharge_date')}>
+        {(picker) => <DateTimeField {...picker} mode="date" />}
+      </PickedField>
       <FormField
         control={control}
         name="display_name"

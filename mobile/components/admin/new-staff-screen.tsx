@@ -1,7 +1,6 @@
 import { staffBody } from '@telehf/domain/accounts/administration';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '@/components/ui/choice';
@@ -10,6 +9,7 @@ import { useSchemaForm } from '@/lib/forms';
 import { createStaff } from '@/store/administration';
 
 import { NewAccountForm, VERBATIM } from './new-account-form';
+import { PickedField } from './picked-field';
 
 const staffRole = staffBody.shape.role;
 
@@ -19,6 +19,7 @@ export function NewStaffScreen(): ReactElement {
   const role = staffRole.safeParse(useLocalSearchParams().role).data;
   const form = useSchemaForm(staffBody, { user_id: '', display_name: '', role });
   const { control } = form;
+  const roles = staffRole.options.map((value) => ({ value, label: t(`common.roles.${value}`) }));
 
   return (
     <NewAccountForm title={t('admin.addStaff')} action={t('admin.createAccount')} form={form} create={createStaff}>
@@ -31,20 +32,9 @@ export function NewStaffScreen(): ReactElement {
         icon="hash"
         {...VERBATIM}
       />
-      <Controller
-        control={control}
-        name="role"
-        render={({ field, fieldState }) => (
-          <Choice
-            isRow
-            label={t('admin.role')}
-            options={staffRole.options.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <PickedField control={control} name="role" label={t('admin.role')}>
+        {(picker) => <Choice {...picker} isRow options={roles} />}
+      </PickedField>
     </NewAccountForm>
   );
 }

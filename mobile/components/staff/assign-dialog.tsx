@@ -25,8 +25,14 @@ export function AssignDialog({ patient, onClose }: { patient: PatientDetail; onC
     onClose();
   }
 
+  const footer = (
+    <>
+      <Button className="grow" label={t('common.save')} isBusy={isLoading} onPress={save} />
+      <Button className="grow" kind="secondary" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
   return (
-    <Dialog title={t('staff.patient.assignTitle')} onClose={onClose}>
+    <Dialog title={t('staff.patient.assignTitle')} onClose={onClose} footer={footer}>
       <Text colour="muted">{t('staff.patient.assignHint')}</Text>
       <Choice
         isRow
@@ -37,8 +43,6 @@ export function AssignDialog({ patient, onClose }: { patient: PatientDetail; onC
         onChange={setChosen}
       />
       <ErrorNotice text={failureText(error)} />
-      <Button label={t('common.save')} isBusy={isLoading} onPress={save} />
-      <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

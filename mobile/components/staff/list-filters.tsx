@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
 import { Field } from '@/components/ui/field';
 import { Select } from '@/components/ui/select';
+import { useIsCramped } from '@/components/ui/text-scale';
 import type { PatientList } from '@/lib/staff/use-patient-list';
 import { useAccount } from '@/store/hooks';
 
@@ -54,6 +55,7 @@ export function ListFilters({
 }): ReactElement {
   const { t } = useTranslation();
   const seesEveryone = useAccount().role !== 'assistant';
+  const isCramped = useIsCramped();
   const [isUnfolded, setUnfolded] = useState(false);
   // A filter that hides patients is never out of sight.
   const isFiltered = Boolean(list.filters.region ?? list.filters.assistant_id);
@@ -64,7 +66,7 @@ export function ListFilters({
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
-        <View className="min-w-[180px] flex-1">
+        <View className={isCramped ? 'w-full' : 'flex-1'}>
           <Field
             isLabelHidden
             icon="search"
@@ -84,6 +86,7 @@ export function ListFilters({
             kind="secondary"
             icon={isUnfolded ? 'chevron-up' : 'filter'}
             label={t('staff.list.filters')}
+            aria-expanded={isUnfolded}
             onPress={() => setUnfolded(!isUnfolded)}
           />
         )}
