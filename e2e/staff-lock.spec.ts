@@ -96,7 +96,7 @@ test('unsaved thresholds are there again after the lock, but not after leaving',
 
   await button(page, 'Back').click();
   await button(page, 'Leave').click();
-  await rows(page).first().or(button(page, 'Thresholds')).click();
+  await button(page, 'Thresholds').click();
   await expect(limit).toHaveValue('110');
 });
 

@@ -95,7 +95,7 @@ export const staffInGerman = {
     close: 'Prüfung verlassen',
     allTriggers: 'Alle {{count}} anzeigen',
     olderTriggers: 'Nicht aufgeführte ältere Auslöser: {{count}}',
-    triggered: '{{count}}-mal ausgelöst',
+    triggered: '{{count}} Auslöser',
     triggers: 'Auslöser dieses Alarms',
     others: 'Weitere Alarme dieser Person',
     scoredAnswers: '{{title}}: Antworten mit Punkten',
@@ -192,6 +192,5 @@ export const staffInGerman = {
     task_closed: 'Diese Aufgabe wurde bereits geschlossen.',
     minimum_not_lower: 'Das Minimum muss kleiner sein als das Maximum.',
     pause_out_of_range: 'Bitte ein Datum von heute bis in 90 Tagen wählen.',
-    not_an_active_assistant: 'Diese Assistenz ist nicht mehr aktiv. Bitte wählen Sie eine andere.',
   },
 };

@@ -95,7 +95,7 @@ export const staffInEnglish = {
     close: 'Close the review',
     allTriggers: 'Show all {{count}}',
     olderTriggers: 'Older triggers not listed: {{count}}',
-    triggered: 'triggered {{count}} times',
+    triggered: '{{count}} triggers',
     triggers: 'Triggers of this alert',
     others: 'The patient’s other alerts',
     scoredAnswers: '{{title}}: answers that scored',
@@ -191,6 +191,5 @@ export const staffInEnglish = {
     task_closed: 'This task has already been closed.',
     minimum_not_lower: 'The minimum must be lower than the maximum.',
     pause_out_of_range: 'Please choose a date from today to 90 days ahead.',
-    not_an_active_assistant: 'This assistant is no longer active. Please choose another.',
   },
 };

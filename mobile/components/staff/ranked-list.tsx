@@ -10,6 +10,7 @@ import { EmptyState, Loaded } from '@/components/ui/states';
 import { useHeldOrder } from '@/lib/staff/use-held-order';
 import type { PatientList } from '@/lib/staff/use-patient-list';
 import { useAccount } from '@/store/hooks';
+import { reloadPatients } from '@/store/live-patients';
 
 import { PatientRow } from './patient-row';
 
@@ -96,6 +97,7 @@ export function RankedList({ list, now, actions, header, selectedRow, onOpen }: 
 
   function refresh(): void {
     setRefreshing(true);
+    reloadPatients();
     void list.query.refetch().then(() => setRefreshing(false));
   }
 
@@ -119,7 +121,7 @@ export function RankedList({ list, now, actions, header, selectedRow, onOpen }: 
       >
         {header}
         <View ref={top} tabIndex={-1} role="region" aria-label={t('staff.list.title')} className="gap-3">
-          <Loaded query={list.query}>
+          <Loaded query={{ ...list.query, refetch: reloadPatients }}>
             {() =>
               rows.length === 0 ? (
                 <NoPatients list={list} />
