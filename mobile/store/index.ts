@@ -17,7 +17,9 @@ const extraArgument: StoreExtra = { request };
 
 export const store = configureStore({
   reducer: rootReducer,
-  middleware: (defaults) => defaults({ thunk: { extraArgument }, serializableCheck: false }).concat(api.middleware),
+  // Both checks walk the whole cache on every action, and warn whenever that is slow.
+  middleware: (defaults) =>
+    defaults({ thunk: { extraArgument }, serializableCheck: false, immutableCheck: false }).concat(api.middleware),
   devTools: __DEV__,
 });
 
