@@ -13,7 +13,7 @@ export function compiledOnce<Values, Row>(
   build: (db: Db, parameter: Parameter<Values>) => Compilable<Row>,
 ): (db: Db, values: Values) => Promise<Row[]> {
   const byDialect = new WeakMap<object, CompiledQuery<Row>>();
-  const placeholderFor: Parameter<Values> = (name) => sql`${new Placeholder(name)}`;
+  const placeholderFor: Parameter<Values> = (name) => sql`${new Placeholder<Values>(name)}`;
 
   return async (db, values) => {
     const { adapter } = db.getExecutor();
