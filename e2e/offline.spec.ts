@@ -130,6 +130,9 @@ test('a refused entry is counted apart, shows its reason, and can be corrected',
   await expect(shown(page, 'The time of measurement cannot be in the future.')).toBeVisible();
   await checkScreen(page, 'sending-refused');
 
+  await button(page, 'Discard').click();
+  await checkScreen(page, 'discard');
+  await button(page, 'Cancel').click();
   await button(page, 'Correct').click();
   await expect(page.getByLabel(/^Pulse/)).toHaveValue('77');
   await button(page, 'Save').click();
@@ -147,6 +150,7 @@ test('the queue outlives signing out, and another patient neither sees nor sends
   await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
   await expect(shown(page, /1 entry has not reached your care team/)).toBeVisible();
+  await checkScreen(page, 'sign-out-unsent');
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).not.toMatch(/81\.1|token/);
   await page.unrouteAll();

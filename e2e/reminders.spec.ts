@@ -123,6 +123,7 @@ test('a patient ticks off, edits and deletes a reminder of their own', async ({ 
   await expect.poll(() => stored(programme)).toMatchObject([{ days: [1, 2, 3, 4, 5, 6], end_date: '2027-06-30' }]);
 
   await button(page, 'Delete: Walk').click();
+  await checkScreen(page, 'delete-reminder');
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(shown(page, 'No reminders yet')).toBeVisible();
   await expect.poll(() => stored(programme)).toEqual([]);

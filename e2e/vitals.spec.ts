@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { DESK, expect, test } from './support/fixtures';
 import { button, checkScreen, shown } from './support/screens';
 import { fillVitals, recordVitals, storedVitals } from './support/vitals';
 
@@ -61,6 +61,10 @@ test('check 7: an entry can be changed for 24 hours, and one of 25 hours ago can
   await expect(shown(page, /^61/)).toBeVisible();
   await expect(button(page, /^Edit the entry/)).toHaveCount(1);
   await checkScreen(page, 'history');
+  await page.setViewportSize(DESK);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.getByRole('heading', { name: 'Entries' })).toHaveCSS('color', 'rgb(243, 244, 246)');
+  await checkScreen(page, 'history-dark');
 
   await button(page, /^Edit the entry/).click();
   await expect(page.getByLabel(/^Pulse/)).toHaveValue('62');

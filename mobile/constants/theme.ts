@@ -1,5 +1,4 @@
-import { useColorScheme } from 'react-native';
-
+import { useIsDark } from './dark-mode';
 import palette from './palette.json';
 
 export type Colour = keyof typeof palette.light | keyof typeof palette.call;
@@ -10,5 +9,5 @@ const DARK: Colours = { ...palette.dark, ...palette.call };
 
 /** For what takes no class names: icons, charts, Paper and the navigators. */
 export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useIsDark() ? DARK : LIGHT;
 }

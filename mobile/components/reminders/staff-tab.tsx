@@ -45,8 +45,8 @@ function AddDialog({ patientId, onClose }: { patientId: string; onClose(): void 
   );
   return (
     <Dialog title={t('reminders.add')} onClose={cancel} footer={footer}>
-      <ReminderFields control={form.control} />
       <Notice tone="info" text={t('reminders.staff.caution')} />
+      <ReminderFields control={form.control} />
       <ErrorNotice text={failureText(error)} />
       {isAsking && (
         <Confirm

@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
 
+import { useIsDark } from '@/constants/dark-mode';
 import { useColours } from '@/constants/theme';
 
 import { ToastHost } from './toast';
@@ -16,7 +16,7 @@ enableScreens();
 /** Hands the one palette to Paper and the navigators. */
 export function UiProviders({ children }: { children: ReactNode }): ReactElement {
   const colours = useColours();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
 
   const themes = useMemo(() => {
     const { primary, page, surface, ink, line, subtle } = colours;

@@ -15,7 +15,7 @@ import { useFontScale } from './font-scale';
 import { Notice } from './notice';
 import { RevealContext, useRevealer } from './reveal';
 import { Text } from './text';
-import { raiseToasts } from './toast';
+import { placeToasts } from './toast';
 
 const DESK_WIDTH = 900;
 const COLUMNS = { narrow: 'max-w-[480px]', reading: 'max-w-[720px]', full: '' };
@@ -90,10 +90,11 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const centred = `w-full self-center ${COLUMNS[column]}`;
   const { scrolling, setContent, reveal } = useRevealer();
-  const controlsHeight = tabBarHeight + (footer ? footerHeight : bottomInset);
+  const isAside = useIsDesk();
+  const floor = tabBarHeight + (footer ? footerHeight : bottomInset);
   const heading = useFocusOnArrival();
   usePageTitle(title);
-  useFocusEffect(useCallback(() => raiseToasts(controlsHeight), [controlsHeight]));
+  useFocusEffect(useCallback(() => placeToasts({ floor, isAside }), [floor, isAside]));
 
   function refresh(): void {
     setRefreshing(true);

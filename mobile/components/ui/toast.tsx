@@ -6,9 +6,16 @@ import { Icon } from './icon';
 import { useAnnouncement } from './notice';
 import { Text } from './text';
 
+interface Placing {
+  /** How high the footer and the tabs reach. */
+  floor: number;
+  /** In the left corner, which a wide screen leaves empty. */
+  isAside: boolean;
+}
+
 const SHOWN_FOR = 5 * SECOND;
 let show: ((toast: { text: string } | undefined) => void) | undefined;
-let raise: ((height: number) => void) | undefined;
+let place: ((placing: Placing) => void) | undefined;
 
 /** Confirms that something worked. A failure belongs beside what failed, and stays. */
 export function toast(text: string): void {
@@ -20,19 +27,19 @@ export function hideToast(): void {
   show?.(undefined);
 }
 
-/** The screen in front says how high its footer and tabs reach, so that a toast covers no control of theirs. */
-export function raiseToasts(height: number): void {
-  raise?.(height);
+/** The screen in front says where a toast covers none of its main controls. */
+export function placeToasts(placing: Placing): void {
+  place?.(placing);
 }
 
 export function ToastHost(): ReactElement {
   const [current, setCurrent] = useState<{ text: string }>();
-  const [floor, setFloor] = useState(0);
+  const [{ floor, isAside }, setPlacing] = useState<Placing>({ floor: 0, isAside: false });
   useAnnouncement(current?.text);
 
   useLayoutEffect(() => {
     show = setCurrent;
-    raise = setFloor;
+    place = setPlacing;
   }, []);
   useEffect(() => {
     const timer = setTimeout(() => setCurrent(undefined), SHOWN_FOR);
@@ -43,7 +50,7 @@ export function ToastHost(): ReactElement {
     <View
       role="status"
       aria-live="polite"
-      className="absolute inset-x-4 items-center"
+      className={`absolute ${isAside ? 'left-3 w-[320px] items-start' : 'inset-x-4 items-center'}`}
       style={{ bottom: floor + 12, pointerEvents: 'none' }}
     >
       {current && (

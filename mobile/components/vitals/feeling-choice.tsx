@@ -59,7 +59,7 @@ export function FeelingChoice({ control }: { control: Control<TypedVitals, unkno
                 aria-label={name}
                 onPress={() => field.onChange(level)}
                 frame={`border-2 ${isRow ? 'flex-1' : ''} ${isChosen ? 'border-link bg-link' : 'border-outline bg-surface'}`}
-                className={`items-center py-2 ${isRow ? 'gap-1 pt-3' : 'flex-row gap-3 px-3'}`}
+                className={`items-center py-2 ${isRow ? 'gap-1 px-px pt-3' : 'flex-row gap-3 px-3'}`}
               >
                 {isRow && (
                   <Text variant="caption" colour={ink} className="absolute left-1 top-0.5">

@@ -44,6 +44,7 @@ export function RecordScreen(): ReactElement {
 
   const time = earlier ? (
     <>
+      <Button kind="link" className="self-start" label={t('vitals.backToNow')} onPress={() => setEarlier(undefined)} />
       <DateTimeField
         mode="date"
         label={t('vitals.date')}
@@ -56,7 +57,6 @@ export function RecordScreen(): ReactElement {
         value={earlier.time}
         onChange={(clock) => setEarlier({ ...earlier, time: clock })}
       />
-      <Button kind="link" className="self-start" label={t('vitals.backToNow')} onPress={() => setEarlier(undefined)} />
     </>
   ) : (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
