@@ -87,6 +87,7 @@ test('both join at once, see mute and camera changes, survive a reload, and end 
   await checkScreen(assistant, 'visit-note');
   await button(assistant, 'Save note').click();
   await expect(shown(patient, 'This visit is over.')).toBeVisible();
+  await expect(button(patient, 'Back to the call')).toHaveCount(0);
   await checkScreen(patient, 'call-over');
   expect((await programme.specialist.call('GET', `/televisits/${id}`)).body).toMatchObject({
     status: 'completed',

@@ -35,6 +35,9 @@ test('the patient sees a weekly series at once, and its cancellation too', async
   await button(assistant, 'Schedule').click();
   await expect(shown(patient, 'Scheduled')).toHaveCount(4);
   await checkScreen(patient, 'televisits');
+  await patient.context().setOffline(true);
+  await expect(shown(patient, 'You are offline')).toBeVisible();
+  await patient.context().setOffline(false);
 
   await assistant.goto(`staff/patient/${programme.patient.patientId}`);
   await assistant.getByRole('tab', { name: 'Visits' }).click();
@@ -69,7 +72,10 @@ test('“Call now” shows the visit that is in its way, and works once that is 
   await expect(button(page, 'Start the call')).toBeEnabled();
 });
 
-test('an assistant who waits in vain can note the no-show once the window has closed', async ({ meet, programme }) => {
+test('an assistant who waits in vain notes the no-show after the window, and hears of the next patient', async ({
+  meet,
+  programme,
+}) => {
   const { id, assistant } = await meet();
   await startCall(assistant);
   await expect(shown(assistant, /^Waiting for/)).toBeVisible();
@@ -91,7 +97,14 @@ test('an assistant who waits in vain can note the no-show once the window has cl
     ]);
   }
   await expect(shown(assistant, 'Hang up to record the no-show.')).toBeVisible();
+
+  const next = await programme.addPatient();
+  await programme.assistant.renew();
+  await joinOnSocket(programme.app, next, (await scheduleVisit(programme, 0, { patient_id: next.patientId })).body.id);
+  await button(assistant, 'Later').click();
+  await expect(shown(assistant, /is waiting for you/)).toHaveCount(0);
   await button(assistant, 'Hang up').click();
+  await expect(button(assistant, 'Join now')).toBeVisible();
   await button(assistant, 'Save note').click();
   await expect(assistant).toHaveURL(/staff\/agenda/);
   expect(await visitStatus(programme, id)).toBe('no_show');
@@ -151,7 +164,10 @@ test('without a microphone the app says how to allow it, and shows the phone num
   expect(await visitStatus(programme, id)).toBe('scheduled');
 });
 
-test('a patient left waiting is told so, also in German at double text size', async ({ openAs, programme }) => {
+test('a patient left waiting is told so, also in German at double text size and sideways', async ({
+  openAs,
+  programme,
+}) => {
   await scheduleVisit(programme, 0);
   await programme.clock.advance(11 * MINUTE);
   const page = await openAs(programme.patient, {
@@ -167,4 +183,8 @@ test('a patient left waiting is told so, also in German at double text size', as
   await expect(button(page, 'Auflegen')).toBeInViewport();
   await checkScreen(page, 'call-german-large');
   await checkFit(page, 'call-german-large');
+
+  await page.setViewportSize({ width: 740, height: 360 });
+  for (const needed of [shown(page, /ist noch nicht da/), button(page, 'Auflegen')])
+    await expect(needed).toBeInViewport();
 });

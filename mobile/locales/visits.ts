@@ -76,7 +76,7 @@ export const visits = defineTexts({
     note: {
       title: 'Visit note',
       write: 'Write note',
-      lastOn: 'Last note, {{day}}',
+      lastOn: 'Last note · {{day}}',
       outcome: 'Outcome',
       text: 'Note',
       followUp: 'Needs follow-up',
@@ -244,7 +244,7 @@ export const visits = defineTexts({
     note: {
       title: 'Visitennotiz',
       write: 'Notiz schreiben',
-      lastOn: 'Letzte Notiz, {{day}}',
+      lastOn: 'Letzte Notiz · {{day}}',
       outcome: 'Ergebnis',
       text: 'Notiz',
       followUp: 'Nachverfolgung nötig',

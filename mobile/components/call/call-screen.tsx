@@ -59,7 +59,12 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
       {reason === 'no_microphone' ? (
         <NoMicrophone onRetry={again} />
       ) : reason ? (
-        <OutOfCall visit={visit} party={party} reason={reason} onRejoin={refusal ? undefined : again} />
+        <OutOfCall
+          visit={visit}
+          party={party}
+          reason={reason}
+          onRejoin={refusal || ending === 'visit_over' ? undefined : again}
+        />
       ) : (
         <Lobby visit={visit} party={party} onJoin={join} />
       )}

@@ -8,6 +8,8 @@ import { Touchable } from '@/components/ui/touchable';
 import type { Call } from '@/lib/call/use-call';
 import { callMedia } from '@/lib/platform/call-media';
 
+import { useIsLow } from './layout';
+
 const GROUNDS = { usual: 'bg-call-control', changed: 'bg-call-ink', end: 'bg-call-end' };
 
 interface ControlProps {
@@ -19,7 +21,7 @@ interface ControlProps {
 
 function Control({ icon, label, look = 'usual', onPress }: ControlProps): ReactElement {
   return (
-    <Touchable frame="max-w-[112px] flex-1" className="items-center gap-1 py-1" onPress={onPress}>
+    <Touchable frame="max-w-[112px] grow basis-[80px]" className="items-center gap-1 py-1" onPress={onPress}>
       <View className={`h-16 w-16 items-center justify-center rounded-full ${GROUNDS[look]}`}>
         <Icon name={icon} size={28} colour={look === 'changed' ? 'call-page' : 'call-ink'} />
       </View>
@@ -33,9 +35,10 @@ function Control({ icon, label, look = 'usual', onPress }: ControlProps): ReactE
 
 export function Controls({ engine, view }: Call): ReactElement {
   const { t } = useTranslation();
+  const isLow = useIsLow();
   const { own, hasCamera, isLoudspeakerOn } = view;
   return (
-    <View className="flex-row justify-center gap-1 px-1 py-3">
+    <View className={`flex-row flex-wrap content-center justify-center gap-1 px-1 py-3 ${isLow ? 'w-[216px]' : ''}`}>
       <Control
         icon={own.microphone ? 'mic' : 'mic-off'}
         label={t(own.microphone ? 'visits.call.mute' : 'visits.call.unmute')}

@@ -13,6 +13,7 @@ import { callMedia } from '@/lib/platform/call-media';
 import { endOf } from '@/lib/visits/diary';
 import { counterpartOf, isWaitedFor } from '@/lib/visits/joining';
 
+import { useIsLow } from './layout';
 import { Column, Message } from './parts';
 import { CameraPreview } from './video';
 
@@ -41,6 +42,7 @@ interface LobbyProps {
 /** Asks for the camera and the microphone, and shows people their own picture before anyone else sees it. */
 export function Lobby({ visit, party, onJoin }: LobbyProps): ReactElement {
   const { t } = useTranslation();
+  const isLow = useIsLow();
   const [access, setAccess] = useState<MediaAccess>();
   const ask = useCallback(
     () => void callMedia.requestAccess().then(setAccess, () => setAccess({ microphone: false, camera: false })),
@@ -70,7 +72,7 @@ export function Lobby({ visit, party, onJoin }: LobbyProps): ReactElement {
             accessible
             role="img"
             aria-label={t('visits.call.ownPicture')}
-            className="aspect-[4/3] w-full overflow-hidden rounded-[20px] bg-call-surface"
+            className={`aspect-[4/3] self-center overflow-hidden rounded-[20px] bg-call-surface ${isLow ? 'h-32' : 'w-full'}`}
           >
             <CameraPreview />
           </View>

@@ -11,13 +11,11 @@ import { useAnnouncement } from '@/components/ui/notice';
 import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { useFocusOnArrival, usePageTitle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useIsCramped } from '@/components/ui/text-scale';
 import { Touchable } from '@/components/ui/touchable';
 import { PatientPhone } from '@/components/visits/patient-phone';
 import { goBack } from '@/lib/navigation';
 
-/** For text that must leave room for the picture at the largest text sizes. */
-export const CAPPED = 1.3;
+import { CAPPED, useIsTight } from './layout';
 
 interface CallFrameProps {
   title: string;
@@ -89,17 +87,17 @@ export interface MessageProps {
 }
 
 export function Message({ icon, title, hint, isAlert, maxScale }: MessageProps): ReactElement {
-  const isCramped = useIsCramped();
+  const isTight = useIsTight();
   useAnnouncement(title);
   return (
     <View className="items-center gap-2 py-2" {...(isAlert && { role: 'alert', 'aria-live': 'assertive' })}>
-      {!isCramped && (
+      {!isTight && (
         <View className="h-20 w-20 items-center justify-center rounded-full bg-call-control">
           <Icon name={icon} size={36} colour="call-ink" />
         </View>
       )}
       <Text
-        variant={isCramped ? 'strong' : 'heading'}
+        variant={isTight ? 'strong' : 'heading'}
         colour="call-ink"
         maxFontSizeMultiplier={maxScale}
         className="max-w-full text-center"
@@ -108,7 +106,7 @@ export function Message({ icon, title, hint, isAlert, maxScale }: MessageProps):
       </Text>
       {hint ? (
         <Text
-          variant={isCramped ? 'small' : 'body'}
+          variant={isTight ? 'small' : 'body'}
           colour="call-muted"
           maxFontSizeMultiplier={maxScale}
           className="max-w-full text-center"

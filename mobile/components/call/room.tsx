@@ -14,6 +14,7 @@ import { counterpartOf } from '@/lib/visits/joining';
 import { useAppSelector } from '@/store/hooks';
 
 import { Controls } from './controls';
+import { useIsLow } from './layout';
 import { CallFrame, Column, Message } from './parts';
 import { PatientPanel } from './patient-panel';
 import { Stage } from './stage';
@@ -30,6 +31,7 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
   const { t } = useTranslation();
   const call = useCall(visit.id, party, withCamera);
   const isDesk = useIsDesk();
+  const isLow = useIsLow();
   const isLive = useAppSelector((state) => state.connection.isLive);
   const [isPanelOpen, setPanelOpen] = useState(false);
   const ending = call?.view.ending;
@@ -64,7 +66,7 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
   return (
     <CallFrame isInCall title={counterpartOf(visit, party)} subtitle={status} action={panelButton}>
       {call && !ending ? (
-        <View className={`flex-1 ${isDesk ? 'flex-row' : ''}`}>
+        <View className={`flex-1 ${isDesk || isLow ? 'flex-row' : ''} ${isLow ? 'pb-3' : ''}`}>
           <View className="flex-1">
             <Stage
               visit={visit}
@@ -77,7 +79,7 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
           </View>
           {isAssistant && (isDesk || isPanelOpen) && (
             <View
-              className={`overflow-hidden rounded-[20px] bg-page ${isDesk ? 'mb-3 mr-3 w-[440px]' : 'mx-3 mt-3 flex-[3]'}`}
+              className={`overflow-hidden rounded-[20px] bg-page ${isDesk ? 'mb-3 mr-3 w-[440px]' : isLow ? 'flex-[1.4]' : 'mx-3 mt-3 flex-[3]'}`}
             >
               <PatientPanel visit={visit} isDesk={isDesk} />
             </View>

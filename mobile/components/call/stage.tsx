@@ -7,14 +7,14 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useIsCramped } from '@/components/ui/text-scale';
 import type { CallView } from '@/lib/call/engine';
 import { type Situation, situationOf } from '@/lib/call/situation';
 import { counterpartOf, lastJoinTime } from '@/lib/visits/joining';
 import { useNow } from '@/store/hooks';
 
+import { CAPPED, useIsTight } from './layout';
 import { OwnPicture } from './own-picture';
-import { CAPPED, Column, Message, type MessageProps, OtherPhone } from './parts';
+import { Column, Message, type MessageProps, OtherPhone } from './parts';
 import { Video } from './video';
 
 interface StageProps {
@@ -101,10 +101,15 @@ export function Stage(props: StageProps): ReactElement {
   const situation = situationOf(view, visit, party, useNow());
   const hasPicture = situation === 'picture';
   const isConnected = phase === 'connected';
-  // There, what a message says goes before one's own picture.
-  const isCramped = useIsCramped();
+  const isTight = useIsTight();
   return (
     <View className="mx-3 flex-1 overflow-hidden rounded-[20px] bg-call-surface">
+      {hasPicture && (
+        // Seen only until the first frame covers it, which takes a while on a slow link.
+        <View aria-hidden className="absolute inset-0 items-center justify-center">
+          <Icon name="user" size={72} colour="call-muted" />
+        </View>
+      )}
       {/* Stays mounted under a message, because it carries the sound. */}
       {remote && <Video stream={remote} />}
       <View aria-live="polite" className={`flex-1 ${hasPicture ? '' : 'bg-call-surface'}`}>
@@ -119,11 +124,11 @@ export function Stage(props: StageProps): ReactElement {
               <Badge icon="wifi" label={t('visits.call.weak')} />
             )}
           </View>
-          {local && own.camera && (isConnected || !isCramped) && (
+          {local && own.camera && (isConnected || !isTight) && (
             <OwnPicture
               stream={local}
               isMirrored={facing === 'user'}
-              isSmall={isSmall || (isCramped && !hasPicture)}
+              isSmall={isSmall || (isTight && !hasPicture)}
               onTurn={onTurnCamera}
             />
           )}

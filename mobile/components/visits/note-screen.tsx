@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
-import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { ErrorNotice, Notice, NotSavedYet } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { failureText, Loaded } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
@@ -38,6 +38,7 @@ function NoteForm({ visit, now }: { visit: Visit; now: number }): ReactElement {
   const [hasTried, setTried] = useState(false);
   const status = drafting.draft.status ?? likelyStatus(visit);
   const { refusal } = step(factsOf(visit), { type: 'note', status }, now);
+  const problem = hasTried && refusal ? errorText({ error: refusal }) : failureText(error);
   const canStillCome = !visit.joined.includes('patient') && !joinRefusal(visit, 'patient', now);
 
   /** The note opens again after the call, so this one gives way. */
@@ -62,7 +63,7 @@ function NoteForm({ visit, now }: { visit: Visit; now: number }): ReactElement {
       needsConnection
       footer={
         <>
-          <ErrorNotice text={failureText(error)} />
+          {problem ? <NotSavedYet /> : null}
           <Button icon="check" label={t('visits.note.save')} isBusy={isLoading} onPress={save} />
         </>
       }
@@ -85,9 +86,9 @@ function NoteForm({ visit, now }: { visit: Visit; now: number }): ReactElement {
         label={t('visits.note.outcome')}
         options={NOTE_STATUSES.map((value) => ({ value, label: t(`visits.status.${value}`) }))}
         value={status}
-        error={hasTried && refusal ? errorText({ error: refusal }) : undefined}
         onChange={(chosen) => drafting.change({ status: chosen })}
       />
+      <ErrorNotice text={problem} />
       <DraftFields visit={visit} lines={8} />
     </Screen>
   );

@@ -28,6 +28,7 @@ function JoinButton({ visit, now }: { visit: Visit; now: number }): ReactElement
   return (
     <View className="gap-2">
       <Button
+        kind={isEarly || !isOnline ? 'secondary' : 'primary'}
         icon="video"
         label={t('visits.join')}
         disabled={isEarly || !isOnline}

@@ -12,7 +12,7 @@ import { Choice } from '@/components/ui/choice';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { FormField } from '@/components/ui/field';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, NotSavedYet } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { failureText } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
@@ -72,7 +72,10 @@ export function ScheduleScreen(): ReactElement {
       back={back}
       needsConnection
       footer={
-        <Button icon="check" label={t('visits.schedule.save')} isBusy={formState.isSubmitting} onPress={submit} />
+        <>
+          {formState.isSubmitted && Object.keys(formState.errors).length > 0 && <NotSavedYet />}
+          <Button icon="check" label={t('visits.schedule.save')} isBusy={formState.isSubmitting} onPress={submit} />
+        </>
       }
     >
       <ErrorNotice text={formState.errors.root?.message ?? failureText(patient.error)} />

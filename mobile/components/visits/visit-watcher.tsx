@@ -21,6 +21,7 @@ export function VisitWatcher(): ReactElement | null {
   const cached = useSource(visitsSource).data;
   const live = useVisitsInfiniteQuery({ status: 'live', order: 'desc' }, { skip: party === 'patient' });
   const [dismissed, setDismissed] = useState<string[]>([]);
+  const [putOff, setPutOff] = useState<string[]>([]);
 
   const follow = useCallback(
     (message: ServerMessage) => {
@@ -40,9 +41,13 @@ export function VisitWatcher(): ReactElement | null {
   const openVisitId = /^\/call\/([^/]+)/.exec(pathname)?.[1];
   if (openVisitId && !dismissed.includes(openVisitId)) setDismissed([...dismissed, openVisitId]);
 
+  // Put off during a call, someone who is still waiting is named again after it.
+  if (!isInCall && putOff.length > 0) setPutOff([]);
+
+  const hidden = [...dismissed, ...putOff];
   const visit = (party === 'patient' ? cached : live.data?.pages[0]?.items)?.find(
     (candidate) =>
-      !dismissed.includes(candidate.id) && isWaitedFor(candidate, party) && !joinRefusal(candidate, party, now),
+      !hidden.includes(candidate.id) && isWaitedFor(candidate, party) && !joinRefusal(candidate, party, now),
   );
   if (!visit || !isLive) return null;
   // An assistant first finishes with the patient whom they are talking to.
@@ -52,7 +57,7 @@ export function VisitWatcher(): ReactElement | null {
       key={visit.id}
       name={counterpartOf(visit, party)}
       onJoin={canJoin ? () => openCall(visit.id, openVisitId ? 'replace' : 'navigate') : undefined}
-      onDismiss={() => setDismissed([...dismissed, visit.id])}
+      onDismiss={() => (isInCall ? setPutOff : setDismissed)((ids) => [...ids, visit.id])}
     />
   );
 }
