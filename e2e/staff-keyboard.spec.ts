@@ -70,7 +70,7 @@ test('by keyboard alone, a specialist sets a threshold and escalates, and the as
   await expect(desk.locator(':focus')).toContainText(/^\W*No open alerts/);
 
   const page = await signInByKeys(openApp, colleague);
-  await type(field(page, 'Search by code or name'), 'hf1');
+  await Promise.all([page.waitForResponse(/q=hf1/), type(field(page, 'Search by code or name'), 'hf1')]);
   await press(rows(page).getByRole('button'));
   await press(tab(page, 'Alerts'), 'Space');
   await expect(button(page.getByRole('tabpanel'), /^SpO₂ 85/)).toContainText('Escalated');
