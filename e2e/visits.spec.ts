@@ -7,6 +7,8 @@ import { startCall, WITH_CAMERA } from './support/calls';
 import { DESK, expect, signIn } from './support/fixtures';
 import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
 
+const SMALL_PHONE = { width: 360, height: 740 };
+
 test('check 10: a visit that nobody joins is a no-show 31 minutes after its start', async ({ openAs, programme }) => {
   const { id } = (await scheduleVisit(programme, 15)).body;
   const page = await openAs(programme.patient);
@@ -164,16 +166,16 @@ test('without a microphone the app says how to allow it, and shows the phone num
   expect(await visitStatus(programme, id)).toBe('scheduled');
 });
 
-test('a patient left waiting is told so, also in German at double text size and sideways', async ({
+test('a patient left waiting is told so in large German text, also sideways, and can take a late call', async ({
   openAs,
   programme,
 }) => {
-  await scheduleVisit(programme, 0);
+  const { id } = (await scheduleVisit(programme, 0)).body;
   await programme.clock.advance(11 * MINUTE);
   const page = await openAs(programme.patient, {
     ...WITH_CAMERA,
     locale: 'de-DE',
-    viewport: { width: 360, height: 740 },
+    viewport: SMALL_PHONE,
   });
   await doubleTextSize(page);
   await button(page, 'Teilnehmen').click();
@@ -187,4 +189,14 @@ test('a patient left waiting is told so, also in German at double text size and 
   await page.setViewportSize({ width: 740, height: 360 });
   for (const needed of [shown(page, /ist noch nicht da/), button(page, 'Auflegen')])
     await expect(needed).toBeInViewport();
+
+  await page.setViewportSize(SMALL_PHONE);
+  await programme.clock.advance(20 * MINUTE);
+  const assistant = await programme.assistant.renew();
+  const late = await assistant.call('POST', '/televisits/now', { patient_id: programme.patient.patientId });
+  await joinOnSocket(programme.app, assistant, late.body.id);
+  await expect(shown(page, /ist nicht gekommen/)).toBeVisible();
+  await button(page, 'Jetzt teilnehmen').click();
+  await expect(shown(page, /ist schon da/)).toBeVisible();
+  await expect.poll(async () => (await assistant.call('GET', `/televisits/${id}`)).body.present).toEqual([]);
 });

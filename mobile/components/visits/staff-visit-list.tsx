@@ -5,9 +5,9 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { Paged } from '@/components/staff/paged';
+import type { ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { clashes } from '@/lib/visits/diary';
 import { isWaitedFor, joinRefusal, noteAddress, openCall } from '@/lib/visits/joining';
@@ -45,8 +45,9 @@ export function StaffVisitList({
   // A note falls overdue with time alone, which no message tells of.
   const result = useVisitsInfiniteQuery(query, { pollingInterval: MINUTE });
   const [cancelling, setCancelling] = useState<Visit>();
-  const data = result.currentData?.pages.flatMap((page) => page.items).filter((visit) => keep?.(visit) ?? true);
-  if (empty === undefined && !data?.length && !(result.error && isOnline)) return null;
+  const pages = result.currentData?.pages.map((page) => (keep ? { ...page, items: page.items.filter(keep) } : page));
+  const hasVisits = pages?.some((page) => page.items.length > 0);
+  if (empty === undefined && !hasVisits && !(result.error && isOnline)) return null;
 
   function actionsOf(visit: Visit): ButtonProps[] {
     const actions: (ButtonProps | false)[] = [
@@ -104,23 +105,13 @@ export function StaffVisitList({
   }
 
   return (
-    <Loaded query={{ ...result, data }}>
-      {(visits) => (
-        <>
-          {heading ? <Text variant="heading">{heading}</Text> : null}
-          {visits.length > 0 && lead}
-          {visits.length === 0 ? empty : visits.map(card)}
-          {result.hasNextPage && (
-            <Button
-              kind="link"
-              label={t('common.showMore')}
-              isBusy={result.isFetchingNextPage}
-              onPress={() => result.fetchNextPage()}
-            />
-          )}
-          {cancelling && <CancelDialog visit={cancelling} now={now} onClose={() => setCancelling(undefined)} />}
-        </>
-      )}
-    </Loaded>
+    <>
+      {heading ? <Text variant="heading">{heading}</Text> : null}
+      {hasVisits && lead}
+      <Paged query={{ ...result, data: pages && { pages } }} empty={empty}>
+        {(items) => items.map(card)}
+      </Paged>
+      {cancelling && <CancelDialog visit={cancelling} now={now} onClose={() => setCancelling(undefined)} />}
+    </>
   );
 }
