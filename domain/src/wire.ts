@@ -21,11 +21,13 @@ export function problemCode(issue: z.core.$ZodIssue): string | undefined {
 }
 
 export const id = z.guid().toLowerCase();
-/** Seconds may be left out, as Java does on the full minute. */
-export const instant = z.union(
-  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
-  'Must be an ISO 8601 time with an offset, such as 2027-03-10T08:30:00+01:00',
-);
+/** Seconds may be left out, as Java does on the full minute. In the outermost years, UTC may have no such form. */
+export const instant = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
+    'Must be an ISO 8601 time with an offset, such as 2027-03-10T08:30:00+01:00',
+  )
+  .refine((value) => !/^(0000|9999)/.test(value), 'The year must be from 0001 to 9998');
 export const date = z.iso.date();
 
 /** Trimmed free text. NUL is refused because PostgreSQL cannot store it. */

@@ -25,7 +25,7 @@ export interface PhoneStamp {
 /** When the patient acted by the server's clock, or null if the phone's clock changed since and nobody can know. */
 export function trueTime({ actedAt, sentAt, lastContact }: PhoneStamp, now: number): number | null {
   const shifted = actedAt + clockShift(sentAt ?? now, now);
-  const isPossible = shifted <= now + CLOCK_TOLERANCE && shifted >= (lastContact ?? -Infinity) - CLOCK_TOLERANCE;
+  const isPossible = shifted <= now + CLOCK_TOLERANCE && shifted >= (lastContact ?? 0) - CLOCK_TOLERANCE;
   return isPossible ? shifted : null;
 }
 

@@ -63,7 +63,7 @@ test('up to two minutes ahead becomes now, and more is refused', () => {
   const ahead = (by) => ({ measured_at: toInstant(NOW + by) });
   expect(timings([ahead(2 * MINUTE), ahead(2 * MINUTE + 1)])).toMatchObject([
     { measuredAt: NOW, windowStart: NOW - 72 * HOUR, isAdjusted: false },
-    null,
+    'in_future',
   ]);
 });
 

@@ -13,12 +13,14 @@ export interface Timing {
   isUncertain: boolean;
 }
 
-/** Each item with its times by the server's clock, in order. The timing is null if it was measured in the future. */
+export type ImpossibleTime = 'in_future' | 'too_long_ago';
+
+/** Each item with its times by the server's clock, in order, or with why they cannot be true. */
 export function timeBatch<Item extends ItemTimes>(
   items: readonly Item[],
   sentAt: number | undefined,
   now: number,
-): { item: Item; timing: Timing | null }[] {
+): { item: Item; timing: Timing | ImpossibleTime }[] {
   // Walked backwards: an item of unknown time was recorded no later than those behind it in the queue.
   let latestPossible = now;
   const timed = [...items].reverse().map((item) => {
@@ -37,7 +39,8 @@ export function timeBatch<Item extends ItemTimes>(
       latestPossible = Math.min(latestPossible, phoneRecordedAt + shift) - 1;
     }
 
-    if (phoneMeasuredAt + shift > now + CLOCK_TOLERANCE) return { item, timing: null };
+    if (phoneMeasuredAt + shift > now + CLOCK_TOLERANCE) return { item, timing: 'in_future' as const };
+    if (phoneMeasuredAt + shift < 0) return { item, timing: 'too_long_ago' as const };
     const measuredAt = Math.min(phoneMeasuredAt + shift, now);
     // A false alert is better than a missed one, so the window covers every time that it could have been.
     const backdatedBy = Math.max(0, (phoneRecordedAt ?? phoneMeasuredAt) - phoneMeasuredAt);

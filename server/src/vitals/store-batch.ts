@@ -1,7 +1,7 @@
 import { evaluateReading, hasHighSeverity, type Trigger } from '@telehf/domain/alerts/rules';
 import { parseOptionalInstant } from '@telehf/domain/sync/phone-clock';
 import { type BatchBody, type ItemResult, vitalItem, type VitalItem } from '@telehf/domain/vitals/schemas';
-import { timeBatch, type Timing } from '@telehf/domain/vitals/timing';
+import { type ImpossibleTime, timeBatch, type Timing } from '@telehf/domain/vitals/timing';
 import { isEditable } from '@telehf/domain/vitals/values';
 import { type ErrorBody, firstError } from '@telehf/domain/wire';
 import * as z from 'zod';
@@ -17,7 +17,10 @@ import { messageTo } from '../realtime/bus';
 import { loadRuleHistory } from './rule-history';
 import { toValueColumns } from './value-columns';
 
-const IN_FUTURE = { error: 'in_future', message: 'measured_at: Must not be in the future', field: 'measured_at' };
+const TIME_RULES: Record<ImpossibleTime, string> = {
+  in_future: 'measured_at: Must not be in the future',
+  too_long_ago: 'measured_at: Lies before 1970, once corrected by sent_at and recorded_at',
+};
 const ID_TAKEN = { error: 'id_taken', message: 'id: Already in use', field: 'id' };
 const withId = z.object({ id: z.string().max(100) });
 
@@ -83,8 +86,10 @@ export async function storeBatch(
   const known = await findStored(tx.db, valid);
 
   const fresh = new Map<VitalItem, VitalEntryRow>();
-  for (const { item, timing } of timeBatch(valid, parseOptionalInstant(batch.sent_at), now)) {
-    if (!timing || known.has(item.id)) continue;
+  const timed = timeBatch(valid, parseOptionalInstant(batch.sent_at), now);
+  const timings = new Map(timed.map(({ item, timing }) => [item, timing]));
+  for (const [item, timing] of timings) {
+    if (typeof timing === 'string' || known.has(item.id)) continue;
     const row = toRow(item, timing, patient.id, now);
     fresh.set(item, row);
     known.set(item.id, row);
@@ -99,8 +104,10 @@ export async function storeBatch(
 
   function answer(item: VitalItem): Omit<ItemResult, 'id'> {
     const stored = known.get(item.id);
-    if (!stored) return refusal(IN_FUTURE);
-    if (stored.patient_id !== patient.id) return refusal(ID_TAKEN);
+    const timing = timings.get(item);
+    if (!stored && typeof timing === 'string')
+      return refusal({ error: timing, message: TIME_RULES[timing], field: 'measured_at' });
+    if (stored?.patient_id !== patient.id) return refusal(ID_TAKEN);
     return { status: fresh.has(item) ? 201 : 200, high_alert: stored.high_alert === 1 };
   }
 

@@ -47,6 +47,22 @@ describe('a batch', () => {
     expect(body.items).toMatchObject([{ measured_at: '2027-03-10T08:30:00.000Z' }]);
   });
 
+  test('stores no time that would keep the list from loading', async ({ programme: { reading }, vitals }) => {
+    const [farAhead, yearZero, kept] = [
+      reading({ recorded_at: '9998-01-01T00:00:00Z' }),
+      reading({ measured_at: '0000-01-01T00:00:00+01:00' }),
+      reading(),
+    ];
+    expect(await vitals.post([farAhead, yearZero, kept])).toMatchObject([
+      { status: 422, error: 'too_long_ago' },
+      { status: 422, field: 'measured_at' },
+      { status: 201 },
+    ]);
+    const stamp = { changed_at: '0001-01-01T00:00:00Z', sent_at: '9998-01-01T00:00:00Z' };
+    expect((await vitals.patch(kept, { pulse: 71, ...stamp })).status).toBe(200);
+    expect(await vitals.forStaff()).toMatchObject([{ id: kept.id, pulse: 71 }]);
+  });
+
   test('holds at most 500 items', async ({ programme: { reading, patient }, vitals }) => {
     const items = Array.from({ length: 501 }, (_, index) =>
       reading({ hours_ago: index / 10, weight_kg: 200 - index / 4 }),
