@@ -157,30 +157,40 @@ function dueTriggers(entries) {
 
 const seeds = Array.from({ length: Math.ceil(SCHEDULES / SCHEDULES_PER_SERVER) }, (_, index) => index + 1);
 
-test.for(seeds)('whatever goes wrong, no saved entry, edit or alert is lost (seed %i)', async (seed, { programme }) => {
-  const property = fc.asyncProperty(schedule, async (plan) => {
-    const patient = await programme.addPatient();
-    const phone = new SimulatedPhone(programme, patient);
-    const saved = await play(programme, patient, phone, plan);
+// In this one, the phone's clock goes wrong and is put right while an entry and its edit wait.
+const CLOCK_SET_TWICE = 371;
 
-    expect((await phone.queue.read()).items.filter(isUnsent)).toEqual([]);
-    const { db } = programme.store;
-    const rows = await db.selectFrom('vital_entries').selectAll().where('patient_id', '=', patient.patientId).execute();
-    expect(rows.map((row) => row.id).sort()).toEqual([...saved.keys()].sort());
-    for (const row of rows) {
-      const { values, deleted } = saved.get(row.id);
-      expect({ ...row, weight_kg: row.weight_tenths / 10 }).toMatchObject({ ...values, deleted: Number(deleted) });
-    }
+test.for([...new Set([...seeds, CLOCK_SET_TWICE])])(
+  'whatever goes wrong, no saved entry, edit or alert is lost (seed %i)',
+  async (seed, { programme }) => {
+    const property = fc.asyncProperty(schedule, async (plan) => {
+      const patient = await programme.addPatient();
+      const phone = new SimulatedPhone(programme, patient);
+      const saved = await play(programme, patient, phone, plan);
 
-    const triggers = await db
-      .selectFrom('alert_triggers')
-      .innerJoin('alerts', 'alerts.id', 'alert_id')
-      .select(['source_id', 'kind', 'value'])
-      .where('patient_id', '=', patient.patientId)
-      .where('status', '=', 'open')
-      .execute();
-    const raised = triggers.map(({ source_id, kind, value }) => `${source_id} ${kind} ${value}`);
-    expect(raised).toEqual(expect.arrayContaining(dueTriggers(rows.filter((row) => !row.deleted))));
-  });
-  await fc.assert(property, { seed, numRuns: SCHEDULES_PER_SERVER });
-});
+      expect((await phone.queue.read()).items.filter(isUnsent)).toEqual([]);
+      const { db } = programme.store;
+      const rows = await db
+        .selectFrom('vital_entries')
+        .selectAll()
+        .where('patient_id', '=', patient.patientId)
+        .execute();
+      expect(rows.map((row) => row.id).sort()).toEqual([...saved.keys()].sort());
+      for (const row of rows) {
+        const { values, deleted } = saved.get(row.id);
+        expect({ ...row, weight_kg: row.weight_tenths / 10 }).toMatchObject({ ...values, deleted: Number(deleted) });
+      }
+
+      const triggers = await db
+        .selectFrom('alert_triggers')
+        .innerJoin('alerts', 'alerts.id', 'alert_id')
+        .select(['source_id', 'kind', 'value'])
+        .where('patient_id', '=', patient.patientId)
+        .where('status', '=', 'open')
+        .execute();
+      const raised = triggers.map(({ source_id, kind, value }) => `${source_id} ${kind} ${value}`);
+      expect(raised).toEqual(expect.arrayContaining(dueTriggers(rows.filter((row) => !row.deleted))));
+    });
+    await fc.assert(property, { seed, numRuns: SCHEDULES_PER_SERVER });
+  },
+);

@@ -25,7 +25,14 @@ function timeChange(entry: VitalEntryRow, stamp: ChangeStamp, now: number): numb
   const madeAt = actedAt === undefined ? now : trueTime({ actedAt, lastContact, sentAt }, now);
   const isCertain = madeAt !== null && !wasClockSet(stamp.clock_shift, clockShift(sentAt ?? now, now));
   // Where a changed clock hides the true time, the patient gets the benefit of the doubt. Staff see every version.
-  if (!isEditable(entry.measured_by ?? entry.measured_at, isCertain ? madeAt : (lastContact ?? madeAt ?? now))) {
+  const isInTime = isEditable(
+    entry.measured_by ?? entry.measured_at,
+    isCertain ? madeAt : (lastContact ?? madeAt ?? now),
+  );
+  // A clock that went wrong and was put right while both waited has misdated the entry, but shows how soon the change came.
+  const isInTimeByWrongClock =
+    Boolean(stamp.clock_shift) && isEditable(entry.phone_measured_at ?? entry.measured_at, actedAt ?? now);
+  if (!isInTime && !isInTimeByWrongClock) {
     throw invalid('edit_window_closed', 'An entry can be changed for 24 hours after it was measured');
   }
   return Math.min(madeAt ?? now, now);
