@@ -6,6 +6,10 @@
     <meta name="color-scheme" content="light dark" />
     <title>TeleHF</title>
     <style>
+      /* In development the styles arrive late, and NativeWind throws unless it already knows this. */
+      :root {
+        --css-interop-darkMode: media;
+      }
       html,
       body,
       #root {
