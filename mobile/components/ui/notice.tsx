@@ -9,10 +9,10 @@ import { useReveal } from './reveal';
 import { Text, type TextVariant } from './text';
 import { useIsCramped } from './text-scale';
 
-/** Live regions do the same on Android and in a browser, but iOS has none. */
+/** A browser has live regions for this. iOS has none, and Android flattens away a View that has nothing else. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    if (text && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
   }, [text]);
 }
 

@@ -87,7 +87,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     <View
       role="navigation"
       className={`border-line bg-surface ${isSide ? 'w-[220px] gap-4 border-r p-3' : 'border-t'}`}
-      style={isSide ? { marginTop: insets.top } : { paddingBottom: insets.bottom }}
+      style={isSide ? { marginTop: insets.top, marginLeft: insets.left } : { paddingBottom: insets.bottom }}
       onLayout={({ nativeEvent }) => reportHeight?.(isSide ? 0 : nativeEvent.layout.height)}
     >
       {isSide && (

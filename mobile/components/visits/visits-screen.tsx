@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Advice } from '@/components/patient/advice';
 import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
+import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { isUpcoming, joinRefusal } from '@/lib/visits/joining';
@@ -39,7 +39,7 @@ export function VisitsScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('visits.title')} needsConnection onRefresh={refreshSources}>
+    <Screen title={t('visits.title')} action={<SettingsButton />} needsConnection onRefresh={refreshSources}>
       <Advice />
       <Loaded query={{ ...source, refetch: refreshSources }}>
         {(visits) => {
