@@ -15,7 +15,7 @@ const raised = (page) => page.evaluate(() => window.raised.map(({ title }) => ti
 
 /** A patient's browser with its clock at 07:58, which notes the notifications that it is asked to raise. */
 async function openInMorning(openAs, patient, permission = 'granted', options = {}) {
-  const page = await openAs(patient, options);
+  const page = await openAs(patient, { timezoneId: 'Europe/Berlin', ...options });
   await page.clock.install({ time: new Date('2027-03-10T07:58:00+01:00') });
   await page.addInitScript((permission) => {
     window.raised = [];

@@ -170,7 +170,7 @@ test('the German app takes a point as the decimal mark', async ({ openAs, progra
 
 test('a reading at 00:30 in Berlin is listed and charted on that date', async ({ openAs, programme }) => {
   const berlinDate = new Intl.DateTimeFormat('sv', { timeZone: 'Europe/Berlin' }).format(Date.now() - 4 * 86_400_000);
-  const page = await openAs(programme.patient);
+  const page = await openAs(programme.patient, { timezoneId: 'Europe/Berlin' });
   await button(page, 'Record vitals').click();
   await fillVitals(page);
   await button(page, 'Set an earlier time').click();

@@ -13,6 +13,10 @@ import { LeakWatch } from './leak-watch';
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1280, height: 800 };
 
+/** A zone in which it is about noon, so that no test meets midnight or a clock change. These names count westwards. */
+const hoursWest = new Date().getUTCHours() - 12;
+const TIME_ZONE = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+
 export interface RunningProgramme extends Programme {
   /** The browser app's address, ending in /app/. `page.goto('today')` is relative to it. */
   url: string;
@@ -53,7 +57,7 @@ export const test = plainTest.extend<Fixtures>({
   programme: async ({ settings, isClockStill, leakWatch }, provide) => {
     const programme = await startProgramme({
       clock: new TestClock(isClockStill ? Date.now() : undefined),
-      settings: { DATA_DIR: ':memory:', LOG_LEVEL: 'debug', ...settings },
+      settings: { DATA_DIR: ':memory:', LOG_LEVEL: 'debug', PROGRAMME_TIME_ZONE: TIME_ZONE, ...settings },
       logDestination: leakWatch.log,
     });
     const origin = await programme.app.listen({ host: '127.0.0.1', port: 0 });
@@ -65,7 +69,7 @@ export const test = plainTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const crashes: Error[] = [];
     await provide(async (options) => {
-      const defaults = { baseURL: programme.url, viewport: PHONE, locale: 'en-GB', timezoneId: 'Europe/Berlin' };
+      const defaults = { baseURL: programme.url, viewport: PHONE, locale: 'en-GB', timezoneId: TIME_ZONE };
       const context = await browser.newContext({ ...defaults, serviceWorkers: 'block', ...options });
       contexts.push(context);
       context.on('weberror', (webError) => crashes.push(webError.error()));
