@@ -51,7 +51,7 @@ test('a patient’s day fits 360 px in German at double text size, and what matt
   openAs,
   programme,
 }) => {
-  const patient = await programme.addPatient({ daysAgo: 2, display_name: 'Hildegard Müller-Lüdenscheidt' });
+  const patient = await programme.addPatient({ daysAgo: 2, display_name: 'Made-up Müller-Lüdenscheidt' });
   await patient.call('POST', '/vitals/batch', { items: [programme.reading({ hours_ago: 30 })] });
   await patient.call('POST', '/reminders', TABLETS);
   const page = await openAs(patient, SMALL_GERMAN_PHONE);
