@@ -5,7 +5,7 @@ import { duesFor, responseTo } from '../server/src/testing/questionnaires';
 import { scheduleVisit } from '../server/src/testing/visits';
 import { addWithHistory, comment, review, rows } from './support/alerts';
 import { DESK, expect, test } from './support/fixtures';
-import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
+import { asksBeforeUnloading, button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
 import { recordVitals } from './support/vitals';
 
 const AT_DESK = { viewport: DESK };
@@ -83,6 +83,7 @@ test('an empty comment and a changed alert get inline errors, and what was typed
 
   await comment(page).fill('Borderline, will watch');
   await button(page, 'Close the review').click();
+  expect(await asksBeforeUnloading(page)).toBe(true);
   await rows(page).first().click();
   await expect(comment(page)).toHaveValue('Borderline, will watch');
 

@@ -1,7 +1,3 @@
-import { appendFileSync, cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { DESK, expect, signIn, test } from './support/fixtures';
 import { button, checkScreen, shown } from './support/screens';
 import { recordVitals, storedVitals } from './support/vitals';
@@ -165,44 +161,3 @@ test('the queue outlives signing out, and another patient neither sees nor sends
   await signIn(page, owner.userId);
   await expect.poll(() => storedVitals(programme)).toHaveLength(2);
 });
-
-const releaseTest = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  settings: async ({}, provide) => {
-    const APP_DIR = mkdtempSync(join(tmpdir(), 'telehf-app-'));
-    cpSync('dist/app', APP_DIR, { recursive: true });
-    await provide({ APP_DIR });
-    rmSync(APP_DIR, { recursive: true });
-  },
-});
-
-releaseTest(
-  'a new release is picked up by itself, but never under a half-filled form',
-  async ({ openAs, programme, settings }) => {
-    const page = await openAs(programme.patient, { serviceWorkers: 'allow' });
-    await offlineReady(page);
-    await button(page, 'Record vitals').click();
-    await page.getByLabel(/^Weight/).fill('79');
-
-    const file = (name) => join(settings.APP_DIR, name);
-    for (const name of readdirSync(settings.APP_DIR)) if (/\.(br|gz)$/.test(name)) rmSync(file(name));
-    appendFileSync(file('index.html'), '<meta name="release" content="next">');
-    writeFileSync(
-      file('sw.js'),
-      readFileSync(file('sw.js'), 'utf8').replace(/(url:"index.html",revision:")/, '$1next'),
-    );
-    await page.evaluate(
-      () =>
-        new Promise((installed) => {
-          navigator.serviceWorker.addEventListener('controllerchange', installed);
-          window.dispatchEvent(new Event('online'));
-        }),
-    );
-    await expect(page.getByLabel(/^Weight/)).toHaveValue('79');
-
-    await button(page, 'Back').click();
-    await button(page, 'Leave').click();
-    await expect(page.locator('meta[name=release]')).toHaveCount(1);
-    await expect(shown(page, 'Nothing due today.')).toBeVisible();
-  },
-);

@@ -5,7 +5,7 @@ import { joinOnSocket, scheduleVisit, visitStatus } from '../server/src/testing/
 import { test } from './support/call-fixture';
 import { startCall, WITH_CAMERA } from './support/calls';
 import { DESK, expect, signIn } from './support/fixtures';
-import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
+import { asksBeforeUnloading, button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
 
 const SMALL_PHONE = { width: 360, height: 740 };
 
@@ -128,6 +128,7 @@ test('a note’s draft survives a lost connection, the idle lock and a reload', 
   await note.fill('Ankles swollen. Short of breath.');
   await expect(shown(page, /^The draft has not reached the server/)).toBeVisible();
   await checkScreen(page, 'visit-note-offline');
+  expect(await asksBeforeUnloading(page)).toBe(true);
   await page.clock.fastForward(16 * MINUTE);
   await expect(page.getByRole('heading', { name: 'Locked' })).toBeVisible();
   const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
@@ -140,6 +141,7 @@ test('a note’s draft survives a lost connection, the idle lock and a reload', 
   await button(page, 'Unlock').click();
   await expect(note).toHaveValue('Ankles swollen. Short of breath.');
   await expect.poll(onServer).toBe('Ankles swollen. Short of breath.');
+  await expect.poll(() => asksBeforeUnloading(page)).toBe(false);
   await page.reload();
   await expect(note).toHaveValue('Ankles swollen. Short of breath.');
 });

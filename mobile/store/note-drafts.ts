@@ -2,6 +2,7 @@ import { SECOND } from '@telehf/domain/time';
 import type { NoteDraft, Visit } from '@telehf/domain/visits/schemas';
 import { useSyncExternalStore } from 'react';
 
+import { guardUnsaved } from '@/lib/platform/page';
 import { liveSocket } from '@/lib/realtime/live-socket';
 import { coalesce } from '@/lib/sync/coalesce';
 
@@ -58,6 +59,8 @@ function sendAfter(delay: number): void {
   clearTimeout(timer);
   timer = setTimeout(() => void sendDrafts(), delay);
 }
+
+guardUnsaved(() => [...typed.values()].some(({ state }) => state !== 'saved'));
 
 // The socket opens after an outage, and after the lock.
 liveSocket.onStatus((isOpen) => isOpen && void sendDrafts());

@@ -16,7 +16,7 @@ import { toast } from '@/components/ui/toast';
 import { type Failure, isFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { feel } from '@/lib/platform/haptics';
-import { useDraft } from '@/lib/staff/drafts';
+import { useCommentDraft } from '@/lib/staff/drafts';
 import { useActOnAlertMutation } from '@/store/endpoints/alerts';
 
 import { useAssistantOptions } from './assistant-options';
@@ -49,7 +49,7 @@ interface AlertActionsProps {
 export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
-  const [draft, setDraft] = useDraft(alert.id);
+  const [draft, setDraft] = useCommentDraft(alert.id);
   const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null, paused_until: null });
   const [send] = useActOnAlertMutation();
   const [pending, setPending] = useState<AlertAction>();

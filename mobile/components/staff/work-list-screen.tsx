@@ -18,7 +18,7 @@ import { isFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { feel } from '@/lib/platform/haptics';
 import { patientTitle, reasonText, waitingText } from '@/lib/staff/alert-texts';
-import { useDraft } from '@/lib/staff/drafts';
+import { useCommentDraft } from '@/lib/staff/drafts';
 import { useCompleteTaskMutation, useTasksQuery } from '@/store/endpoints/alerts';
 import { useNow } from '@/store/hooks';
 
@@ -26,7 +26,7 @@ import { ReadingChangePill, StatusPill } from './status-pills';
 
 function CompleteDialog({ task, onClose }: { task: Task; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useDraft(task.id);
+  const [draft, setDraft] = useCommentDraft(task.id);
   const form = useSchemaForm(commentBody, { comment: draft });
   const [complete] = useCompleteTaskMutation();
 

@@ -3,6 +3,8 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { guardUnsaved } from '@/lib/platform/page';
+
 import { Confirm } from './dialog';
 
 /** Asks before a screen with unsaved input is left. Render `question`, and call `allowLeaving` once it is saved. */
@@ -17,13 +19,10 @@ export function useLeaveGuard(hasUnsavedInput: boolean): { question: ReactElemen
     isAllowed.current ? navigation.dispatch(data.action) : setAttempt(data.action),
   );
 
-  // A reload, or closing the tab, gets the browser's own question.
   useEffect(() => {
     if (Platform.OS !== 'web' || !hasUnsavedInput) return;
     ownPath.current = location.pathname;
-    const ask = (event: Event): unknown => isAllowed.current || event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
+    return guardUnsaved(() => !isAllowed.current);
   }, [hasUnsavedInput]);
 
   function stay(): void {

@@ -4,9 +4,24 @@ import { useEffect } from 'react';
 let isReleaseWaiting = false;
 /** Whether a reload could lose something: a call, or anything done on this screen. */
 let isInUse = false;
+const guards = new Set<() => boolean>();
+
+function hasUnsavedText(): boolean {
+  return [...guards].some((isUnsaved) => isUnsaved());
+}
 
 function reloadIfHarmless(): void {
-  if (isReleaseWaiting && !isInUse) window.location.reload();
+  if (isReleaseWaiting && !isInUse && !hasUnsavedText()) window.location.reload();
+}
+
+window.addEventListener('beforeunload', (event) => {
+  if (hasUnsavedText()) event.preventDefault();
+});
+
+/** While `isUnsaved`, a new release waits, and a reload or closing the tab gets the browser's question. Returns its undoing. */
+export function guardUnsaved(isUnsaved: () => boolean): () => void {
+  guards.add(isUnsaved);
+  return () => void guards.delete(isUnsaved);
 }
 
 async function watchForReleases(): Promise<void> {

@@ -1,29 +1,46 @@
 import { useEffect, useState } from 'react';
 import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-form';
 
-import { store } from '@/store';
+import { guardUnsaved } from '@/lib/platform/page';
+import { currentCredentials, store } from '@/store';
 import { useAccount } from '@/store/hooks';
 import { selectStage } from '@/store/selectors';
 
 // In memory only: a staff device keeps no patient data on disk.
-const drafts = new Map<string, string>();
+const comments = new Map<string, string>();
+const searches = new Map<string, string>();
 const lockedEdits = new Map<string, [name: string, typed: unknown][]>();
+
+guardUnsaved(() => {
+  const accountId = currentCredentials()?.account.id;
+  return [...comments.keys(), ...lockedEdits.keys()].some((key) => key.startsWith(`${accountId} `));
+});
 
 /** Only its author gets a draft back. */
 function useOwnKey(subject: string): string {
   return `${useAccount().id} ${subject}`;
 }
 
-/** A comment in the making. It outlives a look at another screen and the lock. */
-export function useDraft(subject: string): [string, (text: string) => void] {
+type TextState = [string, (text: string) => void];
+
+/** Outlives a look at another screen and the lock. */
+function useKeptText(texts: Map<string, string>, subject: string): TextState {
   const key = useOwnKey(subject);
-  const [text, setText] = useState(drafts.get(key) ?? '');
+  const [text, setText] = useState(texts.get(key) ?? '');
   function change(typed: string): void {
-    if (typed) drafts.set(key, typed);
-    else drafts.delete(key);
+    if (typed) texts.set(key, typed);
+    else texts.delete(key);
     setText(typed);
   }
   return [text, change];
+}
+
+export function useCommentDraft(subject: string): TextState {
+  return useKeptText(comments, subject);
+}
+
+export function useSearchText(): TextState {
+  return useKeptText(searches, 'patients');
 }
 
 /** Gives a form its unsaved edits back after the lock. Leaving it in any other way drops them. */
@@ -38,7 +55,7 @@ export function useKeptThroughLock<Typed extends FieldValues, Parsed>(
     lockedEdits.delete(key);
     return () => {
       const edits = Object.entries(getValues()).filter(([name]) => getFieldState(name as Path<Typed>).isDirty);
-      if (selectStage(store.getState()) === 'locked') lockedEdits.set(key, edits);
+      if (edits.length > 0 && selectStage(store.getState()) === 'locked') lockedEdits.set(key, edits);
     };
   }, [key, getValues, getFieldState, setValue]);
 }

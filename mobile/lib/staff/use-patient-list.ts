@@ -8,7 +8,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { usePatientsQuery } from '@/store/endpoints/patients';
 import { KEPT_FRESH } from '@/store/live-patients';
 
-import { useDraft } from './drafts';
+import { useSearchText } from './drafts';
 
 const PAGE_SIZE = 25;
 const TYPING_PAUSE = 200;
@@ -45,7 +45,7 @@ export function usePatientList(): PatientList {
   const address = useLocalSearchParams<{ alert?: string }>();
   const { setParams } = useNavigation<NativeStackNavigationProp<{ list: Address }>>();
   const { cursor, ...filters } = placeInList.safeParse(address).data ?? {};
-  const [typed, setTyped] = useDraft('search');
+  const [typed, setTyped] = useSearchText();
   const [q, setQ] = useState(typed);
   const [pageBefore, setPageBefore] = useState<Record<string, string | undefined>>({});
   useEffect(() => {
