@@ -72,10 +72,10 @@ describe('refusals', () => {
     expect((await app.inject({ method: 'POST', url: '/auth/logout', headers })).statusCode).toBe(200);
   });
 
-  test('/health fails while the database does', async ({ programme: { app, store } }) => {
-    expect((await app.inject('/health')).json()).toEqual({ ok: true });
-    vi.spyOn(store.db.getExecutor(), 'executeQuery').mockRejectedValueOnce(new Error('Connection lost'));
+  test('/health fails while the database takes no writes, and recovers', async ({ programme: { app, store } }) => {
+    vi.spyOn(store, 'write').mockRejectedValueOnce(new Error('The disk is full'));
     expectOurRefusal(await app.inject('/health'), 503, 'unavailable');
+    expect((await app.inject('/health')).json()).toEqual({ ok: true });
   });
 });
 

@@ -1,15 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
 import { done } from '@telehf/domain/wire';
 import { sql } from 'kysely';
 
+import type { Tx } from '../db/store';
 import type { Services } from '../services';
 import type { App } from './app';
 import { unavailable } from './errors';
 
+/** Leaves nothing behind, but has to reach the disk. A full or read-only database still answers a read. */
+async function writeAndErase({ db }: Tx): Promise<void> {
+  const id = randomUUID();
+  await sql`insert into unannounced_commits (id) values (${id})`.execute(db);
+  await sql`delete from unannounced_commits where id = ${id}`.execute(db);
+}
+
 export function registerHealth(app: App, { store }: Services): void {
-  const schema = { summary: 'Whether this server can reach its database', response: { 200: done } };
+  // Shared, since anyone may call.
+  let probe: Promise<void> | undefined;
+  const schema = { summary: 'Whether this server can write to its database', response: { 200: done } };
   app.get('/health', { config: { roles: 'public' }, schema }, async () => {
     if (!store.bus.isListening) throw unavailable();
-    await sql`select 1`.execute(store.db).catch(() => Promise.reject(unavailable()));
+    probe ??= store.write(writeAndErase).finally(() => (probe = undefined));
+    await probe.catch(() => Promise.reject(unavailable()));
     return { ok: true as const };
   });
 }
