@@ -114,6 +114,31 @@ test('without a care team, the administrator is led to create one before enrolli
   await expect(shown(page, ONE_TIME_PASSWORD)).toBeVisible();
 });
 
+test('a patient’s new phone number reaches an open record, and survives a failed save', async ({
+  openAs,
+  programme,
+}) => {
+  const { patientId } = await programme.addPatient({ display_name: 'Test Maier', phone: '030 111' });
+  const specialist = await openAs(programme.specialist, { viewport: DESK });
+  await specialist.goto(`staff/patient/${patientId}`);
+  await expect(shown(specialist, /030 111/)).toBeVisible();
+
+  const page = await openAs(programme.admin);
+  await button(page, /^Test Maier/).click();
+  await checkScreen(page, 'account-menu');
+  await button(page, 'Change name or phone').click();
+  await page.getByLabel('Name', { exact: true }).fill('Test Meyer');
+  await page.getByLabel('Phone number').fill('030 222');
+  await page.route('**/contact', (route) => route.abort(), { times: 1 });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('You are offline');
+  await checkScreen(page, 'account-contact');
+  await button(page, 'Save').click();
+
+  await expect(button(page, /^Test Meyer/)).toBeVisible();
+  await expect(shown(specialist, /030 222/)).toBeVisible();
+});
+
 test('an account is found, reset and deactivated, and a refusal says why', async ({ openAs, programme }) => {
   for (let number = 100; number < 150; number++)
     await programme.addPatient({ code: `HF-${number}`, display_name: `Test Patient ${number}` });

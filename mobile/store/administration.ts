@@ -1,4 +1,4 @@
-import type { EnrolmentBody, IssuedAccess, StaffBody } from '@telehf/domain/accounts/administration';
+import type { ContactBody, EnrolmentBody, IssuedAccess, StaffBody } from '@telehf/domain/accounts/administration';
 
 import type { Outcome } from '@/lib/api/client';
 
@@ -10,8 +10,8 @@ export function refreshAccounts(): void {
 }
 
 /** Not an RTK Query mutation, which would keep the one-time password of its answer in the store. */
-async function change<Data>(url: string, body?: object): Promise<Outcome<Data>> {
-  const outcome = await request<Data>({ method: 'POST', url, body });
+async function change<Data>(url: string, body?: object, method: 'POST' | 'PUT' = 'POST'): Promise<Outcome<Data>> {
+  const outcome = await request<Data>({ method, url, body });
   refreshAccounts();
   return outcome;
 }
@@ -22,6 +22,10 @@ export function enrolPatient(enrolment: EnrolmentBody): Promise<Outcome<IssuedAc
 
 export function createStaff(staff: StaffBody): Promise<Outcome<IssuedAccess>> {
   return change('/admin/staff', staff);
+}
+
+export function replaceContact(profileId: string, contact: ContactBody): Promise<Outcome<{ ok: true }>> {
+  return change(`/admin/accounts/${profileId}/contact`, contact, 'PUT');
 }
 
 export function resetPassword(profileId: string): Promise<Outcome<IssuedAccess>> {

@@ -27,6 +27,10 @@ const recentDate = date.refine(
   problem('implausible_year', 'Check the year'),
 );
 
+/** Without a name, the user ID stands in for it. Only patients have a phone number. */
+export const contactBody = z.object({ display_name: printable(text(120)).nullish(), phone: text(40).nullish() });
+export type ContactBody = z.infer<typeof contactBody>;
+
 export const enrolmentBody = z.object({
   code: userId,
   region: z.string().refine(isRegion, problem('region_not_participating', 'Not a participating region')),
@@ -34,8 +38,7 @@ export const enrolmentBody = z.object({
   diagnosing_specialist_id: id,
   assistant_id: id,
   discharge_date: recentDate,
-  display_name: printable(text(120)).nullish(),
-  phone: text(40).nullish(),
+  ...contactBody.shape,
 });
 export type EnrolmentBody = z.infer<typeof enrolmentBody>;
 
@@ -57,6 +60,7 @@ export const listedAccount = z.object({
   /** The one-time password has not been replaced yet. */
   must_change_password: z.boolean(),
   patient_id: id.nullable(),
+  phone: z.string().nullable(),
   created_at: instant,
 });
 export type ListedAccount = z.infer<typeof listedAccount>;

@@ -18,10 +18,11 @@ import { deactivateAccount, resetPassword } from '@/store/administration';
 import { useAccount } from '@/store/hooks';
 
 import { AccessData } from './access-data';
+import { ContactForm } from './contact-form';
 import { DeactivationCheck } from './deactivation-check';
 
 type Action = 'reset' | 'deactivate';
-type Step = 'menu' | Action | 'working' | IssuedAccess;
+type Step = 'menu' | 'contact' | Action | 'working' | IssuedAccess;
 
 interface AccountDialogProps {
   account: ListedAccount;
@@ -29,11 +30,11 @@ interface AccountDialogProps {
 }
 
 function Menu({
-  account: { id, user_id, role, patient_id, active, created_at },
+  account: { id, user_id, role, patient_id, phone, active, created_at },
   failure,
   onChoose,
   onClose,
-}: AccountDialogProps & { failure: Failure | undefined; onChoose(action: Action): void }): ReactElement {
+}: AccountDialogProps & { failure: Failure | undefined; onChoose(step: Step): void }): ReactElement {
   const { t } = useTranslation();
   // Either action would end this very session, and a reset would take its new password with it.
   const isOwn = useAccount().id === id;
@@ -46,11 +47,18 @@ function Menu({
   return (
     <>
       <DetailLine icon="user">{`${t(`common.roles.${role}`)} · ${user_id}`}</DetailLine>
+      {phone && <DetailLine icon="phone">{phone}</DetailLine>}
       <DetailLine icon="calendar">{t('admin.created', { date: formatDate(created_at) })}</DetailLine>
       <ErrorNotice text={failureText(failure)} />
       {isOwn && <Notice tone="info" text={t('admin.ownAccount')} />}
       {!active && <Notice tone="neutral" text={errorText({ error: 'account_inactive' })} />}
       {patient_id && <Button kind="secondary" icon="file-text" label={t('admin.openRecord')} onPress={openRecord} />}
+      <Button
+        kind="secondary"
+        icon="edit-2"
+        label={t(patient_id ? 'admin.contact.change' : 'admin.contact.changeName')}
+        onPress={() => onChoose('contact')}
+      />
       {active && !isOwn && (
         <>
           <Button kind="secondary" icon="key" label={t('admin.reset')} onPress={() => onChoose('reset')} />
@@ -95,6 +103,8 @@ export function AccountDialog({ account, onClose }: AccountDialogProps): ReactEl
   }
 
   if (step === 'menu') return show(name, onClose, <Menu {...{ account, failure, onClose }} onChoose={setStep} />);
+  if (step === 'contact')
+    return show(name, toMenu, <ContactForm account={account} onSaved={onClose} onCancel={toMenu} />);
   if (step === 'working') return show(name, stay, <Loading />);
   if (typeof step === 'object')
     return show(t('admin.access.title'), stay, <AccessData access={step} onDone={onClose} />);

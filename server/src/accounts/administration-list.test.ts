@@ -14,6 +14,7 @@ test('the list shows each account’s state, and nothing secret', async ({ progr
     {
       id: patient.id,
       patient_id: patient.patientId,
+      phone: null,
       user_id: 'HF-001',
       display_name: 'HF-001',
       role: 'patient',

@@ -15,7 +15,7 @@ export async function listAccounts(db: Db, { q, role, cursor, limit }: AccountsQ
     .selectFrom('profiles')
     .leftJoin('patients', 'patients.profile_id', 'profiles.id')
     .select(['profiles.id', 'user_id', 'user_key', 'display_name', 'role', 'active', 'must_change_password'])
-    .select(['profiles.created_at', 'patients.id as patient_id'])
+    .select(['profiles.created_at', 'patients.id as patient_id', 'phone'])
     .where(matchesSearch('profiles', q));
   if (role) query = query.where('role', '=', role);
   const after = readCursor(cursor, accountKey);

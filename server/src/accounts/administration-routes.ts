@@ -1,5 +1,6 @@
 import {
   accountsQuery,
+  contactBody,
   enrolmentBody,
   enrolmentReply,
   issuedAccess,
@@ -12,6 +13,7 @@ import type { App } from '../http/app';
 import type { Services } from '../services';
 import { createStaff, deactivate, resetPassword, withOneTimePassword } from './administration';
 import { listAccounts } from './administration-list';
+import { replaceContact } from './contact';
 import { enrolPatient } from './enrolment';
 
 const ADMIN_ONLY = { roles: ['admin'] } as const;
@@ -37,6 +39,15 @@ export function registerAdministration(app: App, { store, clock, config }: Servi
         enrolPatient(tx, body, { passwordHash, now: clock.now(), timeZone: config.PROGRAMME_TIME_ZONE }),
       );
       return reply.status(201).send(enrolled);
+    },
+  );
+
+  app.put(
+    '/admin/accounts/:id/contact',
+    { config: ADMIN_ONLY, schema: { params: idParams, body: contactBody, response: { 200: done } } },
+    async ({ params, body }) => {
+      await store.write((tx) => replaceContact(tx, params.id, body));
+      return { ok: true as const };
     },
   );
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import type { EnrolmentBody, EnrolmentReply } from '@telehf/domain/accounts/administration';
 import { standingOf } from '@telehf/domain/alerts/ranking';
-import { searchText } from '@telehf/domain/patients/search';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
 
 import { addDays, dateAt } from '../calendar';
@@ -10,7 +9,7 @@ import type { Tx } from '../db/store';
 import { invalid } from '../http/errors';
 import { indexForSearch } from '../patients/search';
 import { toThresholdColumns } from '../patients/threshold-columns';
-import { createProfile, requireActiveStaff } from './profiles';
+import { createProfile, nameColumns, requireActiveStaff } from './profiles';
 
 export async function enrolPatient(
   tx: Tx,
@@ -30,14 +29,9 @@ export async function enrolPatient(
   await requireActiveStaff(tx, assistant_id, 'assistant', 'assistant_id');
 
   const id = randomUUID();
-  const profile = {
-    user_id: code,
-    display_name: display_name || code,
-    role: 'patient',
-    password_hash: passwordHash,
-  } as const;
+  const { search_text, ...name } = nameColumns(code, display_name);
+  const profile = { ...name, user_id: code, role: 'patient', password_hash: passwordHash } as const;
   const profile_id = await createProfile(tx, profile, now, 'code');
-  const search_text = searchText(`${code} ${profile.display_name}`);
   await tx.db
     .insertInto('patients')
     .values({

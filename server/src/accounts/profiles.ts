@@ -10,6 +10,15 @@ import { invalid, notFound } from '../http/errors';
 
 export type NewProfile = Pick<ProfileRow, 'user_id' | 'display_name' | 'role' | 'password_hash'>;
 
+/** A name, with the text by which its account is found. */
+export function nameColumns(
+  userId: string,
+  typedName?: string | null,
+): Pick<ProfileRow, 'display_name' | 'search_text'> {
+  const display_name = typedName || userId;
+  return { display_name, search_text: searchText(`${userId} ${display_name}`) };
+}
+
 /** Returns the new profile's id. `field` names the input that holds the user ID. */
 export async function createProfile({ db }: Tx, profile: NewProfile, now: number, field = 'user_id'): Promise<string> {
   const created = await db
@@ -18,7 +27,7 @@ export async function createProfile({ db }: Tx, profile: NewProfile, now: number
       ...profile,
       id: randomUUID(),
       user_key: fold(profile.user_id),
-      search_text: searchText(`${profile.user_id} ${profile.display_name}`),
+      ...nameColumns(profile.user_id, profile.display_name),
       must_change_password: 1,
       active: 1,
       disclaimer_version: 0,

@@ -3,6 +3,7 @@ import { type Expression, expressionBuilder, type SelectQueryBuilder, type SqlBo
 
 import type { Db, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
+import type { PatientRow } from '../db/tables/patients';
 
 const TERM_BYTES = 10;
 /** A word that more patients share is found sooner by walking the ranking until the page is full. */
@@ -23,13 +24,23 @@ function toTerm(text: string): string {
   return Buffer.from(text).toString('hex', 0, TERM_BYTES);
 }
 
-/** Indexes every ending of every word, so that any part of a word is the start of a term. */
-export async function indexForSearch({ db }: Tx, patient_id: string, searchText: string): Promise<void> {
+/** Every ending of every word, so that any part of a word is the start of a term. */
+function termsOf(searchText: string): string[] {
   const endings = searchText
     .split(' ')
     .flatMap((word) => [...word].map((_, start, letters) => letters.slice(start).join('')));
-  const rows = [...new Set(endings.map(toTerm))].map((term) => ({ term, patient_id }));
+  return [...new Set(endings.map(toTerm))];
+}
+
+export async function indexForSearch({ db }: Tx, patient_id: string, searchText: string): Promise<void> {
+  const rows = termsOf(searchText).map((term) => ({ term, patient_id }));
   if (rows.length > 0) await db.insertInto('patient_search').values(rows).execute();
+}
+
+export async function removeFromSearch({ db }: Tx, { id, search_text }: PatientRow): Promise<void> {
+  const terms = termsOf(search_text);
+  if (terms.length > 0)
+    await db.deleteFrom('patient_search').where('term', 'in', terms).where('patient_id', '=', id).execute();
 }
 
 function containing(db: Db, word: string): Candidates {

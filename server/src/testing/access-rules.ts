@@ -142,6 +142,11 @@ export const ROUTE_RULES: Record<string, AccessRule> = {
       },
     }),
   },
+  'PUT /admin/accounts/:id/contact': {
+    roles: ADMIN,
+    scope: 'one',
+    attempt: ({ patient }) => ({ id: patient.id, body: { display_name: 'New', phone: '030 123' } }),
+  },
   'POST /admin/accounts/:id/reset': { roles: ADMIN, scope: 'one', attempt: ({ patient }) => ({ id: patient.id }) },
   'POST /admin/accounts/:id/deactivate': { roles: ADMIN, scope: 'one', attempt: ({ patient }) => ({ id: patient.id }) },
 
