@@ -4,8 +4,9 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useContext } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useIsCramped } from './text-scale';
@@ -13,6 +14,8 @@ import { Touchable } from './touchable';
 
 /** As far as five labels fit side by side on a small phone. */
 const MOST_SCALE = 1.15;
+/** On a narrower desk, labels beside their icons would squeeze the list and the detail. */
+const SIDEBAR_FROM = 1200;
 
 /** Options for a tab. A route without them gets no tab. */
 export function tab(title: string, icon: IconName, badge?: number): BottomTabNavigationOptions {
@@ -37,7 +40,11 @@ function Badge({ count }: { count: string | number | undefined }): ReactElement 
 /** Along the bottom, or down the side where `tabBarPosition` is `left`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const isSide = Object.values(descriptors).some(({ options }) => options.tabBarPosition === 'left');
+  const hasRoom = useWindowDimensions().width / useFontScale() >= SIDEBAR_FROM;
+  const isSidebar = isSide && hasRoom;
+  const sideFrame = isSidebar ? 'w-[220px] p-3' : 'w-[104px] px-2 py-3';
   const isCramped = useIsCramped();
+  const bottomFrame = isCramped ? 'grow' : 'max-w-[144px] flex-1';
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   const tabs = state.routes.map((route, index) => {
@@ -53,7 +60,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     }
 
     const shared = { role: 'tab', 'aria-selected': focused, onPress: open } as const;
-    return isSide ? (
+    return isSidebar ? (
       <Touchable key={route.key} {...shared} frame={ground} className="flex-row items-center gap-3 px-3">
         {icon}
         <Text variant="strong" colour={focused ? 'success' : 'muted'} className="grow">
@@ -65,8 +72,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       <Touchable
         key={route.key}
         {...shared}
-        frame={isCramped ? 'grow' : 'max-w-[144px] flex-1'}
-        className="h-16 items-center justify-center gap-0.5"
+        frame={isSide ? '' : bottomFrame}
+        className={`items-center justify-center gap-0.5 ${isSide ? 'py-2' : 'h-16'}`}
       >
         <View className={`flex-row items-center gap-1 rounded-full px-4 py-1 ${ground}`}>
           {icon}
@@ -74,6 +81,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         </View>
         <Text
           variant="caption"
+          className="text-center"
           colour={focused ? 'success' : 'muted'}
           maxFontSizeMultiplier={isCramped ? MOST_SCALE : 1}
         >
@@ -86,14 +94,14 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   return (
     <View
       role="navigation"
-      className={`border-line bg-surface ${isSide ? 'w-[220px] gap-4 border-r p-3' : 'border-t'}`}
+      className={`border-line bg-surface ${isSide ? `gap-4 border-r ${sideFrame}` : 'border-t'}`}
       style={isSide ? { marginTop: insets.top, marginLeft: insets.left } : { paddingBottom: insets.bottom }}
       onLayout={({ nativeEvent }) => reportHeight?.(isSide ? 0 : nativeEvent.layout.height)}
     >
       {isSide && (
-        <View className="h-10 flex-row items-center gap-3 px-3">
+        <View className={`h-10 flex-row items-center gap-3 px-3 ${isSidebar ? '' : 'justify-center'}`}>
           <Icon name="activity" size={24} colour="primary" />
-          <Text variant="strong">TeleHF</Text>
+          {isSidebar && <Text variant="strong">TeleHF</Text>}
         </View>
       )}
       <View role="tablist" className={isSide ? 'gap-1' : 'flex-row justify-center'}>
