@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type Href, router, useFocusEffect } from 'expo-router';
 import { type ReactElement, type ReactNode, type RefObject, useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, RefreshControl, useWindowDimensions, View } from 'react-native';
+import { Platform, RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,10 +11,10 @@ import { describePage } from '@/lib/platform/page';
 import { useIsOnline } from '@/store/hooks';
 
 import { IconButton } from './button';
-import { useFontScale } from './font-scale';
 import { Notice } from './notice';
 import { RevealContext, useRevealer } from './reveal';
 import { Text } from './text';
+import { useWidthForText } from './text-scale';
 import { placeToasts } from './toast';
 
 const DESK_WIDTH = 900;
@@ -22,7 +22,7 @@ const COLUMNS = { narrow: 'max-w-[480px]', reading: 'max-w-[720px]', full: '' };
 
 /** From here on, staff get side navigation and the list beside the detail. */
 export function useIsDesk(): boolean {
-  return useWindowDimensions().width / useFontScale() >= DESK_WIDTH;
+  return useWidthForText() >= DESK_WIDTH;
 }
 
 export function usePageTitle(title: string): void {

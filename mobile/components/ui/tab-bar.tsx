@@ -4,12 +4,11 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useContext } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useFontScale } from './font-scale';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { useIsCramped } from './text-scale';
+import { useIsCramped, useWidthForText } from './text-scale';
 import { Touchable } from './touchable';
 
 /** As far as five labels fit side by side on a small phone. */
@@ -40,7 +39,7 @@ function Badge({ count }: { count: string | number | undefined }): ReactElement 
 /** Along the bottom, or down the side where `tabBarPosition` is `left`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const isSide = Object.values(descriptors).some(({ options }) => options.tabBarPosition === 'left');
-  const hasRoom = useWindowDimensions().width / useFontScale() >= SIDEBAR_FROM;
+  const hasRoom = useWidthForText() >= SIDEBAR_FROM;
   const isSidebar = isSide && hasRoom;
   const sideFrame = isSidebar ? 'w-[220px] p-3' : 'w-[104px] px-2 py-3';
   const isCramped = useIsCramped();
