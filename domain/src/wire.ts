@@ -3,6 +3,10 @@ import * as z from 'zod';
 export const MAX_PAGE_SIZE = 500;
 /** Every answer carries the server's time, which is how the app tells ours from a captive portal's. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+/** Every answer names the database's last restore. When that changes, the server may have lost what it had confirmed. */
+export const RESTORE_ID_HEADER = 'x-restore-id';
+/** That header's value on a database that was never restored. */
+export const NEVER_RESTORED = 'none';
 
 interface Problem {
   message: string;

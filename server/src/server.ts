@@ -1,6 +1,8 @@
+import { NEVER_RESTORED } from '@telehf/domain/wire';
 import type { DestinationStream } from 'pino';
 
 import { authenticate } from './accounts/guard';
+import { lastRestore } from './backup/restores';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
 import { readDisclaimer } from './content/disclaimer';
@@ -30,7 +32,8 @@ export async function createServer(config: Config, options: ServerOptions = {}):
   const log = createLogger(config, logDestination);
   const disclaimer = readDisclaimer(config.CONTENT_DIR);
   const store = await openStore(config, log);
-  const services: Services = { config, clock, log, store, hub: new Hub(store.bus, log), disclaimer };
+  const restoreId = (await lastRestore(store.db))?.id ?? NEVER_RESTORED;
+  const services: Services = { config, clock, log, store, hub: new Hub(store.bus, log), disclaimer, restoreId };
 
   const app = await createApp(services);
   // Close hooks run last to first, so the database outlives everything that uses it.

@@ -14,4 +14,5 @@ export interface Services {
   store: Store;
   hub: Hub;
   disclaimer: DisclaimerContent;
+  restoreId: string;
 }

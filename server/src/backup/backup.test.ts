@@ -54,6 +54,7 @@ async function contentsOf(settings) {
   const { db } = connectTo(settings);
   const contents = {};
   for (const { table } of await listTables(db)) {
+    if (table === 'restores') continue;
     const rows = await db.selectFrom(table).selectAll().execute();
     contents[table] = rows.map((row) => JSON.stringify(row, Object.keys(row).sort())).sort();
   }

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 
+import { systemClock } from '../clock';
 import { refuseNewerRelease, schemaVersion } from '../db/migrate';
 import { migrateStore } from '../db/open';
 import type { Store } from '../db/store';
 import { type Heading, readLines, type Row, verify } from './file';
+import { recordRestore } from './restores';
 import { type AnyDb, listTables, untyped } from './tables';
 
 /** Keeps one statement under the databases' limits on parameters. */
@@ -73,7 +75,7 @@ async function insertRows(db: AnyDb, file: string): Promise<number> {
 
 /** Fills an empty database, wholly or not at all, and then migrates it to this release. Returns the number of rows. */
 export async function restoreBackup(store: Store, file: string): Promise<number> {
-  const { schema } = await verify(file);
+  const { schema, created_at } = await verify(file);
   refuseNewerRelease('backup', schema);
   const existing = await schemaVersion(store.db);
   refuseNewerRelease('database', existing);
@@ -88,6 +90,9 @@ export async function restoreBackup(store: Store, file: string): Promise<number>
     total = await insertRows(db, file);
   });
   await migrateStore(store);
+  await store.write(({ db }) =>
+    recordRestore(db, { backup_made_at: Date.parse(created_at), restored_at: systemClock.now(), needs_review: 0 }),
+  );
   // Without statistics, PostgreSQL plans the first morning's queries for empty tables.
   if (store.dialect === 'postgres') await sql`analyze`.execute(store.db);
   return total;

@@ -9,6 +9,7 @@ import * as questionnaires from './migrations/0006-questionnaires';
 import * as reminders from './migrations/0007-reminders';
 import * as audit from './migrations/0008-audit';
 import * as bus from './migrations/0009-bus';
+import * as restores from './migrations/0010-restores';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0007-reminders': reminders,
   '0008-audit': audit,
   '0009-bus': bus,
+  '0010-restores': restores,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

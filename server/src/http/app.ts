@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
-import { SERVER_TIME_HEADER } from '@telehf/domain/wire';
+import { RESTORE_ID_HEADER, SERVER_TIME_HEADER } from '@telehf/domain/wire';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
@@ -81,7 +81,7 @@ function drainOnClose(app: App): void {
 }
 
 export async function createApp(services: Services): Promise<App> {
-  const { config, clock, log } = services;
+  const { config, log } = services;
   const app: App = Fastify({
     loggerInstance: log,
     logController: new LogWithoutUrls(),
@@ -102,7 +102,7 @@ export async function createApp(services: Services): Promise<App> {
   app.decorate('declaredRoutes', []);
   app.addHook('onRoute', (route) => void app.declaredRoutes.push(route));
   app.addHook('onRequest', (_request, reply, next) => {
-    reply.headers(answerHeaders(clock.now()));
+    reply.headers(answerHeaders(services));
     next();
   });
   app.addHook('onResponse', (_request, reply, next) => {
@@ -112,7 +112,8 @@ export async function createApp(services: Services): Promise<App> {
 
   if (config.DEV_APP_ORIGIN) {
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
-    await app.register(cors, { origin: config.DEV_APP_ORIGIN, methods, exposedHeaders: SERVER_TIME_HEADER });
+    const exposedHeaders = [SERVER_TIME_HEADER, RESTORE_ID_HEADER];
+    await app.register(cors, { origin: config.DEV_APP_ORIGIN, methods, exposedHeaders });
   }
   await acceptSockets(app, services);
   drainOnClose(app);

@@ -23,4 +23,6 @@ export interface AccountTables {
   profiles: ProfileRow;
   sessions: { token_hash: string; profile_id: string; expires_at: Millis; last_request_at: Millis };
   password_failures: { attempt_key: string; user_hash: string; failures: number; last_failed_at: Millis };
+  /** What each version said, as JSON by language. */
+  disclaimer_editions: { version: number; text: string };
 }

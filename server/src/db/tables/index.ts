@@ -4,6 +4,7 @@ import type { AuditTables } from './audit';
 import type { PatientTables } from './patients';
 import type { QuestionnaireTables } from './questionnaires';
 import type { ReminderTables } from './reminders';
+import type { RestoreTables } from './restores';
 import type { VisitTables } from './visits';
 import type { VitalTables } from './vitals';
 
@@ -16,4 +17,5 @@ export interface Tables
     VisitTables,
     QuestionnaireTables,
     ReminderTables,
+    RestoreTables,
     AuditTables {}
