@@ -1,5 +1,4 @@
 import type { IssuedAccess, ListedAccount } from '@telehf/domain/accounts/administration';
-import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import { toast } from '@/components/ui/toast';
 import type { Failure } from '@/lib/api/client';
 import { formatDate } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
+import { navigate } from '@/lib/navigation';
 import { deactivateAccount, resetPassword } from '@/store/administration';
 import { useAccount } from '@/store/hooks';
 
@@ -41,7 +41,7 @@ function Menu({
 
   function openRecord(): void {
     onClose();
-    router.push(`/staff/patient/${patient_id}`);
+    if (patient_id) navigate('Patient', { id: patient_id });
   }
 
   return (

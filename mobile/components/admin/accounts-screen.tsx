@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { Screen, SettingsButton } from '@/components/ui/screen';
+import { navigate } from '@/lib/navigation';
 import { refreshAccounts } from '@/store/administration';
 
 import { AccountList } from './account-list';
@@ -20,26 +20,21 @@ export function AccountsScreen(): ReactElement {
       {staff && <MissingStaff staff={staff} />}
       <Actions>
         {!lacksStaff && (
-          <Button
-            className="grow"
-            icon="user-plus"
-            label={t('admin.enrolPatient')}
-            onPress={() => router.push('/admin/enrol')}
-          />
+          <Button className="grow" icon="user-plus" label={t('admin.enrolPatient')} onPress={() => navigate('Enrol')} />
         )}
         <Button
           kind="secondary"
           className="grow"
           icon="plus"
           label={t('admin.addStaff')}
-          onPress={() => router.push('/admin/new-staff')}
+          onPress={() => navigate('NewStaff')}
         />
         <Button
           kind="secondary"
           className="grow"
           icon="activity"
           label={t('admin.patients')}
-          onPress={() => router.push('/staff/patients')}
+          onPress={() => navigate('Patients')}
         />
       </Actions>
       <AccountList />

@@ -86,7 +86,7 @@ export function EnrolScreen(): ReactElement {
   const query = useClinicalStaff();
   if (query.data && missingRoles(query.data).length === 0) return <EnrolmentForm staff={query.data} />;
   return (
-    <Screen title={t('admin.enrolPatient')} back="/admin/accounts" column="narrow">
+    <Screen title={t('admin.enrolPatient')} back="Accounts" column="narrow">
       <Loaded query={query}>{(staff) => <MissingStaff staff={staff} />}</Loaded>
     </Screen>
   );

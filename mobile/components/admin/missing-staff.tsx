@@ -1,11 +1,11 @@
 import type { StaffMember } from '@telehf/domain/patients/people';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
+import { navigate } from '@/lib/navigation';
 import { useStaffQuery } from '@/store/endpoints/patients';
 
 const CLINICAL_ROLES = ['specialist', 'assistant'] as const;
@@ -40,7 +40,7 @@ export function MissingStaff({ staff }: { staff: ClinicalStaff }): ReactElement 
             className="grow"
             icon="plus"
             label={t(`admin.add.${role}`)}
-            onPress={() => router.push({ pathname: '/admin/new-staff', params: { role } })}
+            onPress={() => navigate('NewStaff', { role })}
           />
         ))}
       </Actions>

@@ -49,7 +49,7 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
   function finish(): void {
     setAccess(undefined);
     allowLeaving();
-    goBack('/admin/accounts');
+    goBack('Accounts');
   }
 
   const hasErrors = isSubmitted && Object.keys(errors).length > 0;
@@ -61,7 +61,7 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
   );
 
   return (
-    <Screen title={title} back="/admin/accounts" column="narrow" needsConnection footer={footer}>
+    <Screen title={title} back="Accounts" column="narrow" needsConnection footer={footer}>
       {children}
       <ErrorNotice text={errors.root?.message} />
       {question}

@@ -1,11 +1,11 @@
 import { staffBody } from '@telehf/domain/accounts/administration';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '@/components/ui/choice';
 import { FormField } from '@/components/ui/field';
 import { useSchemaForm } from '@/lib/forms';
+import { useParams } from '@/lib/navigation';
 import { createStaff } from '@/store/administration';
 
 import { NewAccountForm, VERBATIM } from './new-account-form';
@@ -16,7 +16,7 @@ const staffRole = staffBody.shape.role;
 /** With `?role=`, that role is chosen already. */
 export function NewStaffScreen(): ReactElement {
   const { t } = useTranslation();
-  const role = staffRole.safeParse(useLocalSearchParams().role).data;
+  const role = staffRole.safeParse(useParams<'NewStaff'>().role).data;
   const form = useSchemaForm(staffBody, { user_id: '', display_name: '', role });
   const { control } = form;
   const roles = staffRole.options.map((value) => ({ value, label: t(`common.roles.${value}`) }));

@@ -35,7 +35,7 @@ export function SignInScreen(): ReactElement {
   const inOrder = useFieldOrder(['user_id', 'password'], submit);
 
   return (
-    <Screen title="TeleHF" subtitle={t('auth.tagline')} column="narrow" back={stage === 'ready' ? '/today' : undefined}>
+    <Screen title="TeleHF" subtitle={t('auth.tagline')} column="narrow" back={stage === 'ready' ? 'Today' : undefined}>
       <View className="items-center gap-2 py-2">
         <RoundIcon name={isLocked ? 'lock' : 'activity'} tone="success" size={80} />
         <Text variant="heading">{t(isLocked ? 'auth.locked' : 'auth.welcome')}</Text>

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { SECOND } from '@telehf/domain/time';
 import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
 import { awaitsNote, type Party } from '@telehf/domain/visits/states';
-import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,8 @@ import { Screen } from '@/components/ui/screen';
 import { Loaded } from '@/components/ui/states';
 import type { Ending } from '@/lib/call/engine';
 import { formatDayAndTime } from '@/lib/format';
-import { callMode, counterpartOf, joinRefusal, noteAddress, partyOf } from '@/lib/visits/joining';
+import { HOME, replace, useParams, useSetParams } from '@/lib/navigation';
+import { callMode, counterpartOf, joinRefusal, partyOf } from '@/lib/visits/joining';
 import { visitsSource } from '@/lib/visits/sources';
 import { useVisitQuery } from '@/store/endpoints/visits';
 import { useAccount, useNow, useSource } from '@/store/hooks';
@@ -26,7 +26,8 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
   const isFocused = useIsFocused();
   const now = useNow(5 * SECOND);
   // Kept in the address too, so that a reload in mid-call goes straight back in.
-  const { joined } = useLocalSearchParams<{ joined?: string }>();
+  const { joined } = useParams<'Call'>();
+  const setParams = useSetParams<'Call'>();
   const refusal = joinRefusal(visit, party, now);
   const [mode, setMode] = useState(refusal ? undefined : callMode(joined));
   const [ending, setEnding] = useState<Ending>();
@@ -34,17 +35,17 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
 
   function join(withCamera: boolean): void {
     setMode(withCamera ? 'video' : 'sound');
-    router.setParams({ joined: withCamera ? 'video' : 'sound' });
+    setParams({ joined: withCamera ? 'video' : 'sound' });
   }
 
   const onEnded = useCallback(
     (reason: Ending) => {
       setMode(undefined);
       setEnding(reason);
-      if (leadsToNote && ENDINGS_BEFORE_NOTE.includes(reason)) router.replace(noteAddress(visit.id));
-      else router.setParams({ joined: 'no' });
+      if (leadsToNote && ENDINGS_BEFORE_NOTE.includes(reason)) replace('Note', { id: visit.id });
+      else setParams({ joined: 'no' });
     },
-    [leadsToNote, visit.id],
+    [leadsToNote, visit.id, setParams],
   );
 
   // Covered by another screen, such as a tapped notification's, it must not go on sending picture and sound.
@@ -74,15 +75,16 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
 
 export function CallScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const party = partyOf(useAccount().role);
+  const { id } = useParams<'Call'>();
+  const { role } = useAccount();
+  const party = partyOf(role);
   const query = useVisitQuery(id);
   // A patient on a slow network need not wait for what their device already holds.
   const cached = useSource(visitsSource).data?.find((candidate) => candidate.id === id);
   const visit = query.currentData ?? cached;
   if (visit) return <VisitCall key={id} visit={visit} party={party} />;
   return (
-    <Screen title={t('visits.title')} back="/">
+    <Screen title={t('visits.title')} back={HOME[role]}>
       <Loaded query={{ ...query, data: undefined }}>{() => null}</Loaded>
     </Screen>
   );

@@ -1,14 +1,12 @@
 import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
 import { awaitsNote, type Party, type Refusal } from '@telehf/domain/visits/states';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import type { Ending } from '@/lib/call/engine';
 import { errorText } from '@/lib/i18n';
-import { goBack } from '@/lib/navigation';
-import { noteAddress } from '@/lib/visits/joining';
+import { goBack, replace } from '@/lib/navigation';
 
 import { Column, Message, type MessageProps, OtherPhone } from './parts';
 
@@ -48,7 +46,7 @@ export function OutOfCall({ visit, party, reason, onRejoin }: OutOfCallProps): R
           kind="secondary"
           icon="edit-2"
           label={t('visits.note.write')}
-          onPress={() => router.replace(noteAddress(visit.id))}
+          onPress={() => replace('Note', { id: visit.id })}
         />
       )}
       {(isLost || reason === 'join_closed' || visit.status === 'no_show') && <OtherPhone visit={visit} party={party} />}

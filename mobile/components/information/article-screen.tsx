@@ -1,5 +1,4 @@
 import { isSecureAddress } from '@telehf/domain/content/articles';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { UNREACHABLE } from '@/lib/api/client';
 import { articlesSource } from '@/lib/articles/sources';
+import { useParams } from '@/lib/navigation';
 import { useIsOnline, useSource } from '@/store/hooks';
 import { sync } from '@/store/sync';
 
@@ -15,7 +15,7 @@ import { ArticleView } from './article-view';
 /** Takes an id and never an address, so that no link from outside can show a page of its own inside the app. */
 export function ArticleScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'Article'>();
   const { data, error } = useSource(articlesSource);
   const article = data?.find((listed) => listed.id === id && isSecureAddress(listed.url));
 
@@ -27,13 +27,13 @@ export function ArticleScreen(): ReactElement {
   const title = article?.title ?? t('information.article');
   if (article && wasOnline) {
     return (
-      <Screen title={title} back="/information" isFixed>
+      <Screen title={title} back="Information" isFixed>
         <ArticleView article={article} />
       </Screen>
     );
   }
   return (
-    <Screen title={title} back="/information">
+    <Screen title={title} back="Information">
       <Loaded query={{ ...(article ? { error: UNREACHABLE } : { data, error }), refetch: sync }}>
         {() => <EmptyState icon="book-open" title={t('information.gone')} hint={t('information.goneHint')} />}
       </Loaded>

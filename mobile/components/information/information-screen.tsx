@@ -1,5 +1,4 @@
 import type { Article } from '@telehf/domain/content/articles';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
@@ -12,16 +11,14 @@ import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { articlesSource } from '@/lib/articles/sources';
 import { formatDate } from '@/lib/format';
+import { navigate } from '@/lib/navigation';
 import { useIsOnline, useSource } from '@/store/hooks';
 import { sync } from '@/store/sync';
 
 function ArticleCard({ article: { id, title, summary, url } }: { article: Article }): ReactElement {
   const isOnline = useIsOnline();
   // Offline, the article's own screen explains more than a browser's error page would.
-  const open = (): unknown =>
-    Platform.OS === 'web' && isOnline
-      ? Linking.openURL(url)
-      : router.push({ pathname: '/articles/[id]', params: { id } });
+  const open = (): unknown => (Platform.OS === 'web' && isOnline ? Linking.openURL(url) : navigate('Article', { id }));
   return (
     <PressableCard className="gap-2" onPress={open}>
       <CardHeader icon="book-open" tone="info" title={title} />

@@ -1,12 +1,12 @@
-import { type Href, router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { CardHeader, LinkCard } from '@/components/ui/card';
+import { type Destination, navigate, targetOf } from '@/lib/navigation';
 
 /** An item on Today, which leads to its entry screen. */
-export function DueCard({ href, ...header }: ComponentProps<typeof CardHeader> & { href: Href }): ReactElement {
+export function DueCard({ to, ...header }: ComponentProps<typeof CardHeader> & { to: Destination }): ReactElement {
   return (
-    <LinkCard onPress={() => router.navigate(href)}>
+    <LinkCard onPress={() => navigate(...targetOf(to))}>
       <CardHeader {...header} />
     </LinkCard>
   );

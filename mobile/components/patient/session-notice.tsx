@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { navigate } from '@/lib/navigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/selectors';
 
@@ -12,7 +12,7 @@ export function SessionNotice(): ReactElement | null {
   if (useAppSelector(selectToken)) return null;
   return (
     <Notice tone="warning" variant="body" text={t('today.sessionExpired')}>
-      <Button kind="secondary" icon="log-in" label={t('auth.signIn')} onPress={() => router.push('/sign-in')} />
+      <Button kind="secondary" icon="log-in" label={t('auth.signIn')} onPress={() => navigate('SignIn')} />
     </Notice>
   );
 }

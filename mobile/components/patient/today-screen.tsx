@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +15,7 @@ import { LaterVisit, useVisitCards } from '@/components/visits/today-cards';
 import { EntryCard } from '@/components/vitals/entry-card';
 import { useVitalsCards } from '@/components/vitals/today-cards';
 import { formatLongDate, formatTime, toLocalDate } from '@/lib/format';
+import { navigate } from '@/lib/navigation';
 import { todaySource } from '@/lib/vitals/sources';
 import { useAppSelector, useNow, useSource } from '@/store/hooks';
 import { sync } from '@/store/sync';
@@ -60,7 +60,7 @@ export function TodayScreen(): ReactElement {
           kind={recorded ? 'secondary' : 'primary'}
           icon="plus"
           label={t('vitals.record')}
-          onPress={() => router.navigate('/record')}
+          onPress={() => navigate('Record')}
         />
       }
     >
@@ -70,7 +70,7 @@ export function TodayScreen(): ReactElement {
       {!isCramped && banner}
       {recorded && (
         <DueCard
-          href="/history"
+          to="History"
           icon="check"
           title={t('today.recorded')}
           subtitle={t('today.recordedAt', { time: formatTime(recorded.measuredAt) })}

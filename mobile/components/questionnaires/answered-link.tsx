@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '@/components/ui/rows';
+import { navigate } from '@/lib/navigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectResponses } from '@/store/questionnaires';
 
@@ -12,7 +12,7 @@ export function AnsweredLink(): ReactElement | null {
   if (useAppSelector(selectResponses).length === 0) return null;
   return (
     <RowGroup>
-      <Row icon="clipboard" label={t('questionnaires.answered')} onPress={() => router.push('/questionnaires')} />
+      <Row icon="clipboard" label={t('questionnaires.answered')} onPress={() => navigate('Answered')} />
     </RowGroup>
   );
 }

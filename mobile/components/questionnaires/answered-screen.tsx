@@ -1,17 +1,17 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
+import { navigate } from '@/lib/navigation';
 import { questionnairesSource } from '@/lib/questionnaires/sources';
 import { useAppSelector, useNow, useSource } from '@/store/hooks';
 import { selectResponses } from '@/store/questionnaires';
 import { sync } from '@/store/sync';
 
 import { ResponseHeader } from './response-header';
-import { addressOf } from './today-cards';
+import { screenOf } from './today-cards';
 
 export function AnsweredScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function AnsweredScreen(): ReactElement {
   const responses = useAppSelector(selectResponses);
 
   const cards = responses.map((response) => (
-    <LinkCard key={response.id} onPress={() => router.push(addressOf(response))}>
+    <LinkCard key={response.id} onPress={() => navigate(...screenOf(response))}>
       <ResponseHeader response={response} now={now} />
     </LinkCard>
   ));
@@ -29,7 +29,7 @@ export function AnsweredScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('questionnaires.answered')} back="/history" onRefresh={sync}>
+    <Screen title={t('questionnaires.answered')} back="History" onRefresh={sync}>
       <Loaded query={{ ...source, refetch: sync }}>{() => (cards.length > 0 ? cards : empty)}</Loaded>
     </Screen>
   );

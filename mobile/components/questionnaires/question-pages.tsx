@@ -80,7 +80,7 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
 
   return (
     // Keyed, so that each question starts at the top.
-    <Screen key={page} title={title} back="/today" column="narrow" footer={footer}>
+    <Screen key={page} title={title} back="Today" column="narrow" footer={footer}>
       <QuestionHeading question={question} number={page + 1} total={questions.length} />
       <ErrorNotice text={question.type === 'number' ? undefined : problem} />
       <QuestionInput

@@ -1,5 +1,4 @@
 import { isSameDue } from '@telehf/domain/questionnaires/schemas';
-import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Card, DetailLine } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
+import { backTo, useParams } from '@/lib/navigation';
 import { openDues, type OwnResponse } from '@/lib/questionnaires/overlay';
 import { questionnairesSource } from '@/lib/questionnaires/sources';
 import { useAppSelector, useNow, useSource } from '@/store/hooks';
@@ -22,7 +22,7 @@ import { ResponseHeader } from './response-header';
 function LockedResponse({ response, now }: { response: OwnResponse; now: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('questionnaires.yourAnswers')} back="/questionnaires">
+    <Screen title={t('questionnaires.yourAnswers')} back="Answered">
       <Advice />
       <Card>
         <ResponseHeader response={response} now={now} />
@@ -36,7 +36,7 @@ function LockedResponse({ response, now }: { response: OwnResponse; now: number 
 /** A due's questions while it is open, and its answers once it has some. */
 export function QuestionnaireScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id, date } = useLocalSearchParams<{ id: string; date: string }>();
+  const { id, date } = useParams<'Questionnaire'>();
   const asked = { questionnaire_id: id, due_date: date };
   const now = useNow();
   const source = useSource(questionnairesSource);
@@ -49,18 +49,18 @@ export function QuestionnaireScreen(): ReactElement {
 
   function finish(): void {
     toast(t('questionnaires.saved'));
-    router.dismissTo('/today');
+    backTo('Today');
   }
 
   const response = responses.find((made) => isSameDue(made, asked));
   if (response) return <LockedResponse response={response} now={now} />;
   if (held) return <QuestionPages due={held} onSubmitted={finish} />;
   return (
-    <Screen title={t('questionnaires.one')} back="/today">
+    <Screen title={t('questionnaires.one')} back="Today">
       <Loaded query={{ ...source, refetch: sync }}>
         {() => (
           <EmptyState icon="clipboard" title={t('questionnaires.notOpen')} hint={t('questionnaires.notOpenHint')}>
-            <Button kind="secondary" label={t('common.toStart')} onPress={() => router.dismissTo('/today')} />
+            <Button kind="secondary" label={t('common.toStart')} onPress={() => backTo('Today')} />
           </EmptyState>
         )}
       </Loaded>

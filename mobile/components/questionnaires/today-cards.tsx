@@ -1,17 +1,17 @@
 import type { Occasion } from '@telehf/domain/questionnaires/schemas';
-import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DueCard } from '@/components/patient/due-card';
 import { formatLongDate } from '@/lib/format';
+import { type Target } from '@/lib/navigation';
 import { type OpenDue, openDues } from '@/lib/questionnaires/overlay';
 import { questionnairesSource } from '@/lib/questionnaires/sources';
 import { useAppSelector, useSource } from '@/store/hooks';
 import { selectProgress, selectResponses } from '@/store/questionnaires';
 
-export function addressOf({ questionnaire_id: id, due_date: date }: Occasion): Href {
-  return { pathname: '/questionnaires/[id]/[date]', params: { id, date } };
+export function screenOf({ questionnaire_id: id, due_date: date }: Occasion): Target {
+  return ['Questionnaire', { id, date }];
 }
 
 function QuestionnaireCard({ due }: { due: OpenDue }): ReactElement {
@@ -23,7 +23,7 @@ function QuestionnaireCard({ due }: { due: OpenDue }): ReactElement {
     : due.closes_at
       ? t('questionnaires.openUntil', { date: formatLongDate(Date.parse(due.closes_at) - 1) })
       : t('questionnaires.one');
-  return <DueCard href={addressOf(due)} icon="clipboard" title={title} subtitle={subtitle} />;
+  return <DueCard to={screenOf(due)} icon="clipboard" title={title} subtitle={subtitle} />;
 }
 
 export function useQuestionnaireCards(now: number): ReactElement[] {

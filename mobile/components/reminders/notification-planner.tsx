@@ -1,5 +1,4 @@
 import { HOUR } from '@telehf/domain/time';
-import { type Href, router, usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, ScrollView, View } from 'react-native';
@@ -7,6 +6,7 @@ import { AppState, ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
+import { openAddress, useOpenCall } from '@/lib/navigation';
 import { onDueInPage, onNotificationTap } from '@/lib/notifications/scheduler';
 import type { Message } from '@/lib/notifications/types';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
@@ -32,7 +32,7 @@ function useRenewal(): void {
 /** Keeps a patient's notifications scheduled, follows a tap on one, and in a browser shows those that fall due. */
 export function NotificationPlanner(): ReactElement | null {
   const { t } = useTranslation();
-  const isInCall = usePathname().startsWith('/call/');
+  const isInCall = useOpenCall() !== undefined;
   const [due, setDue] = useState<Message[]>([]);
   useRenewal();
   useServerMessages(({ type }) => type === 'patient.changed' && refreshSources());
@@ -40,7 +40,7 @@ export function NotificationPlanner(): ReactElement | null {
   function open(path: string): void {
     setDue((messages) => messages.filter((message) => message.path !== path));
     // Leaving the screen would hang up.
-    if (!isInCall) router.navigate(path as Href);
+    if (!isInCall) openAddress(path);
   }
   const followTap = useEffectEvent(open);
   // After this render, so that the navigator exists when a tap has started the app.

@@ -1,6 +1,5 @@
 import { MAX_REMINDERS } from '@telehf/domain/reminders/schemas';
 import { randomUUID } from 'expo-crypto';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { showFailure } from '@/lib/forms';
 import { errorText } from '@/lib/i18n';
-import { goBack } from '@/lib/navigation';
+import { goBack, useParams } from '@/lib/navigation';
 import type { ListedReminder } from '@/lib/reminders/overlay';
 import { useAppSelector } from '@/store/hooks';
 import { allowNotifications } from '@/store/notifications';
@@ -40,19 +39,19 @@ function ReminderForm({ title, edited }: { title: string; edited?: ListedReminde
     allowLeaving();
     if (!edited) return setCautioning(true);
     toast(t('reminders.saved'));
-    goBack('/reminders');
+    goBack('Reminders');
   });
 
   function acceptCaution(): void {
     setCautioning(false);
     void allowNotifications();
-    goBack('/reminders');
+    goBack('Reminders');
   }
 
   return (
     <Screen
       title={title}
-      back="/reminders"
+      back="Reminders"
       footer={
         <>
           {Object.keys(errors).length > 0 && <NotSavedYet />}
@@ -80,7 +79,7 @@ function ReminderForm({ title, edited }: { title: string; edited?: ListedReminde
 /** Adds a reminder, or with an id in the address, edits one of the patient's own. */
 export function ReminderScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id }: { id?: string } = useParams<'Reminder' | 'NewReminder'>();
   const own = useAppSelector(selectReminders).filter((reminder) => !reminder.from_staff);
   const [wasFull] = useState(own.length >= MAX_REMINDERS);
   const edited = own.find((reminder) => reminder.id === id);
@@ -88,7 +87,7 @@ export function ReminderScreen(): ReactElement {
 
   if (id ? edited : !wasFull) return <ReminderForm title={title} edited={edited} />;
   return (
-    <Screen title={title} back="/reminders">
+    <Screen title={title} back="Reminders">
       <EmptyState icon="bell-off" title={errorText({ error: id ? 'not_found' : 'too_many_reminders' })} />
     </Screen>
   );

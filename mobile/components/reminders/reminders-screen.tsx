@@ -1,5 +1,4 @@
 import { fallsOn, openTimes } from '@telehf/domain/reminders/schedule';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -13,6 +12,7 @@ import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { formatTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
+import { navigate } from '@/lib/navigation';
 import type { ListedReminder } from '@/lib/reminders/overlay';
 import { remindersSource } from '@/lib/reminders/sources';
 import { useAppSelector, useNow, useSource } from '@/store/hooks';
@@ -68,7 +68,7 @@ function ReminderCard({
             icon="edit-2"
             label={t('common.edit')}
             aria-label={`${t('common.edit')}: ${reminder.title}`}
-            onPress={() => router.push(`/reminder/${reminder.id}`)}
+            onPress={() => navigate('Reminder', { id: reminder.id })}
           />
           <DeleteReminder className="grow" title={reminder.title} onDelete={() => attempt(deleteReminder(reminder))} />
         </Actions>
@@ -88,7 +88,7 @@ export function RemindersScreen(): ReactElement {
       title={t('reminders.title')}
       action={<SettingsButton />}
       onRefresh={sync}
-      footer={<Button icon="plus" label={t('reminders.add')} onPress={() => router.push('/reminder/new')} />}
+      footer={<Button icon="plus" label={t('reminders.add')} onPress={() => navigate('NewReminder')} />}
     >
       <Advice />
       <Loaded query={{ ...source, data: reminders.length > 0 ? reminders : source.data, refetch: sync }}>

@@ -17,7 +17,7 @@ export function useReminderCards(now: number): ReactElement[] {
     const times = openTimes(reminder, date);
     const subtitle = `${t(`reminders.kinds.${kind}`)} · ${times.join(', ')}`;
     return times.length > 0 ? (
-      <DueCard key={id} href="/reminders" icon={KIND_ICONS[kind]} title={title} subtitle={subtitle} />
+      <DueCard key={id} to="Reminders" icon={KIND_ICONS[kind]} title={title} subtitle={subtitle} />
     ) : (
       []
     );

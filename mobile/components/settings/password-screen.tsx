@@ -13,11 +13,11 @@ export function PasswordScreen(): ReactElement {
 
   function finish(): void {
     toast(t('settings.passwordChanged'));
-    goBack('/settings');
+    goBack('Settings');
   }
 
   return (
-    <Screen title={t('settings.changePassword')} back="/settings" column="narrow" needsConnection>
+    <Screen title={t('settings.changePassword')} back="Settings" column="narrow" needsConnection>
       <SessionNotice />
       <Text colour="muted">{t('settings.passwordHint')}</Text>
       <PasswordForm currentLabel={t('auth.currentPassword')} onChanged={finish} />

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { HOME } from '@/lib/navigation';
+import { HOME, navigate } from '@/lib/navigation';
 import { useAccount } from '@/store/hooks';
 
 import { NotificationSettings } from './notification-settings';
@@ -22,7 +21,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('common.settings')} back={HOME[role]}>
       <RowGroup>
         <Row icon="user" label={display_name} detail={`${t(`common.roles.${role}`)} · ${user_id}`} />
-        <Row icon="key" label={t('settings.changePassword')} onPress={() => router.push('/settings/password')} />
+        <Row icon="key" label={t('settings.changePassword')} onPress={() => navigate('Password')} />
       </RowGroup>
       <Card>
         <LanguageChoice />

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Alert, AlertDetail } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -11,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { goBack } from '@/lib/navigation';
+import { goBack, navigate, useParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
 import { openAlertScreen } from '@/lib/staff/open-alert';
 import { useAlertQuery } from '@/store/endpoints/alerts';
@@ -56,7 +55,7 @@ function PatientHeading({ patient }: { patient: PatientDetail }): ReactElement {
         kind="link"
         icon="user"
         label={t('staff.patient.open')}
-        onPress={() => router.push(`/staff/patient/${patient.id}`)}
+        onPress={() => navigate('Patient', { id: patient.id })}
       />
     </View>
   );
@@ -107,12 +106,12 @@ export function ReviewPane({ alertId, onOpen, onClose, onHandled }: ReviewPanePr
 /** On a phone, and wherever an alert is opened from outside the dashboard. */
 export function AlertScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'Alert'>();
   const now = useNow();
   const review = useReview(id);
   const acts = useAccount().role === 'specialist';
   return (
-    <Screen title={t('staff.review.title')} back="/staff/patients" onRefresh={review.refetch} needsConnection>
+    <Screen title={t('staff.review.title')} back="Patients" onRefresh={review.refetch} needsConnection>
       <Loaded query={review}>
         {(loaded) => (
           <>
@@ -122,7 +121,7 @@ export function AlertScreen(): ReactElement {
             <AlertEvidence {...loaded} now={now} onOpen={openAlertScreen}>
               {acts && loaded.alert.status !== 'closed' && (
                 <Card>
-                  <AlertActions key={id} {...loaded} onHandled={() => goBack('/staff/patients')} />
+                  <AlertActions key={id} {...loaded} onHandled={() => goBack('Patients')} />
                 </Card>
               )}
             </AlertEvidence>

@@ -1,23 +1,22 @@
 import { MINUTE } from '@telehf/domain/time';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { AppState, Text } from 'react-native';
 
+import { useOpenCall } from '@/lib/navigation';
 import { lockSession, refreshAccount } from '@/store/session';
 
 import { IdleLock } from './idle-lock';
 
-jest.mock('expo-router', () => ({ usePathname: jest.fn(), useGlobalSearchParams: jest.fn() }));
+jest.mock('@/lib/navigation', () => ({ useOpenCall: jest.fn() }));
 jest.mock('@/store/hooks', () => ({ useAccount: () => ({ session_expires_at: '2027-04-09T09:00:00Z' }) }));
 jest.mock('@/store/session', () => ({ lockSession: jest.fn(), refreshAccount: jest.fn() }));
 
 const pass = (duration: number) => act(() => jest.advanceTimersByTime(duration));
 
-function open(path: string, params = {}) {
+function open(call?: ReturnType<typeof useOpenCall>) {
   jest.clearAllMocks();
   jest.useFakeTimers();
-  jest.mocked(usePathname).mockReturnValue(path);
-  jest.mocked(useGlobalSearchParams).mockReturnValue(params);
+  jest.mocked(useOpenCall).mockReturnValue(call);
   render(
     <IdleLock>
       <Text>Patients</Text>
@@ -28,7 +27,7 @@ function open(path: string, params = {}) {
 afterEach(() => jest.useRealTimers());
 
 test.each(['touchStart', 'change'])('a %s anywhere starts the 15 minutes again', (event) => {
-  open('/staff/patients');
+  open();
   pass(14 * MINUTE);
   fireEvent(screen.getByText('Patients'), event);
   pass(14 * MINUTE);
@@ -39,14 +38,14 @@ test.each(['touchStart', 'change'])('a %s anywhere starts the 15 minutes again',
 });
 
 test('it locks on returning from the background, where no timer ran', () => {
-  open('/staff/patients');
+  open();
   jest.setSystemTime(Date.now() + 20 * MINUTE);
   for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('active');
   expect(lockSession).toHaveBeenCalled();
 });
 
 test('a call is never idle, and keeps the session alive', () => {
-  open('/call/1', { joined: 'video' });
+  open({ id: '1', joined: 'video' });
   pass(40 * MINUTE);
   expect(lockSession).not.toHaveBeenCalled();
   expect(refreshAccount).toHaveBeenCalledTimes(40);

@@ -1,8 +1,8 @@
 import { SECOND } from '@telehf/domain/time';
-import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { AppState, View } from 'react-native';
 
+import { useOpenCall } from '@/lib/navigation';
 import { onUserInput, recallLastInput, rememberLastInput } from '@/lib/platform/user-input';
 import { watchIdleness } from '@/lib/staff/idle-watch';
 import { callMode } from '@/lib/visits/joining';
@@ -15,8 +15,7 @@ const CHECK_INTERVAL = 5 * SECOND;
 export function IdleLock({ children }: { children: ReactNode }): ReactElement {
   // Different for every sign-in, and no secret.
   const session = useAccount().session_expires_at;
-  const { joined } = useGlobalSearchParams();
-  const isInCall = usePathname().startsWith('/call/') && callMode(joined) !== undefined;
+  const isInCall = callMode(useOpenCall()?.joined) !== undefined;
   const watch = useMemo(
     () =>
       watchIdleness({
@@ -30,7 +29,7 @@ export function IdleLock({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => {
     const check = (): void => watch.check(Date.now(), isInCall);
-    // Not at once: just after a reload the router does not yet know that this is a call.
+    // Not at once: just after a reload the navigator does not yet know that this is a call.
     const first = setTimeout(check, 100);
     const timer = setInterval(check, CHECK_INTERVAL);
     const foreground = AppState.addEventListener('change', check);

@@ -1,5 +1,4 @@
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
-import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import { Loaded } from '@/components/ui/states';
 import { VisitsTab } from '@/components/visits/staff-tab';
 import { isFailure } from '@/lib/api/client';
 import { formatDate } from '@/lib/format';
+import { navigate, useParams, useSetParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
 import { openAlertScreen } from '@/lib/staff/open-alert';
 import { usePatientQuery } from '@/store/endpoints/patients';
@@ -63,7 +63,7 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
             kind="secondary"
             icon="sliders"
             label={t('staff.thresholds.title')}
-            onPress={() => router.push(`/staff/thresholds/${patient.id}`)}
+            onPress={() => navigate('Thresholds', { id: patient.id })}
           />
           <Button
             kind="secondary"
@@ -81,14 +81,15 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
 export function PatientScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const address = useLocalSearchParams<{ id: string; tab?: string }>();
+  const address = useParams<'Patient'>();
+  const setParams = useSetParams<'Patient'>();
   const tab = TABS.find((name) => name === address.tab) ?? 'vitals';
   const { currentData, error, refetch } = usePatientQuery(address.id, KEPT_FRESH);
   const isGone = isFailure(error) && error.status === 404;
   return (
     <Screen
       title={currentData && !isGone ? patientTitle(currentData) : t('staff.patient.title')}
-      back="/staff/patients"
+      back="Patients"
       onRefresh={reloadPatients}
       needsConnection
     >
@@ -109,7 +110,7 @@ export function PatientScreen(): ReactElement {
                   role="tab"
                   label={t(`staff.patient.tabs.${name}`)}
                   isChosen={name === tab}
-                  onPress={() => router.setParams({ tab: name })}
+                  onPress={() => setParams({ tab: name })}
                 />
               ))}
             </View>

@@ -1,7 +1,6 @@
 import type { Alert } from '@telehf/domain/alerts/schemas';
 import type { Dashboard, PatientSummary } from '@telehf/domain/patients/schemas';
 import { MINUTE } from '@telehf/domain/time';
-import { router } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Screen, SettingsButton, useIsDesk } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { HOME } from '@/lib/navigation';
+import { HOME, navigate } from '@/lib/navigation';
 import { nextAlert } from '@/lib/staff/next-alert';
 import { openAlertScreen } from '@/lib/staff/open-alert';
 import { type PatientList, usePatientList } from '@/lib/staff/use-patient-list';
@@ -85,7 +84,7 @@ export function PatientsScreen(): ReactElement {
 
   const openRow = useCallback(
     ({ id, alerts: [alert] }: PatientSummary) =>
-      monitors && alert ? openAlert(alert.id) : router.push(`/staff/patient/${id}`),
+      monitors && alert ? openAlert(alert.id) : navigate('Patient', { id }),
     [monitors, openAlert],
   );
 

@@ -1,6 +1,5 @@
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
 import { THRESHOLD_FIELDS, type Thresholds, thresholdsForm } from '@telehf/domain/patients/thresholds';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { toast } from '@/components/ui/toast';
 import { isFailure } from '@/lib/api/client';
 import { formatDayAndTime, formatNumber } from '@/lib/format';
 import { showFailure, useSchemaForm } from '@/lib/forms';
+import { useParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
 import { useKeptThroughLock } from '@/lib/staff/drafts';
 import { MEASURES } from '@/lib/vitals/measures';
@@ -126,13 +126,13 @@ function Changes({ patientId }: { patientId: string }): ReactElement {
 
 export function ThresholdsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'Thresholds'>();
   const { currentData, error, refetch } = usePatientQuery(id);
   return (
     <Screen
       title={t('staff.thresholds.title')}
       subtitle={currentData && patientTitle(currentData)}
-      back={`/staff/patient/${id}`}
+      back={['Patient', { id }]}
       needsConnection
     >
       <Loaded query={{ data: currentData, error, refetch }}>

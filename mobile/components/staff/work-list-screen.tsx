@@ -1,5 +1,4 @@
 import { commentBody, type Task } from '@telehf/domain/alerts/schemas';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +15,7 @@ import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { isFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
+import { navigate } from '@/lib/navigation';
 import { feel } from '@/lib/platform/haptics';
 import { patientTitle, reasonText, waitingText } from '@/lib/staff/alert-texts';
 import { useCommentDraft } from '@/lib/staff/drafts';
@@ -83,14 +83,14 @@ function TaskCard({ task, now, onComplete }: { task: Task; now: number; onComple
           className="grow"
           icon="user"
           label={t('staff.patient.open')}
-          onPress={() => router.push(`/staff/patient/${patient.id}`)}
+          onPress={() => navigate('Patient', { id: patient.id })}
         />
         <Button
           kind="secondary"
           className="grow"
           icon="video"
           label={t('staff.patient.schedule')}
-          onPress={() => router.push(`/staff/schedule/${patient.id}`)}
+          onPress={() => navigate('Schedule', { patientId: patient.id })}
         />
         <Button
           className="grow"

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/notice';
 import { type Look, Pill } from '@/components/ui/pill';
 import { Touchable } from '@/components/ui/touchable';
+import { navigate } from '@/lib/navigation';
 import { useAppSelector, useIsOnline } from '@/store/hooks';
 
 import { UNSENT_LOOKS } from './unsent-looks';
@@ -30,7 +30,7 @@ export function SyncChip(): ReactElement {
     <View role="status" aria-live="polite" className="-my-2 items-start">
       <Touchable
         aria-label={t('sync.chip', { status })}
-        onPress={() => router.push('/sync')}
+        onPress={() => navigate('Sync')}
         frame="max-w-full"
         className="flex-row items-center gap-1 py-2"
       >

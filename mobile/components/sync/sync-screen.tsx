@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { errorText } from '@/lib/i18n';
+import { navigate } from '@/lib/navigation';
 import { isBatchable } from '@/lib/sync/delivery';
 import { isUnsent, type QueueItem } from '@/lib/sync/item';
 import type { Queue } from '@/lib/sync/queue';
@@ -44,7 +44,7 @@ function RefusedCard({ item }: { item: QueueItem }): ReactElement {
             className="grow"
             icon="edit-2"
             label={t('sync.correct')}
-            onPress={() => router.push({ pathname: '/record', params: { correct: item.id } })}
+            onPress={() => navigate('Record', { correct: item.id })}
           />
         ) : (
           <Button
@@ -102,7 +102,7 @@ export function SyncScreen(): ReactElement {
   return (
     <Screen
       title={t('sync.title')}
-      back="/today"
+      back="Today"
       onRefresh={sync}
       footer={canSend && <Button icon="upload-cloud" label={t('sync.sendNow')} isBusy={isSending} onPress={sync} />}
     >

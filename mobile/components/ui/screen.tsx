@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type Href, router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, type RefObject, useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '@/lib/navigation';
+import { type Destination, goBack, navigate } from '@/lib/navigation';
 import { describePage } from '@/lib/platform/page';
 import { useIsOnline } from '@/store/hooks';
 
@@ -48,14 +48,14 @@ export function useFocusOnArrival(): RefObject<View | null> {
 
 export function SettingsButton(): ReactElement {
   const { t } = useTranslation();
-  return <IconButton icon="settings" label={t('common.settings')} onPress={() => router.push('/settings')} />;
+  return <IconButton icon="settings" label={t('common.settings')} onPress={() => navigate('Settings')} />;
 }
 
 interface ScreenProps {
   title: string;
   subtitle?: string;
-  /** Shows a back button. The address is where it leads when there is no screen to return to. */
-  back?: Href;
+  /** Shows a back button. This is where it leads when there is no screen to return to. */
+  back?: Destination;
   /** At the right of the title band. */
   action?: ReactNode;
   /** Stays at the bottom, above the keyboard. */

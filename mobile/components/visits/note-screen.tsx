@@ -1,6 +1,5 @@
 import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
 import { awaitsNote, NOTE_STATUSES, type NoteStatus, step } from '@telehf/domain/visits/states';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +11,7 @@ import { failureText, Loaded } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
 import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
-import { goBack } from '@/lib/navigation';
+import { goBack, useParams } from '@/lib/navigation';
 import { joinRefusal, lastJoinTime, openCall } from '@/lib/visits/joining';
 import { useSaveNoteMutation, useVisitQuery } from '@/store/endpoints/visits';
 import { useAccount, useNow } from '@/store/hooks';
@@ -23,7 +22,7 @@ import { DraftFields } from './draft-fields';
 import { PatientPhone } from './patient-phone';
 import { VisitCard } from './visit-card';
 
-const BACK = '/staff/agenda';
+const BACK = 'Agenda';
 
 function likelyStatus({ status, joined }: Visit): NoteStatus {
   if (status === 'aborted') return status;
@@ -96,7 +95,7 @@ function NoteForm({ visit, now }: { visit: Visit; now: number }): ReactElement {
 
 export function NoteScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useVisitQuery(useLocalSearchParams<{ id: string }>().id);
+  const query = useVisitQuery(useParams<'Note'>().id);
   const now = useNow();
   const { id: accountId } = useAccount();
   const data = query.currentData;

@@ -1,7 +1,6 @@
 import { DAY, HOUR } from '@telehf/domain/time';
 import { DURATION_MIN, MAX_WEEKS } from '@telehf/domain/visits/schemas';
 import { addWeeks } from 'date-fns/addWeeks';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +18,7 @@ import { toast } from '@/components/ui/toast';
 import { isFailure } from '@/lib/api/client';
 import { formatDate, formatTime, fromLocal, toLocalDate } from '@/lib/format';
 import { showFailure, useSchemaForm } from '@/lib/forms';
-import { goBack } from '@/lib/navigation';
+import { type Destination, goBack, useParams } from '@/lib/navigation';
 import { scheduleForm } from '@/lib/visits/schedule-form';
 import { serverNow } from '@/store';
 import { usePatientQuery } from '@/store/endpoints/patients';
@@ -32,7 +31,7 @@ const SERIES_LENGTHS = [1, 4, 8, 12, MAX_WEEKS];
 
 export function ScheduleScreen(): ReactElement {
   const { t } = useTranslation();
-  const { patientId } = useLocalSearchParams<{ patientId: string }>();
+  const { patientId } = useParams<'Schedule'>();
   const patient = usePatientQuery(patientId);
   const [schedule] = useScheduleMutation();
   const tomorrow = Math.ceil((serverNow() + DAY) / HOUR) * HOUR;
@@ -45,7 +44,7 @@ export function ScheduleScreen(): ReactElement {
   const { control, formState } = form;
   const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
   const day = fromLocal(useWatch({ control, name: 'date' }), '12:00');
-  const back = `/staff/patient/${patientId}?tab=visits` as const;
+  const back: Destination = ['Patient', { id: patientId, tab: 'visits' }];
 
   const submit = form.handleSubmit(async (visit) => {
     const { error } = await schedule({ ...visit, patient_id: patientId });

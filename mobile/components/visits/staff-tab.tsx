@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
+import { navigate } from '@/lib/navigation';
 import { useAccount } from '@/store/hooks';
 
 import { CallNow } from './call-now';
@@ -20,7 +20,7 @@ export function VisitsTab({ patientId }: { patientId: string }): ReactElement {
           <Button
             icon="calendar"
             label={t('visits.schedule.title')}
-            onPress={() => router.push(`/staff/schedule/${patientId}`)}
+            onPress={() => navigate('Schedule', { patientId })}
           />
           <CallNow patientId={patientId} label={t('visits.now.call')} />
         </Actions>

@@ -1,7 +1,6 @@
 import { MINUTE, SECOND } from '@telehf/domain/time';
 import { factsOf, type Visit, type VisitsQuery } from '@telehf/domain/visits/schemas';
 import { awaitsNote } from '@telehf/domain/visits/states';
-import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,8 +8,9 @@ import { Paged } from '@/components/staff/paged';
 import type { ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { navigate } from '@/lib/navigation';
 import { clashes } from '@/lib/visits/diary';
-import { isWaitedFor, joinRefusal, noteAddress, openCall } from '@/lib/visits/joining';
+import { isWaitedFor, joinRefusal, openCall } from '@/lib/visits/joining';
 import { useVisitsInfiniteQuery } from '@/store/endpoints/visits';
 import { useAccount, useIsOnline, useNow } from '@/store/hooks';
 
@@ -63,12 +63,12 @@ export function StaffVisitList({
           kind: 'secondary',
           icon: 'edit-2',
           label: t('visits.note.write'),
-          onPress: () => router.push(noteAddress(visit.id)),
+          onPress: () => navigate('Note', { id: visit.id }),
         },
       !query.patient_id && {
         kind: 'secondary',
         label: t('visits.openPatient'),
-        onPress: () => router.push(`/staff/patient/${visit.patient_id}`),
+        onPress: () => navigate('Patient', { id: visit.patient_id }),
       },
       isAssistant &&
         visit.status === 'scheduled' && {

@@ -33,7 +33,7 @@ export function LaterVisit({ now }: { now: number }): ReactElement | null {
   return (
     <>
       <Text variant="heading">{t('visits.comingUp')}</Text>
-      <DueCard href="/visits" icon="video" tone="info" title={t('visits.next')} subtitle={when} />
+      <DueCard to="Visits" icon="video" tone="info" title={t('visits.next')} subtitle={when} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ServerMessage } from '@telehf/domain/socket';
-import { useGlobalSearchParams, usePathname } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
+import { useOpenCall } from '@/lib/navigation';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
 import { callMode, counterpartOf, isWaitedFor, joinRefusal, openCall, partyOf } from '@/lib/visits/joining';
 import { visitsSource } from '@/lib/visits/sources';
@@ -14,8 +14,9 @@ import { WaitingBanner } from './waiting-banner';
 /** Keeps the visits on every screen current, and says when someone is waiting in one. */
 export function VisitWatcher(): ReactElement | null {
   const party = partyOf(useAccount().role);
-  const pathname = usePathname();
-  const isInCall = callMode(useGlobalSearchParams().joined) !== undefined;
+  const call = useOpenCall();
+  const openVisitId = call?.id;
+  const isInCall = callMode(call?.joined) !== undefined;
   const now = useNow();
   const isLive = useAppSelector((state) => state.connection.isLive);
   const cached = useSource(visitsSource).data;
@@ -30,15 +31,14 @@ export function VisitWatcher(): ReactElement | null {
         setDismissed((ids) => ids.filter((id) => id !== message.visit_id));
       reloadVisits();
       // A call needs the whole of a poor connection, so the cached data waits until it is over.
-      if (party === 'patient' && !(isInCall && pathname.endsWith(message.visit_id))) void refreshSources();
+      if (party === 'patient' && !(isInCall && openVisitId === message.visit_id)) void refreshSources();
     },
-    [party, isInCall, pathname],
+    [party, isInCall, openVisitId],
   );
   useEffect(() => (isInCall ? () => void refreshSources() : undefined), [isInCall]);
   useServerMessages(follow, reloadVisits);
 
   // Whoever has just hung up knows that the other side is still there.
-  const openVisitId = /^\/call\/([^/]+)/.exec(pathname)?.[1];
   if (openVisitId && !dismissed.includes(openVisitId)) setDismissed([...dismissed, openVisitId]);
 
   // Put off during a call, someone who is still waiting is named again after it.

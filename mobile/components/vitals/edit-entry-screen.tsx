@@ -1,5 +1,4 @@
 import { isEditable } from '@telehf/domain/vitals/values';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
-import { goBack } from '@/lib/navigation';
+import { goBack, useParams } from '@/lib/navigation';
 import { serverNow } from '@/store';
 import { useAppSelector } from '@/store/hooks';
 import { editVitals, selectHistory } from '@/store/vitals';
@@ -17,7 +16,7 @@ import { VitalsForm } from './vitals-form';
 
 export function EditEntryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useParams<'Entry'>();
   const history = useAppSelector(selectHistory);
   const entry = history.find((candidate) => candidate.id === id);
   // Fixed, so that the form does not vanish under the patient's hands when the 24 hours end.
@@ -25,7 +24,7 @@ export function EditEntryScreen(): ReactElement {
 
   if (!entry || !isEditable(entry.measuredAt, openedAt)) {
     return (
-      <Screen title={t('vitals.edit')} back="/history">
+      <Screen title={t('vitals.edit')} back="History">
         <EmptyState icon="lock" title={errorText({ error: entry ? 'edit_window_closed' : 'not_found' })} />
       </Screen>
     );
@@ -33,7 +32,7 @@ export function EditEntryScreen(): ReactElement {
   return (
     <VitalsForm
       title={t('vitals.edit')}
-      back="/history"
+      back="History"
       initial={entry}
       last={history[history.indexOf(entry) + 1]}
       time={
@@ -43,7 +42,7 @@ export function EditEntryScreen(): ReactElement {
       }
       check={() => (isEditable(entry.measuredAt, serverNow()) ? undefined : 'edit_window_closed')}
       save={(values) => editVitals(entry, values)}
-      onSaved={() => goBack('/history')}
+      onSaved={() => goBack('History')}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { isEditable } from '@telehf/domain/vitals/values';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +11,7 @@ import { Pill } from '@/components/ui/pill';
 import { toast } from '@/components/ui/toast';
 import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
+import { navigate } from '@/lib/navigation';
 import type { HistoryEntry } from '@/lib/vitals/history';
 import { deleteVitals } from '@/store/vitals';
 
@@ -38,7 +38,7 @@ function EntryActions({ entry, time }: { entry: HistoryEntry; time: string }): R
           icon="edit-2"
           label={t('common.edit')}
           aria-label={t('vitals.editEntry', { time })}
-          onPress={() => router.push(`/entries/${entry.id}`)}
+          onPress={() => navigate('Entry', { id: entry.id })}
         />
         <Button
           kind="danger"
@@ -75,7 +75,7 @@ export function EntryCard({ entry, now }: { entry: HistoryEntry; now: number }):
       />
       <ValueGrid values={entry} />
       {delivery === 'refused' ? (
-        <Button kind="secondary" label={t('sync.correct')} onPress={() => router.push('/sync')} />
+        <Button kind="secondary" label={t('sync.correct')} onPress={() => navigate('Sync')} />
       ) : (
         isEditable(entry.measuredAt, now) && <EntryActions entry={entry} time={time} />
       )}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, failureText, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { navigate } from '@/lib/navigation';
 import { toHistoryEntry } from '@/lib/vitals/history';
 import { vitalsSource } from '@/lib/vitals/sources';
 import { useOlderVitalsInfiniteQuery } from '@/store/endpoints/vitals';
@@ -66,7 +66,7 @@ export function HistoryScreen(): ReactElement {
   );
   const empty = (
     <EmptyState icon="bar-chart-2" title={t('vitals.noEntries')} hint={t('vitals.noEntriesHint')}>
-      <Button icon="plus" label={t('vitals.record')} onPress={() => router.navigate('/record')} />
+      <Button icon="plus" label={t('vitals.record')} onPress={() => navigate('Record')} />
     </EmptyState>
   );
 

@@ -1,6 +1,5 @@
 import type { VitalValues } from '@telehf/domain/vitals/values';
 import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { DetailLine } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { formatTime, fromLocal, toLocalDate } from '@/lib/format';
+import { backTo, useParams } from '@/lib/navigation';
 import { timeProblem } from '@/lib/vitals/measured-time';
 import { useAppSelector } from '@/store/hooks';
 import { changeQueue } from '@/store/sync';
@@ -28,7 +28,7 @@ function toWallTime(epochMs: number): WallTime {
 /** With `?correct=<queue item>`, it starts from an entry that the server refused, and replaces it. */
 export function RecordScreen(): ReactElement {
   const { t } = useTranslation();
-  const { correct } = useLocalSearchParams<{ correct?: string }>();
+  const { correct } = useParams<'Record'>();
   const history = useAppSelector(selectHistory);
   const refusedItem = useAppSelector((state) =>
     state.sync.items.find((item) => item.id === correct && item.state === 'refused'),
@@ -68,13 +68,13 @@ export function RecordScreen(): ReactElement {
   return (
     <VitalsForm
       title={t('vitals.record')}
-      back="/today"
+      back="Today"
       initial={refused}
       last={history.find((entry) => entry.delivery !== 'refused')}
       time={time}
       check={() => earlier && timeProblem(fromLocal(earlier.date, earlier.time), Date.now())}
       save={save}
-      onSaved={() => router.dismissTo('/today')}
+      onSaved={() => backTo('Today')}
     />
   );
 }

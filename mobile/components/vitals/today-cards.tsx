@@ -13,6 +13,6 @@ export function useVitalsCards(now: number): ReactElement[] {
   const history = useAppSelector(selectHistory);
   if (!dues || !areVitalsDue(dues, history, now)) return [];
   return [
-    <DueCard key="vitals" href="/record" icon="activity" title={t('today.vitals')} subtitle={t('today.vitalsHint')} />,
+    <DueCard key="vitals" to="Record" icon="activity" title={t('today.vitals')} subtitle={t('today.vitalsHint')} />,
   ];
 }

@@ -1,6 +1,5 @@
 import { isSurprisingWeight, type TypedVitals, vitalsForm } from '@telehf/domain/vitals/form';
 import type { VitalValues } from '@telehf/domain/vitals/values';
-import type { Href } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { toast } from '@/components/ui/toast';
 import { formatNumber, formatWeight } from '@/lib/format';
 import { useSchemaForm } from '@/lib/forms';
 import { errorText } from '@/lib/i18n';
+import { type Destination } from '@/lib/navigation';
 import { feel } from '@/lib/platform/haptics';
 import { MEASURES } from '@/lib/vitals/measures';
 import { useAccount } from '@/store/hooks';
@@ -46,7 +46,7 @@ function toTyped(values: VitalValues | undefined): TypedVitals {
 
 interface VitalsFormProps {
   title: string;
-  back: Href;
+  back: Destination;
   /** Only for an entry that is being changed. A new one starts empty. */
   initial?: VitalValues;
   /** The entry before this one. */

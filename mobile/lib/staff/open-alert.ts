@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
+import { navigate } from '@/lib/navigation';
 
 export function openAlertScreen(alertId: string): void {
-  router.push(`/staff/alert/${alertId}`);
+  navigate('Alert', { id: alertId });
 }

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { type PatientsQuery, patientsQuery, type PatientSummary } from '@telehf/domain/patients/schemas';
 import type { Page } from '@telehf/domain/wire';
-import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
+import { useParams, useSetParams } from '@/lib/navigation';
 import { usePatientsQuery } from '@/store/endpoints/patients';
 import { KEPT_FRESH } from '@/store/live-patients';
 
@@ -15,7 +13,6 @@ const TYPING_PAUSE = 200;
 const placeInList = patientsQuery.pick({ region: true, assistant_id: true, urgency: true, cursor: true });
 
 export type Filters = Pick<PatientsQuery, 'region' | 'assistant_id' | 'urgency'>;
-type Address = Filters & { cursor?: string; alert?: string };
 
 export interface PatientList {
   filters: Filters;
@@ -42,8 +39,8 @@ export interface PatientList {
  * Only the search text stays out of it: a name must not end up in the browser's history.
  */
 export function usePatientList(): PatientList {
-  const address = useLocalSearchParams<{ alert?: string }>();
-  const { setParams } = useNavigation<NativeStackNavigationProp<{ list: Address }>>();
+  const address = useParams<'Patients'>();
+  const setParams = useSetParams<'Patients'>();
   const { cursor, ...filters } = placeInList.safeParse(address).data ?? {};
   const [typed, setTyped] = useSearchText();
   const [q, setQ] = useState(typed);

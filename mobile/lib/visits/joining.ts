@@ -9,9 +9,9 @@ import {
   type Refusal,
   step,
 } from '@telehf/domain/visits/states';
-import { router } from 'expo-router';
 
 import { formatTime } from '@/lib/format';
+import { navigate, replace } from '@/lib/navigation';
 
 import { endOf } from './diary';
 
@@ -48,11 +48,7 @@ export function counterpartOf(visit: Visit, party: Party): string {
 }
 
 export function openCall(visitId: string, how: 'navigate' | 'replace' = 'navigate'): void {
-  router[how](`/call/${visitId}`);
-}
-
-export function noteAddress(visitId: string): `/staff/note/${string}` {
-  return `/staff/note/${visitId}`;
+  (how === 'replace' ? replace : navigate)('Call', { id: visitId });
 }
 
 /** Reads the call screen's `joined` parameter. Undefined before and after the call itself. */

@@ -1,0 +1,70 @@
+import type { Role } from '@telehf/domain/accounts/roles';
+import type { PatientsQuery } from '@telehf/domain/patients/schemas';
+
+/**
+ * Every screen, with its parameters. These show in the browser's address and history,
+ * so they are strings, never hold a name, and may have been typed by hand.
+ */
+export type ScreenParams = {
+  SignIn: undefined;
+  NewPassword: undefined;
+  Disclaimer: undefined;
+  Ended: undefined;
+
+  Settings: undefined;
+  Password: undefined;
+  Call: { id: string; joined?: 'video' | 'sound' | 'no' };
+
+  Today: undefined;
+  History: undefined;
+  Visits: undefined;
+  Reminders: undefined;
+  Information: undefined;
+  Record: { correct?: string } | undefined;
+  Entry: { id: string };
+  Sync: undefined;
+  Answered: undefined;
+  Questionnaire: { id: string; date: string };
+  NewReminder: undefined;
+  Reminder: { id: string };
+  Article: { id: string };
+
+  Patients:
+    (Pick<PatientsQuery, 'region' | 'assistant_id' | 'urgency'> & { cursor?: string; alert?: string }) | undefined;
+  Tasks: undefined;
+  Agenda: undefined;
+  Patient: { id: string; tab?: string };
+  Alert: { id: string };
+  Thresholds: { id: string };
+  Schedule: { patientId: string };
+  Note: { id: string };
+
+  Accounts: undefined;
+  Enrol: undefined;
+  NewStaff: { role?: string } | undefined;
+};
+
+export type ScreenName = keyof ScreenParams;
+
+/** A screen's name, then its parameters if it needs any. */
+export type Target = {
+  [Name in ScreenName]: undefined extends ScreenParams[Name]
+    ? [name: Name, params?: ScreenParams[Name]]
+    : [name: Name, params: ScreenParams[Name]];
+}[ScreenName];
+
+type PlainScreen = { [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never }[ScreenName];
+
+/** A target as one value: `'Today'` or `['Patient', { id }]`. */
+export type Destination = PlainScreen | Target;
+
+export function targetOf(destination: Destination): Target {
+  return typeof destination === 'string' ? ([destination] as Target) : destination;
+}
+
+export const HOME = {
+  patient: 'Today',
+  assistant: 'Patients',
+  specialist: 'Patients',
+  admin: 'Accounts',
+} as const satisfies Record<Role, PlainScreen>;
