@@ -1,9 +1,10 @@
-import { auditEvent, auditQuery } from '@telehf/domain/audit/schemas';
+import { AUDIT_ROUTES } from '@telehf/domain/audit/routes';
 import { toInstant } from '@telehf/domain/time';
-import { id, pageOf } from '@telehf/domain/wire';
+import { id } from '@telehf/domain/wire';
 import * as z from 'zod';
 
 import type { App } from '../http/app';
+import { implement } from '../http/implement';
 import { readCursor, toPage } from '../http/paging';
 import type { Services } from '../services';
 import { recordStaffRequests } from './record';
@@ -11,10 +12,8 @@ import { recordStaffRequests } from './record';
 export function registerAudit(app: App, services: Services): void {
   recordStaffRequests(app, services);
 
-  app.get(
-    '/admin/audit',
-    { config: { roles: ['admin'] }, schema: { querystring: auditQuery, response: { 200: pageOf(auditEvent) } } },
-    async ({ query }) => {
+  implement(app, AUDIT_ROUTES, {
+    async listAuditEvents({ query }) {
       let events = services.store.db
         .selectFrom('audit_events')
         .innerJoin('profiles', 'profiles.id', 'actor_id')
@@ -36,5 +35,5 @@ export function registerAudit(app: App, services: Services): void {
       }));
       return toPage(items, query.limit, (event) => [event.id]);
     },
-  );
+  });
 }

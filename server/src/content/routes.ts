@@ -1,9 +1,8 @@
-import { ROLES } from '@telehf/domain/accounts/roles';
-import { article, contentQuery } from '@telehf/domain/content/articles';
+import { ARTICLE_ROUTES } from '@telehf/domain/content/routes';
 import { toInstant } from '@telehf/domain/time';
-import { pageOf } from '@telehf/domain/wire';
 
 import type { App } from '../http/app';
+import { implement } from '../http/implement';
 import type { Services } from '../services';
 import { readArticles } from './articles';
 import { pageOfShortList } from './short-list';
@@ -11,10 +10,8 @@ import { pageOfShortList } from './short-list';
 export function registerArticles(app: App, { config, clock }: Services): void {
   const articles = readArticles(config.CONTENT_DIR);
 
-  app.get(
-    '/articles',
-    { config: { roles: ROLES }, schema: { querystring: contentQuery, response: { 200: pageOf(article) } } },
-    ({ query }) => {
+  implement(app, ARTICLE_ROUTES, {
+    listArticles({ query }) {
       const fetched_at = toInstant(clock.now());
       const inLanguage = articles.filter(({ language }) => language === query.language);
       return pageOfShortList(
@@ -22,5 +19,5 @@ export function registerArticles(app: App, { config, clock }: Services): void {
         query,
       );
     },
-  );
+  });
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { done } from '@telehf/domain/wire';
+import { HEALTH_ROUTES } from '@telehf/domain/health';
 import { sql } from 'kysely';
 
 import type { Tx } from '../db/store';
 import type { Services } from '../services';
 import type { App } from './app';
 import { unavailable } from './errors';
+import { implement } from './implement';
 
 /** Leaves nothing behind, but has to reach the disk. A full or read-only database still answers a read. */
 async function writeAndErase({ db }: Tx): Promise<void> {
@@ -18,11 +19,12 @@ async function writeAndErase({ db }: Tx): Promise<void> {
 export function registerHealth(app: App, { store }: Services): void {
   // Shared, since anyone may call.
   let probe: Promise<void> | undefined;
-  const schema = { summary: 'Whether this server can write to its database', response: { 200: done } };
-  app.get('/health', { config: { roles: 'public' }, schema }, async () => {
-    if (!store.bus.isListening) throw unavailable();
-    probe ??= store.write(writeAndErase).finally(() => (probe = undefined));
-    await probe.catch(() => Promise.reject(unavailable()));
-    return { ok: true as const };
+
+  implement(app, HEALTH_ROUTES, {
+    async checkHealth() {
+      if (!store.bus.isListening) throw unavailable();
+      probe ??= store.write(writeAndErase).finally(() => (probe = undefined));
+      await probe.catch(() => Promise.reject(unavailable()));
+    },
   });
 }

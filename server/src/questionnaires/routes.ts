@@ -1,10 +1,8 @@
-import { ROLES } from '@telehf/domain/accounts/roles';
-import { contentQuery } from '@telehf/domain/content/articles';
-import { dueReply, historyReply, responseBody, responseReply } from '@telehf/domain/questionnaires/schemas';
-import { idParams } from '@telehf/domain/wire';
+import { QUESTIONNAIRE_ROUTES } from '@telehf/domain/questionnaires/routes';
 
 import { addDays, dateAt } from '../calendar';
 import type { App } from '../http/app';
+import { implement } from '../http/implement';
 import { lockOwnPatient, ownPatientId, requirePatient } from '../patients/access';
 import type { Services } from '../services';
 import { readQuestionnaires } from './content';
@@ -22,36 +20,18 @@ export function registerQuestionnaires(app: App, { store, clock, config }: Servi
     store.write((tx) => publishQuestionnaires(tx, file, addDays(dateAt(clock.now(), timeZone), 1))),
   );
 
-  app.get(
-    '/questionnaires/due',
-    { config: { roles: ['patient'] }, schema: { querystring: contentQuery, response: { 200: dueReply } } },
-    async ({ actor, query }) => {
+  implement(app, QUESTIONNAIRE_ROUTES, {
+    async listDue({ actor, query }) {
       const patient = await requirePatient(store.db, ownPatientId(actor), actor);
       return listDue(store.db, patient, query, { now: clock.now(), timeZone });
     },
-  );
-
-  app.post(
-    '/responses',
-    {
-      config: { roles: ['patient'], openDuring: 'queue' },
-      schema: { body: responseBody, response: { 200: responseReply } },
-    },
-    ({ actor, body }) =>
+    storeResponse: ({ actor, body }) =>
       store.write(async (tx) =>
         storeResponse(tx, await lockOwnPatient(tx, actor), body, { now: clock.now(), timeZone }),
       ),
-  );
-
-  app.get(
-    '/patients/:id/questionnaires',
-    {
-      config: { roles: ROLES },
-      schema: { params: idParams, querystring: contentQuery, response: { 200: historyReply } },
-    },
-    async ({ actor, params, query }) => {
+    async listResponses({ actor, params, query }) {
       const patient = await requirePatient(store.db, params.id, actor);
       return listHistory(store.db, patient, query, { now: clock.now(), timeZone });
     },
-  );
+  });
 }

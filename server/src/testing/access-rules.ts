@@ -1,6 +1,7 @@
-import { type Role, ROLES, STAFF_ROLES } from '@telehf/domain/accounts/roles';
+import { ROLES } from '@telehf/domain/accounts/roles';
 import type { Task } from '@telehf/domain/alerts/schemas';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
+import type { Route } from '@telehf/domain/route';
 import { toInstant } from '@telehf/domain/time';
 import type { Page } from '@telehf/domain/wire';
 
@@ -18,7 +19,7 @@ export interface Scene extends Monitoring {
 }
 
 export interface Attempt {
-  /** Stands in for the route's parameter. */
+  /** The route's parameter, if it is not the patient's id. */
   id?: string;
   query?: string;
   body?: object;
@@ -26,31 +27,15 @@ export interface Attempt {
   before?: object;
 }
 
-export interface AccessRule {
-  roles: readonly Role[] | 'public';
-  /**
-   * `one`: about the scene's patient, whom strangers are told does not exist. `list`: strangers get an answer
-   * without that patient. `own`: there is no way to name anyone but the caller. `none`: about no patient.
-   */
-  scope: 'one' | 'list' | 'own' | 'none';
-  /** Makes a request that would succeed for someone who may. */
-  attempt?(scene: Scene): Attempt | Promise<Attempt>;
-}
-
-const PUBLIC: AccessRule = { roles: 'public', scope: 'none' };
-const OWN_SESSION: AccessRule = { roles: ROLES, scope: 'own' };
-const PATIENT = ['patient'] as const;
-const ASSISTANT = ['assistant'] as const;
-const SPECIALIST = ['specialist'] as const;
-const PARTIES = ['patient', 'assistant'] as const;
-const ADMIN = ['admin'] as const;
+/** Makes a request that would succeed for someone who may. */
+type MakeAttempt = (scene: Scene) => Attempt | Promise<Attempt>;
 
 function sending(body: object): () => Attempt {
   return () => ({ body });
 }
 
-function thePatient({ patient }: Scene): Attempt {
-  return { id: patient.patientId };
+function theAccount({ patient }: Scene): Attempt {
+  return { id: patient.id };
 }
 
 async function anAlert({ raise, patient }: Scene): Promise<Attempt> {
@@ -102,120 +87,66 @@ async function aReminder(scene: Scene): Promise<Attempt> {
   return { id: body.id, body: { title: 'Long walk' } };
 }
 
-/** Who may do what, written down apart from the routes themselves. Every route needs a line here. */
-export const ROUTE_RULES: Record<string, AccessRule> = {
-  'GET /': PUBLIC,
-  'GET /app': PUBLIC,
-  'GET /app/*': PUBLIC,
-  'GET /health': PUBLIC,
-  'GET /openapi.json': PUBLIC,
-  'POST /auth/login': PUBLIC,
+/** For each call that needs more than the patient's id in its path. */
+export const ATTEMPTS: Record<string, MakeAttempt> = {
+  'PUT /auth/locale': sending({ locale: 'de' }),
+  'POST /auth/password': sending({ current_password: TEST_PASSWORD, new_password: 'another long one' }),
+  'POST /auth/disclaimer': ({ programme }) => ({ body: { version: programme.disclaimer.version } }),
 
-  'POST /auth/logout': OWN_SESSION,
-  'GET /auth/account': OWN_SESSION,
-  'GET /auth/disclaimer': OWN_SESSION,
-  'PUT /auth/locale': { ...OWN_SESSION, attempt: sending({ locale: 'de' }) },
-  'POST /auth/password': {
-    ...OWN_SESSION,
-    attempt: sending({ current_password: TEST_PASSWORD, new_password: 'another long one' }),
-  },
-  'POST /auth/disclaimer': {
-    ...OWN_SESSION,
-    attempt: ({ programme }) => ({ body: { version: programme.disclaimer.version } }),
-  },
+  'POST /admin/staff': sending({ user_id: 'new', display_name: 'New', role: 'admin' }),
+  'POST /admin/patients': ({ programme, assistant }) => ({
+    body: {
+      ...{ code: 'HF-NEW', region: 'region_a', diagnosis_date: '2027-03-01', discharge_date: '2027-03-08' },
+      diagnosing_specialist_id: programme.specialist.id,
+      assistant_id: assistant.id,
+    },
+  }),
+  'PUT /admin/accounts/:id/contact': (scene) => ({
+    ...theAccount(scene),
+    body: { display_name: 'New', phone: '030 123' },
+  }),
+  'POST /admin/accounts/:id/reset': theAccount,
+  'POST /admin/accounts/:id/deactivate': theAccount,
 
-  'GET /admin/audit': { roles: ADMIN, scope: 'none' },
-  'GET /admin/accounts': { roles: ADMIN, scope: 'none' },
-  'POST /admin/staff': {
-    roles: ADMIN,
-    scope: 'none',
-    attempt: sending({ user_id: 'new', display_name: 'New', role: 'admin' }),
-  },
-  'POST /admin/patients': {
-    roles: ADMIN,
-    scope: 'none',
-    attempt: ({ programme, assistant }) => ({
-      body: {
-        ...{ code: 'HF-NEW', region: 'region_a', diagnosis_date: '2027-03-01', discharge_date: '2027-03-08' },
-        diagnosing_specialist_id: programme.specialist.id,
-        assistant_id: assistant.id,
-      },
-    }),
-  },
-  'PUT /admin/accounts/:id/contact': {
-    roles: ADMIN,
-    scope: 'one',
-    attempt: ({ patient }) => ({ id: patient.id, body: { display_name: 'New', phone: '030 123' } }),
-  },
-  'POST /admin/accounts/:id/reset': { roles: ADMIN, scope: 'one', attempt: ({ patient }) => ({ id: patient.id }) },
-  'POST /admin/accounts/:id/deactivate': { roles: ADMIN, scope: 'one', attempt: ({ patient }) => ({ id: patient.id }) },
+  'GET /patients': ({ assistant }) => ({ query: `assistant_id=${assistant.id}` }),
+  'GET /dashboard': anAlert,
+  'PUT /patients/:id/thresholds': sending(DEFAULT_THRESHOLDS),
+  'PUT /patients/:id/assistant': ({ programme }) => ({ body: { assistant_id: programme.assistant.id } }),
 
-  'GET /staff': { roles: ['specialist', 'admin'], scope: 'none' },
-  'GET /patients': {
-    roles: STAFF_ROLES,
-    scope: 'list',
-    attempt: ({ assistant }) => ({ query: `assistant_id=${assistant.id}` }),
-  },
-  'GET /dashboard': { roles: STAFF_ROLES, scope: 'list', attempt: anAlert },
-  'GET /patients/:id': { roles: STAFF_ROLES, scope: 'one', attempt: thePatient },
-  'GET /patients/:id/fhir': { roles: STAFF_ROLES, scope: 'one', attempt: thePatient },
-  'GET /patients/:id/threshold-changes': { roles: STAFF_ROLES, scope: 'one', attempt: thePatient },
-  'PUT /patients/:id/thresholds': {
-    roles: SPECIALIST,
-    scope: 'one',
-    attempt: (scene) => ({ ...thePatient(scene), body: DEFAULT_THRESHOLDS }),
-  },
-  'PUT /patients/:id/assistant': {
-    roles: SPECIALIST,
-    scope: 'one',
-    attempt: (scene) => ({ ...thePatient(scene), body: { assistant_id: scene.programme.assistant.id } }),
-  },
+  'POST /vitals/batch': ({ programme }) => ({ body: { items: [programme.reading()] } }),
+  'PATCH /vitals/:id': anEntry,
+  'DELETE /vitals/:id': anEntry,
 
-  'GET /today': { roles: PATIENT, scope: 'own' },
-  'POST /vitals/batch': {
-    roles: PATIENT,
-    scope: 'own',
-    attempt: ({ programme }) => ({ body: { items: [programme.reading()] } }),
-  },
-  'PATCH /vitals/:id': { roles: PATIENT, scope: 'one', attempt: anEntry },
-  'DELETE /vitals/:id': { roles: PATIENT, scope: 'one', attempt: anEntry },
-  'GET /patients/:id/vitals': { roles: ROLES, scope: 'one', attempt: thePatient },
+  'GET /alerts': anAlert,
+  'GET /alerts/:id': anAlert,
+  'POST /alerts/:id/acknowledge': anAlert,
+  'POST /alerts/:id/escalate': anAlert,
+  'POST /alerts/:id/close': anAlert,
+  'GET /tasks': aTask,
+  'POST /tasks/:id/complete': aTask,
 
-  'GET /alerts': { roles: STAFF_ROLES, scope: 'list', attempt: anAlert },
-  'GET /alerts/:id': { roles: STAFF_ROLES, scope: 'one', attempt: anAlert },
-  'POST /alerts/:id/acknowledge': { roles: SPECIALIST, scope: 'one', attempt: anAlert },
-  'POST /alerts/:id/escalate': { roles: SPECIALIST, scope: 'one', attempt: anAlert },
-  'POST /alerts/:id/close': { roles: SPECIALIST, scope: 'one', attempt: anAlert },
-  'GET /tasks': { roles: STAFF_ROLES, scope: 'list', attempt: aTask },
-  'POST /tasks/:id/complete': { roles: ASSISTANT, scope: 'one', attempt: aTask },
+  'GET /televisits': aVisit,
+  'GET /televisits/:id': aVisit,
+  'POST /televisits': aSlot,
+  'POST /televisits/now': aSlot,
+  'POST /televisits/:id/cancel': aVisit,
+  'POST /televisits/:id/note': aVisitToNote,
+  'PUT /televisits/:id/draft': aVisitToNote,
 
-  'GET /televisits': { roles: ROLES, scope: 'list', attempt: aVisit },
-  'GET /televisits/:id': { roles: ROLES, scope: 'one', attempt: aVisit },
-  'POST /televisits': { roles: ASSISTANT, scope: 'one', attempt: aSlot },
-  'POST /televisits/now': { roles: ASSISTANT, scope: 'one', attempt: aSlot },
-  'POST /televisits/:id/cancel': { roles: ASSISTANT, scope: 'one', attempt: aVisit },
-  'POST /televisits/:id/note': { roles: ASSISTANT, scope: 'one', attempt: aVisitToNote },
-  'PUT /televisits/:id/draft': { roles: ASSISTANT, scope: 'one', attempt: aVisitToNote },
+  'GET /reminders': aReminder,
+  'POST /reminders': aNewReminder,
+  'PATCH /reminders/:id': aReminder,
+  'DELETE /reminders/:id': aReminder,
 
-  'GET /reminders': { roles: ROLES, scope: 'list', attempt: aReminder },
-  'POST /reminders': { roles: PARTIES, scope: 'one', attempt: aNewReminder },
-  'PATCH /reminders/:id': { roles: PATIENT, scope: 'one', attempt: aReminder },
-  'DELETE /reminders/:id': { roles: PARTIES, scope: 'one', attempt: aReminder },
-
-  'GET /articles': { roles: ROLES, scope: 'none' },
-  'GET /questionnaires/due': { roles: PATIENT, scope: 'own' },
-  'GET /patients/:id/questionnaires': { roles: ROLES, scope: 'one', attempt: thePatient },
-  'POST /responses': {
-    roles: PATIENT,
-    scope: 'own',
-    attempt: async ({ patient }) => ({ body: (await duesFor(patient)).items.map((due) => responseTo(due))[0] }),
-  },
+  'POST /responses': async ({ patient }) => ({ body: (await duesFor(patient)).items.map((due) => responseTo(due))[0] }),
 };
 
+const IN_VISIT = { roles: ['patient', 'assistant'], about: 'one patient' } as const;
+
 /** For these, an attempt's `body` holds the message's fields. */
-export const SOCKET_RULES: Record<string, AccessRule> = {
-  ping: OWN_SESSION,
-  'visit.join': { roles: PARTIES, scope: 'one', attempt: aVisit },
-  'visit.leave': { roles: PARTIES, scope: 'one', attempt: aJoinedVisit },
-  signal: { roles: PARTIES, scope: 'one', attempt: aJoinedVisit },
+export const SOCKET_RULES: Record<string, Pick<Route, 'roles' | 'about'> & { attempt?: MakeAttempt }> = {
+  ping: { roles: ROLES, about: 'caller' },
+  'visit.join': { ...IN_VISIT, attempt: aVisit },
+  'visit.leave': { ...IN_VISIT, attempt: aJoinedVisit },
+  signal: { ...IN_VISIT, attempt: aJoinedVisit },
 };

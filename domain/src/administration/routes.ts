@@ -1,0 +1,43 @@
+import {
+  accountsQuery,
+  contactBody,
+  enrolmentBody,
+  enrolmentReply,
+  issuedAccess,
+  listedAccount,
+  staffBody,
+} from '../accounts/administration';
+import { routes } from '../route';
+import { pageOf } from '../wire';
+
+const ON_PROGRAMME = { roles: ['admin'], about: 'programme' } as const;
+const ON_ACCOUNT = { roles: ['admin'], about: 'one patient' } as const;
+
+export const ADMINISTRATION_ROUTES = routes({
+  listAccounts: {
+    method: 'GET',
+    path: '/admin/accounts',
+    ...ON_PROGRAMME,
+    query: accountsQuery,
+    reply: pageOf(listedAccount),
+  },
+  createStaff: {
+    method: 'POST',
+    path: '/admin/staff',
+    ...ON_PROGRAMME,
+    body: staffBody,
+    reply: issuedAccess,
+    status: 201,
+  },
+  enrolPatient: {
+    method: 'POST',
+    path: '/admin/patients',
+    ...ON_PROGRAMME,
+    body: enrolmentBody,
+    reply: enrolmentReply,
+    status: 201,
+  },
+  replaceContact: { method: 'PUT', path: '/admin/accounts/:id/contact', ...ON_ACCOUNT, body: contactBody },
+  resetPassword: { method: 'POST', path: '/admin/accounts/:id/reset', ...ON_ACCOUNT, reply: issuedAccess },
+  deactivateAccount: { method: 'POST', path: '/admin/accounts/:id/deactivate', ...ON_ACCOUNT },
+});

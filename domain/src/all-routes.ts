@@ -1,0 +1,33 @@
+import { SESSION_ROUTES } from './accounts/routes';
+import { ADMINISTRATION_ROUTES } from './administration/routes';
+import { ALERT_ROUTES } from './alerts/routes';
+import { AUDIT_ROUTES } from './audit/routes';
+import { ARTICLE_ROUTES } from './content/routes';
+import { DASHBOARD_ROUTES } from './dashboard/routes';
+import { HANDOVER_ROUTES } from './handover/routes';
+import { HEALTH_ROUTES } from './health';
+import { PATIENT_ROUTES } from './patients/routes';
+import { QUESTIONNAIRE_ROUTES } from './questionnaires/routes';
+import { REMINDER_ROUTES } from './reminders/routes';
+import type { Route, Routes } from './route';
+import { VISIT_ROUTES } from './visits/routes';
+import { VITALS_ROUTES } from './vitals/routes';
+
+const TABLES: Routes[] = [
+  ADMINISTRATION_ROUTES,
+  ALERT_ROUTES,
+  ARTICLE_ROUTES,
+  AUDIT_ROUTES,
+  DASHBOARD_ROUTES,
+  HANDOVER_ROUTES,
+  HEALTH_ROUTES,
+  PATIENT_ROUTES,
+  QUESTIONNAIRE_ROUTES,
+  REMINDER_ROUTES,
+  SESSION_ROUTES,
+  VISIT_ROUTES,
+  VITALS_ROUTES,
+];
+
+/** For the tests and benchmarks that must leave no call out. */
+export const ALL_ROUTES: Route[] = TABLES.flatMap((table) => Object.values(table));

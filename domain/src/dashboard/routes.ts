@@ -1,0 +1,18 @@
+import { STAFF_ROLES } from '../accounts/roles';
+import { dashboard, dashboardQuery, patientDetail, patientsQuery, patientSummary } from '../patients/schemas';
+import { routes } from '../route';
+import { pageOf } from '../wire';
+
+const STAFF_READ = { method: 'GET', roles: STAFF_ROLES } as const;
+
+export const DASHBOARD_ROUTES = routes({
+  listPatients: {
+    ...STAFF_READ,
+    path: '/patients',
+    about: 'patients',
+    query: patientsQuery,
+    reply: pageOf(patientSummary),
+  },
+  readDashboard: { ...STAFF_READ, path: '/dashboard', about: 'patients', query: dashboardQuery, reply: dashboard },
+  readPatient: { ...STAFF_READ, path: '/patients/:id', about: 'one patient', reply: patientDetail },
+});
