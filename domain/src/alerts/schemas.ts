@@ -49,8 +49,10 @@ const alertTrigger = z.object({
 });
 export type AlertTrigger = z.infer<typeof alertTrigger>;
 
-/** An alert with the trigger that was measured last. */
-export const alertSummary = alert.extend({ trigger: alertTrigger.nullable() });
+export const alertSummary = alert.extend({
+  trigger: alertTrigger.nullable().describe('The one measured last'),
+  worst_trigger: alertTrigger.nullable().describe('The gravest one, unless that is `trigger`'),
+});
 export type AlertSummary = z.infer<typeof alertSummary>;
 
 const alertStep = z.object({
@@ -64,7 +66,7 @@ const alertStep = z.object({
 });
 export type AlertStep = z.infer<typeof alertStep>;
 
-export const alertDetail = alert.extend({
+export const alertDetail = alertSummary.extend({
   triggers: z.array(alertTrigger).describe('The 100 measured last, the latest first'),
   trigger_count: z.int(),
   history: z.array(alertStep),

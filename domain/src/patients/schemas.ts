@@ -19,12 +19,15 @@ function filter<Schema extends z.ZodType>(schema: Schema): z.ZodOptional<z.ZodTy
   return z.preprocess((value) => value || undefined, schema.optional()).optional();
 }
 
-export const dashboardQuery = z.object({ region: filter(z.enum(REGIONS)), assistant_id: filter(id) });
+export const dashboardQuery = z.object({
+  region: filter(z.enum(REGIONS)),
+  assistant_id: filter(id),
+  q: text(MAX_SEARCH_LENGTH).optional(),
+});
 export type DashboardQuery = z.infer<typeof dashboardQuery>;
 
 export const patientsQuery = pageQuery.extend({
   ...dashboardQuery.shape,
-  q: text(MAX_SEARCH_LENGTH).optional(),
   urgency: filter(z.enum(URGENCIES)),
 });
 export type PatientsQuery = z.infer<typeof patientsQuery>;
@@ -53,7 +56,7 @@ export const patientDetail = patientSummary.extend({
 export type PatientDetail = z.infer<typeof patientDetail>;
 
 export const dashboard = z.object({
-  counts: z.record(z.enum(URGENCIES), z.int()).describe('Patients in each rank'),
+  counts: z.record(z.enum(URGENCIES), z.int()).describe('Patients in each rank, within the search and the filters'),
   latest_high: z.array(alertSummary.extend({ patient: patientLabel })).describe('Whatever the filters'),
 });
 export type Dashboard = z.infer<typeof dashboard>;

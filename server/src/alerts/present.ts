@@ -1,6 +1,7 @@
 import type { Alert, AlertKind, AlertSummary, AlertTrigger } from '@telehf/domain/alerts/schemas';
 import { toInstant, toOptionalInstant } from '@telehf/domain/time';
 import type { VitalValues } from '@telehf/domain/vitals/values';
+import { sql } from 'kysely';
 
 import type { Db } from '../db/store';
 import type { AlertRow, AlertTriggerRow } from '../db/tables/alerts';
@@ -14,6 +15,17 @@ const JUDGED_VALUE: Partial<Record<AlertKind, keyof VitalValues>> = {
   pulse: 'pulse',
   spo2: 'spo2',
 };
+
+/** Greater is graver. A pulse can break either limit, and 15 beats too few are worse than 15 too many. */
+const gravity = sql<number>`case alerts.kind
+  when 'weight_gain' then value - baseline_value
+  when 'bp_low' then -value
+  when 'spo2' then -value
+  when 'pulse' then abs(value - limit_value) / limit_value
+  when 'questionnaire' then value - limit_value
+  else value end`;
+/** More than one, since the gravest may turn out to have been corrected. */
+const GRAVEST_LOADED = 5;
 
 export function presentAlert({ handled_at: _handledAt, quiet_until: _quietUntil, ...row }: AlertRow): Alert {
   return { ...row, created_at: toInstant(row.created_at), triggered_at: toInstant(row.triggered_at) };
@@ -62,31 +74,50 @@ export function presentTrigger(alert: AlertRow, row: AlertTriggerRow, changed: r
   };
 }
 
-/** Adds to each alert the trigger that was measured last. */
+/** Of each alert the latest trigger and the gravest few, the gravest first. */
+function loadTellingTriggers(db: Db, alertIds: string[]): Promise<(AlertTriggerRow & { recency: number })[]> {
+  const placed = db
+    .selectFrom('alert_triggers')
+    .innerJoin('alerts', 'alerts.id', 'alert_id')
+    .selectAll('alert_triggers')
+    .select([
+      sql<number>`row_number() over (partition by alert_id order by measured_at desc, alert_triggers.id desc)`.as(
+        'recency',
+      ),
+      sql<number>`row_number() over (partition by alert_id
+        order by alert_triggers.severity = 'high' desc, ${gravity} desc, measured_at desc, alert_triggers.id desc)`.as(
+        'place',
+      ),
+    ])
+    .where('alert_id', 'in', alertIds);
+  return db
+    .selectFrom(placed.as('placed'))
+    .selectAll()
+    .where((trigger) => trigger.or([trigger('recency', '=', 1), trigger('place', '<=', GRAVEST_LOADED)]))
+    .orderBy('place')
+    .execute();
+}
+
+/** A corrected value never hides one of its severity that still stands. */
+function worstBeside(latest: AlertTrigger, gravestFirst: readonly AlertTrigger[]): AlertTrigger | null {
+  const place = gravestFirst.indexOf(latest);
+  const rivals = gravestFirst.filter(
+    (trigger, index) => index < place || (latest.reading_change && !trigger.reading_change),
+  );
+  const [gravest = null] = rivals;
+  return rivals.find((trigger) => trigger.severity === gravest?.severity && !trigger.reading_change) ?? gravest;
+}
+
+/** Adds to each alert its latest trigger and its worst. */
 export async function summariseAlerts(db: Db, alerts: readonly AlertRow[]): Promise<AlertSummary[]> {
   if (alerts.length === 0) return [];
-  const latestIds = db
-    .selectFrom('alerts')
-    .select((alert) =>
-      alert
-        .selectFrom('alert_triggers as latest')
-        .select('latest.id')
-        .whereRef('latest.alert_id', '=', 'alerts.id')
-        .orderBy('latest.measured_at', 'desc')
-        .orderBy('latest.id', 'desc')
-        .limit(1)
-        .as('id'),
-    )
-    .where(
-      'alerts.id',
-      'in',
-      alerts.map((alert) => alert.id),
-    );
-  const triggers = await db.selectFrom('alert_triggers').selectAll().where('id', 'in', latestIds).execute();
-  const changed = await loadChangedEntries(db, triggers);
-  const byAlert = new Map(triggers.map((trigger) => [trigger.alert_id, trigger]));
+  const ids = alerts.map((alert) => alert.id);
+  const rows = await loadTellingTriggers(db, ids);
+  const changed = await loadChangedEntries(db, rows);
   return alerts.map((alert) => {
-    const trigger = byAlert.get(alert.id);
-    return { ...presentAlert(alert), trigger: trigger ? presentTrigger(alert, trigger, changed) : null };
+    const own = rows.filter((row) => row.alert_id === alert.id);
+    const triggers = own.map((row) => presentTrigger(alert, row, changed));
+    const trigger = triggers[own.findIndex((row) => row.recency === 1)] ?? null;
+    return { ...presentAlert(alert), trigger, worst_trigger: trigger && worstBeside(trigger, triggers) };
   });
 }

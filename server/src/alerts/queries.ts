@@ -12,7 +12,7 @@ import type { Actor } from '../http/actor';
 import { notFound } from '../http/errors';
 import { readCursor, toPage } from '../http/paging';
 import { requirePatient, visibleTo } from '../patients/access';
-import { loadChangedEntries, presentAlert, presentTrigger, summariseAlerts } from './present';
+import { loadChangedEntries, presentTrigger, summariseAlerts } from './present';
 
 const TRIGGERS_SHOWN = 100;
 
@@ -81,6 +81,8 @@ async function historyOf(db: Db, alert: AlertRow): Promise<AlertStep[]> {
 /** The alert is read before its triggers, so its revision never stands for one that the answer lacks. */
 export async function describeAlert(db: Db, alertId: string, actor: Actor): Promise<AlertDetail> {
   const alert = await requireAlert(db, alertId, actor);
+  const [summary] = await summariseAlerts(db, [alert]);
+  if (!summary) throw notFound('alert');
   const triggers = await db
     .selectFrom('alert_triggers')
     .selectAll()
@@ -92,7 +94,7 @@ export async function describeAlert(db: Db, alertId: string, actor: Actor): Prom
     .execute();
   const changed = await loadChangedEntries(db, triggers);
   return {
-    ...presentAlert(alert),
+    ...summary,
     triggers: triggers.map((trigger) => presentTrigger(alert, trigger, changed)),
     trigger_count: triggers[0]?.total ?? 0,
     history: await historyOf(db, alert),

@@ -1,7 +1,7 @@
 import { RANK } from '@telehf/domain/alerts/ranking';
 import type { Dashboard, DashboardQuery, PatientsQuery, Urgency } from '@telehf/domain/patients/schemas';
 import { type Page, text } from '@telehf/domain/wire';
-import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import * as z from 'zod';
 
 import { summariseAlerts } from '../alerts/present';
@@ -19,19 +19,11 @@ const LATEST_HIGH_ALERTS = 5;
 const rankingKey = z.tuple([z.literal(Object.values(RANK)), z.int(), text(64)]);
 const where = expressionBuilder<Tables, 'patients'>();
 
-function inScope(actor: Actor, { region, assistant_id }: DashboardQuery): Expression<SqlBool> {
-  return where.and([visibleTo(actor), where.and({ region, assistant_id })]);
-}
+type Matching = SelectQueryBuilder<Tables, 'patients', object>;
 
-/** A page in the dashboard's order. Once their alerts are handled, former participants show only in a search. */
-export async function rankPatients(db: Db, actor: Actor, query: PatientsQuery): Promise<Page<PatientRow>> {
-  const after = readCursor(query.cursor, rankingKey);
-  const conditions = [inScope(actor, query), matchesSearch('patients', query.q)];
-  if (!query.q) conditions.push(where.or([where('status', '!=', 'ended'), where('rank', '<', RANK.none)]));
-  if (query.urgency) conditions.push(where('rank', '=', RANK_OF[query.urgency]));
-  if (after) conditions.push(where(where.refTuple('rank', 'waiting_since', 'code'), '>', where.tuple(...after)));
-
-  const candidates = await findCandidates(db, query.q);
+/** Whom the actor may see, within the search and the filters. The list and its counts both start here. */
+async function findMatching(db: Db, actor: Actor, { region, assistant_id, q }: DashboardQuery): Promise<Matching> {
+  const candidates = await findCandidates(db, q);
   // A cross join makes SQLite start from the candidates, and not from an index that is already in order.
   const source = candidates
     ? db
@@ -40,10 +32,20 @@ export async function rankPatients(db: Db, actor: Actor, query: PatientsQuery): 
         .whereRef('patients.id', '=', 'found.patient_id')
         .selectAll('patients')
     : db.selectFrom('patients').selectAll();
-  const rows = await db
-    .selectFrom(source.$castTo<PatientRow>().as('patients'))
+  const conditions = [visibleTo(actor), where.and({ region, assistant_id }), matchesSearch('patients', q)];
+  return db.selectFrom(source.$castTo<PatientRow>().as('patients')).where(where.and(conditions));
+}
+
+/** A page in the dashboard's order. Once their alerts are handled, former participants show only in a search. */
+export async function rankPatients(db: Db, actor: Actor, query: PatientsQuery): Promise<Page<PatientRow>> {
+  const after = readCursor(query.cursor, rankingKey);
+  let patients = await findMatching(db, actor, query);
+  if (!query.q) patients = patients.where(where.or([where('status', '!=', 'ended'), where('rank', '<', RANK.none)]));
+  if (query.urgency) patients = patients.where('rank', '=', RANK_OF[query.urgency]);
+  if (after) patients = patients.where(where.refTuple('rank', 'waiting_since', 'code'), '>', where.tuple(...after));
+
+  const rows = await patients
     .selectAll()
-    .where(where.and(conditions))
     .orderBy('rank')
     .orderBy('waiting_since')
     .orderBy('code')
@@ -53,10 +55,9 @@ export async function rankPatients(db: Db, actor: Actor, query: PatientsQuery): 
 }
 
 export async function describeDashboard(db: Db, actor: Actor, query: DashboardQuery): Promise<Dashboard> {
-  const ranks = await db
-    .selectFrom('patients')
+  const patients = await findMatching(db, actor, query);
+  const ranks = await patients
     .select(({ fn }) => ['rank', fn.countAll<number>().as('count')])
-    .where(inScope(actor, query))
     .where('rank', '<', RANK.none)
     .groupBy('rank')
     .execute();
