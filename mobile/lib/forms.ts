@@ -49,5 +49,5 @@ export function showFailure<Typed extends FieldValues, Parsed>(
 ): void {
   const field = failure.field?.split('.')[0];
   const name = field && field in form.getValues() ? (field as Path<Typed>) : 'root';
-  form.setError(name, { message: errorText(failure) }, { shouldFocus: true });
+  form.setError(name, { type: failure.error, message: errorText(failure) }, { shouldFocus: true });
 }

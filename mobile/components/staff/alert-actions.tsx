@@ -16,12 +16,14 @@ import { toast } from '@/components/ui/toast';
 import { type Failure, isFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { feel } from '@/lib/platform/haptics';
-import { useCommentDraft } from '@/lib/staff/drafts';
+import { useCommentDraft, useKeptThroughLock, useStateThroughLock } from '@/lib/staff/drafts';
 import { useActOnAlertMutation } from '@/store/endpoints/alerts';
 
 import { useAssistantOptions } from './assistant-options';
 
 const actionForm = acknowledgeBody.extend(escalateBody.shape).omit({ revision: true });
+
+const REFUSED_AS_CHANGED = ['alert_changed', 'alert_handled'];
 
 const BUTTONS: Record<AlertAction, Pick<ButtonProps, 'kind' | 'icon'>> = {
   acknowledge: { kind: 'primary', icon: 'check' },
@@ -51,16 +53,19 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
   const isDesk = useIsDesk();
   const [draft, setDraft] = useCommentDraft(alert.id);
   const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null, paused_until: null });
+  useKeptThroughLock(form, `review ${alert.id}`);
   const [send] = useActOnAlertMutation();
   const [pending, setPending] = useState<AlertAction>();
   const isSending = useRef(false);
-  const [unfolded, setUnfolded] = useState({ assistant: false, pause: false });
-  // What the specialist has seen. A live update never moves it on, or a new trigger could be handled unread.
-  const [seenRevision, setSeenRevision] = useState(alert.revision);
+  const [unfolded, setUnfolded] = useStateThroughLock(`unfolded ${alert.id}`, { assistant: false, pause: false });
+  // What the specialist has seen. No live update or lock moves it on, or a new trigger could be handled unread.
+  const [seenRevision, setSeenRevision] = useStateThroughLock(`seen ${alert.id}`, alert.revision);
   const { errors } = form.formState;
   const [assistantId, pausedUntil] = form.watch(['assistant_id', 'paused_until']);
   const actions = ACTIONS_FROM[alert.status];
   const hasChanged = alert.revision > seenRevision && !pending;
+  // Any other error is older news than the change.
+  const refusal = REFUSED_AS_CHANGED.includes(String(errors.root?.type)) ? errors.root?.message : undefined;
 
   function refuse(failure: Failure): void {
     feel('refused');
@@ -97,7 +102,7 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
   return (
     <View className="gap-2">
       {hasChanged ? (
-        <Notice tone={errors.root ? 'danger' : 'warning'} text={errors.root?.message ?? t('staff.review.changed')}>
+        <Notice tone={refusal ? 'danger' : 'warning'} text={refusal ?? t('staff.review.changed')}>
           {actions.length > 0 && <Button kind="secondary" label={t('staff.review.seen')} onPress={confirmSeen} />}
         </Notice>
       ) : (
@@ -149,7 +154,10 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
           hint={assistantId ? t('staff.review.reassigns') : undefined}
           error={errors.assistant_id?.message}
           onChange={(id) =>
-            form.setValue('assistant_id', id === patient.assistant_id ? null : id, { shouldValidate: true })
+            form.setValue('assistant_id', id === patient.assistant_id ? null : id, {
+              shouldValidate: true,
+              shouldDirty: true,
+            })
           }
         />
       )}
@@ -160,7 +168,7 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
           hint={t('staff.review.pauseHint')}
           error={errors.paused_until?.message}
           value={pausedUntil ?? ''}
-          onChange={(date) => form.setValue('paused_until', date || null, { shouldValidate: true })}
+          onChange={(date) => form.setValue('paused_until', date || null, { shouldValidate: true, shouldDirty: true })}
         />
       )}
     </View>

@@ -6,7 +6,7 @@ import { Card, CardHeader, DetailLine, PressableCard } from '@/components/ui/car
 import { formatDayAndTime } from '@/lib/format';
 import { limitText, reasonText } from '@/lib/staff/alert-texts';
 
-import { AlertPill, ReadingChangePill } from './status-pills';
+import { AlertPill } from './status-pills';
 
 interface AlertCardProps {
   alert: AlertSummary;
@@ -16,7 +16,8 @@ interface AlertCardProps {
 
 export function AlertCard({ alert, now, onOpen }: AlertCardProps): ReactElement {
   const { t } = useTranslation();
-  const { kind, trigger, comment } = alert;
+  const { kind, comment } = alert;
+  const trigger = alert.worst_trigger ?? alert.trigger;
   const content = (
     <>
       <CardHeader
@@ -26,7 +27,6 @@ export function AlertCard({ alert, now, onOpen }: AlertCardProps): ReactElement 
       />
       <DetailLine icon="clock">{`${t(`staff.kinds.${kind}`)} · ${formatDayAndTime(alert.created_at, now)}`}</DetailLine>
       {comment ? <DetailLine icon="message-square">{comment}</DetailLine> : null}
-      <ReadingChangePill trigger={trigger} />
     </>
   );
   return onOpen ? <PressableCard onPress={() => onOpen(alert.id)}>{content}</PressableCard> : <Card>{content}</Card>;

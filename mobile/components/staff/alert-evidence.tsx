@@ -11,7 +11,7 @@ import { formatDate, formatDayAndTime } from '@/lib/format';
 import { MEASURE_OF } from '@/lib/staff/alert-texts';
 
 import { AlertLinks } from './alert-link';
-import { AllTriggers, LatestTrigger } from './alert-triggers';
+import { AlertHeadline, AllTriggers } from './alert-triggers';
 import { Figures, PatientTrends } from './patient-trends';
 import { ScoredAnswers } from './scored-answers';
 
@@ -52,9 +52,9 @@ export function AlertEvidence({ alert, patient, now, onOpen, children }: AlertEv
   return (
     <View className="flex-row flex-wrap items-start gap-3">
       <View className="shrink grow-[3] basis-[560px] gap-2">
-        <LatestTrigger alert={alert} now={now} />
+        <AlertHeadline alert={alert} now={now} />
         <AlertLinks label={t('staff.review.others')} alerts={others} {...{ now, onOpen }} />
-        {alert.kind === 'questionnaire' && <ScoredAnswers alert={alert} />}
+        {alert.kind === 'questionnaire' && <ScoredAnswers alert={alert} now={now} />}
         <Figures patient={patient} />
         <PatientTrends
           {...{ patient, now }}

@@ -22,12 +22,22 @@ function inkOf({ severity }: AlertTrigger): 'danger' | 'ink' {
   return severity === 'high' ? 'danger' : 'ink';
 }
 
-function TriggerLine({ alert: { kind }, trigger, now }: TriggersProps & { trigger: AlertTrigger }): ReactElement {
+interface TriggerLineProps extends TriggersProps {
+  trigger: AlertTrigger;
+  text?: string;
+}
+
+function TriggerLine({
+  alert: { kind },
+  trigger,
+  now,
+  text = triggerText(kind, trigger),
+}: TriggerLineProps): ReactElement {
   return (
     <View className="gap-1">
       <Text variant="small" colour="muted">
         <Text variant="label" colour={inkOf(trigger)}>
-          {triggerText(kind, trigger)}
+          {text}
         </Text>
         {` · ${formatDayAndTime(trigger.measured_at, now)}\n${limitText(kind, trigger)}`}
       </Text>
@@ -36,24 +46,23 @@ function TriggerLine({ alert: { kind }, trigger, now }: TriggersProps & { trigge
   );
 }
 
-/** The trigger that was measured last, and the one that made the alert high if that is another. */
-export function LatestTrigger({ alert, now }: TriggersProps): ReactElement {
+/** The worst trigger, and below it the latest if that is another. */
+export function AlertHeadline({ alert, now }: TriggersProps): ReactElement {
   const { t } = useTranslation();
-  const { kind, status, triggers, trigger_count: count } = alert;
-  const [latest = null] = triggers;
-  const high = triggers.find((trigger) => trigger.severity === 'high');
+  const { kind, status, trigger: latest, trigger_count: count } = alert;
+  const worst = alert.worst_trigger ?? latest;
   const circumstances = [
     t(`staff.kinds.${kind}`),
-    latest && kind !== 'missing_data' && formatDayAndTime(latest.measured_at, now),
+    worst && kind !== 'missing_data' && formatDayAndTime(worst.measured_at, now),
     count > 1 && t('staff.review.triggered', { count }),
     (status === 'open' || status === 'escalated') && waitingText(alert.created_at, now),
   ];
   return (
     <Card className="!gap-1 !py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        {latest && (
-          <Text variant="value" colour={inkOf(latest)}>
-            {triggerText(kind, latest)}
+        {worst && (
+          <Text variant="value" colour={inkOf(worst)}>
+            {triggerText(kind, worst)}
           </Text>
         )}
         <View className="shrink flex-row flex-wrap gap-2">
@@ -61,14 +70,18 @@ export function LatestTrigger({ alert, now }: TriggersProps): ReactElement {
           <AlertPill alert={alert} />
         </View>
       </View>
-      {latest && <Text variant="small">{limitText(kind, latest)}</Text>}
+      {worst && <Text variant="small">{limitText(kind, worst)}</Text>}
       <Text variant="small" colour="muted">
         {circumstances.filter(Boolean).join(' · ')}
       </Text>
-      <ReadingChangePill trigger={latest} />
-      {high && high !== latest && (
+      <ReadingChangePill trigger={worst} />
+      {latest && latest !== worst && (
         <View className="mt-1 border-t border-line pt-2">
-          <TriggerLine {...{ alert, now }} trigger={high} />
+          <TriggerLine
+            {...{ alert, now }}
+            trigger={latest}
+            text={t('staff.review.latest', { reason: triggerText(kind, latest) })}
+          />
         </View>
       )}
     </Card>

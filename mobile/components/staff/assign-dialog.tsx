@@ -1,5 +1,5 @@
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -9,6 +9,7 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { failureText } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
+import { useStateThroughLock } from '@/lib/staff/drafts';
 import { useAssignMutation } from '@/store/endpoints/patients';
 
 import { useAssistantOptions } from './assistant-options';
@@ -16,7 +17,7 @@ import { useAssistantOptions } from './assistant-options';
 export function AssignDialog({ patient, onClose }: { patient: PatientDetail; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const assistants = useAssistantOptions();
-  const [chosen, setChosen] = useState(patient.assistant_id);
+  const [chosen, setChosen] = useStateThroughLock(`assistant ${patient.id}`, patient.assistant_id);
   const [assign, { error, isLoading }] = useAssignMutation();
 
   async function save(): Promise<void> {

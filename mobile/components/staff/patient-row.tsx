@@ -43,7 +43,6 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
   const circumstances = [
     alert && waitingText(alert.created_at, now),
     others.length > 0 && t('staff.list.moreAlerts', { count: others.length }),
-    alert?.trigger?.reading_change && t(`staff.readingChange.${alert.trigger.reading_change}`),
     alert && patient.status !== 'active' && t(`staff.status.${patient.status}`),
   ].filter(Boolean);
 

@@ -38,17 +38,23 @@ export function signedWeight(kilograms: number): string {
   return `${kilograms < 0 ? '−' : kilograms > 0 ? '+' : '±'}${formatWeight(Math.abs(kilograms))}`;
 }
 
-/** What was measured: "+2.4 kg in 2 days". */
-export function triggerText(
-  kind: AlertKind,
-  { value, measured_at, baseline_value, baseline_at }: AlertTrigger,
-): string {
-  return i18n.t(`staff.reasons.${kind}`, {
+function figuresOf({
+  value,
+  measured_at,
+  baseline_value,
+  baseline_at,
+}: AlertTrigger): Record<'value' | 'gain' | 'span' | 'date', string> {
+  return {
     value: formatNumber(value),
     gain: signedWeight(toKilograms(toTenths(value) - toTenths(baseline_value ?? value))),
     span: spanText(Date.parse(measured_at) - Date.parse(baseline_at ?? measured_at)),
     date: formatShortDate(measured_at),
-  });
+  };
+}
+
+/** What was measured: "+2.4 kg in 2 days". */
+export function triggerText(kind: AlertKind, trigger: AlertTrigger): string {
+  return i18n.t(`staff.reasons.${kind}`, figuresOf(trigger));
 }
 
 /** The limit that a trigger broke, as it stood at the time. */
@@ -62,8 +68,19 @@ export function limitText(kind: AlertKind, { value, limit_value: limit, baseline
   return i18n.t(value > limit ? 'staff.limits.above' : 'staff.limits.below', { limit });
 }
 
-export function reasonText({ kind, trigger }: AlertSummary): string {
-  return trigger ? triggerText(kind, trigger) : i18n.t(`staff.kinds.${kind}`);
+function marked(text: string, { reading_change: change }: AlertTrigger): string {
+  return change ? `${text} (${i18n.t(`staff.changeMark.${change}`)})` : text;
+}
+
+/** An alert in one line, wherever it is summed up: "SpO₂ 72 % (corrected), latest 89". */
+export function reasonText({ kind, trigger, worst_trigger: worst }: AlertSummary): string {
+  if (!trigger) return i18n.t(`staff.kinds.${kind}`);
+  if (!worst) return marked(triggerText(kind, trigger), trigger);
+  const { gain, value } = figuresOf(trigger);
+  return i18n.t('staff.worstAndLatest', {
+    worst: marked(triggerText(kind, worst), worst),
+    latest: marked(kind === 'weight_gain' ? gain : value, trigger),
+  });
 }
 
 /** An entry in one line: "82.1 kg · 120/75 · 70 /min · 97 % · Good". */

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-form';
 
 import { guardUnsaved } from '@/lib/platform/page';
@@ -10,6 +10,7 @@ import { selectStage } from '@/store/selectors';
 const comments = new Map<string, string>();
 const searches = new Map<string, string>();
 const lockedEdits = new Map<string, [name: string, typed: unknown][]>();
+const lockedStates = new Map<string, unknown>();
 
 guardUnsaved(() => {
   const accountId = currentCredentials()?.account.id;
@@ -19,6 +20,10 @@ guardUnsaved(() => {
 /** Only its author gets a draft back. */
 function useOwnKey(subject: string): string {
   return `${useAccount().id} ${subject}`;
+}
+
+function isLocked(): boolean {
+  return selectStage(store.getState()) === 'locked';
 }
 
 type TextState = [string, (text: string) => void];
@@ -55,7 +60,20 @@ export function useKeptThroughLock<Typed extends FieldValues, Parsed>(
     lockedEdits.delete(key);
     return () => {
       const edits = Object.entries(getValues()).filter(([name]) => getFieldState(name as Path<Typed>).isDirty);
-      if (edits.length > 0 && selectStage(store.getState()) === 'locked') lockedEdits.set(key, edits);
+      if (edits.length > 0 && isLocked()) lockedEdits.set(key, edits);
     };
   }, [key, getValues, getFieldState, setValue]);
+}
+
+/** Like `useState`, but the lock gives the value back. Leaving in any other way drops it. */
+export function useStateThroughLock<Value>(subject: string, initial: Value): [Value, Dispatch<SetStateAction<Value>>] {
+  const key = useOwnKey(subject);
+  const [value, setValue] = useState(lockedStates.has(key) ? (lockedStates.get(key) as Value) : initial);
+  useEffect(() => {
+    lockedStates.delete(key);
+    return () => {
+      if (isLocked()) lockedStates.set(key, value);
+    };
+  }, [key, value]);
+  return [value, setValue];
 }
