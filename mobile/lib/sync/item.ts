@@ -1,6 +1,17 @@
 import { errorBody, instant } from '@telehf/domain/wire';
 import * as z from 'zod';
 
+const weighing = z.object({ entry_id: z.string(), weight_kg: z.number() });
+
+/** A value that raises a high alert, and for a weight gain the weight that it is measured from. */
+const highValue = z.object({
+  entry_id: z.string(),
+  field: z.enum(['weight_kg', 'systolic', 'spo2']),
+  value: z.number(),
+  baseline: weighing.optional(),
+});
+export type HighValue = z.infer<typeof highValue>;
+
 /** The stored form of a queue item. Every later release has to read it. */
 export const queueItem = z.object({
   format: z.literal(1),
@@ -24,10 +35,12 @@ export const queueItem = z.object({
   retry_at: instant.nullable(),
   /** `unconfirmed` is the app's own finding; `confirmed` is the server's high alert. */
   advice: z.enum(['unconfirmed', 'confirmed']).nullable(),
+  /** What the app's own run of the rules found when the item was saved. */
+  high_values: z.array(highValue).optional(),
 });
 export type QueueItem = z.infer<typeof queueItem>;
 
-export type Change = Pick<QueueItem, 'table' | 'op' | 'record_id' | 'payload'> & {
+export type Change = Pick<QueueItem, 'table' | 'op' | 'record_id' | 'payload' | 'high_values'> & {
   /** The app's own run of the rules found a high alert. */
   looksHigh?: boolean;
 };
