@@ -1,4 +1,12 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import {
+  Children,
+  createContext,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, Platform } from 'react-native';
 
 import { type Colour, useColours } from '@/constants/theme';
@@ -50,11 +58,28 @@ export function useLineHeight(variant: TextVariant): number {
   return useFont(variant).lineHeight * (Platform.OS === 'web' ? 1 : scale);
 }
 
+function wordsOf(children: ReactNode): string {
+  const parts = Children.map(children, (child) => {
+    if (isValidElement<PropsWithChildren>(child)) return `<${wordsOf(child.props.children)}>`;
+    return typeof child === 'string' || typeof child === 'number' ? child : '';
+  });
+  return parts?.join('|') ?? '';
+}
+
+/**
+ * A browser's page translation swaps text nodes for its own. React rewrites a lone text whole, but in a text of several
+ * parts it would change nodes that have left the page, or crash removing them. So such a text is replaced when it changes.
+ */
+function translationKey(children: ReactNode): string | undefined {
+  return Platform.OS === 'web' && typeof children === 'object' ? wordsOf(children) : undefined;
+}
+
 export function Text({ variant = 'body', colour = 'ink', className = '', style, ...props }: TextProps): ReactElement {
   const level = variant === 'title' ? 1 : variant === 'heading' ? 2 : undefined;
   const font = useFont(variant, props.maxFontSizeMultiplier ?? undefined);
   return (
     <NativeText
+      key={translationKey(props.children)}
       {...(level && { role: 'heading', 'aria-level': level })}
       android_hyphenationFrequency="normal"
       className={`shrink web:min-w-0 web:max-w-full ${className}`}
