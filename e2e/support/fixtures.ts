@@ -9,6 +9,7 @@ import {
 import { TestClock } from '../../server/src/testing/clock';
 import { type Programme, startProgramme, TEST_PASSWORD } from '../../server/src/testing/programme';
 import { LeakWatch } from './leak-watch';
+import { clickAtHumanPace } from './pace';
 
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1280, height: 800 };
@@ -74,6 +75,7 @@ export const test = plainTest.extend<Fixtures>({
       contexts.push(context);
       context.on('weberror', (webError) => crashes.push(webError.error()));
       leakWatch.follow(context);
+      await clickAtHumanPace(context);
       const page = await context.newPage();
       await page.goto('');
       return page;

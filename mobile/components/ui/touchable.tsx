@@ -1,7 +1,8 @@
-import type { ComponentProps, KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { type ComponentProps, type KeyboardEvent, type ReactElement, type ReactNode, useId } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { isStrayTap } from './double-tap';
 import { hideToast } from './toast';
 
 export interface TouchableProps extends Omit<ComponentProps<typeof TouchableRipple>, 'children' | 'style'> {
@@ -20,13 +21,22 @@ export function Touchable({
   className = '',
   radius = 12,
   role = 'button',
+  onPress,
   ...props
 }: TouchableProps): ReactElement {
+  const id = useId();
+
+  function press(event: GestureResponderEvent): void {
+    if (isStrayTap(id, event)) return;
+    hideToast();
+    onPress?.(event);
+  }
+
   // React Native for Web takes Space for buttons alone.
   function onKeyDown(event: KeyboardEvent & GestureResponderEvent): void {
     if (event.key !== ' ' || role === 'button' || props.disabled) return;
     event.preventDefault();
-    if (!event.repeat) props.onPress?.(event);
+    if (!event.repeat) press(event);
   }
 
   return (
@@ -35,7 +45,7 @@ export function Touchable({
         borderless
         role={role}
         style={{ borderRadius: radius, flexGrow: 1 }}
-        onPressIn={hideToast}
+        onPress={onPress && press}
         {...{ onKeyDown }}
         {...props}
       >
