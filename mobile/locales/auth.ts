@@ -47,7 +47,8 @@ export const auth = defineTexts({
       password_unchanged: 'Please choose a password that differs from the current one.',
       passwords_differ: 'The two passwords are not the same.',
       disclaimer_changed: 'The text has just changed. Please read it again.',
-      disclaimer_required: 'Please accept the medical disclaimer first.',
+      disclaimer_required:
+        'There is a new medical disclaimer. It opens once you have saved or left what you are entering.',
       password_change_required: 'Please set a new password first.',
     },
   },
@@ -97,7 +98,8 @@ export const auth = defineTexts({
       password_unchanged: 'Bitte wählen Sie ein anderes Passwort als das aktuelle.',
       passwords_differ: 'Die beiden Passwörter sind nicht gleich.',
       disclaimer_changed: 'Der Text wurde soeben geändert. Bitte lesen Sie ihn noch einmal.',
-      disclaimer_required: 'Bitte akzeptieren Sie zuerst den medizinischen Hinweis.',
+      disclaimer_required:
+        'Es gibt einen neuen medizinischen Hinweis. Er öffnet sich, sobald Sie Ihre Eingabe speichern oder verlassen.',
       password_change_required: 'Bitte legen Sie zuerst ein neues Passwort fest.',
     },
   },

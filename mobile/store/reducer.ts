@@ -6,6 +6,7 @@ import { api } from './api';
 import { cacheSlice } from './slices/cache';
 import { connectionSlice } from './slices/connection';
 import { deviceSlice } from './slices/device';
+import { openWorkSlice } from './slices/open-work';
 import { questionnaireDraftsSlice } from './slices/questionnaire-drafts';
 import { sessionSlice } from './slices/session';
 import { syncSlice } from './slices/sync';
@@ -17,6 +18,7 @@ const PERSISTED = { storage: AsyncStorage, keyPrefix: 'telehf.', timeout: 0 };
 export const rootReducer = combineReducers({
   session: sessionSlice.reducer,
   connection: connectionSlice.reducer,
+  openWork: openWorkSlice.reducer,
   sync: syncSlice.reducer,
   device: persistReducer({ ...PERSISTED, key: 'settings' }, deviceSlice.reducer),
   cache: persistReducer({ ...PERSISTED, key: 'cache' }, cacheSlice.reducer),

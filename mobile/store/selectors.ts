@@ -28,13 +28,13 @@ export function selectCached<Data>(state: RootState, source: Source<Data>): Data
 }
 
 /** Which part of the app the user may be in. A patient whose session has expired is `ready`, and can record. */
-export function selectStage({ session: { credentials }, connection, cache }: RootState): Stage {
+export function selectStage({ session: { credentials }, connection, cache, openWork }: RootState): Stage {
   if (!credentials) return 'signed-out';
   const { account, token, hasEnded } = credentials;
   if (hasEnded) return 'ended';
   if (!token && isStaff(account.role)) return 'locked';
   if (account.must_change_password) return token ? 'new-password' : 'signed-out';
-  if (!account.must_accept_disclaimer) return 'ready';
+  if (!account.must_accept_disclaimer || openWork > 0) return 'ready';
   // A newer disclaimer that cannot be accepted right now must not keep a patient from recording.
   const hasAcceptedBefore = cache.ownerId === account.id;
   if (hasAcceptedBefore && (!token || !connection.isOnline)) return 'ready';

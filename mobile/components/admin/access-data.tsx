@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useOpenWork } from '@/store/use-open-work';
 
 function Credential({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -14,7 +15,7 @@ function Credential({ label, value }: { label: string; value: string }): ReactEl
       <Text variant="label" colour="muted">
         {label}
       </Text>
-      <Text selectable variant="value" className="tracking-wider">
+      <Text selectable variant="value" className="notranslate tracking-wider">
         {value}
       </Text>
     </View>
@@ -24,6 +25,7 @@ function Credential({ label, value }: { label: string; value: string }): ReactEl
 /** The only place where a one-time password is ever shown, so its dialog must not close on Escape or a back gesture. */
 export function AccessData({ access, onDone }: { access: IssuedAccess; onDone(): void }): ReactElement {
   const { t } = useTranslation();
+  useOpenWork();
   return (
     <>
       <Credential label={t('auth.userId')} value={access.user_id} />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Advice } from '@/components/patient/advice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorNotice } from '@/components/ui/notice';
@@ -33,6 +34,8 @@ export function DisclaimerScreen(): ReactElement {
   );
   return (
     <Screen title={t('auth.disclaimer')} footer={footer}>
+      {/* This screen can follow a saved reading at once. */}
+      <Advice />
       <Loaded query={query}>
         {({ text }) => (
           <Card>

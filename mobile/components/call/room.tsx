@@ -12,6 +12,7 @@ import type { Ending } from '@/lib/call/engine';
 import { useCall } from '@/lib/call/use-call';
 import { counterpartOf } from '@/lib/visits/joining';
 import { useAppSelector } from '@/store/hooks';
+import { useOpenWork } from '@/store/use-open-work';
 
 import { Controls } from './controls';
 import { useIsLow } from './layout';
@@ -35,6 +36,7 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
   const isLive = useAppSelector((state) => state.connection.isLive);
   const [isPanelOpen, setPanelOpen] = useState(false);
   const ending = call?.view.ending;
+  useOpenWork();
   useEffect(() => {
     if (ending) onEnded(ending);
   }, [ending, onEnded]);

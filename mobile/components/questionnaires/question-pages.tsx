@@ -14,6 +14,7 @@ import type { OpenDue } from '@/lib/questionnaires/overlay';
 import { useAppSelector } from '@/store/hooks';
 import { keepProgress, selectProgress, submitResponse } from '@/store/questionnaires';
 import type { Progress } from '@/store/slices/questionnaire-drafts';
+import { useOpenWork } from '@/store/use-open-work';
 
 import { QuestionHeading } from './question-heading';
 import { QuestionInput } from './question-input';
@@ -29,6 +30,7 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
   const [hasFailed, setFailed] = useState(false);
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
+  useOpenWork();
 
   const question = questions[page];
   const isLast = page === questions.length - 1;

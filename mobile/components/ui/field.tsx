@@ -3,6 +3,7 @@ import { type Control, type FieldValues, type Path, useController } from 'react-
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useColours } from '@/constants/theme';
+import { useOpenWork } from '@/store/use-open-work';
 
 import { boxClass, FieldFrame, type Labelled } from './field-frame';
 import { Icon, type IconName } from './icon';
@@ -81,6 +82,7 @@ export function FormField<Typed extends FieldValues, Parsed>({
   ...props
 }: Bound<Typed, Parsed> & FieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  useOpenWork(fieldState.isDirty);
   return (
     <Field
       ref={(input) => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { guardUnsaved } from '@/lib/platform/page';
+import { useOpenWork } from '@/store/use-open-work';
 
 import { Confirm } from './dialog';
 
@@ -15,6 +16,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean): { question: ReactElemen
   const ownPath = useRef<string>(undefined);
   const [attempt, setAttempt] = useState<NavigationAction>();
 
+  useOpenWork(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, ({ data }) =>
     isAllowed.current ? navigation.dispatch(data.action) : setAttempt(data.action),
   );

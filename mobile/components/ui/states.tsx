@@ -69,7 +69,7 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Load
   const { t } = useTranslation();
   const isOffline = isFailure(error) && error.status === 0;
   // What the user may no longer see goes, even if it was loaded before.
-  const isGone = isFailure(error) && (error.status === 403 || error.status === 404);
+  const isGone = isFailure(error) && [403, 404].includes(error.status) && error.error !== 'disclaimer_required';
   if (data !== undefined && !isGone) {
     return (
       <>

@@ -16,6 +16,7 @@ import { joinRefusal, lastJoinTime, openCall } from '@/lib/visits/joining';
 import { useSaveNoteMutation, useVisitQuery } from '@/store/endpoints/visits';
 import { useAccount, useNow } from '@/store/hooks';
 import { useNoteDraft } from '@/store/note-drafts';
+import { useOpenWork } from '@/store/use-open-work';
 
 import { CallNow } from './call-now';
 import { DraftFields } from './draft-fields';
@@ -98,6 +99,7 @@ export function NoteScreen(): ReactElement {
   const query = useVisitQuery(useParams<'Note'>().id);
   const now = useNow();
   const { id: accountId } = useAccount();
+  useOpenWork();
   const data = query.currentData;
   if (data?.assistant_id === accountId && awaitsNote(factsOf(data))) return <NoteForm visit={data} now={now} />;
   return (

@@ -7,6 +7,7 @@ import * as z from 'zod';
 import type { App } from '../http/app';
 import { ApiError, forbidden, participationEnded } from '../http/errors';
 import type { Services } from '../services';
+import { isInVisit, mayHaveOpenForm } from './disclaimer-wait';
 import { sha256 } from './secrets';
 import { findSession, type Session } from './sessions';
 
@@ -25,14 +26,24 @@ function checkAlive(session: Session | undefined, now: number): asserts session 
   }
 }
 
-function checkSetUp(session: Session, currentDisclaimer: number, isQueue: boolean): void {
-  if (session.must_change_password) throw new ApiError(403, 'password_change_required', 'Set a new password first');
-  const hasAccepted = isQueue ? session.disclaimer_version > 0 : session.disclaimer_version === currentDisclaimer;
-  if (!hasAccepted) throw new ApiError(403, 'disclaimer_required', 'Accept the disclaimer first');
-}
-
 /** Puts every later route behind its `config.roles`, before the body is read. */
 export function authenticate(app: App, { store, clock, disclaimer }: Services): void {
+  const startedAt = clock.now();
+
+  /** Whoever has accepted an earlier disclaimer may first finish what they are doing. */
+  async function canDisclaimerWait(request: FastifyRequest, session: Session, now: number): Promise<boolean> {
+    if (session.disclaimer_version === 0) return false;
+    if (request.routeOptions.config.openDuring === 'queue') return true;
+    const isSaving = !['GET', 'HEAD'].includes(request.method);
+    return (isSaving && mayHaveOpenForm(session, startedAt, now)) || isInVisit(store.db, session, now);
+  }
+
+  async function checkSetUp(request: FastifyRequest, session: Session, now: number): Promise<void> {
+    if (session.must_change_password) throw new ApiError(403, 'password_change_required', 'Set a new password first');
+    if (session.disclaimer_version !== disclaimer.version && !(await canDisclaimerWait(request, session, now)))
+      throw new ApiError(403, 'disclaimer_required', 'Accept the disclaimer first');
+  }
+
   app.decorateRequest('actor');
 
   app.addHook('onRoute', (route) => {
@@ -47,7 +58,7 @@ export function authenticate(app: App, { store, clock, disclaimer }: Services): 
     const token = tokenOf(request);
     const session = token ? await findSession(store.db, sha256(token)) : undefined;
     checkAlive(session, now);
-    if (openDuring !== 'setup') checkSetUp(session, disclaimer.version, openDuring === 'queue');
+    if (openDuring !== 'setup') await checkSetUp(request, session, now);
     if (!roles.includes(session.role)) throw forbidden();
 
     const { id, role, patient_id: patientId, token_hash: sessionKey, expires_at: sessionExpiresAt } = session;
