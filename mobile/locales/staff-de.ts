@@ -28,6 +28,7 @@ export const staffInGerman = {
     show: 'Anzeigen',
     all: 'Alle',
     latestHigh: 'Neueste hohe Alarme',
+    highHeld: 'Geändert: Zeiger wegbewegen',
     noHigh: 'Kein hoher Alarm ist offen.',
     held: 'Änderungen zeigen',
     moved: 'Geändert',

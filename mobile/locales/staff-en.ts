@@ -28,6 +28,7 @@ export const staffInEnglish = {
     show: 'Show',
     all: 'All',
     latestHigh: 'Latest high alerts',
+    highHeld: 'Changed: move away to update',
     noHigh: 'No high alert is open.',
     held: 'Show the changes',
     moved: 'Changed',

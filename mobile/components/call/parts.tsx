@@ -32,7 +32,8 @@ export function CallFrame({ title, subtitle, isInCall, action, children }: CallF
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const heading = useFocusOnArrival();
-  usePageTitle(title);
+  // The title is a person's name, which must stay out of the browser's history.
+  usePageTitle(t('visits.title'));
   useAnnouncement(isInCall ? subtitle : undefined);
   return (
     <View

@@ -4,45 +4,61 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { failureText } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
+import { Text, useLineHeight } from '@/components/ui/text';
 import { formatDayAndTime } from '@/lib/format';
+import { useHeldOrder } from '@/lib/staff/use-held-order';
+import { useHold } from '@/lib/staff/use-hold';
 
 import { AlertLink } from './alert-link';
+import { HeldArea, HeldRows } from './held-area';
+
+/** A card's padding, and a desk's scroll bar, which comes and goes with the number of cards. */
+const ROOM_AROUND_TEXT = 8 + 16;
 
 interface LatestHighProps {
   alerts: Dashboard['latest_high'] | undefined;
   error: unknown;
   now: number;
+  /** Counts the user's own actions, after which they expect the cards to change. */
+  actions: number;
   onOpen(alertId: string): void;
 }
 
 /** The list puts the longest wait first, so a fresh high alert may be far down it. The height here never changes. */
-export function LatestHigh({ alerts, error, now, onOpen }: LatestHighProps): ReactElement {
+export function LatestHigh({ alerts, error, now, actions, onOpen }: LatestHighProps): ReactElement {
   const { t } = useTranslation();
   const title = t('staff.list.latestHigh');
+  const hold = useHold(String(actions));
+  const { rows } = useHeldOrder(alerts, hold);
+  const height = Math.max(40, useLineHeight('label') + useLineHeight('small')) + ROOM_AROUND_TEXT;
   return (
-    <View role="region" aria-label={title} className="gap-1">
-      <Text variant="label" colour="muted">
-        {title}
+    <View role="region" aria-label={title} className="-mb-3 gap-1">
+      <Text variant="label" colour={hold.isBehind ? 'danger' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        {hold.isBehind ? t('staff.list.highHeld') : title}
       </Text>
-      {alerts?.length ? (
-        <ScrollView horizontal contentContainerClassName="gap-2">
-          {alerts.map((alert) => (
-            <AlertLink
-              key={alert.id}
-              alert={alert}
-              detail={`${alert.patient.code} · ${formatDayAndTime(alert.triggered_at, now)}`}
-              onOpen={onOpen}
-            />
-          ))}
-        </ScrollView>
-      ) : (
-        <View className="min-h-12 justify-center rounded-[12px] bg-subtle px-3">
-          <Text variant="small" colour="muted">
-            {failureText(error) ?? t(alerts ? 'staff.list.noHigh' : 'common.loading')}
-          </Text>
+      <HeldArea hold={hold}>
+        <View style={{ height }}>
+          {rows.length > 0 ? (
+            <ScrollView horizontal contentContainerClassName="gap-2">
+              <HeldRows rows={rows}>
+                {(alert) => (
+                  <AlertLink
+                    alert={alert}
+                    detail={`${alert.patient.code} · ${formatDayAndTime(alert.triggered_at, now)}`}
+                    onOpen={onOpen}
+                  />
+                )}
+              </HeldRows>
+            </ScrollView>
+          ) : (
+            <View className="mb-4 flex-1 justify-center rounded-[12px] bg-subtle px-3">
+              <Text variant="small" colour="muted" numberOfLines={2}>
+                {failureText(error) ?? t(alerts ? 'staff.list.noHigh' : 'common.loading')}
+              </Text>
+            </View>
+          )}
         </View>
-      )}
+      </HeldArea>
     </View>
   );
 }

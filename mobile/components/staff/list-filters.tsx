@@ -13,6 +13,7 @@ import type { PatientList } from '@/lib/staff/use-patient-list';
 import { useAccount } from '@/store/hooks';
 
 import { useAssistantOptions } from './assistant-options';
+import { HeldHeight } from './held-area';
 
 function ScopeFilters({ list: { filters, filter } }: { list: PatientList }): ReactElement {
   const { t } = useTranslation();
@@ -49,9 +50,12 @@ function ScopeFilters({ list: { filters, filter } }: { list: PatientList }): Rea
 export function ListFilters({
   list,
   counts,
+  isHeld,
 }: {
   list: PatientList;
   counts: Dashboard['counts'] | undefined;
+  /** The list below is being pointed at. */
+  isHeld: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const seesEveryone = useAccount().role !== 'assistant';
@@ -92,13 +96,15 @@ export function ListFilters({
         )}
       </View>
       {seesEveryone && (isUnfolded || isFiltered) && <ScopeFilters list={list} />}
-      <Choice
-        isLabelHidden
-        label={t('staff.list.show')}
-        options={[{ value: undefined, label: t('staff.list.all') }, ...urgencies]}
-        value={list.filters.urgency}
-        onChange={(urgency) => list.filter({ urgency })}
-      />
+      <HeldHeight isHeld={isHeld}>
+        <Choice
+          isLabelHidden
+          label={t('staff.list.show')}
+          options={[{ value: undefined, label: t('staff.list.all') }, ...urgencies]}
+          value={list.filters.urgency}
+          onChange={(urgency) => list.filter({ urgency })}
+        />
+      </HeldHeight>
     </View>
   );
 }

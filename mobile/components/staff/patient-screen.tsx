@@ -1,5 +1,5 @@
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { isFailure } from '@/lib/api/client';
 import { formatDate } from '@/lib/format';
 import { navigate, useParams, useSetParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
+import { useStateThroughLock } from '@/lib/staff/drafts';
 import { openAlertScreen } from '@/lib/staff/open-alert';
 import { usePatientQuery } from '@/store/endpoints/patients';
 import { useAccount, useNow } from '@/store/hooks';
@@ -39,7 +40,7 @@ const PANELS: Record<(typeof TABS)[number], (patient: PatientDetail) => ReactEle
 function Facts({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const { role, programme } = useAccount();
-  const [isAssigning, setAssigning] = useState(false);
+  const [isAssigning, setAssigning] = useStateThroughLock(`assigning ${patient.id}`, false);
   const diagnosis = { date: formatDate(patient.diagnosis_date), name: patient.diagnosing_specialist.display_name };
   return (
     <Card>
@@ -88,7 +89,8 @@ export function PatientScreen(): ReactElement {
   const isGone = isFailure(error) && error.status === 404;
   return (
     <Screen
-      title={currentData && !isGone ? patientTitle(currentData) : t('staff.patient.title')}
+      title={t('staff.patient.title')}
+      heading={currentData && !isGone ? patientTitle(currentData) : undefined}
       back="Patients"
       onRefresh={reloadPatients}
       needsConnection

@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/states';
 import { HOME, navigate } from '@/lib/navigation';
 import { nextAlert } from '@/lib/staff/next-alert';
 import { openAlertScreen } from '@/lib/staff/open-alert';
+import { useHold } from '@/lib/staff/use-hold';
 import { type PatientList, usePatientList } from '@/lib/staff/use-patient-list';
 import { useDashboardQuery } from '@/store/endpoints/patients';
 import { useAccount, useAppSelector, useNow } from '@/store/hooks';
@@ -18,6 +19,7 @@ import { KEPT_FRESH } from '@/store/live-patients';
 
 import { ReviewPane } from './alert-review';
 import { Freshness } from './freshness';
+import { HeldHeight } from './held-area';
 import { LatestHigh } from './latest-high';
 import { ListFilters } from './list-filters';
 import { RankedList } from './ranked-list';
@@ -25,12 +27,9 @@ import { RankedList } from './ranked-list';
 function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboard['counts'] }): ReactElement {
   const { t } = useTranslation();
   const count = counts.high + counts.low;
-  const isFiltered = Boolean(list.filters.region ?? list.filters.assistant_id);
-  const first = nextAlert(list.query.data?.items ?? []);
-  function showOpen(): void {
-    list.search('');
-    list.filter({ urgency: undefined });
-  }
+  const isFiltered = Boolean(list.q ?? list.filters.region ?? list.filters.assistant_id);
+  const first = nextAlert(list.inTurn);
+  const showOpen = (): void => list.filter({ urgency: undefined });
   return (
     <View className="w-full max-w-[480px] flex-1 justify-center self-center p-4">
       {count === 0 ? (
@@ -42,7 +41,7 @@ function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboar
       ) : (
         <EmptyState icon="inbox" title={t('staff.review.waiting', { count })} hint={t('staff.review.waitingHint')}>
           {first ? (
-            <Button label={t('staff.review.start')} onPress={() => list.select(first)} />
+            <Button label={t('staff.review.start')} onPress={() => list.startAt(first)} />
           ) : (
             list.query.data && <Button label={t('staff.review.showOpen')} onPress={showOpen} />
           )}
@@ -63,10 +62,16 @@ export function PatientsScreen(): ReactElement {
   const list = usePatientList();
   const { select } = list;
   const { region, assistant_id } = list.filters;
-  const { currentData: dashboard, error } = useDashboardQuery({ region, assistant_id }, KEPT_FRESH);
+  const {
+    currentData: dashboard,
+    data: lastDashboard,
+    error,
+    refetch,
+  } = useDashboardQuery({ region, assistant_id, q: list.q }, KEPT_FRESH);
   const isConnected = useAppSelector(({ connection }) => connection.isLive && connection.isOnline);
   const isLive = isConnected && !error && !list.query.error;
   const [actions, setActions] = useState(0);
+  const hold = useHold(`${list.key} ${actions}`);
   const pane = useRef<View>(null);
   const selectedRow = useRef<View>(null);
   const selected = useRef(list.selectedAlertId);
@@ -95,11 +100,11 @@ export function PatientsScreen(): ReactElement {
 
   async function openNext(alert: Alert): Promise<void> {
     const listed = list.query.data?.items.map((patient) => patient.id) ?? [];
-    const { data } = await list.query.refetch();
+    const [inTurn] = await Promise.all([list.reloadInTurn(), refetch()]);
     setActions((count) => count + 1);
     // The user may have chosen another in the meantime.
     if (selected.current !== alert.id) return;
-    const next = nextAlert(data?.items ?? [], { alert, listed });
+    const next = nextAlert(inTurn, { alert, listed });
     select(next);
     if (!next) pane.current?.focus();
   }
@@ -107,9 +112,9 @@ export function PatientsScreen(): ReactElement {
   const freshness = <Freshness loadedAt={list.loadedAt} isLive={isLive} />;
   const header = (
     <View className="gap-3">
-      {!isDesk && freshness}
-      {monitors && <LatestHigh alerts={dashboard?.latest_high} error={error} now={now} onOpen={openAlert} />}
-      <ListFilters list={list} counts={dashboard?.counts} />
+      {!isDesk && <HeldHeight isHeld={hold.isHeld}>{freshness}</HeldHeight>}
+      {monitors && <LatestHigh alerts={lastDashboard?.latest_high} {...{ error, now, actions }} onOpen={openAlert} />}
+      <ListFilters list={list} counts={dashboard?.counts} isHeld={hold.isHeld} />
     </View>
   );
   return (
@@ -129,7 +134,7 @@ export function PatientsScreen(): ReactElement {
       <View className="flex-1 flex-row">
         <View className={hasPane ? 'w-[44%] max-w-[520px] border-r border-line' : 'flex-1'}>
           {isDesk && <View className="px-4 pb-2 pt-3">{header}</View>}
-          <RankedList {...{ list, now, actions, selectedRow }} header={!isDesk && header} onOpen={openRow} />
+          <RankedList {...{ list, now, hold, selectedRow }} header={!isDesk && header} onOpen={openRow} />
         </View>
         {hasPane && (
           <View ref={pane} tabIndex={-1} className="flex-1">

@@ -8,13 +8,13 @@ import { Actions } from '@/components/ui/card';
 import { useIsDesk } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { useHeldOrder } from '@/lib/staff/use-held-order';
+import type { Hold } from '@/lib/staff/use-hold';
 import type { PatientList } from '@/lib/staff/use-patient-list';
 import { useAccount } from '@/store/hooks';
 import { reloadPatients } from '@/store/live-patients';
 
+import { HeldArea, HeldRows, ShowChanges } from './held-area';
 import { PatientRow } from './patient-row';
-
-const NO_ROWS: PatientSummary[] = [];
 
 function Pager({ list, onTurn }: { list: PatientList; onTurn(): void }): ReactElement {
   const { t } = useTranslation();
@@ -63,8 +63,7 @@ function NoPatients({ list }: { list: PatientList }): ReactElement {
 interface RankedListProps {
   list: PatientList;
   now: number;
-  /** Counts the user's own actions, after which the order is theirs to expect. */
-  actions: number;
+  hold: Hold;
   /** Scrolls away with the rows. */
   header?: ReactNode;
   /** Is given the row whose alert is under review. */
@@ -73,25 +72,20 @@ interface RankedListProps {
 }
 
 /** No row moves under a pointer or a finger, or on a phone while the list is scrolled. */
-export function RankedList({ list, now, actions, header, selectedRow, onOpen }: RankedListProps): ReactElement {
+export function RankedList({ list, now, hold, header, selectedRow, onOpen }: RankedListProps): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const showsVisit = useAccount().role === 'assistant';
   const scroller = useRef<ScrollView>(null);
   const top = useRef<View>(null);
-  const [isPointedAt, setPointedAt] = useState(false);
   const [isScrolled, setScrolled] = useState(false);
   const [isRefreshing, setRefreshing] = useState(false);
-  const [releases, setReleases] = useState(0);
-  const { rows, isBehind } = useHeldOrder(
-    list.query.data?.items ?? NO_ROWS,
-    isPointedAt || (isScrolled && !isDesk),
-    [list.key, actions, releases].join(),
-  );
+  const isHeld = hold.isHeld || (isScrolled && !isDesk);
+  const { rows, error } = useHeldOrder(list.query.data?.items, { ...hold, isHeld }, list.query);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [list.key]);
 
   function release(): void {
-    setReleases(releases + 1);
+    hold.catchUp();
     scroller.current?.scrollTo({ y: 0, animated: false });
   }
 
@@ -101,16 +95,8 @@ export function RankedList({ list, now, actions, header, selectedRow, onOpen }: 
     void list.query.refetch().then(() => setRefreshing(false));
   }
 
-  const [hold, letGo] = [() => setPointedAt(true), () => setPointedAt(false)];
   return (
-    <View
-      className="flex-1"
-      onPointerEnter={hold}
-      onPointerLeave={letGo}
-      onTouchStart={hold}
-      onTouchEnd={letGo}
-      onTouchCancel={letGo}
-    >
+    <HeldArea hold={hold} className="flex-1">
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
@@ -121,22 +107,22 @@ export function RankedList({ list, now, actions, header, selectedRow, onOpen }: 
       >
         {header}
         <View ref={top} tabIndex={-1} role="region" aria-label={t('staff.list.title')} className="gap-3">
-          <Loaded query={{ ...list.query, refetch: reloadPatients }}>
+          <Loaded query={{ ...list.query, error, refetch: reloadPatients }}>
             {() =>
               rows.length === 0 ? (
                 <NoPatients list={list} />
               ) : (
                 <View role="list" className="gap-2">
-                  {rows.map(({ row, hasMoved }) => (
-                    <View key={row.id} role="listitem">
+                  <HeldRows rows={rows} role="listitem" keepsSize={isDesk}>
+                    {(row, hasMoved) => (
                       <PatientRow
                         {...{ now, hasMoved, showsVisit, selectedRow, onOpen }}
                         patient={row}
                         isDense={isDesk}
                         isSelected={row.alerts.some((alert) => alert.id === list.selectedAlertId)}
                       />
-                    </View>
-                  ))}
+                    )}
+                  </HeldRows>
                 </View>
               )
             }
@@ -144,11 +130,11 @@ export function RankedList({ list, now, actions, header, selectedRow, onOpen }: 
         </View>
         <Pager list={list} onTurn={() => top.current?.focus()} />
       </ScrollView>
-      {isBehind && (
+      {hold.isBehind && (
         <View className="absolute bottom-4 self-center rounded-[12px] shadow-lg">
-          <Button icon="refresh-cw" label={t('staff.list.held')} onPress={release} />
+          <ShowChanges onPress={release} />
         </View>
       )}
-    </View>
+    </HeldArea>
   );
 }

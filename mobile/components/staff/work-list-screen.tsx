@@ -1,5 +1,5 @@
 import { commentBody, type Task } from '@telehf/domain/alerts/schemas';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,11 +18,14 @@ import { showFailure, useSchemaForm } from '@/lib/forms';
 import { navigate } from '@/lib/navigation';
 import { feel } from '@/lib/platform/haptics';
 import { patientTitle, reasonText, waitingText } from '@/lib/staff/alert-texts';
-import { useCommentDraft } from '@/lib/staff/drafts';
+import { useCommentDraft, useStateThroughLock } from '@/lib/staff/drafts';
+import { useHeldOrder } from '@/lib/staff/use-held-order';
+import { useHold } from '@/lib/staff/use-hold';
 import { useCompleteTaskMutation, useTasksQuery } from '@/store/endpoints/alerts';
 import { useNow } from '@/store/hooks';
 
-import { ReadingChangePill, StatusPill } from './status-pills';
+import { HeldArea, HeldRows, ShowChanges } from './held-area';
+import { StatusPill } from './status-pills';
 
 function CompleteDialog({ task, onClose }: { task: Task; onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -74,7 +77,6 @@ function TaskCard({ task, now, onComplete }: { task: Task; now: number; onComple
           )
         }
       />
-      <ReadingChangePill trigger={alert?.trigger ?? null} />
       {task.text ? <Text className="rounded-[12px] bg-subtle p-3">{task.text}</Text> : null}
       <DetailLine icon="clock">{`${task.created_by.display_name} · ${waitingText(task.created_at, now)}`}</DetailLine>
       <Actions>
@@ -109,23 +111,41 @@ export function WorkListScreen(): ReactElement {
   const now = useNow();
   const query = useTasksQuery();
   // Kept apart from the list, so that a task closed by somebody else does not take the typed text with it.
-  const [completing, setCompleting] = useState<Task>();
+  const [completing, setCompleting] = useStateThroughLock<Task | undefined>('completing', undefined);
+  const hold = useHold();
+  const { rows, error } = useHeldOrder(query.data?.items, hold, query);
+
+  function closeDialog(): void {
+    setCompleting(undefined);
+    void query.refetch().then(hold.catchUp);
+  }
+
   return (
-    <Screen title={t('staff.tabs.tasks')} action={<SettingsButton />} onRefresh={query.refetch} needsConnection>
-      <Loaded query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState icon="check-square" title={t('staff.tasks.empty')} hint={t('staff.tasks.emptyHint')} />
-          ) : (
-            items.map((task) => (
-              <View key={task.id} role="group" aria-label={patientTitle(task.patient)}>
-                <TaskCard task={task} now={now} onComplete={() => setCompleting(task)} />
-              </View>
-            ))
-          )
-        }
-      </Loaded>
-      {completing && <CompleteDialog task={completing} onClose={() => setCompleting(undefined)} />}
+    <Screen
+      title={t('staff.tabs.tasks')}
+      action={<SettingsButton />}
+      footer={hold.isBehind && <ShowChanges onPress={hold.catchUp} />}
+      onRefresh={query.refetch}
+      needsConnection
+    >
+      <HeldArea hold={hold} className="gap-4">
+        <Loaded query={{ ...query, error }}>
+          {() =>
+            rows.length === 0 ? (
+              <EmptyState icon="check-square" title={t('staff.tasks.empty')} hint={t('staff.tasks.emptyHint')} />
+            ) : (
+              <HeldRows rows={rows}>
+                {(task) => (
+                  <View role="group" aria-label={patientTitle(task.patient)}>
+                    <TaskCard task={task} now={now} onComplete={() => setCompleting(task)} />
+                  </View>
+                )}
+              </HeldRows>
+            )
+          }
+        </Loaded>
+      </HeldArea>
+      {completing && <CompleteDialog task={completing} onClose={closeDialog} />}
     </Screen>
   );
 }

@@ -52,7 +52,10 @@ export function SettingsButton(): ReactElement {
 }
 
 interface ScreenProps {
+  /** Also names the page, and so stays in the browser's history. It never holds a person's name or code. */
   title: string;
+  /** Stands in the band in place of the title. */
+  heading?: string;
   subtitle?: string;
   /** Shows a back button. This is where it leads when there is no screen to return to. */
   back?: Destination;
@@ -71,6 +74,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  heading = title,
   subtitle,
   back,
   action,
@@ -92,7 +96,7 @@ export function Screen({
   const { scrolling, setContent, reveal } = useRevealer();
   const isAside = useIsDesk();
   const floor = tabBarHeight + (footer ? footerHeight : bottomInset);
-  const heading = useFocusOnArrival();
+  const band = useFocusOnArrival();
   usePageTitle(title);
   useFocusEffect(useCallback(() => placeToasts({ floor, isAside }), [floor, isAside]));
 
@@ -106,10 +110,10 @@ export function Screen({
       <View className="border-b border-line bg-surface" style={{ paddingTop: insets.top }}>
         <View className={`min-h-16 flex-row items-center gap-1 py-2 ${back ? 'pl-1' : 'pl-4'} pr-2 ${centred}`}>
           {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(back)} />}
-          <View ref={heading} tabIndex={-1} className="flex-1">
+          <View ref={band} tabIndex={-1} className="flex-1">
             {/* Capped, so that the band leaves room for the content at the largest text sizes. */}
             <Text variant="title" maxFontSizeMultiplier={1.3}>
-              {title}
+              {heading}
             </Text>
             {subtitle ? (
               <Text variant="small" colour="muted" maxFontSizeMultiplier={1.3}>
@@ -120,11 +124,6 @@ export function Screen({
           {action}
         </View>
       </View>
-      {needsConnection && !isOnline && (
-        <View className={`px-4 pt-3 ${centred}`}>
-          <Notice tone="warning" icon="wifi-off" variant="strong" text={t('common.offline')} />
-        </View>
-      )}
       {isFixed ? (
         <View className={`flex-1 ${centred}`}>{children}</View>
       ) : (
@@ -139,6 +138,12 @@ export function Screen({
             <RevealContext value={reveal}>{children}</RevealContext>
           </View>
         </KeyboardAwareScrollView>
+      )}
+      {/* Below the content, which it would otherwise push from under the pointer. */}
+      {needsConnection && !isOnline && (
+        <View className={`px-4 py-2 ${centred}`} style={{ marginBottom: footer ? 0 : bottomInset }}>
+          <Notice tone="warning" icon="wifi-off" variant="strong" text={t('common.offline')} />
+        </View>
       )}
       {footer ? (
         <KeyboardStickyView

@@ -1,13 +1,16 @@
 import { addDays } from 'date-fns/addDays';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HeldArea, ShowChanges } from '@/components/staff/held-area';
 import { Button, IconButton } from '@/components/ui/button';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { formatDay, formatLongDate } from '@/lib/format';
+import { useStateThroughLock } from '@/lib/staff/drafts';
+import { useHold } from '@/lib/staff/use-hold';
 import { dayOf } from '@/lib/visits/diary';
 import { reloadVisits } from '@/store/endpoints/visits';
 import { useAccount, useNow } from '@/store/hooks';
@@ -17,7 +20,7 @@ import { StaffVisitList } from './staff-visit-list';
 function AssistantsDay(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const [offset, setOffset] = useState(0);
+  const [offset, setOffset] = useStateThroughLock('agenda day', 0);
   const day = addDays(now, offset).getTime();
   return (
     <>
@@ -55,21 +58,25 @@ function AssistantsDay(): ReactElement {
 export function AgendaScreen(): ReactElement {
   const { t } = useTranslation();
   const isAssistant = useAccount().role === 'assistant';
+  const hold = useHold();
   return (
     <Screen
       title={t(isAssistant ? 'visits.agenda.title' : 'visits.agenda.overdue')}
       action={<SettingsButton />}
+      footer={hold.isBehind && <ShowChanges onPress={hold.catchUp} />}
       needsConnection
       onRefresh={reloadVisits}
     >
-      {isAssistant ? (
-        <AssistantsDay />
-      ) : (
-        <StaffVisitList
-          query={{ only: 'overdue' }}
-          empty={<EmptyState icon="check" title={t('visits.agenda.noneOverdue')} />}
-        />
-      )}
+      <HeldArea hold={hold} className="gap-4">
+        {isAssistant ? (
+          <AssistantsDay />
+        ) : (
+          <StaffVisitList
+            query={{ only: 'overdue' }}
+            empty={<EmptyState icon="check" title={t('visits.agenda.noneOverdue')} />}
+          />
+        )}
+      </HeldArea>
     </Screen>
   );
 }

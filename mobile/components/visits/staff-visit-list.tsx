@@ -4,11 +4,13 @@ import { awaitsNote } from '@telehf/domain/visits/states';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeldRows, useSurroundingHold } from '@/components/staff/held-area';
 import { Paged } from '@/components/staff/paged';
 import type { ButtonProps } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { navigate } from '@/lib/navigation';
+import { useHeldOrder } from '@/lib/staff/use-held-order';
 import { clashes } from '@/lib/visits/diary';
 import { isWaitedFor, joinRefusal, openCall } from '@/lib/visits/joining';
 import { useVisitsInfiniteQuery } from '@/store/endpoints/visits';
@@ -45,9 +47,24 @@ export function StaffVisitList({
   // A note falls overdue with time alone, which no message tells of.
   const result = useVisitsInfiniteQuery(query, { pollingInterval: MINUTE });
   const [cancelling, setCancelling] = useState<Visit>();
-  const pages = result.currentData?.pages.map((page) => (keep ? { ...page, items: page.items.filter(keep) } : page));
-  const hasVisits = pages?.some((page) => page.items.length > 0);
-  if (empty === undefined && !hasVisits && !(result.error && isOnline)) return null;
+  const pages = result.currentData?.pages;
+  const visits = pages?.flatMap((page) => (keep ? page.items.filter(keep) : page.items));
+  const hold = useSurroundingHold();
+  // Another day or a further page is the user's own doing.
+  const epoch = JSON.stringify([hold?.epoch, query, pages?.length]);
+  const isAside = empty === undefined;
+  const { rows, error } = useHeldOrder(visits, hold && { ...hold, epoch }, {
+    error: result.error,
+    holdsWhenEmpty: isAside,
+  });
+  const hasVisits = rows.length > 0;
+  if (isAside && !hasVisits && !(error && isOnline)) return null;
+
+  function closeDialog(): void {
+    setCancelling(undefined);
+    // The pointer was on the dialog, and a dialog that goes does not say that the pointer has left.
+    hold?.setHeld(false);
+  }
 
   function actionsOf(visit: Visit): ButtonProps[] {
     const actions: (ButtonProps | false)[] = [
@@ -80,7 +97,7 @@ export function StaffVisitList({
     return actions.filter((action) => action !== false);
   }
 
-  function card(visit: Visit, _index: number, visits: Visit[]): ReactElement {
+  function card(visit: Visit): ReactElement {
     const { patient_code, patient_name, assistant_id, assistant_name } = visit;
     const details = [
       !query.patient_id && patient_code !== patient_name && patient_code,
@@ -88,7 +105,6 @@ export function StaffVisitList({
     ];
     return (
       <VisitCard
-        key={visit.id}
         visit={visit}
         now={now}
         isDayKnown={isOneDay}
@@ -99,7 +115,7 @@ export function StaffVisitList({
         {isWaitedFor(visit, 'assistant') && (
           <Notice tone="success" icon="user" text={t('visits.alreadyThere', { name: patient_name })} />
         )}
-        {clashes(visit, visits) && <Notice tone="warning" text={t('visits.clash')} />}
+        {clashes(visit, visits ?? []) && <Notice tone="warning" text={t('visits.clash')} />}
       </VisitCard>
     );
   }
@@ -108,10 +124,10 @@ export function StaffVisitList({
     <>
       {heading ? <Text variant="heading">{heading}</Text> : null}
       {hasVisits && lead}
-      <Paged query={{ ...result, data: pages && { pages } }} empty={empty}>
-        {(items) => items.map(card)}
+      <Paged query={{ ...result, error, data: pages && { pages: [{ items: rows, next: null }] } }} empty={empty}>
+        {(items) => <HeldRows rows={items}>{card}</HeldRows>}
       </Paged>
-      {cancelling && <CancelDialog visit={cancelling} now={now} onClose={() => setCancelling(undefined)} />}
+      {cancelling && <CancelDialog visit={cancelling} now={now} onClose={closeDialog} />}
     </>
   );
 }

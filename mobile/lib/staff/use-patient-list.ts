@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { type PatientsQuery, patientsQuery, type PatientSummary } from '@telehf/domain/patients/schemas';
 import type { Page } from '@telehf/domain/wire';
 import { useCallback, useEffect, useState } from 'react';
@@ -17,11 +18,16 @@ export type Filters = Pick<PatientsQuery, 'region' | 'assistant_id' | 'urgency'>
 export interface PatientList {
   filters: Filters;
   typed: string;
+  /** What is searched for, once typing has paused. */
+  q: string | undefined;
   isNarrowed: boolean;
   isFirstPage: boolean;
   /** Differs for each search, filter and page. */
   key: string;
   query: { data?: Page<PatientSummary>; error?: unknown; refetch(): Promise<{ data?: Page<PatientSummary> }> };
+  /** The patients whose alerts are next in turn: this page's, behind the one who heads the whole list. */
+  inTurn: PatientSummary[];
+  reloadInTurn(): Promise<PatientSummary[]>;
   loadedAt: number | undefined;
   selectedAlertId: string | undefined;
   filter(change: Filters): void;
@@ -32,6 +38,8 @@ export interface PatientList {
   turnBack(): void;
   knowsPageBefore: boolean;
   select(alertId: string | undefined): void;
+  /** Selects an alert of the first page, and turns to it. */
+  startAt(alertId: string): void;
 }
 
 /**
@@ -52,16 +60,23 @@ export function usePatientList(): PatientList {
 
   const request = { ...filters, cursor, q: q.trim() || undefined, limit: PAGE_SIZE };
   const { currentData, error, refetch, fulfilledTimeStamp } = usePatientsQuery(request, KEPT_FRESH);
+  const head = usePatientsQuery(cursor ? { ...request, cursor: undefined, limit: 1 } : skipToken, KEPT_FRESH);
   const select = useCallback((alert: string | undefined) => setParams({ alert }), [setParams]);
   const filter = (change: Filters): void => setParams({ ...change, cursor: undefined });
 
   return {
     filters,
     typed,
+    q: request.q,
     isNarrowed: Boolean(request.q) || Object.values(filters).some(Boolean),
     isFirstPage: !cursor,
     key: JSON.stringify(request),
     query: { data: currentData, error, refetch },
+    inTurn: cursor && !head.currentData ? [] : [head.currentData, currentData].flatMap((page) => page?.items ?? []),
+    async reloadInTurn() {
+      const pages = await Promise.all(cursor ? [head.refetch(), refetch()] : [refetch()]);
+      return pages.flatMap(({ data }) => data?.items ?? []);
+    },
     loadedAt: fulfilledTimeStamp,
     selectedAlertId: address.alert,
     filter,
@@ -80,5 +95,6 @@ export function usePatientList(): PatientList {
     turnBack: () => setParams({ cursor: cursor && pageBefore[cursor] }),
     knowsPageBefore: cursor !== undefined && cursor in pageBefore,
     select,
+    startAt: (alert) => setParams({ alert, cursor: undefined }),
   };
 }
