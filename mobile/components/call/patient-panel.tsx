@@ -1,10 +1,10 @@
 import type { Visit } from '@telehf/domain/visits/schemas';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { PatientOverview } from '@/components/staff/patient-overview';
 import { Card } from '@/components/ui/card';
+import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { DraftFields } from '@/components/visits/draft-fields';
 
 import { LastNote } from './last-note';

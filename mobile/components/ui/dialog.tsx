@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from './button';
 import { Actions } from './card';
+import { KeyboardAvoidingView } from './keyboard';
 import { RevealContext, useRevealer } from './reveal';
 import { Text } from './text';
 

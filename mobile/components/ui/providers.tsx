@@ -1,13 +1,13 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
 
 import { useIsDark } from '@/constants/dark-mode';
 import { useColours } from '@/constants/theme';
 
+import { KeyboardProvider } from './keyboard';
 import { ToastHost } from './toast';
 
 // In a browser this is off by default, and the keyboard could then reach the tabs that are not shown.

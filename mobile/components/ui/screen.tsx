@@ -3,7 +3,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, type RefObject, useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Destination, goBack, navigate } from '@/lib/navigation';
@@ -11,6 +10,7 @@ import { describePage } from '@/lib/platform/page';
 import { useIsOnline } from '@/store/hooks';
 
 import { IconButton } from './button';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Notice } from './notice';
 import { RevealContext, useRevealer } from './reveal';
 import { Text } from './text';
