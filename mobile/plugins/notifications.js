@@ -6,6 +6,14 @@ function withExactAlarms(config) {
   return AndroidConfig.Permissions.withPermissions(config, ['android.permission.SCHEDULE_EXACT_ALARM']);
 }
 
+/** Without it, iOS treats a time-sensitive notification as an ordinary one. */
+function withTimeSensitive(config) {
+  return withEntitlementsPlist(config, (mod) => {
+    mod.modResults['com.apple.developer.usernotifications.time-sensitive'] = true;
+    return mod;
+  });
+}
+
 // expo-notifications prepares for remote push as well. This app has none, and must never ask for a token.
 function withoutRemotePush(config) {
   config = withEntitlementsPlist(config, (mod) => {
@@ -28,5 +36,6 @@ function withoutRemotePush(config) {
 exports.notificationPlugins = [
   withoutRemotePush,
   withExactAlarms,
+  withTimeSensitive,
   ['expo-notifications', { icon: './assets/notification-icon.png', color: light.primary }],
 ];

@@ -56,7 +56,13 @@ test('check 12: a reminder made offline for two minutes from now is handed to th
   await saveReminder('insert', 'a', TABLETS);
   expect(await pending()).toMatchObject([
     {
-      content: { title: 'Bisoprolol', body: 'Time for your medication', sound: true, data: { path: '/reminders' } },
+      content: {
+        title: 'Bisoprolol',
+        body: 'Time for your medication',
+        sound: true,
+        interruptionLevel: 'timeSensitive',
+        data: { path: '/reminders' },
+      },
       // By the wall clock, so that it is still 08:00 after a clock change.
       trigger: { type: 'daily', hour: 8, minute: 0, channelId },
     },

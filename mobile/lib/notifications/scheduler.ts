@@ -33,7 +33,8 @@ async function schedule({ id, title, body, path, trigger }: PlannedNotification)
   if (trigger.type === 'date' && trigger.at <= Date.now()) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { path } },
+    // iOS's Sleep Focus silences every other level, and the morning's tablets can fall within it.
+    content: { title, body, sound: true, interruptionLevel: 'timeSensitive', data: { path } },
     trigger: toNativeTrigger(trigger),
   });
 }
