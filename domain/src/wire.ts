@@ -51,9 +51,10 @@ export const idParams = z.object({ id });
 export const done = z.object({ ok: z.literal(true) });
 
 export const pageQuery = z.object({
-  cursor: text(500).optional(),
+  cursor: text(1000).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
 });
+export type PageQuery = z.infer<typeof pageQuery>;
 
 export interface Page<Item> {
   items: Item[];

@@ -3,9 +3,9 @@ import { toInstant } from '@telehf/domain/time';
 
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
+import { pageOfShortList } from '../http/paging';
 import type { Services } from '../services';
 import { readArticles } from './articles';
-import { pageOfShortList } from './short-list';
 
 export function registerArticles(app: App, { config, clock }: Services): void {
   const articles = readArticles(config.CONTENT_DIR);

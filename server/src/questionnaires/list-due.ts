@@ -3,9 +3,9 @@ import { type Due, type DueReply, isSameDue, isVersionFor } from '@telehf/domain
 import { toInstant } from '@telehf/domain/time';
 
 import { addDays, dateAt, DUE_HORIZON_DAYS, startOfDate } from '../calendar';
-import { pageOfShortList } from '../content/short-list';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
+import { pageOfShortList } from '../http/paging';
 import { type DatedDue, duesOf, hasClosed } from './dues';
 import { loadEditions, versionsFor } from './editions';
 

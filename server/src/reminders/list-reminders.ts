@@ -1,11 +1,10 @@
 import { DONE_DAYS_LISTED, type Reminder, type RemindersQuery } from '@telehf/domain/reminders/schemas';
 import { id, type Page } from '@telehf/domain/wire';
-import * as z from 'zod';
 
 import { addDays } from '../calendar';
 import type { Db } from '../db/store';
 import type { Actor } from '../http/actor';
-import { readCursor, toPage } from '../http/paging';
+import { readPage } from '../http/paging';
 import { requirePatient, visibleTo } from '../patients/access';
 import { valuesOf } from './value-columns';
 
@@ -25,13 +24,7 @@ export async function listReminders(
     await requirePatient(db, query.patient_id, actor);
     reminders = reminders.where('reminders.patient_id', '=', query.patient_id);
   }
-  const after = readCursor(query.cursor, z.tuple([id]));
-  if (after) reminders = reminders.where('reminders.id', '>', after[0]);
-
-  const rows = await reminders
-    .orderBy('reminders.id')
-    .limit(query.limit + 1)
-    .execute();
+  const { items: rows, next } = await readPage(reminders, query, [['reminders.id', id]]);
   if (rows.length === 0) return { items: [], next: null };
 
   const ids = rows.map((row) => row.id);
@@ -56,5 +49,5 @@ export async function listReminders(
       done_until,
     };
   });
-  return toPage(items, query.limit, (item) => [item.id]);
+  return { items, next };
 }

@@ -11,7 +11,7 @@ import type { Tables } from '../db/tables';
 import type { VisitRow } from '../db/tables/visits';
 import type { Actor } from '../http/actor';
 import { notFound } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { readPage } from '../http/paging';
 import { requirePatient, visibleTo } from '../patients/access';
 import { factsOfRow } from './change';
 import { isOpen } from './conditions';
@@ -26,7 +26,6 @@ type ListedRow = VisitRow & {
 };
 
 const where = expressionBuilder<Tables, 'televisits'>();
-const visitKey = z.tuple([z.int(), id]);
 
 function isOverdue(now: number): Condition {
   const end = where('televisits.starts_at', '+', where('televisits.duration_min', '*', MINUTE));
@@ -50,9 +49,9 @@ function selectRows(
   db: Db,
   actor: Actor,
   conditions: Condition[],
-  { now, order, limit }: Pick<VisitsQuery, 'order' | 'limit'> & { now: number },
-): Promise<ListedRow[]> {
-  return db
+  { now, order, ...page }: Pick<VisitsQuery, 'order' | 'cursor' | 'limit'> & { now: number },
+): Promise<Page<ListedRow>> {
+  const visits = db
     .selectFrom('televisits')
     .innerJoin('patients', 'patients.id', 'televisits.patient_id')
     .innerJoin('profiles as patient', 'patient.id', 'patients.profile_id')
@@ -65,11 +64,16 @@ function selectRows(
       'assistant.display_name as assistant_name',
       where.parens(isOverdue(now)).as('is_overdue'),
     ])
-    .where(where.and([visibleTo(actor), ...conditions]))
-    .orderBy('televisits.starts_at', order)
-    .orderBy('televisits.id', order)
-    .limit(limit)
-    .execute();
+    .where(where.and([visibleTo(actor), ...conditions]));
+  return readPage(
+    visits,
+    page,
+    [
+      ['televisits.starts_at', z.int()],
+      ['televisits.id', id],
+    ],
+    order,
+  );
 }
 
 /** Field by field, so that nothing of a note reaches a patient. */
@@ -104,14 +108,18 @@ async function present(db: Db, actor: Actor, rows: ListedRow[]): Promise<Visit[]
 }
 
 export async function readVisit(db: Db, actor: Actor, visitId: string, now: number): Promise<Visit> {
-  const rows = await selectRows(db, actor, [where('televisits.id', '=', visitId)], { now, order: 'asc', limit: 1 });
-  const [visit] = await present(db, actor, rows);
+  const { items } = await selectRows(db, actor, [where('televisits.id', '=', visitId)], {
+    now,
+    order: 'asc',
+    limit: 1,
+  });
+  const [visit] = await present(db, actor, items);
   if (!visit) throw notFound('visit');
   return visit;
 }
 
 export async function listVisits(db: Db, actor: Actor, query: VisitsQuery, now: number): Promise<Page<Visit>> {
-  const { patient_id, status, since, before, only, order, limit } = query;
+  const { patient_id, status, since, before, only } = query;
   const conditions: Condition[] = [];
   if (patient_id)
     conditions.push(where('televisits.patient_id', '=', (await requirePatient(db, patient_id, actor)).id));
@@ -119,13 +127,7 @@ export async function listVisits(db: Db, actor: Actor, query: VisitsQuery, now: 
   if (since) conditions.push(where('televisits.starts_at', '>=', Date.parse(since)));
   if (before) conditions.push(where('televisits.starts_at', '<', Date.parse(before)));
   if (only) conditions.push(SELECTIONS[only](now));
-  const after = readCursor(query.cursor, visitKey);
-  if (after) {
-    const key = where.refTuple('televisits.starts_at', 'televisits.id');
-    conditions.push(where(key, order === 'asc' ? '>' : '<', where.tuple(...after)));
-  }
 
-  const rows = await selectRows(db, actor, conditions, { now, order, limit: limit + 1 });
-  const { items, next } = toPage(rows, limit, (row) => [row.starts_at, row.id]);
+  const { items, next } = await selectRows(db, actor, conditions, { ...query, now });
   return { items: await present(db, actor, items), next };
 }
