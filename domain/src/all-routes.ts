@@ -6,6 +6,7 @@ import { ARTICLE_ROUTES } from './content/routes';
 import { DASHBOARD_ROUTES } from './dashboard/routes';
 import { HANDOVER_ROUTES } from './handover/routes';
 import { HEALTH_ROUTES } from './health';
+import { HOSPITAL_STAY_ROUTES } from './hospital-stays/routes';
 import { PATIENT_ROUTES } from './patients/routes';
 import { QUESTIONNAIRE_ROUTES } from './questionnaires/routes';
 import { REMINDER_ROUTES } from './reminders/routes';
@@ -21,6 +22,7 @@ const TABLES: Routes[] = [
   DASHBOARD_ROUTES,
   HANDOVER_ROUTES,
   HEALTH_ROUTES,
+  HOSPITAL_STAY_ROUTES,
   PATIENT_ROUTES,
   QUESTIONNAIRE_ROUTES,
   REMINDER_ROUTES,

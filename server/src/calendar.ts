@@ -3,8 +3,19 @@ import { DAY, toInstant } from '@telehf/domain/time';
 import type { DayDue } from '@telehf/domain/vitals/schemas';
 import { format } from 'date-fns/format';
 
+import type { Clock } from './clock';
+
 /** How many days of dues the app is handed, so that Today is right after nights offline. */
 export const DUE_HORIZON_DAYS = 14;
+
+export interface Moment {
+  now: number;
+  timeZone: string;
+}
+
+export function momentOf({ clock, config }: { clock: Clock; config: { PROGRAMME_TIME_ZONE: string } }): Moment {
+  return { now: clock.now(), timeZone: config.PROGRAMME_TIME_ZONE };
+}
 
 /** The programme day, as YYYY-MM-DD, on which an instant falls. */
 export function dateAt(epochMs: number, timeZone: string): string {

@@ -4,6 +4,7 @@ import { registerAlerts } from './alerts/routes';
 import { registerAudit } from './audit/routes';
 import { registerArticles } from './content/routes';
 import { registerHandover } from './handover/routes';
+import { registerHospitalStays } from './hospital-stays/routes';
 import type { App } from './http/app';
 import { registerPatients } from './patients/routes';
 import { registerQuestionnaires } from './questionnaires/routes';
@@ -20,6 +21,7 @@ export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerSessions,
   registerAdministration,
   registerPatients,
+  registerHospitalStays,
   registerVitals,
   registerAlerts,
   registerVisits,

@@ -15,6 +15,3 @@ export const ACTIONS_FROM: Record<AlertStatus, readonly AlertAction[]> = {
   escalated: ['close'],
   closed: [],
 };
-
-/** So that a mistyped year cannot silence a patient's missing-data alerts for good. */
-export const LONGEST_PAUSE_DAYS = 90;

@@ -1,17 +1,7 @@
 import { STAFF_ROLES } from '../accounts/roles';
 import { routes } from '../route';
 import { pageOf, pageQuery } from '../wire';
-import {
-  acknowledgeBody,
-  alert,
-  alertDetail,
-  alertsQuery,
-  alertSummary,
-  closeBody,
-  commentBody,
-  escalateBody,
-  task,
-} from './schemas';
+import { alert, alertDetail, alertsQuery, alertSummary, commentBody, escalateBody, stepBody, task } from './schemas';
 
 const STAFF_LIST = { method: 'GET', roles: STAFF_ROLES, about: 'patients' } as const;
 const ACTION = { method: 'POST', roles: ['specialist'], about: 'one patient', reply: alert } as const;
@@ -19,9 +9,9 @@ const ACTION = { method: 'POST', roles: ['specialist'], about: 'one patient', re
 export const ALERT_ROUTES = routes({
   listAlerts: { ...STAFF_LIST, path: '/alerts', query: alertsQuery, reply: pageOf(alertSummary) },
   readAlert: { method: 'GET', path: '/alerts/:id', roles: STAFF_ROLES, about: 'one patient', reply: alertDetail },
-  acknowledge: { ...ACTION, path: '/alerts/:id/acknowledge', body: acknowledgeBody },
+  acknowledge: { ...ACTION, path: '/alerts/:id/acknowledge', body: stepBody },
   escalate: { ...ACTION, path: '/alerts/:id/escalate', body: escalateBody },
-  close: { ...ACTION, path: '/alerts/:id/close', body: closeBody },
+  close: { ...ACTION, path: '/alerts/:id/close', body: stepBody },
   listTasks: { ...STAFF_LIST, path: '/tasks', query: pageQuery, reply: pageOf(task) },
   completeTask: {
     method: 'POST',

@@ -74,14 +74,16 @@ export const alertDetail = alertSummary.extend({
 export type AlertDetail = z.infer<typeof alertDetail>;
 
 export const commentBody = z.object({ comment: requiredText(2000) });
-export const closeBody = commentBody.extend({ revision: z.int() });
-export const acknowledgeBody = closeBody.extend({
-  paused_until: date.nullish().describe('For missing data: no new alert up to and including this date'),
+export const stepBody = commentBody.extend({
+  revision: z.int(),
+  paused_until: date
+    .nullish()
+    .describe('For missing data: the patient is in hospital, and expected there to this date'),
 });
-export const escalateBody = closeBody.extend({
+export const escalateBody = stepBody.extend({
   assistant_id: id.nullish().describe('Reassigns the patient in the same step'),
 });
-export type ActionBody = z.infer<typeof acknowledgeBody> & z.infer<typeof escalateBody>;
+export type ActionBody = z.infer<typeof escalateBody>;
 
 export const task = z.object({
   id,

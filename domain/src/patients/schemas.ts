@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { alertSummary } from '../alerts/schemas';
+import { hospitalStay } from '../hospital-stays/schemas';
 import { vitalFields } from '../vitals/values';
 import { date, id, instant, pageQuery, text } from '../wire';
 import { patientLabel, person } from './people';
@@ -40,6 +41,7 @@ export const patientSummary = patientLabel.extend({
   last_entry: vitalFields.extend({ measured_at: instant }).nullable(),
   recent_weights: z.array(z.object({ measured_at: instant, weight_kg: z.number() })).describe('Oldest first'),
   next_visit_at: instant.nullable(),
+  hospital_stay: hospitalStay.nullable().describe('The latest without a discharge date, or else the next planned'),
 });
 export type PatientSummary = z.infer<typeof patientSummary>;
 

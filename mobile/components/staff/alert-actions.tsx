@@ -1,5 +1,5 @@
 import { ACTIONS_FROM, type AlertAction } from '@telehf/domain/alerts/actions';
-import { acknowledgeBody, type Alert, escalateBody } from '@telehf/domain/alerts/schemas';
+import { type Alert, escalateBody } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/patients/schemas';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ import { useActOnAlertMutation } from '@/store/endpoints/alerts';
 
 import { useAssistantOptions } from './assistant-options';
 
-const actionForm = acknowledgeBody.extend(escalateBody.shape).omit({ revision: true });
+const actionForm = escalateBody.omit({ revision: true });
 
 const REFUSED_AS_CHANGED = ['alert_changed', 'alert_handled'];
 

@@ -1,29 +1,18 @@
-import { ACTIONS_FROM, type AlertAction, LONGEST_PAUSE_DAYS, STATUS_AFTER } from '@telehf/domain/alerts/actions';
+import { ACTIONS_FROM, type AlertAction, STATUS_AFTER } from '@telehf/domain/alerts/actions';
 import type { ActionBody } from '@telehf/domain/alerts/schemas';
 
-import { addDays, dateAt } from '../calendar';
+import type { Moment } from '../calendar';
 import type { Tx } from '../db/store';
 import type { AlertRow } from '../db/tables/alerts';
 import type { PatientRow } from '../db/tables/patients';
+import { pauseUntil } from '../hospital-stays/change';
 import type { Actor } from '../http/actor';
 import { conflict, invalid } from '../http/errors';
 import { lockPatient } from '../patients/access';
 import { lockAndAssign } from '../patients/assignment';
 import { requireAlert } from './queries';
-import type { Moment } from './silence';
 import { takeStep } from './steps';
 import { createTask } from './tasks';
-
-function checkPause(alert: AlertRow, pausedUntil: string, { now, timeZone }: Moment): void {
-  if (alert.kind !== 'missing_data') {
-    throw invalid('invalid', 'paused_until: Only a missing-data alert can be paused', 'paused_until');
-  }
-  const today = dateAt(now, timeZone);
-  if (pausedUntil < today || pausedUntil > addDays(today, LONGEST_PAUSE_DAYS)) {
-    const message = `paused_until: Must be from today to ${LONGEST_PAUSE_DAYS} days ahead`;
-    throw invalid('pause_out_of_range', message, 'paused_until');
-  }
-}
 
 export async function actOnAlert(
   tx: Tx,
@@ -44,8 +33,11 @@ export async function actOnAlert(
   if (!ACTIONS_FROM[alert.status].includes(action)) {
     throw conflict('alert_handled', `The alert is already ${alert.status}`);
   }
-  if (paused_until) checkPause(alert, paused_until, moment);
+  if (paused_until && alert.kind !== 'missing_data') {
+    throw invalid('invalid', 'paused_until: Only a missing-data alert can be paused', 'paused_until');
+  }
 
+  if (paused_until) await pauseUntil({ tx, actor, patient, ...moment }, paused_until);
   if (isEscalation) {
     await createTask(tx, patient, { alert_id: alert.id, text: comment, created_by: actor.id, created_at: moment.now });
   }

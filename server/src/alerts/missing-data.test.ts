@@ -2,8 +2,9 @@ import { DAY, HOUR, MINUTE } from '@telehf/domain/time';
 import { expect } from 'vitest';
 
 import { test } from '../testing/fixture';
+import { hospitalStays } from '../testing/hospital-stays';
 import { monitoring } from '../testing/monitoring';
-import { closeMissingData, raiseMissingData } from './missing-data';
+import { raiseMissingData } from './missing-data';
 
 // The tests start at 10:00 on 10 March in Berlin, the day of enrolment.
 const UNTIL_THREE_WHOLE_DAYS = 14 * HOUR + 3 * DAY;
@@ -15,7 +16,7 @@ function watching(programme) {
     await helpers.wait(4 * DAY);
     return (await helpers.alertsOf(programme.patient))[0];
   }
-  return { ...helpers, statuses, fallSilent };
+  return { ...helpers, ...hospitalStays(programme), statuses, fallSilent };
 }
 
 test('three whole programme days without a reading raise one low alert, which is never updated', async ({
@@ -89,26 +90,58 @@ test.for(['acknowledge', 'close'])('after "%s" it returns in three more whole da
   expect(await statuses()).toHaveLength(2);
 });
 
-test('a named date pauses it up to that date, within limits', async ({ programme }) => {
-  const { fallSilent, wait, act, statuses } = watching(programme);
-  const alert = await fallSilent();
-  for (const paused_until of ['2027-03-13', '2072-03-24', '0001-01-01']) {
-    expect((await act(alert, 'acknowledge', { paused_until })).body.error).toBe('pause_out_of_range');
-  }
-  await act(alert, 'acknowledge', { paused_until: '2027-03-24' });
-  await wait(10 * DAY + 13 * HOUR);
-  expect(await statuses()).toEqual(['acknowledged']);
-  await wait(HOUR);
-  expect(await statuses()).toEqual(['open', 'acknowledged']);
+test.for(['acknowledge', 'escalate', 'close'])(
+  '"%s" with a date makes a hospital stay, whose days do not count',
+  async (action, { programme }) => {
+    const { fallSilent, wait, act, statuses, alertsOf, staysOf } = watching(programme);
+    const alert = await fallSilent();
+    for (const paused_until of ['2027-03-13', '2072-03-24', '0001-01-01']) {
+      expect((await act(alert, action, { paused_until })).body.error).toBe('pause_out_of_range');
+    }
+    await act(alert, action, { paused_until: '2027-03-20' });
+    if (action !== 'close') await act((await alertsOf(programme.patient))[0], 'close');
+    expect(await staysOf(programme.patient)).toMatchObject([
+      { admitted_on: '2027-03-14', expected_until: '2027-03-20', created_by: { id: programme.specialist.id } },
+    ]);
+    await wait(6 * DAY + UNTIL_THREE_WHOLE_DAYS - 10 * MINUTE);
+    expect(await statuses()).toEqual(['closed']);
+    await wait(10 * MINUTE);
+    expect(await statuses()).toEqual(['open', 'closed']);
+  },
+);
+
+test('a second date changes the stay, also on an escalated alert', async ({ programme }) => {
+  const { fallSilent, wait, act, staysOf } = watching(programme);
+  const escalated = await act(await fallSilent(), 'escalate', { paused_until: '2027-05-01' });
+  await wait(DAY);
+  await act(escalated.body, 'close', { paused_until: '2027-03-17' });
+  expect(await staysOf(programme.patient)).toMatchObject([{ admitted_on: '2027-03-14', expected_until: '2027-03-17' }]);
 });
 
-test('a patient who records again during a pause is watched again', async ({ programme }) => {
+test('a reading during a pause closes the alert, and the patient is watched again', async ({ programme }) => {
   const { fallSilent, wait, act, record, statuses } = watching(programme);
-  await act(await fallSilent(), 'acknowledge', { paused_until: '2027-05-01' });
-  await wait(DAY);
+  await act(await fallSilent(), 'acknowledge', { paused_until: '2027-05-13' });
   await record(programme.patient);
+  expect(await statuses()).toEqual(['closed']);
+  await wait(UNTIL_THREE_WHOLE_DAYS);
+  expect(await statuses()).toEqual(['open', 'closed']);
+});
+
+test('the days up to the discharge do not count, unless the patient records at home before it', async ({
+  programme,
+}) => {
+  const { wait, record, alertsOf } = watching(programme);
+  const [onTheWard, homeEarly] = [programme.patient, await programme.addPatient()];
+  await programme.store.write(({ db }) => db.updateTable('patients').set({ discharge_date: '2027-03-20' }).execute());
+  await record(onTheWard);
+  await wait(2 * DAY);
+  await record(homeEarly);
   await wait(4 * DAY);
-  expect(await statuses()).toEqual(['open', 'acknowledged']);
+  expect(await alertsOf(homeEarly)).toHaveLength(1);
+  await wait(4 * DAY + UNTIL_THREE_WHOLE_DAYS - 10 * MINUTE);
+  expect(await alertsOf(onTheWard)).toEqual([]);
+  await wait(10 * MINUTE);
+  expect(await alertsOf(onTheWard)).toHaveLength(1);
 });
 
 test('timers that run at once raise it once', async ({ programme }) => {
@@ -116,13 +149,4 @@ test('timers that run at once raise it once', async ({ programme }) => {
   const moment = { now: programme.clock.now(), timeZone: 'Europe/Berlin' };
   await Promise.all(Array.from({ length: 4 }, () => raiseMissingData(programme.store, moment)));
   expect(await monitoring(programme).alertsOf(patient)).toMatchObject([{ revision: 1 }]);
-});
-
-test('a reading of a patient without alerts costs no query here', async ({ programme }) => {
-  const patient = await programme.store.db.selectFrom('patients').selectAll().executeTakeFirstOrThrow();
-  const now = programme.clock.now();
-  const noDatabase = {};
-  await expect(
-    closeMissingData(noDatabase, patient, { measuredAt: now, now, timeZone: 'UTC' }),
-  ).resolves.toBeUndefined();
 });

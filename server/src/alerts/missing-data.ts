@@ -1,47 +1,55 @@
-import { RANK } from '@telehf/domain/alerts/ranking';
 import { DAY } from '@telehf/domain/time';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
-import { dateAt } from '../calendar';
+import { addDays, dateAt, type Moment } from '../calendar';
+import { compiledOnce } from '../db/compiled-once';
 import type { Db, Store, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { PatientRow } from '../db/tables/patients';
+import { endPauseByReading, staysDuring, unendedStays } from '../hospital-stays/pause';
 import { lockPatient } from '../patients/access';
 import { raiseAlerts } from './raise';
-import { type Moment, silenceStart, SILENT_DAYS } from './silence';
+import { silenceStart, SILENT_DAYS } from './silence';
 import { takeStep } from './steps';
 
 /** After a long outage the rest follow on the next runs, so that the start is not held up. */
 const MOST_PER_RUN = 1000;
 const PATIENTS_PER_COMMIT = 50;
 
+/** A literal, since a parameter would rule out the partial index. */
+const MISSING_DATA = sql.lit('missing_data' as const);
+const NOT_CLOSED = ['open', 'acknowledged', 'escalated'] as const;
+
 function silentPatients(db: Db, moment: Moment): SelectQueryBuilder<Tables, 'patients', { id: string }> {
   const since = silenceStart(moment);
+  const firstDay = dateAt(since, moment.timeZone);
+  const stays = staysDuring(db, firstDay, addDays(firstDay, SILENT_DAYS - 1));
   return db
     .selectFrom('patients')
     .select('patients.id')
     .where('patients.status', '!=', 'ended')
     .where('enrolled_at', '<', since)
-    .where(({ and, not, exists, selectFrom }) => {
+    .where(({ eb, and, or, not, exists, selectFrom, ref }) => {
       const readings = selectFrom('vital_entries')
         .select('measured_at')
-        .whereRef('vital_entries.patient_id', '=', 'patients.id')
-        .where('deleted', '=', 0);
+        .whereRef('vital_entries.patient_id', '=', 'patients.id');
       const alertsInTheWay = selectFrom('alerts')
         .select('alerts.id')
         .whereRef('alerts.patient_id', '=', 'patients.id')
-        .where('kind', '=', 'missing_data')
+        .where('kind', '=', MISSING_DATA)
         .where((alert) =>
-          alert.or([
-            alert('alerts.status', 'in', ['open', 'escalated']),
-            alert.and([
-              alert('quiet_until', '>', moment.now),
-              // A patient who is home early and records again is watched again.
-              not(exists(readings.where('measured_at', '>', alert.ref('handled_at').$notNull()))),
-            ]),
-          ]),
+          alert.or([alert('alerts.status', 'in', ['open', 'escalated']), alert('quiet_until', '>', moment.now)]),
         );
-      return and([not(exists(readings.where('measured_at', '>=', since))), not(exists(alertsInTheWay))]);
+      return and([
+        not(exists(readings.where('deleted', '=', 0).where('measured_at', '>=', since))),
+        // The enrolment's discharge date may be a plan or a typo. Past a first try on the ward, a reading overrules it.
+        or([
+          eb('discharge_date', '<', firstDay),
+          exists(readings.where('measured_at', '>=', eb('enrolled_at', '+', DAY))),
+        ]),
+        not(exists(stays.where('hospital_stays.patient_id', '=', ref('patients.id')))),
+        not(exists(alertsInTheWay)),
+      ]);
     });
 }
 
@@ -74,19 +82,32 @@ export async function raiseMissingData(store: Store, moment: Moment): Promise<vo
   }
 }
 
-/** Called with the patient locked, whenever readings have been stored. */
+/** Nearly every reading has nothing to end, and learns so from this one query. */
+const awaitingAReading = compiledOnce<{ patientId: string }, { id: string }>((db, parameter) =>
+  db
+    .selectFrom('alerts')
+    .select('id')
+    .where('patient_id', '=', parameter('patientId'))
+    .where('kind', '=', MISSING_DATA)
+    .where('status', 'in', NOT_CLOSED)
+    .unionAll(unendedStays(db).clearSelect().select('id').where('patient_id', '=', parameter('patientId'))),
+);
+
+/** Ends the pause of a hospital stay too. Called with the patient locked, whenever readings have been stored. */
 export async function closeMissingData(
   tx: Tx,
   patient: PatientRow,
   { measuredAt, ...moment }: Moment & { measuredAt: number },
 ): Promise<void> {
-  if (patient.rank === RANK.none || measuredAt < silenceStart(moment)) return;
+  if ((await awaitingAReading(tx.db, { patientId: patient.id })).length === 0) return;
+  await endPauseByReading(tx, patient, measuredAt, moment.timeZone);
+  if (measuredAt < silenceStart(moment)) return;
   const alerts = await tx.db
     .selectFrom('alerts')
     .selectAll()
     .where('patient_id', '=', patient.id)
-    .where('status', 'in', ['open', 'escalated'])
-    .where('kind', '=', 'missing_data')
+    .where('kind', '=', MISSING_DATA)
+    .where('status', 'in', NOT_CLOSED)
     .execute();
   for (const alert of alerts) await takeStep(tx, patient, alert, { status: 'closed' }, moment);
 }

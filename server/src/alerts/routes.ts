@@ -2,6 +2,7 @@ import type { AlertAction } from '@telehf/domain/alerts/actions';
 import { ALERT_ROUTES } from '@telehf/domain/alerts/routes';
 import { MINUTE } from '@telehf/domain/time';
 
+import { momentOf } from '../calendar';
 import type { App } from '../http/app';
 import { type Handler, implement } from '../http/implement';
 import { repeat } from '../http/repeat';
@@ -11,19 +12,19 @@ import { raiseMissingData } from './missing-data';
 import { presentAlert } from './present';
 import { pushGateway } from './push';
 import { describeAlert, listAlerts } from './queries';
-import type { Moment } from './silence';
 import { completeTask, listTasks } from './work-list';
 
 const MISSING_DATA_INTERVAL = 5 * MINUTE;
 
 export function registerAlerts(app: App, services: Services): void {
-  const { store, clock, config } = services;
+  const { store } = services;
   const push = pushGateway(services);
-  const moment = (): Moment => ({ now: clock.now(), timeZone: config.PROGRAMME_TIME_ZONE });
 
   function act(action: AlertAction): Handler<(typeof ALERT_ROUTES)[AlertAction]> {
     return async ({ actor, params, body }) => {
-      const handled = await store.write((tx) => actOnAlert(tx, actor, params.id, { ...body, action }, moment()));
+      const handled = await store.write((tx) =>
+        actOnAlert(tx, actor, params.id, { ...body, action }, momentOf(services)),
+      );
       const { id, assistant_id } = handled.patient;
       if (action === 'escalate') await push.notify(assistant_id, { type: 'task.new', patient_id: id });
       return presentAlert(handled.alert);
@@ -38,8 +39,8 @@ export function registerAlerts(app: App, services: Services): void {
     close: act('close'),
     listTasks: ({ actor, query }) => listTasks(store.db, actor, query),
     completeTask: ({ actor, params, body }) =>
-      store.write((tx) => completeTask(tx, actor, params.id, body.comment, moment())),
+      store.write((tx) => completeTask(tx, actor, params.id, body.comment, momentOf(services))),
   });
 
-  repeat(app, services, MISSING_DATA_INTERVAL, () => raiseMissingData(store, moment()));
+  repeat(app, services, MISSING_DATA_INTERVAL, () => raiseMissingData(store, momentOf(services)));
 }

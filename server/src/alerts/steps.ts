@@ -1,10 +1,11 @@
 import type { AlertStatus } from '@telehf/domain/alerts/schemas';
 
+import type { Moment } from '../calendar';
 import type { Tx } from '../db/store';
 import type { AlertRow, AlertStepRow } from '../db/tables/alerts';
 import type { PatientRow } from '../db/tables/patients';
 import { announceChange } from '../patients/access';
-import { type Moment, quietUntil } from './silence';
+import { quietUntil } from './silence';
 import { refreshStanding } from './standing';
 
 type Step = { status: AlertStatus } & Partial<
@@ -22,7 +23,7 @@ export async function takeStep(
   const { status, taken_by = null, comment = null } = step;
   const { now } = moment;
   const revision = alert.revision + 1;
-  // Closing an acknowledged alert leaves its pause as it is.
+  // Tidying away an acknowledged alert does not put off the next one.
   const startsQuiet = alert.kind === 'missing_data' && taken_by !== null && alert.status !== 'acknowledged';
   const changes = {
     status,
@@ -30,7 +31,7 @@ export async function takeStep(
     comment,
     handled_by: taken_by,
     handled_at: now,
-    quiet_until: startsQuiet ? quietUntil(step.paused_until, moment) : taken_by === null ? null : alert.quiet_until,
+    quiet_until: startsQuiet ? quietUntil(moment) : taken_by === null ? null : alert.quiet_until,
   };
   await tx.db.updateTable('alerts').set(changes).where('id', '=', alert.id).execute();
   await tx.db

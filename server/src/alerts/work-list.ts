@@ -4,6 +4,7 @@ import { id, type Page, type pageQuery } from '@telehf/domain/wire';
 import { sql } from 'kysely';
 import * as z from 'zod';
 
+import type { Moment } from '../calendar';
 import type { Db, Tx } from '../db/store';
 import type { Actor } from '../http/actor';
 import { conflict, notFound } from '../http/errors';
@@ -11,7 +12,6 @@ import { readCursor, toPage } from '../http/paging';
 import { announceChange, lockPatient, visibleTo } from '../patients/access';
 import { summariseAlerts } from './present';
 import { requireAlert } from './queries';
-import type { Moment } from './silence';
 import { takeStep } from './steps';
 
 const priority = sql<number>`case when alerts.severity = 'high' then 0 else 1 end`;

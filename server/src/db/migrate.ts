@@ -10,6 +10,7 @@ import * as reminders from './migrations/0007-reminders';
 import * as audit from './migrations/0008-audit';
 import * as bus from './migrations/0009-bus';
 import * as restores from './migrations/0010-restores';
+import * as hospitalStays from './migrations/0011-hospital-stays';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0008-audit': audit,
   '0009-bus': bus,
   '0010-restores': restores,
+  '0011-hospital-stays': hospitalStays,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

@@ -4,6 +4,7 @@ import { DASHBOARD_ROUTES } from '@telehf/domain/dashboard/routes';
 import { PATIENT_ROUTES } from '@telehf/domain/patients/routes';
 
 import { notePatients } from '../audit/trail';
+import { momentOf } from '../calendar';
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
 import type { Services } from '../services';
@@ -20,7 +21,8 @@ function oneAtATime(): () => Promise<void> {
   return () => (lastTurn = lastTurn.then(() => nextLoopTurn()));
 }
 
-export function registerPatients(app: App, { store, clock }: Services): void {
+export function registerPatients(app: App, services: Services): void {
+  const { store, clock } = services;
   const takeTurn = oneAtATime();
 
   implement(app, DASHBOARD_ROUTES, {
@@ -31,14 +33,14 @@ export function registerPatients(app: App, { store, clock }: Services): void {
         actor,
         items.map((patient) => patient.id),
       );
-      return { items: await summarisePatients(store.db, items, clock.now()), next };
+      return { items: await summarisePatients(store.db, items, momentOf(services)), next };
     },
     async readDashboard({ actor, query }) {
       await takeTurn();
       return describeDashboard(store.db, actor, query);
     },
     readPatient: async ({ actor, params }) =>
-      describePatient(store.db, await requirePatient(store.db, params.id, actor), clock.now()),
+      describePatient(store.db, await requirePatient(store.db, params.id, actor), momentOf(services)),
   });
 
   implement(app, PATIENT_ROUTES, {

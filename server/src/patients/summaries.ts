@@ -5,9 +5,11 @@ import { DAY, toInstant, toOptionalInstant } from '@telehf/domain/time';
 import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
 
 import { summariseAlerts } from '../alerts/present';
+import type { Moment } from '../calendar';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import type { VitalEntryRow } from '../db/tables/vitals';
+import { currentStays } from '../hospital-stays/queries';
 import { notFound } from '../http/errors';
 import { nextVisitStarts } from '../visits/next-visits';
 import { valuesOf } from '../vitals/value-columns';
@@ -60,7 +62,7 @@ function lastEntries(db: Db, patientIds: string[]): Promise<VitalEntryRow[]> {
 export async function summarisePatients(
   db: Db,
   patients: readonly PatientRow[],
-  now: number,
+  moment: Moment,
 ): Promise<PatientSummary[]> {
   if (patients.length === 0) return [];
   const ids = patients.map((patient) => patient.id);
@@ -73,8 +75,9 @@ export async function summarisePatients(
   alerts.sort((a, b) => rankOf(a) - rankOf(b) || a.created_at - b.created_at || a.id.localeCompare(b.id));
 
   const alertsOf = byPatient(await summariseAlerts(db, alerts));
-  const weighingsOf = byPatient(await weighingsSince(db, ids, now - SPARKLINE_DAYS * DAY));
-  const nextVisits = await nextVisitStarts(db, ids, now);
+  const weighingsOf = byPatient(await weighingsSince(db, ids, moment.now - SPARKLINE_DAYS * DAY));
+  const nextVisits = await nextVisitStarts(db, ids, moment.now);
+  const stays = await currentStays(db, ids, moment);
   const lastEntryOf = byPatient(await lastEntries(db, ids));
   const nameOf = await namesOf(
     db,
@@ -93,6 +96,7 @@ export async function summarisePatients(
         weight_kg: toKilograms(weight_tenths),
       })),
       next_visit_at: toOptionalInstant(nextVisits.get(id) ?? null),
+      hospital_stay: stays.get(id) ?? null,
     };
   });
 }
@@ -104,8 +108,8 @@ async function weightChanges(db: Db, { id, last_entry }: PatientSummary): Promis
   return { days_7: weightChange(last, history, 7), days_28: weightChange(last, history, 28) };
 }
 
-export async function describePatient(db: Db, patient: PatientRow, now: number): Promise<PatientDetail> {
-  const [summary] = await summarisePatients(db, [patient], now);
+export async function describePatient(db: Db, patient: PatientRow, moment: Moment): Promise<PatientDetail> {
+  const [summary] = await summarisePatients(db, [patient], moment);
   if (!summary) throw notFound('patient');
   const { phone, diagnosis_date, discharge_date, assistant_id, diagnosing_specialist_id } = patient;
   const nameOf = await namesOf(db, [assistant_id, diagnosing_specialist_id]);

@@ -49,6 +49,13 @@ async function aTask({ raise, act, patient, assistant }: Scene): Promise<Attempt
   return { id: body.items[0]?.id, body: { comment: 'Done' } };
 }
 
+const STAY = { admitted_on: '2027-03-10', expected_until: '2027-03-20' };
+
+async function aHospitalStay({ patient, assistant }: Scene): Promise<Attempt> {
+  const { body } = await assistant.call<{ id: string }>('POST', `/patients/${patient.patientId}/hospital-stays`, STAY);
+  return { id: body.id, body: { ...STAY, for_heart_failure: true, revision: 1 } };
+}
+
 async function anEntry({ record, patient }: Scene): Promise<Attempt> {
   return { id: await record(patient), body: { pulse: 71 } };
 }
@@ -112,6 +119,10 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   'GET /dashboard': anAlert,
   'PUT /patients/:id/thresholds': sending(DEFAULT_THRESHOLDS),
   'PUT /patients/:id/assistant': ({ programme }) => ({ body: { assistant_id: programme.assistant.id } }),
+
+  'POST /patients/:id/hospital-stays': sending(STAY),
+  'PUT /hospital-stays/:id': aHospitalStay,
+  'DELETE /hospital-stays/:id': aHospitalStay,
 
   'POST /vitals/batch': ({ programme }) => ({ body: { items: [programme.reading()] } }),
   'PATCH /vitals/:id': anEntry,

@@ -14,7 +14,7 @@ export interface AlertRow {
   handled_by: string | null;
   comment: string | null;
   handled_at: Millis | null;
-  /** On a handled missing-data alert: no new one before this, unless readings resume and stop again. */
+  /** On a handled missing-data alert: no new one before this. */
   quiet_until: Millis | null;
 }
 

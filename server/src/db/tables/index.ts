@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { AuditTables } from './audit';
+import type { HospitalStayTables } from './hospital-stays';
 import type { PatientTables } from './patients';
 import type { QuestionnaireTables } from './questionnaires';
 import type { ReminderTables } from './reminders';
@@ -12,6 +13,7 @@ export interface Tables
   extends
     AccountTables,
     PatientTables,
+    HospitalStayTables,
     VitalTables,
     AlertTables,
     VisitTables,
