@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { DEFAULT_THRESHOLDS, type Thresholds } from '@telehf/domain/patients/thresholds';
-import { toInstant } from '@telehf/domain/time';
+import { toInstant, toOptionalInstant } from '@telehf/domain/time';
 import type { VitalValues } from '@telehf/domain/vitals/values';
 
 import { type HistoryEntry, looksHigh, overlayChanges } from '@/lib/vitals/history';
@@ -29,14 +29,27 @@ function isHigh(entry: Omit<HistoryEntry, 'delivery'>): boolean {
   return looksHigh(entry, selectHistory(state), selectLimits(state));
 }
 
-/** `measuredAt` is by this device's clock, which the server corrects. */
-export function recordVitals(id: string, values: VitalValues, measuredAt: number): Promise<void> {
+/** The time that the server will take this device's "now" for. */
+export function correctedNow(): number {
+  return Date.now() + store.getState().device.clockShift;
+}
+
+/** A `typedTime` is the true time, so it is queued as this device's clock would have shown it. */
+export function recordVitals(id: string, values: VitalValues, typedTime?: number): Promise<void> {
+  const state = store.getState();
+  const { clockShift, lastContact } = state.device;
+  const now = Date.now();
+  const payload = { ...values, measured_at: toInstant(typedTime === undefined ? now : typedTime - clockShift) };
+  const change = { table: 'vitals', op: 'insert', record_id: id, payload } as const;
+
+  // The new entry can itself show that the clock was changed, so the history is timed with it.
+  const stamp = { acted_at: toInstant(now), last_contact: toOptionalInstant(lastContact), clock_shift: clockShift };
+  const queue = [...state.sync.items, { ...change, ...stamp, state: 'pending' } as const];
+  const history = overlayChanges(selectCached(state, vitalsSource)?.entries ?? [], queue, clockShift);
+  const others = history.filter((entry) => entry.id !== id);
   return enqueue({
-    table: 'vitals',
-    op: 'insert',
-    record_id: id,
-    payload: { ...values, measured_at: toInstant(measuredAt) },
-    looksHigh: isHigh({ ...values, id, measuredAt: measuredAt + store.getState().device.clockShift }),
+    ...change,
+    looksHigh: history.some((entry) => entry.id === id && looksHigh(entry, others, selectLimits(state))),
   });
 }
 

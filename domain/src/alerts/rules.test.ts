@@ -3,12 +3,14 @@ import { expect, test } from 'vitest';
 
 import { DEFAULT_THRESHOLDS } from '../patients/thresholds';
 import { HOUR } from '../time';
-import { evaluateReading, WEIGHT_WINDOW } from './rules';
+import { evaluateReading } from './rules';
 
 const reading = (id, hours, weight_tenths, rest = {}) => ({
   id,
   measured_at: hours * HOUR,
-  window_start: hours * HOUR - WEIGHT_WINDOW,
+  earliest_measured_at: null,
+  latest_measured_at: null,
+  synced_at: null,
   weight_tenths,
   systolic: 120,
   pulse: 70,
@@ -35,6 +37,45 @@ test('in whatever order readings arrive, exactly those that gained 2 kg within 7
     }),
     { numRuns: 1000 },
   );
+});
+
+test('where times are only known as spans, every true gain triggers, whichever entry is the baseline', () => {
+  const hours = fc.nat(100);
+  const uncertain = fc.record({
+    at: fc.nat(200),
+    before: hours,
+    after: hours,
+    weight: fc.integer({ min: 790, max: 825 }),
+  });
+  fc.assert(
+    fc.property(fc.array(uncertain, { maxLength: 8 }), fc.boolean(), (truth, guessesEarly) => {
+      const arrivals = truth.map(({ at, before, after, weight }, index) =>
+        reading(index, guessesEarly ? at - before : at + after, weight, {
+          earliest_measured_at: (at - before) * HOUR,
+          latest_measured_at: (at + after) * HOUR,
+          synced_at: index,
+        }),
+      );
+      const triggered = arrivals.flatMap((next, index) =>
+        evaluateReading(next, arrivals.slice(0, index), DEFAULT_THRESHOLDS),
+      );
+      const gained = truth.flatMap((later, index) =>
+        truth.some(({ at, weight }) => at <= later.at && later.at - at <= 72 && later.weight - weight >= 20)
+          ? index
+          : [],
+      );
+      expect(triggered.map((trigger) => trigger.source_id)).toEqual(expect.arrayContaining(gained));
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('spans that cannot lie within 72 hours of each other are not compared', () => {
+  const spanning = (id, from, to, weight) =>
+    reading(id, from, weight, { earliest_measured_at: from * HOUR, latest_measured_at: to * HOUR });
+  const history = [spanning('low', 0, 10, 700)];
+  expect(evaluateReading(spanning('high', 82, 90, 726), history, DEFAULT_THRESHOLDS)).toHaveLength(1);
+  expect(evaluateReading(spanning('high', 83, 90, 726), history, DEFAULT_THRESHOLDS)).toEqual([]);
 });
 
 test('an edit that changes nothing triggers nothing, even under tighter limits', () => {

@@ -1,5 +1,6 @@
 import type { Thresholds } from '../patients/thresholds';
 import { HOUR } from '../time';
+import { earliestOf, latestOf, type MeasuredTime } from '../vitals/timing';
 import { toKilograms, toTenths } from '../vitals/weight';
 import type { AlertKind, Severity } from './schemas';
 
@@ -7,10 +8,10 @@ export const WEIGHT_WINDOW = 72 * HOUR;
 const SEVERE_SYSTOLIC = { below: 85, above: 180 };
 
 /** An entry as the rules see it. Times are epoch milliseconds. */
-export interface Reading {
+export interface Reading extends MeasuredTime {
   id: string;
-  measured_at: number;
-  window_start: number;
+  /** Null while it waits on the phone. */
+  synced_at: number | null;
   weight_tenths: number;
   systolic: number;
   pulse: number;
@@ -30,8 +31,15 @@ export interface Trigger {
   baseline_at?: number;
 }
 
+/** Entries that arrived together with one span were guessed in queue order, so that order is certain. */
+function wereTimedTogether(a: Reading, b: Reading): boolean {
+  return a.synced_at === b.synced_at && earliestOf(a) === earliestOf(b) && latestOf(a) === latestOf(b);
+}
+
+/** Whether `other` can lie in the 72 hours up to `reading`. A false alert is better than a missed one. */
 function isInWindowOf(reading: Reading, other: Reading): boolean {
-  return other !== reading && other.measured_at >= reading.window_start && other.measured_at <= reading.measured_at;
+  if (other === reading || (other.measured_at > reading.measured_at && wereTimedTogether(reading, other))) return false;
+  return earliestOf(other) <= latestOf(reading) && latestOf(other) >= earliestOf(reading) - WEIGHT_WINDOW;
 }
 
 function baselineOf(reading: Reading, lightestFirst: readonly Reading[]): Reading | undefined {

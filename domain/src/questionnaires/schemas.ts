@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { clockEvidence } from '../sync/phone-clock';
 import { writeReply } from '../vitals/schemas';
 import { date, id, instant, pageOf } from '../wire';
 import { answers, question } from './questions';
@@ -40,7 +41,7 @@ export const responseBody = occasion.extend({
   answers,
   recorded_at: instant.nullish(),
   sent_at: instant.nullish(),
-  last_contact: instant.nullish(),
+  ...clockEvidence.shape,
 });
 export type ResponseBody = z.infer<typeof responseBody>;
 

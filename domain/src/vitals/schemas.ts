@@ -1,21 +1,18 @@
 import * as z from 'zod';
 
 import { thresholds } from '../patients/thresholds';
+import { clockEvidence } from '../sync/phone-clock';
 import { date, errorBody, id, instant, pageQuery, requiredText } from '../wire';
 import { isPressureOrdered, PRESSURE_ORDER, vitalFields } from './values';
 
 export const MAX_BATCH_SIZE = 500;
-
-/** The milliseconds that had to be added to the phone's clock at its last contact. */
-const knownClockShift = z.coerce.number().optional();
 
 export const vitalItem = vitalFields
   .extend({
     id,
     measured_at: instant,
     recorded_at: instant.nullish(),
-    last_contact: instant.nullish(),
-    clock_shift: knownClockShift,
+    ...clockEvidence.shape,
     spo2: vitalFields.shape.spo2.default(null),
   })
   .refine(isPressureOrdered, PRESSURE_ORDER);
@@ -45,8 +42,7 @@ export const changeStamp = z.object({
   change_id: requiredText(64).nullish(),
   changed_at: instant.nullish(),
   sent_at: instant.nullish(),
-  last_contact: instant.nullish(),
-  clock_shift: knownClockShift,
+  ...clockEvidence.shape,
   /** Changes from one device apply in their order of arrival, whatever its clock did in between. */
   device_id: requiredText(64).nullish(),
 });
@@ -59,7 +55,10 @@ export const editBody = z.object({
 });
 export type EditBody = z.infer<typeof editBody>;
 
-export const writeReply = z.object({ high_alert: z.boolean() });
+export const writeReply = z.object({
+  high_alert: z.boolean(),
+  entry_deleted: z.boolean().optional().describe('The edit was not applied, and its entry is deleted'),
+});
 export type WriteReply = z.infer<typeof writeReply>;
 
 const vitalVersion = vitalFields.extend({
@@ -75,6 +74,9 @@ export const vitalEntry = vitalFields.extend({
   id,
   patient_id: id,
   measured_at: instant,
+  /** Set where the phone's clock was changed while the entry waited. `measured_at` is then a guess between them. */
+  earliest_measured_at: instant.nullable(),
+  latest_measured_at: instant.nullable(),
   synced_at: instant,
   source: z.literal('manual'),
   deleted: z.boolean(),

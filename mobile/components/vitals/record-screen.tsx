@@ -12,7 +12,7 @@ import { backTo, useParams } from '@/lib/navigation';
 import { timeProblem } from '@/lib/vitals/measured-time';
 import { useAppSelector } from '@/store/hooks';
 import { changeQueue } from '@/store/sync';
-import { recordVitals, selectHistory } from '@/store/vitals';
+import { correctedNow, recordVitals, selectHistory } from '@/store/vitals';
 
 import { VitalsForm } from './vitals-form';
 
@@ -37,7 +37,7 @@ export function RecordScreen(): ReactElement {
   const [earlier, setEarlier] = useState(refused && toWallTime(refused.measuredAt));
 
   async function save(values: VitalValues): Promise<void> {
-    await recordVitals(randomUUID(), values, earlier ? fromLocal(earlier.date, earlier.time) : Date.now());
+    await recordVitals(randomUUID(), values, earlier && fromLocal(earlier.date, earlier.time));
     // The new entry is saved either way. A refused one that stays can be discarded by hand.
     if (refusedItem) await changeQueue((queue) => queue.discard(refusedItem)).catch(() => undefined);
   }
@@ -61,7 +61,7 @@ export function RecordScreen(): ReactElement {
   ) : (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <DetailLine icon="clock">{t('vitals.measuredNow')}</DetailLine>
-      <Button kind="link" label={t('vitals.measuredEarlier')} onPress={() => setEarlier(toWallTime(Date.now()))} />
+      <Button kind="link" label={t('vitals.measuredEarlier')} onPress={() => setEarlier(toWallTime(correctedNow()))} />
     </View>
   );
 
@@ -72,7 +72,7 @@ export function RecordScreen(): ReactElement {
       initial={refused}
       last={history.find((entry) => entry.delivery !== 'refused')}
       time={time}
-      check={() => earlier && timeProblem(fromLocal(earlier.date, earlier.time), Date.now())}
+      check={() => earlier && timeProblem(fromLocal(earlier.date, earlier.time), correctedNow())}
       save={save}
       onSaved={() => backTo('Today')}
     />

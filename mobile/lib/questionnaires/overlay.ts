@@ -7,8 +7,10 @@ import {
   type Questionnaire,
   responseBody,
 } from '@telehf/domain/questionnaires/schemas';
+import { timeStamps } from '@telehf/domain/sync/phone-clock';
 
 import type { QueueItem } from '@/lib/sync/item';
+import { expectedArrival } from '@/lib/sync/stamps';
 
 import type { CachedQuestionnaires } from './sources';
 
@@ -43,11 +45,12 @@ export function overlayResponses(
 ): OwnResponse[] {
   if (!cached) return [];
   const responses = new Map<string, Omit<OwnResponse, 'questionnaire'>>();
-  for (const { table, state, record_id: id, payload, acted_at } of queue) {
+  for (const { stamp, at } of timeStamps(queue, expectedArrival(queue, { deviceNow: Date.now(), clockShift }))) {
+    const { table, state, record_id: id, payload } = stamp;
     if (table !== 'responses' || state === 'cached' || state === 'refused') continue;
     const made = responseBody.safeParse({ ...payload, id }).data;
     const delivery = state === 'pending' ? 'pending' : 'sent';
-    if (made) responses.set(id, { ...made, submittedAt: Date.parse(acted_at) + clockShift, delivery });
+    if (made) responses.set(id, { ...made, submittedAt: at, delivery });
   }
   for (const { response, ...occasion } of cached.history) {
     if (!response) continue;

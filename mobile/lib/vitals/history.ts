@@ -1,15 +1,14 @@
-import { evaluateReading, hasHighSeverity, type Reading, WEIGHT_WINDOW } from '@telehf/domain/alerts/rules';
+import { evaluateReading, hasHighSeverity, type Reading } from '@telehf/domain/alerts/rules';
 import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import { parseOptionalInstant } from '@telehf/domain/sync/phone-clock';
 import type { VitalEntry } from '@telehf/domain/vitals/schemas';
 import { vitalFields, type VitalValues } from '@telehf/domain/vitals/values';
 import { toTenths } from '@telehf/domain/vitals/weight';
 
-import type { QueueItem } from '@/lib/sync/item';
+import { type EntryTime, type QueuedChange, timeQueuedReadings } from './measured-time';
 
-export interface HistoryEntry extends VitalValues {
+export interface HistoryEntry extends VitalValues, EntryTime {
   id: string;
-  /** Epoch milliseconds, by the server's clock. */
-  measuredAt: number;
   delivery: 'sent' | 'pending' | 'refused';
 }
 
@@ -24,6 +23,9 @@ export function toHistoryEntry(entry: VitalEntry): HistoryEntry {
     spo2,
     wellbeing,
     measuredAt: Date.parse(entry.measured_at),
+    earliestMeasuredAt: parseOptionalInstant(entry.earliest_measured_at),
+    latestMeasuredAt: parseOptionalInstant(entry.latest_measured_at),
+    syncedAt: Date.parse(entry.synced_at),
     delivery: 'sent',
   };
 }
@@ -31,34 +33,36 @@ export function toHistoryEntry(entry: VitalEntry): HistoryEntry {
 /** The server's entries with this device's changes laid over them, newest first. */
 export function overlayChanges(
   stored: readonly VitalEntry[],
-  queue: readonly QueueItem[],
+  queue: readonly QueuedChange[],
   clockShift: number,
+  deviceNow = Date.now(),
 ): HistoryEntry[] {
   const entries = new Map(stored.map((entry) => [entry.id, toHistoryEntry(entry)]));
+  const times = timeQueuedReadings(queue, { deviceNow, clockShift });
   for (const { table, op, state, record_id: id, payload } of queue) {
     if (table !== 'vitals' || state === 'cached') continue;
     const known = entries.get(id);
     const values = vitalFields.safeParse(payload).data;
     const delivery = known?.delivery === 'refused' ? 'refused' : state === 'delivered' ? 'sent' : state;
+    const time = times.get(id);
 
-    if (op === 'insert' && values) {
-      entries.set(id, {
-        ...values,
-        id,
-        measuredAt: Date.parse(String(payload.measured_at)) + clockShift,
-        ...known,
-        delivery,
-      });
-    } else if (state === 'refused') continue;
+    if (op === 'insert' && values && time) entries.set(id, { ...values, id, ...time, ...known, delivery });
+    else if (state === 'refused') continue;
     else if (op === 'update' && known) entries.set(id, { ...known, ...values, delivery });
     else if (op === 'delete') entries.delete(id);
   }
   return [...entries.values()].sort((a, b) => b.measuredAt - a.measuredAt);
 }
 
-function toReading({ id, measuredAt, weight_kg, systolic, pulse, spo2 }: Omit<HistoryEntry, 'delivery'>): Reading {
-  const window_start = measuredAt - WEIGHT_WINDOW;
-  return { id, measured_at: measuredAt, window_start, weight_tenths: toTenths(weight_kg), systolic, pulse, spo2 };
+function toReading(entry: Omit<HistoryEntry, 'delivery'>): Reading {
+  return {
+    ...entry,
+    measured_at: entry.measuredAt,
+    earliest_measured_at: entry.earliestMeasuredAt ?? null,
+    latest_measured_at: entry.latestMeasuredAt ?? null,
+    synced_at: entry.syncedAt ?? null,
+    weight_tenths: toTenths(entry.weight_kg),
+  };
 }
 
 /** The server's rules, run on what this device knows, so that advice does not wait for a connection. */

@@ -11,6 +11,7 @@ import * as audit from './migrations/0008-audit';
 import * as bus from './migrations/0009-bus';
 import * as restores from './migrations/0010-restores';
 import * as hospitalStays from './migrations/0011-hospital-stays';
+import * as timeSpans from './migrations/0012-time-spans';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0009-bus': bus,
   '0010-restores': restores,
   '0011-hospital-stays': hospitalStays,
+  '0012-time-spans': timeSpans,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

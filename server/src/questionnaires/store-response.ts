@@ -1,7 +1,7 @@
 import { answersTo } from '@telehf/domain/questionnaires/questions';
 import type { ResponseBody, ResponseReply } from '@telehf/domain/questionnaires/schemas';
 import { reachesAlert, scoreOf } from '@telehf/domain/questionnaires/scoring';
-import { parseOptionalInstant, trueTime } from '@telehf/domain/sync/phone-clock';
+import { timeWrite } from '@telehf/domain/sync/phone-clock';
 import * as z from 'zod';
 
 import { raiseAlerts } from '../alerts/raise';
@@ -14,16 +14,10 @@ import { announceChange } from '../patients/access';
 import { hasClosed, nextDueDate } from './dues';
 import { loadEditions, versionsFor } from './editions';
 
-/** By the server's clock. A time that cannot be known or cannot be true counts as now. */
+/** By the server's clock. A time that cannot be true counts as now. */
 function submittedAt(body: ResponseBody, enrolledAt: number, now: number): number {
-  if (!body.recorded_at) return now;
-  const stamp = {
-    actedAt: Date.parse(body.recorded_at),
-    sentAt: parseOptionalInstant(body.sent_at),
-    lastContact: parseOptionalInstant(body.last_contact),
-  };
-  const time = trueTime(stamp, now);
-  return time === null || time < enrolledAt ? now : Math.min(time, now);
+  const { at } = timeWrite(body.recorded_at, body, now);
+  return at < enrolledAt ? now : at;
 }
 
 /** Stores, scores and judges a response, however late, and also a second phone's. The patient must be locked. */

@@ -8,7 +8,7 @@ import {
   type ReminderChangeBody,
   reminderValues,
 } from '@telehf/domain/reminders/schemas';
-import { parseOptionalInstant, trueTime } from '@telehf/domain/sync/phone-clock';
+import { timeWrite } from '@telehf/domain/sync/phone-clock';
 
 import { flag } from '../db/columns';
 import type { Db, Tx } from '../db/store';
@@ -96,9 +96,7 @@ async function applyMark(db: Db, reminder_id: string, { date, done, until }: Don
 /** Of two devices' edits, the one made last wins. */
 async function applyEdit(db: Db, row: ReminderRow, edit: ReminderChangeBody, now: number): Promise<void> {
   const values = toValueColumns(parseInput(reminderValues, { ...valuesOf(row), ...edit }));
-  const actedAt = parseOptionalInstant(edit.changed_at);
-  const stamp = { sentAt: parseOptionalInstant(edit.sent_at), lastContact: parseOptionalInstant(edit.last_contact) };
-  const edited_at = Math.min((actedAt === undefined ? now : trueTime({ ...stamp, actedAt }, now)) ?? now, now);
+  const edited_at = timeWrite(edit.changed_at, edit, now).at;
   const edited_on = edit.device_id ?? null;
   const isSameDevice = edited_on !== null && edited_on === row.edited_on;
   if (row.edited_at !== null && edited_at < row.edited_at && !isSameDevice) return;

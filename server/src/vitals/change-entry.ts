@@ -1,6 +1,7 @@
 import { evaluateReading, hasHighSeverity } from '@telehf/domain/alerts/rules';
-import { clockShift, parseOptionalInstant, trueTime, wasClockSet } from '@telehf/domain/sync/phone-clock';
+import { parseOptionalInstant, timeWrite } from '@telehf/domain/sync/phone-clock';
 import type { ChangeStamp, EditBody, WriteReply } from '@telehf/domain/vitals/schemas';
+import { latestOf } from '@telehf/domain/vitals/timing';
 import { isEditable, vitalValues } from '@telehf/domain/vitals/values';
 
 import { raiseAlerts } from '../alerts/raise';
@@ -12,6 +13,7 @@ import { invalid, notFound, parseInput } from '../http/errors';
 import { careTeamOf } from '../patients/access';
 import { thresholdsOf } from '../patients/threshold-columns';
 import { messageTo } from '../realtime/bus';
+import { isDeliveredLate } from './entry-times';
 import { loadRuleHistory } from './rule-history';
 import { toValueColumns, valuesOf } from './value-columns';
 
@@ -19,23 +21,12 @@ type Change = (EditBody & { op: 'update' }) | (ChangeStamp & { op: 'delete' });
 
 /** When the patient made the change, by the server's clock. Refuses one made after the 24 hours. */
 function timeChange(entry: VitalEntryRow, stamp: ChangeStamp, now: number): number {
-  const actedAt = parseOptionalInstant(stamp.changed_at);
-  const lastContact = parseOptionalInstant(stamp.last_contact);
-  const sentAt = parseOptionalInstant(stamp.sent_at);
-  const madeAt = actedAt === undefined ? now : trueTime({ actedAt, lastContact, sentAt }, now);
-  const isCertain = madeAt !== null && !wasClockSet(stamp.clock_shift, clockShift(sentAt ?? now, now));
+  const { at, span } = timeWrite(stamp.changed_at, stamp, now);
   // Where a changed clock hides the true time, the patient gets the benefit of the doubt. Staff see every version.
-  const isInTime = isEditable(
-    entry.measured_by ?? entry.measured_at,
-    isCertain ? madeAt : (lastContact ?? madeAt ?? now),
-  );
-  // A clock that went wrong and was put right while both waited has misdated the entry, but shows how soon the change came.
-  const isInTimeByWrongClock =
-    Boolean(stamp.clock_shift) && isEditable(entry.phone_measured_at ?? entry.measured_at, actedAt ?? now);
-  if (!isInTime && !isInTimeByWrongClock) {
+  if (!isEditable(latestOf(entry), span?.earliest ?? at)) {
     throw invalid('edit_window_closed', 'An entry can be changed for 24 hours after it was measured');
   }
-  return Math.min(madeAt ?? now, now);
+  return at;
 }
 
 function checkTimeUnchanged(entry: VitalEntryRow, change: Change): void {
@@ -68,6 +59,11 @@ function originalOf(entry: VitalEntryRow): VitalVersionRow {
   };
 }
 
+function replyTo({ op, applied, high_alert }: VitalVersionRow, entry: VitalEntryRow): WriteReply {
+  const isLostToDeletion = op === 'update' && !applied && entry.deleted === 1;
+  return { high_alert: high_alert === 1, ...(isLostToDeletion && { entry_deleted: true }) };
+}
+
 /** Edits or deletes an entry, and keeps every version. The patient must be locked. */
 export async function changeEntry(
   tx: Tx,
@@ -91,7 +87,7 @@ export async function changeEntry(
     .execute();
 
   const repeated = change.change_id ? versions.find((version) => version.change_id === change.change_id) : undefined;
-  if (repeated) return { high_alert: repeated.high_alert === 1 };
+  if (repeated) return replyTo(repeated, entry);
   if (entry.deleted && change.op === 'delete') return { high_alert: false };
 
   checkTimeUnchanged(entry, change);
@@ -124,11 +120,11 @@ export async function changeEntry(
     await db
       .updateTable('vital_entries')
       .set(change.op === 'delete' ? { deleted: 1 } : { ...values, edited: 1 })
-      .set({ delivered_late: flag(entry.delivered_late === 1 || !isEditable(entry.measured_at, now)) })
+      .set({ delivered_late: flag(entry.delivered_late === 1 || isDeliveredLate(entry, change, now)) })
       .where('id', '=', id)
       .execute();
     await raiseAlerts(tx, patient, triggers, now);
   }
   tx.announce(messageTo(careTeamOf(patient), { type: 'patient.changed', patient_id: patient.id }));
-  return { high_alert: version.high_alert === 1 };
+  return replyTo(version, entry);
 }

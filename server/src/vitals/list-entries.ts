@@ -15,6 +15,8 @@ export function presentEntry(row: VitalEntryRow): VitalEntry {
     id: row.id,
     patient_id: row.patient_id,
     measured_at: toInstant(row.measured_at),
+    earliest_measured_at: toOptionalInstant(row.earliest_measured_at),
+    latest_measured_at: toOptionalInstant(row.latest_measured_at),
     ...valuesOf(row),
     source: 'manual',
     synced_at: toInstant(row.synced_at),

@@ -1,25 +1,30 @@
-import type { Reading } from '@telehf/domain/alerts/rules';
+import { type Reading, WEIGHT_WINDOW } from '@telehf/domain/alerts/rules';
+import { earliestOf, latestOf } from '@telehf/domain/vitals/timing';
 
 import { compiledOnce } from '../db/compiled-once';
 import type { Db } from '../db/store';
 
-const readingsSince = compiledOnce<{ patientId: string; since: number }, Reading>((db, parameter) =>
-  db
+/** The entries that can have been measured since then. Each half of the union has its own index. */
+const readingsSince = compiledOnce<{ patientId: string; since: number }, Reading>((db, parameter) => {
+  const readings = db
     .selectFrom('vital_entries')
-    .select(['id', 'measured_at', 'window_start', 'weight_tenths', 'systolic', 'pulse', 'spo2'])
+    .select(['id', 'measured_at', 'earliest_measured_at', 'latest_measured_at', 'synced_at'])
+    .select(['weight_tenths', 'systolic', 'pulse', 'spo2'])
     .where('patient_id', '=', parameter('patientId'))
+    .where('deleted', '=', 0);
+  return readings
+    .where('latest_measured_at', 'is', null)
     .where('measured_at', '>=', parameter('since'))
-    .where('deleted', '=', 0),
-);
+    .unionAll(readings.where('latest_measured_at', '>=', parameter('since')));
+});
 
 /** What the rules need to judge `readings`: their own windows, the entries after them, and those entries' windows. */
 export async function loadRuleHistory(db: Db, patientId: string, readings: readonly Reading[]): Promise<Reading[]> {
-  const since = Math.min(...readings.map((reading) => reading.window_start));
-  const firstMeasuredAt = Math.min(...readings.map((reading) => reading.measured_at));
-  const history = await readingsSince(db, { patientId, since });
-  // Only an entry of unknown time has a window that reaches further back.
+  const first = Math.min(...readings.map(earliestOf));
+  const history = await readingsSince(db, { patientId, since: first - WEIGHT_WINDOW });
+  // Only an entry of uncertain time has a window that reaches further back.
   const earliest = history
-    .filter((reading) => reading.measured_at >= firstMeasuredAt)
-    .reduce((start, reading) => Math.min(start, reading.window_start), since);
-  return earliest < since ? readingsSince(db, { patientId, since: earliest }) : history;
+    .filter((reading) => latestOf(reading) >= first)
+    .reduce((start, reading) => Math.min(start, earliestOf(reading)), first);
+  return earliest < first ? readingsSince(db, { patientId, since: earliest - WEIGHT_WINDOW }) : history;
 }

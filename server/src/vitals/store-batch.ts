@@ -1,8 +1,7 @@
 import { evaluateReading, hasHighSeverity, type Trigger } from '@telehf/domain/alerts/rules';
-import { parseOptionalInstant } from '@telehf/domain/sync/phone-clock';
+import { differ, parseOptionalInstant } from '@telehf/domain/sync/phone-clock';
 import { type BatchBody, type ItemResult, vitalItem, type VitalItem } from '@telehf/domain/vitals/schemas';
-import { type ImpossibleTime, timeBatch, type Timing } from '@telehf/domain/vitals/timing';
-import { isEditable } from '@telehf/domain/vitals/values';
+import type { ImpossibleTime, MeasuredTime } from '@telehf/domain/vitals/timing';
 import { type ErrorBody, firstError } from '@telehf/domain/wire';
 import * as z from 'zod';
 
@@ -14,6 +13,7 @@ import type { PatientRow } from '../db/tables/patients';
 import type { VitalEntryRow } from '../db/tables/vitals';
 import { thresholdsOf } from '../patients/threshold-columns';
 import { messageTo } from '../realtime/bus';
+import { isDeliveredLate, timeItems } from './entry-times';
 import { loadRuleHistory } from './rule-history';
 import { toValueColumns } from './value-columns';
 
@@ -30,20 +30,20 @@ function refusal(error: ErrorBody): Omit<ItemResult, 'id'> {
   return { status: 422, high_alert: false, ...error };
 }
 
-function toRow(item: VitalItem, timing: Timing, patientId: string, now: number): VitalEntryRow {
+function toRow(item: VitalItem, time: MeasuredTime, patientId: string, now: number): VitalEntryRow {
+  const phoneTime = Date.parse(item.measured_at);
+  const isAdjusted = time.latest_measured_at !== null || differ(time.measured_at, phoneTime);
   return {
     id: item.id,
     patient_id: patientId,
-    measured_at: timing.measuredAt,
-    window_start: timing.windowStart,
-    phone_measured_at: timing.isAdjusted ? Date.parse(item.measured_at) : null,
-    measured_by: timing.isUncertain ? now : null,
+    ...time,
+    phone_measured_at: isAdjusted ? phoneTime : null,
     ...toValueColumns(item),
     synced_at: now,
     high_alert: 0,
     deleted: 0,
     edited: 0,
-    delivered_late: flag(!isEditable(timing.measuredAt, now)),
+    delivered_late: flag(isDeliveredLate(time, item, now)),
   };
 }
 
@@ -86,8 +86,7 @@ export async function storeBatch(
   const known = await findStored(tx.db, valid);
 
   const fresh = new Map<VitalItem, VitalEntryRow>();
-  const timed = timeBatch(valid, parseOptionalInstant(batch.sent_at), now);
-  const timings = new Map(timed.map(({ item, timing }) => [item, timing]));
+  const timings = await timeItems(tx.db, patient.id, valid, { sentAt: parseOptionalInstant(batch.sent_at), now });
   for (const [item, timing] of timings) {
     if (typeof timing === 'string' || known.has(item.id)) continue;
     const row = toRow(item, timing, patient.id, now);

@@ -49,7 +49,7 @@ describe('a batch', () => {
 
   test('stores no time that would keep the list from loading', async ({ programme: { reading }, vitals }) => {
     const [farAhead, yearZero, kept] = [
-      reading({ recorded_at: '9998-01-01T00:00:00Z' }),
+      reading({ hours_ago: 1000, recorded_at: '9998-01-01T00:00:00Z' }),
       reading({ measured_at: '0000-01-01T00:00:00+01:00' }),
       reading(),
     ];

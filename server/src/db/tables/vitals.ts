@@ -19,11 +19,11 @@ export interface VitalEntryRow extends ValueColumns, Delivery {
   id: string;
   patient_id: string;
   measured_at: Millis;
-  window_start: Millis;
+  /** Both are set only where `measured_at` is a guess: the span in which it truly lies. */
+  earliest_measured_at: Millis | null;
+  latest_measured_at: Millis | null;
   /** Set only where the phone's clock was corrected. */
   phone_measured_at: Millis | null;
-  /** Set only where `measured_at` is a guess: the latest that it can have been. */
-  measured_by: Millis | null;
   deleted: Flag;
   edited: Flag;
   delivered_late: Flag;

@@ -1,0 +1,21 @@
+import { type Arrival, CLOCK_TOLERANCE } from '@telehf/domain/sync/phone-clock';
+
+import type { QueueItem } from './item';
+
+export type Stamped = Pick<QueueItem, 'acted_at' | 'last_contact' | 'clock_shift'>;
+
+export interface DeviceClock {
+  deviceNow: number;
+  /** What had to be added to it at the last contact. */
+  clockShift: number;
+}
+
+/** The queue's arrival if it were sent now, as well as this device can tell. */
+export function expectedArrival(queue: readonly Stamped[], { deviceNow, clockShift }: DeviceClock): Arrival {
+  const lastContact = queue.reduce((last, item) => Math.max(last, Date.parse(item.last_contact ?? '') || 0), 0);
+  const now = deviceNow + clockShift;
+  if (now >= lastContact - CLOCK_TOLERANCE) return { sentAt: deviceNow, now };
+  // The clock was set back to before the last contact, so the queue's own times are the better guide.
+  const lastActedAt = queue.reduce((last, item) => Math.max(last, Date.parse(item.acted_at) + item.clock_shift), 0);
+  return { sentAt: deviceNow, now: Math.max(lastContact, lastActedAt) };
+}
