@@ -15,6 +15,7 @@ import {
   usePatientRemindersQuery,
   useRemoveReminderMutation,
 } from '@/store/endpoints/reminders';
+import { useKeptThroughLock, useStateThroughLock } from '@/lib/staff/drafts';
 import { useAccount, useNow } from '@/store/hooks';
 
 import { DeleteReminder } from './delete-reminder';
@@ -27,7 +28,8 @@ function AddDialog({ patientId, onClose }: { patientId: string; onClose(): void 
   const { isDirty, isSubmitting } = form.formState;
   const [addReminder, { error }] = useAddReminderMutation();
   // Fixed, so that trying again after a lost answer makes no second reminder.
-  const [id] = useState(() => randomUUID());
+  useKeptThroughLock(form, `reminder ${patientId}`);
+  const [id] = useStateThroughLock(`reminder id ${patientId}`, randomUUID());
   const [isAsking, setAsking] = useState(false);
   const cancel = (): void => (isDirty ? setAsking(true) : onClose());
 
@@ -95,7 +97,7 @@ export function RemindersTab({ patientId }: { patientId: string }): ReactElement
   const now = useNow();
   const canChange = useAccount().role === 'assistant';
   const { currentData, error, refetch } = usePatientRemindersQuery(patientId);
-  const [isAdding, setAdding] = useState(false);
+  const [isAdding, setAdding] = useStateThroughLock(`adding reminder ${patientId}`, false);
   return (
     <>
       {canChange && (

@@ -23,6 +23,7 @@ export function IdleLock({ children }: { children: ReactNode }): ReactElement {
         lock: lockSession,
         keepAlive: refreshAccount,
         remember: (at) => rememberLastInput(session, at),
+        recall: () => recallLastInput(session),
       }),
     [session],
   );

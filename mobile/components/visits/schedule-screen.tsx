@@ -19,6 +19,7 @@ import { isFailure } from '@/lib/api/client';
 import { formatDate, formatTime, fromLocal, toLocalDate } from '@/lib/format';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { type Destination, goBack, useParams } from '@/lib/navigation';
+import { useKeptThroughLock } from '@/lib/staff/drafts';
 import { scheduleForm } from '@/lib/visits/schedule-form';
 import { serverNow } from '@/store';
 import { usePatientQuery } from '@/store/endpoints/patients';
@@ -41,6 +42,7 @@ export function ScheduleScreen(): ReactElement {
     duration_min: '20',
     weeks: 1,
   });
+  useKeptThroughLock(form, `schedule ${patientId}`);
   const { control, formState } = form;
   const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
   const day = fromLocal(useWatch({ control, name: 'date' }), '12:00');

@@ -1,5 +1,12 @@
+import { DAY } from '@telehf/domain/time';
+
 const EVENTS = ['pointerdown', 'pointermove', 'keydown', 'input', 'click', 'wheel'];
-const KEY = 'telehf.last-input';
+const KEY_PREFIX = 'telehf.last-input.';
+
+// A session leaves its key behind when its last tab is closed.
+for (const key of Object.keys(localStorage)) {
+  if (key.startsWith(KEY_PREFIX) && Number(localStorage.getItem(key)) < Date.now() - DAY) localStorage.removeItem(key);
+}
 
 export function onUserInput(listener: () => void): () => void {
   const listening = new AbortController();
@@ -9,12 +16,11 @@ export function onUserInput(listener: () => void): () => void {
   return () => listening.abort();
 }
 
-/** Kept across a reload, which a browser or a new release can cause with nobody at the desk. */
+/** Shared with duplicated tabs, and kept across a reload, which can happen with nobody at the desk. */
 export function rememberLastInput(session: string, at: number): void {
-  sessionStorage.setItem(KEY, `${session} ${at}`);
+  localStorage.setItem(KEY_PREFIX + session, String(at));
 }
 
 export function recallLastInput(session: string): number | undefined {
-  const [storedSession, at] = sessionStorage.getItem(KEY)?.split(' ') ?? [];
-  return storedSession === session ? Number(at) : undefined;
+  return Number(localStorage.getItem(KEY_PREFIX + session)) || undefined;
 }

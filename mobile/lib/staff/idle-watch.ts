@@ -8,7 +8,9 @@ interface IdleOptions {
   lock(): unknown;
   /** Tells the server, which counts only requests, that the user is still there. */
   keepAlive(): unknown;
+  /** The tabs of one session share their last input through these two, as the lock ends their one token. */
   remember(lastInputAt: number): void;
+  recall(): number | undefined;
 }
 
 export interface IdleWatch {
@@ -17,11 +19,18 @@ export interface IdleWatch {
 }
 
 /** Goes by timestamps, because timers stop while a device sleeps. */
-export function watchIdleness({ lastInputAt, lock, keepAlive, remember }: IdleOptions): IdleWatch {
+export function watchIdleness({ lastInputAt, lock, keepAlive, remember, recall }: IdleOptions): IdleWatch {
   let keptAliveAt = lastInputAt;
   let hasUntoldInput = false;
-  // A clock that was set back hides how long the user has been away.
-  const isIdle = (now: number): boolean => Math.abs(now - lastInputAt) >= STAFF_IDLE_LIMIT;
+  let shared = lastInputAt;
+
+  function isIdle(now: number): boolean {
+    const recalled = recall() ?? shared;
+    if (recalled !== shared) lastInputAt = Math.max(lastInputAt, recalled);
+    shared = recalled;
+    // A clock that was set back hides how long the user has been away.
+    return Math.abs(now - lastInputAt) >= STAFF_IDLE_LIMIT;
+  }
 
   function markActive(now: number): void {
     lastInputAt = now;
@@ -34,7 +43,8 @@ export function watchIdleness({ lastInputAt, lock, keepAlive, remember }: IdleOp
     check(now, isInCall) {
       if (isInCall) markActive(now);
       if (isIdle(now)) return void lock();
-      remember(lastInputAt);
+      shared = lastInputAt;
+      remember(shared);
       if (!hasUntoldInput || Math.abs(now - keptAliveAt) < KEEP_ALIVE_INTERVAL) return;
       keptAliveAt = now;
       hasUntoldInput = false;

@@ -41,8 +41,8 @@ describe('the next alert', () => {
 });
 
 describe('the idle lock', () => {
-  function watched() {
-    const calls = { lock: vi.fn(), keepAlive: vi.fn(), remember: vi.fn() };
+  function watched(storage = {}) {
+    const calls = { lock: vi.fn(), keepAlive: vi.fn(), remember: (at) => (storage.at = at), recall: () => storage.at };
     return { ...calls, ...watchIdleness({ lastInputAt: 0, ...calls }) };
   }
 
@@ -53,6 +53,19 @@ describe('the idle lock', () => {
     expect(watch.lock).not.toHaveBeenCalled();
     watch.check(55 * MINUTE, false);
     expect(watch.lock).toHaveBeenCalledOnce();
+  });
+
+  test('an idle tab goes by the input in its duplicate', () => {
+    const storage = {};
+    const [active, idle] = [watched(storage), watched(storage)];
+    for (const now of [10 * MINUTE, 20 * MINUTE]) {
+      active.noteInput(now);
+      active.check(now, false);
+    }
+    idle.check(35 * MINUTE - 1, false);
+    expect(idle.lock).not.toHaveBeenCalled();
+    idle.check(35 * MINUTE, false);
+    expect(idle.lock).toHaveBeenCalledOnce();
   });
 
   test.for([20 * MINUTE, -60 * MINUTE])('is not held off by input after a sleep or a clock change (%i)', (now) => {
