@@ -17,6 +17,10 @@ export const today = defineTexts({
         'Your value is outside your agreed range. Your care team has been informed. If you have new complaints, contact your doctor or emergency services.',
       unconfirmed:
         'Your value is outside your agreed range. It may not have reached your care team yet. If you have new complaints, contact your doctor or emergency services.',
+      name: 'Advice',
+      answers: 'This is about your answers to “{{title}}”',
+      entry: 'This is about the vitals you recorded',
+      more: 'And {{number}} more',
       dismiss: 'I have read this',
     },
     sessionExpired:
@@ -39,6 +43,10 @@ export const today = defineTexts({
         'Ihr Wert liegt außerhalb des vereinbarten Bereichs. Ihr Betreuungsteam wurde informiert. Wenden Sie sich bei neuen Beschwerden an Ihre Ärztin, Ihren Arzt oder den Notruf.',
       unconfirmed:
         'Ihr Wert liegt außerhalb des vereinbarten Bereichs. Er hat Ihr Betreuungsteam möglicherweise noch nicht erreicht. Wenden Sie sich bei neuen Beschwerden an Ihre Ärztin, Ihren Arzt oder den Notruf.',
+      name: 'Hinweis',
+      answers: 'Es geht um Ihre Antworten in „{{title}}“',
+      entry: 'Es geht um Ihre eingetragenen Werte',
+      more: 'Und {{number}} mehr',
       dismiss: 'Gelesen',
     },
     sessionExpired:

@@ -3,7 +3,9 @@ import { DEFAULT_THRESHOLDS, type Thresholds } from '@telehf/domain/patients/thr
 import { toInstant, toOptionalInstant } from '@telehf/domain/time';
 import type { VitalValues } from '@telehf/domain/vitals/values';
 
-import { type HistoryEntry, looksHigh, overlayChanges } from '@/lib/vitals/history';
+import { findHighValues } from '@/lib/advice/high-values';
+import type { Change } from '@/lib/sync/item';
+import { type HistoryEntry, overlayChanges } from '@/lib/vitals/history';
 import { todaySource, vitalsSource } from '@/lib/vitals/sources';
 
 import { store } from '.';
@@ -24,9 +26,9 @@ export function selectLimits(state: RootState): Thresholds {
   return selectCached(state, todaySource)?.thresholds ?? DEFAULT_THRESHOLDS;
 }
 
-function isHigh(entry: Omit<HistoryEntry, 'delivery'>): boolean {
-  const state = store.getState();
-  return looksHigh(entry, selectHistory(state), selectLimits(state));
+function findings(entry: HistoryEntry, before: readonly HistoryEntry[]): Pick<Change, 'high_values' | 'looksHigh'> {
+  const found = findHighValues(entry, before, selectLimits(store.getState()));
+  return found.length > 0 ? { looksHigh: true, high_values: found } : {};
 }
 
 /** The time that the server will take this device's "now" for. */
@@ -47,10 +49,8 @@ export function recordVitals(id: string, values: VitalValues, typedTime?: number
   const queue = [...state.sync.items, { ...change, ...stamp, state: 'pending' } as const];
   const history = overlayChanges(selectCached(state, vitalsSource)?.entries ?? [], queue, clockShift);
   const others = history.filter((entry) => entry.id !== id);
-  return enqueue({
-    ...change,
-    looksHigh: history.some((entry) => entry.id === id && looksHigh(entry, others, selectLimits(state))),
-  });
+  const timed = history.find((entry) => entry.id === id);
+  return enqueue({ ...change, ...(timed && findings(timed, others)) });
 }
 
 export function editVitals(entry: HistoryEntry, values: VitalValues): Promise<void> {
@@ -59,7 +59,7 @@ export function editVitals(entry: HistoryEntry, values: VitalValues): Promise<vo
     op: 'update',
     record_id: entry.id,
     payload: values,
-    looksHigh: isHigh({ ...entry, ...values }),
+    ...findings({ ...entry, ...values }, selectHistory(store.getState())),
   });
 }
 

@@ -8,44 +8,37 @@ import { Notice } from '@/components/ui/notice';
 import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { useReveal } from '@/components/ui/reveal';
 import { feel } from '@/lib/platform/haptics';
+import { dismissAdvice, selectAdvice } from '@/store/advice';
 import { useAppSelector } from '@/store/hooks';
-import { changeQueue } from '@/store/sync';
+
+import { AdviceSubjects } from './advice-subjects';
 
 // Every tab shows the advice, and the phone should buzz once.
-let lastFelt: string | undefined;
+const felt = new Set<string>();
 
-/** Stays until it is dismissed. While any value is unconfirmed, it does not claim that the care team knows. */
+/** Stays until it is dismissed or its value is corrected. It says that the care team knows only once they do. */
 export function Advice(): ReactElement | null {
   const { t } = useTranslation();
-  const advised = useAppSelector((state) => state.sync.items).filter((item) => item.advice);
-  const newest = advised.at(-1)?.id;
+  const advice = useAppSelector(selectAdvice);
+  const newest = advice?.items.at(-1)?.id;
   const [frame, reveal] = useReveal();
   useFocusEffect(
     useCallback(() => {
       if (!newest) return;
       // The screen may have been left scrolled down.
       reveal();
-      if (newest !== lastFelt) feel('attention');
-      lastFelt = newest;
+      if (!felt.has(newest)) feel('attention');
+      felt.add(newest);
     }, [newest, reveal]),
   );
-  if (!newest) return null;
+  if (!advice) return null;
 
-  function dismiss(): void {
-    const wasSeen = (id: string, advice: string | null): boolean =>
-      advised.some((seen) => seen.id === id && seen.advice === advice);
-    // If the disk fails, the advice simply stays.
-    changeQueue((queue) =>
-      queue.revise(({ id, advice }) => (wasSeen(id, advice) ? { advice: null } : undefined)),
-    ).catch(() => undefined);
-  }
-
-  const status = advised.some((item) => item.advice === 'unconfirmed') ? 'unconfirmed' : 'confirmed';
   return (
-    <View ref={frame}>
-      <Notice tone="danger" icon="alert-triangle" variant="strong" text={t(`today.advice.${status}`)}>
-        {status === 'unconfirmed' && <ProgrammePhone isNamed />}
-        <Button kind="secondary" label={t('today.advice.dismiss')} onPress={dismiss} />
+    <View ref={frame} role="region" aria-label={t('today.advice.name')}>
+      <Notice tone="danger" icon="alert-triangle" variant="strong" text={t(`today.advice.${advice.status}`)}>
+        <AdviceSubjects subjects={advice.subjects} />
+        <ProgrammePhone isNamed />
+        <Button kind="secondary" label={t('today.advice.dismiss')} onPress={() => dismissAdvice(advice)} />
       </Notice>
     </View>
   );

@@ -1,5 +1,4 @@
-import { evaluateReading, hasHighSeverity, type Reading } from '@telehf/domain/alerts/rules';
-import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import type { Reading } from '@telehf/domain/alerts/rules';
 import { parseOptionalInstant } from '@telehf/domain/sync/phone-clock';
 import type { VitalEntry } from '@telehf/domain/vitals/schemas';
 import { vitalFields, type VitalValues } from '@telehf/domain/vitals/values';
@@ -54,7 +53,7 @@ export function overlayChanges(
   return [...entries.values()].sort((a, b) => b.measuredAt - a.measuredAt);
 }
 
-function toReading(entry: Omit<HistoryEntry, 'delivery'>): Reading {
+export function toReading(entry: HistoryEntry): Reading {
   return {
     ...entry,
     measured_at: entry.measuredAt,
@@ -63,13 +62,4 @@ function toReading(entry: Omit<HistoryEntry, 'delivery'>): Reading {
     synced_at: entry.syncedAt ?? null,
     weight_tenths: toTenths(entry.weight_kg),
   };
-}
-
-/** The server's rules, run on what this device knows, so that advice does not wait for a connection. */
-export function looksHigh(
-  entry: Omit<HistoryEntry, 'delivery'>,
-  history: readonly HistoryEntry[],
-  limits: Thresholds,
-): boolean {
-  return hasHighSeverity(evaluateReading(toReading(entry), history.map(toReading), limits));
 }
