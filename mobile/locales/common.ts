@@ -40,6 +40,7 @@ export const common = defineTexts({
     tabs: { today: 'Today', history: 'History', visits: 'Televisits', reminders: 'Reminders', information: 'Info' },
     errors: {
       offline: 'You are offline',
+      was_offline: 'The connection was lost, and is back. Please try again.',
       timeout: 'The connection is too slow. The server did not answer in time.',
       server_error: 'The server has a problem. Please try again later.',
       not_found: 'This no longer exists, or is not available to you.',
@@ -102,6 +103,7 @@ export const common = defineTexts({
     tabs: { today: 'Heute', history: 'Verlauf', visits: 'Visiten', reminders: 'Erinnern', information: 'Wissen' },
     errors: {
       offline: 'Sie sind offline',
+      was_offline: 'Die Verbindung war unterbrochen und ist wieder da. Bitte versuchen Sie es noch einmal.',
       timeout: 'Die Verbindung ist zu langsam. Der Server hat nicht rechtzeitig geantwortet.',
       server_error: 'Der Server hat ein Problem. Bitte versuchen Sie es später erneut.',
       not_found: 'Das gibt es nicht mehr, oder Sie haben keinen Zugriff darauf.',

@@ -7,6 +7,8 @@ import { Dialog } from './dialog';
 import { ErrorNotice } from './notice';
 import { Text } from './text';
 
+jest.mock('@/store/hooks', () => ({ useIsOnline: () => true }));
+
 const setFontScale = (fontScale) =>
   act(() => Dimensions.set({ window: { width: 360, height: 720, scale: 2, fontScale } }));
 
@@ -35,4 +37,9 @@ test('an error is scrolled to only when it is out of view', () => {
   fireEvent.scroll(scroller, { nativeEvent: { contentOffset: { y: 600 } } });
   screen.rerender(withError('Refused again'));
   expect(scrollTo).toHaveBeenCalledTimes(1);
+});
+
+test('an error does not go on saying "You are offline" once the connection is back', () => {
+  render(<ErrorNotice text="You are offline" />);
+  expect(screen.getByText('The connection was lost, and is back. Please try again.')).toBeTruthy();
 });

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { type Tone, TONES } from '@/constants/tones';
+import { errorText } from '@/lib/i18n';
+import { useIsOnline } from '@/store/hooks';
 
 import { Icon, type IconName } from './icon';
 import { useReveal } from './reveal';
@@ -61,9 +63,11 @@ export function Notice({ tone, text, icon = ICONS[tone], variant = 'small', chil
 export function ErrorNotice({ text }: { text: string | undefined }): ReactElement | null {
   const [frame, reveal] = useReveal();
   useEffect(reveal, [reveal, text]);
+  // "You are offline" stops being true, while the step still has to be repeated.
+  const isOutdated = useIsOnline() && text === errorText({ error: 'offline' });
   return text ? (
     <View ref={frame}>
-      <Notice tone="danger" text={text} />
+      <Notice tone="danger" text={isOutdated ? errorText({ error: 'was_offline' }) : text} />
     </View>
   ) : null;
 }
