@@ -103,6 +103,7 @@ test('a high score given offline advises at once, and alerts on reconnecting', a
   await answerAll(page, 'Even at rest');
   await button(page, 'Submit').click();
   await expect(shown(page, /It may not have reached your care team yet/)).toBeVisible();
+  await expect(shown(page, 'This is about your answers to “Weekly symptom check”')).toBeVisible();
   await expect(shown(page, '1 pending')).toBeVisible();
   await expect(card(page)).toHaveCount(0);
 

@@ -13,7 +13,10 @@ let last: { control: string; at: number; x: number; y: number } | undefined;
 export function isStrayTap(control: string, press: Press | undefined): boolean {
   const { pageX: x, pageY: y } = press?.nativeEvent ?? {};
   // The keyboard and screen readers press at no position.
-  if (!press || !x || !y) return false;
+  if (!press || !x || !y) {
+    last = undefined;
+    return false;
+  }
   const isStray =
     last !== undefined &&
     last.control !== control &&
