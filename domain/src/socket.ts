@@ -8,4 +8,9 @@ export const PING_INTERVAL = 5 * SECOND;
 /** The close code of a socket whose session has ended. The reason is the error code. */
 export const SESSION_ENDED_CLOSE_CODE = 4401;
 
-export type ServerMessage = { type: 'pong' } | ({ type: 'error' } & ErrorBody) | MonitoringMessage | VisitMessage;
+export type ServerMessage =
+  | { type: 'pong' }
+  | { type: 'thresholds.changed' }
+  | ({ type: 'error' } & ErrorBody)
+  | MonitoringMessage
+  | VisitMessage;

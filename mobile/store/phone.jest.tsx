@@ -45,7 +45,8 @@ jest.mock('@/lib/api/client', () => ({
     async send(request, token) {
       mockRequests.push({ ...request, token });
       if (request.url !== '/vitals/batch') return { error: { status: 0, error: 'offline' } };
-      return { data: { results: request.body.items.map(({ id }) => ({ id, status: 201, high_alert: true })) } };
+      const results = request.body.items.map(({ id }) => ({ id, status: 201, high_alert: true }));
+      return { data: { results }, meta: { serverTime: Date.now(), restoreId: 'none' } };
     },
   }),
 }));

@@ -5,12 +5,22 @@ import { withLock } from '@/lib/platform/shared-storage';
 import { type Device, Queue } from '@/lib/sync/queue';
 
 import { currentCredentials, store } from '.';
+import { cacheStorage } from './cache-storage';
 import { syncChanged } from './slices/sync';
 
-const device: Device = { storage: AsyncStorage, withLock, now: () => Date.now(), newId: randomUUID };
+const device: Device = {
+  storage: AsyncStorage,
+  dropCaches: cacheStorage.removeItem,
+  withLock,
+  now: () => Date.now(),
+  newId: randomUUID,
+};
+const queues = new Map<string, Queue>();
 
 export function queueOf(ownerId: string): Queue {
-  return new Queue(device, ownerId);
+  const queue = queues.get(ownerId) ?? new Queue(device, ownerId);
+  queues.set(ownerId, queue);
+  return queue;
 }
 
 export function currentPatientProfileId(): string | undefined {

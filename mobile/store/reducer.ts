@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 
 import { api } from './api';
+import { cacheStorage } from './cache-storage';
 import { cacheSlice } from './slices/cache';
 import { connectionSlice } from './slices/connection';
 import { deviceSlice } from './slices/device';
@@ -21,7 +22,7 @@ export const rootReducer = combineReducers({
   openWork: openWorkSlice.reducer,
   sync: syncSlice.reducer,
   device: persistReducer({ ...PERSISTED, key: 'settings' }, deviceSlice.reducer),
-  cache: persistReducer({ ...PERSISTED, key: 'cache' }, cacheSlice.reducer),
+  cache: persistReducer({ ...PERSISTED, key: 'cache', storage: cacheStorage }, cacheSlice.reducer),
   questionnaires: persistReducer({ ...PERSISTED, key: 'questionnaires' }, questionnaireDraftsSlice.reducer),
   [api.reducerPath]: api.reducer,
 });

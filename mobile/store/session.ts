@@ -4,7 +4,7 @@ import type { Failure } from '@/lib/api/client';
 import { cancelAllNotifications } from '@/lib/notifications/scheduler';
 import { eraseCredentials, readCredentials } from '@/lib/platform/credential-store';
 import type { Credentials } from '@/lib/session/credentials';
-import { isUnsent } from '@/lib/sync/item';
+import { clearSent } from '@/lib/sync/sign-out';
 
 import { currentCredentials, persistor, request, saveCredentials, store } from '.';
 import { api } from './api';
@@ -64,16 +64,13 @@ function forgetOnScreen({ account }: Credentials): void {
 /** Removes everything of an account from this device but its unsent queue items. */
 async function forget(credentials: Credentials): Promise<void> {
   const { account, token } = credentials;
-  if (token) void request({ method: 'POST', url: '/auth/logout' }, token);
+  const answer = request(token ? { method: 'POST', url: '/auth/logout' } : { url: '/health' }, token);
   await eraseCredentials(credentials);
   store.dispatch(credentialsChanged(null));
   forgetOnScreen(credentials);
   if (account.role !== 'patient') return;
-  await Promise.allSettled([
-    cancelAllNotifications(),
-    persistor.flush(),
-    queueOf(account.id).revise((item) => (isUnsent(item) ? undefined : null)),
-  ]);
+  clearSent(queueOf(account.id), answer).catch(() => undefined);
+  await Promise.allSettled([cancelAllNotifications(), persistor.flush()]);
 }
 
 export async function signIn(body: { user_id: string; password: string }): Promise<Failure | undefined> {

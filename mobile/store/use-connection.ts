@@ -17,7 +17,7 @@ import { showQueue } from './queue';
 import { selectAccount, selectLanguage, selectStage, selectToken } from './selectors';
 import { refreshAccount, restoreSession } from './session';
 import { liveChanged } from './slices/connection';
-import { refreshSources, sync } from './sync';
+import { refreshAfterOtherTab, refreshLimits, sync } from './sync';
 
 const checkSession = coalesce(refreshAccount);
 
@@ -38,7 +38,7 @@ function followSocket(isOpen: boolean): void {
 
 function followOtherTab(key: string): void {
   if (key === CREDENTIALS_KEY) void restoreSession();
-  if (key.startsWith(QUEUE_KEY_PREFIX)) void showQueue().then(refreshSources);
+  if (key.startsWith(QUEUE_KEY_PREFIX)) void showQueue().then(refreshAfterOtherTab);
 }
 
 /** Keeps the session, the socket and the queue in step with the server for as long as the app is open. */
@@ -55,6 +55,7 @@ export function useConnection(): void {
     const stops = [
       onNetworkChange(tryNow),
       liveSocket.onStatus(followSocket),
+      liveSocket.onMessage(({ type }) => type === 'thresholds.changed' && refreshLimits()),
       onChangeInOtherTab(followOtherTab),
       () => foreground.remove(),
     ];
@@ -65,9 +66,7 @@ export function useConnection(): void {
     liveSocket.connectTo(token && isReady ? `${SERVER_URL.replace(/^http/, 'ws')}/ws?token=${token}` : null);
   }, [token, isReady]);
 
-  useEffect(() => {
-    if (token) void sync();
-  }, [token, isReady, language]);
+  useEffect(() => void sync(), [token, isReady, language]);
 
   useEffect(() => {
     // The system may refuse background work. The queue is then sent whenever the app is open.

@@ -42,6 +42,8 @@ export class SimulatedPhone {
   readonly requests: InjectOptions[] = [];
   known: KnownTime = { lastContact: null, clockShift: 0 };
   clockError = 0;
+  /** In characters. What is stored under the key `cache` gives way. */
+  capacity = Infinity;
   isKilled = false;
   networkFault: (request: InjectOptions) => NetworkFault | undefined | Promise<undefined> = () => undefined;
   diskFault: () => DiskFault | undefined = () => undefined;
@@ -49,7 +51,8 @@ export class SimulatedPhone {
   readonly send: Send;
 
   constructor(
-    private readonly programme: Programme,
+    /** Replaced when the server is restored. */
+    public programme: Pick<Programme, 'app' | 'clock'>,
     private readonly patient: TestPatient,
   ) {
     this.queue = this.launch();
@@ -70,16 +73,31 @@ export class SimulatedPhone {
     const { disk } = this;
     const storage: Device['storage'] = {
       getAllKeys: () => this.onDisk(() => [...disk.keys()].reverse()),
-      getItem: (key) => this.onDisk(() => disk.get(key) ?? null),
       multiGet: (keys) => this.onDisk(() => keys.map((key) => [key, disk.get(key) ?? null] as const)),
-      setItem: (key, value) => this.onDisk(() => void disk.set(key, value)),
+      setItem: (key, value) => this.onDisk(() => this.store(key, value)),
       removeItem: (key) => this.onDisk(() => void disk.delete(key)),
     };
     this.queue = new Queue(
-      { storage, withLock: createLocalLocks(), now: () => this.now(), newId: randomUUID },
+      {
+        storage,
+        dropCaches: () => storage.removeItem('cache'),
+        withLock: createLocalLocks(),
+        now: () => this.now(),
+        newId: randomUUID,
+      },
       this.patient.id,
     );
     return this.queue;
+  }
+
+  usedSpace(): number {
+    return [...this.disk.values()].reduce((sum, value) => sum + value.length, 0);
+  }
+
+  private store(key: string, value: string): void {
+    const growth = value.length - (this.disk.get(key)?.length ?? 0);
+    if (growth > 0 && this.usedSpace() + growth > this.capacity) throw new SimulatedFault('full');
+    this.disk.set(key, value);
   }
 
   private async onDisk<Result>(operation: () => Result): Promise<Result> {

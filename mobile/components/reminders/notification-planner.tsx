@@ -12,7 +12,7 @@ import type { Message } from '@/lib/notifications/types';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
 import { useAppSelector } from '@/store/hooks';
 import { renewNotifications, selectWanted } from '@/store/notifications';
-import { refreshSources } from '@/store/sync';
+import { refreshReminders } from '@/store/sync';
 
 function useRenewal(): void {
   const wanted = useAppSelector((state) => JSON.stringify(selectWanted(state)));
@@ -35,7 +35,7 @@ export function NotificationPlanner(): ReactElement | null {
   const isInCall = useOpenCall() !== undefined;
   const [due, setDue] = useState<Message[]>([]);
   useRenewal();
-  useServerMessages(({ type }) => type === 'patient.changed' && refreshSources());
+  useServerMessages(({ type }) => type === 'patient.changed' && refreshReminders());
 
   function open(path: string): void {
     setDue((messages) => messages.filter((message) => message.path !== path));

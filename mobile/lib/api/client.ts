@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT } from '@telehf/domain/sync/backoff';
-import { type ErrorBody, errorBody, SERVER_TIME_HEADER } from '@telehf/domain/wire';
+import { type ErrorBody, errorBody, NEVER_RESTORED, RESTORE_ID_HEADER, SERVER_TIME_HEADER } from '@telehf/domain/wire';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 
 export interface ApiRequest {
@@ -7,6 +7,8 @@ export interface ApiRequest {
   url: string;
   params?: object;
   body?: object;
+  /** The server refuses the request unless this is its restore id. */
+  restoreId?: string;
 }
 
 /** A refusal by our server, or with status 0, no answer from it. */
@@ -14,7 +16,15 @@ export interface Failure extends ErrorBody {
   status: number;
 }
 
-export type Outcome<Data = unknown> = { data: Data; error?: undefined } | { data?: undefined; error: Failure };
+/** What every answer of our server says of it. */
+export interface Contact {
+  serverTime: number;
+  restoreId: string;
+}
+
+export type Outcome<Data = unknown> = ({ data: Data; error?: undefined } | { data?: undefined; error: Failure }) & {
+  meta?: Contact;
+};
 
 export const UNREACHABLE: Failure = { status: 0, error: 'offline', message: 'You are offline' };
 export const TIMED_OUT: Failure = { ...UNREACHABLE, error: 'timeout' };
@@ -31,23 +41,27 @@ interface ClientOptions {
 }
 
 /** A hotel's sign-in page or a proxy's error page is no answer, whatever its status. */
-function readAnswer(response: AxiosResponse<unknown>): (Outcome & { serverTime: number }) | undefined {
+function readAnswer(response: AxiosResponse<unknown>): (Outcome & { meta: Contact }) | undefined {
   const serverTime = Date.parse(String(response.headers[SERVER_TIME_HEADER]));
   if (Number.isNaN(serverTime) || typeof response.data !== 'object' || response.data === null) return undefined;
-  if (response.status < 300) return { serverTime, data: response.data };
+  const meta = { serverTime, restoreId: String(response.headers[RESTORE_ID_HEADER] ?? NEVER_RESTORED) };
+  if (response.status < 300) return { meta, data: response.data };
   const refusal = errorBody.safeParse(response.data).data;
-  return refusal && { serverTime, error: { ...refusal, status: response.status } };
+  return refusal && { meta, error: { ...refusal, status: response.status } };
 }
 
 export function createApiClient({ baseUrl, onContact, adapter }: ClientOptions): ApiClient {
   const http = axios.create({ baseURL: baseUrl, validateStatus: null, ...(adapter && { adapter }) });
   return {
-    async send({ method = 'GET', url, params, body }, token) {
+    async send({ method = 'GET', url, params, body, restoreId }, token) {
       // A timer of our own, because Android reports its timeouts as network errors.
       const deadline = new AbortController();
       const sentAt = Date.now();
       const timer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT);
-      const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      const headers = {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(restoreId && { [RESTORE_ID_HEADER]: restoreId }),
+      };
       const data = body ?? (method === 'POST' ? {} : undefined);
       const response = await http
         .request<unknown>({ method, url, params, data, headers, signal: deadline.signal })
@@ -57,8 +71,8 @@ export function createApiClient({ baseUrl, onContact, adapter }: ClientOptions):
       const answer = response && readAnswer(response);
       if (!answer) return { error: deadline.signal.aborted ? TIMED_OUT : UNREACHABLE };
       // An answer that waited while the device slept tells a time that is long past.
-      if (Date.now() - sentAt <= REQUEST_TIMEOUT) onContact(answer.serverTime);
-      return answer.error ? { error: answer.error } : { data: answer.data };
+      if (Date.now() - sentAt <= REQUEST_TIMEOUT) onContact(answer.meta.serverTime);
+      return answer;
     },
   };
 }

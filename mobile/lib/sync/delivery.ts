@@ -1,16 +1,20 @@
+import { clockShift } from '@telehf/domain/sync/phone-clock';
 import { toInstant } from '@telehf/domain/time';
 import { batchReply, writeReply } from '@telehf/domain/vitals/schemas';
 import type { ErrorBody } from '@telehf/domain/wire';
 
 import { type ApiRequest, type Outcome, UNREACHABLE } from '@/lib/api/client';
 
-import type { QueueItem } from './item';
+import { isResent, type QueueItem } from './item';
 import type { Queue } from './queue';
 
 export type Send = (request: ApiRequest) => Promise<Outcome>;
+type Receipt = Required<Pick<QueueItem, 'restore_id' | 'delivered_at' | 'delivered_clock_shift'>>;
 /** The server's own answer for one item. */
-export type Verdict = { highAlert: boolean } | { refusal: ErrorBody };
+export type Verdict = { highAlert: boolean; receipt: Receipt } | { refusal: ErrorBody };
 export type Run = [QueueItem, ...QueueItem[]];
+
+const ENTRY_DELETED = { error: 'entry_deleted', message: 'The entry has been deleted' };
 
 export function isBatchable({ table, op }: QueueItem): boolean {
   return table === 'vitals' && op === 'insert';
@@ -43,18 +47,20 @@ function singleRequest(item: QueueItem, sent_at: string, device_id: string): Api
     : { method: 'DELETE', url, params: stamp };
 }
 
-function batchVerdicts(run: Run, answer: unknown): Verdict[] | undefined {
+function batchVerdicts(run: Run, answer: unknown, receipt: Receipt): Verdict[] | undefined {
   const results = batchReply.safeParse(answer).data?.results;
   if (!results || results.length !== run.length || results.some(({ id }, index) => id !== run[index]?.record_id))
     return undefined;
   return results.map(({ status, high_alert, error = 'invalid', message = '', field }) =>
-    status === 422 ? { refusal: { error, message, field } } : { highAlert: high_alert },
+    status === 422 ? { refusal: { error, message, field } } : { highAlert: high_alert, receipt },
   );
 }
 
-function singleVerdict(answer: unknown): Verdict[] | undefined {
+function singleVerdict([item]: Run, answer: unknown, receipt: Receipt): Verdict[] | undefined {
   const reply = writeReply.safeParse(answer).data;
-  return reply && [{ highAlert: reply.high_alert }];
+  // An edit that is sent again was accepted in its time, whichever phone is first after the restore.
+  if (reply?.entry_deleted && !isResent(item)) return [{ refusal: ENTRY_DELETED }];
+  return reply && [{ highAlert: reply.high_alert, receipt }];
 }
 
 /** Sends a run of new readings, or any one item. Succeeds only with a verdict for every item, in order. */
@@ -62,8 +68,14 @@ export async function deliver(run: Run, queue: Queue, send: Send): Promise<Outco
   const isBatch = isBatchable(run[0]);
   const deviceId = isBatch ? '' : await queue.deviceId();
   const sentAt = toInstant(queue.device.now());
-  const { data, error } = await send(isBatch ? batchRequest(run, sentAt) : singleRequest(run[0], sentAt, deviceId));
-  if (error) return { error };
-  const verdicts = isBatch ? batchVerdicts(run, data) : singleVerdict(data);
-  return verdicts ? { data: verdicts } : { error: UNREACHABLE };
+  const { data, error, meta } = await send(
+    isBatch ? batchRequest(run, sentAt) : singleRequest(run[0], sentAt, deviceId),
+  );
+  if (error || !meta) return { error: error ?? UNREACHABLE, meta };
+  const verdicts = (isBatch ? batchVerdicts : singleVerdict)(run, data, {
+    restore_id: meta.restoreId,
+    delivered_at: toInstant(meta.serverTime),
+    delivered_clock_shift: clockShift(Date.parse(sentAt), meta.serverTime),
+  });
+  return verdicts ? { data: verdicts, meta } : { error: UNREACHABLE };
 }

@@ -1,4 +1,4 @@
-import { errorBody, instant } from '@telehf/domain/wire';
+import { errorBody, instant, NEVER_RESTORED } from '@telehf/domain/wire';
 import * as z from 'zod';
 
 const weighing = z.object({ entry_id: z.string(), weight_kg: z.number() });
@@ -37,6 +37,11 @@ export const queueItem = z.object({
   advice: z.enum(['unconfirmed', 'confirmed']).nullable(),
   /** What the app's own run of the rules found when the item was saved. */
   high_values: z.array(highValue).optional(),
+  /** When the server first took it, by the server's clock, and what the phone's clock then needed. */
+  delivered_at: instant.optional(),
+  delivered_clock_shift: z.number().optional(),
+  /** The server's restore id when it last took it. */
+  restore_id: z.string().optional(),
 });
 export type QueueItem = z.infer<typeof queueItem>;
 
@@ -44,6 +49,27 @@ export type Change = Pick<QueueItem, 'table' | 'op' | 'record_id' | 'payload' | 
   /** The app's own run of the rules found a high alert. */
   looksHigh?: boolean;
 };
+
+export function parseItem(stored: string): QueueItem | undefined {
+  try {
+    return queueItem.parse(JSON.parse(stored));
+  } catch {
+    return undefined;
+  }
+}
+
+export function canAlert({ table }: Pick<QueueItem, 'table'>): boolean {
+  return table !== 'reminders';
+}
+
+export function restoreIdOf({ restore_id }: QueueItem): string {
+  return restore_id ?? NEVER_RESTORED;
+}
+
+/** The server had it once, and has been restored since. */
+export function isResent(item: QueueItem): boolean {
+  return isUnsent(item) && item.restore_id !== undefined;
+}
 
 export function isUnsent({ state }: QueueItem): boolean {
   return state === 'pending' || state === 'refused';

@@ -3,31 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, SECOND, toInstant } from '@telehf/domain/time';
 import { afterEach, expect, vi } from 'vitest';
 
-import { SimulatedPhone } from '@/testing/simulated-phone';
+import { test } from '@/testing/phone-fixture';
 
-import { test as serverTest } from '../../../server/src/testing/fixture';
 import { Queue } from './queue';
 import { sendQueue } from './sender';
-
-const test = serverTest.extend({
-  phone: async ({ programme }, provide) => {
-    const phone = new SimulatedPhone(programme, programme.patient);
-    await provide(
-      Object.assign(phone, {
-        record(values, looksHigh = false) {
-          const { id, ...payload } = programme.reading(values);
-          return phone.queue.add({ table: 'vitals', op: 'insert', record_id: id, payload, looksHigh }, phone.known);
-        },
-        edit: ({ record_id }, payload) =>
-          phone.queue.add({ table: 'vitals', op: 'update', record_id, payload }, phone.known),
-        flush: (onProgress) => sendQueue(phone.queue, phone.send, onProgress),
-        items: async () => (await phone.queue.read()).items,
-        states: async () => (await phone.items()).map((item) => item.state),
-        stored: () => programme.store.db.selectFrom('vital_entries').selectAll().execute(),
-      }),
-    );
-  },
-});
 
 afterEach(() => vi.useRealTimers());
 
@@ -162,7 +141,7 @@ test('the server’s answer replaces the local advice, in both directions', asyn
   await phone.queue.revise(() => ({ state: 'cached' }));
   expect(await phone.items()).toMatchObject([{ advice: 'confirmed' }]);
   await phone.queue.revise(() => ({ advice: null }));
-  expect(phone.disk.size).toBe(0);
+  expect(await phone.items()).toEqual([]);
 });
 
 test('another account on the phone neither sees nor sends the queue', async ({ phone }) => {
@@ -182,11 +161,27 @@ test('a failed read is an error, and a damaged item is kept and holds up nothing
   await expect(phone.queue.read()).rejects.toThrow();
 });
 
-test('an item stored in format 1 is read and sent', async ({ phone, programme }) => {
-  phone.disk.set(
-    `telehf.queue.${programme.patient.id}.7.0c0ffee0-0000-4000-8000-000000000001`,
-    '{"format":1,"id":"0c0ffee0-0000-4000-8000-000000000001","sequence":7,"table":"vitals","op":"insert","record_id":"0c0ffee0-0000-4000-8000-000000000002","payload":{"weight_kg":71.4,"systolic":118,"diastolic":70,"pulse":64,"spo2":null,"wellbeing":3,"measured_at":"2027-03-09T06:30:00.000Z"},"acted_at":"2027-03-09T06:30:00.000Z","last_contact":null,"clock_shift":0,"state":"pending","attempts":2,"last_error":{"error":"offline","message":"You are offline"},"retry_at":"2027-03-09T06:32:30.000Z","advice":null}',
-  );
+test('readings and responses go ahead of ticks, and each keep their own order', async ({ phone }) => {
+  const reminder = await phone.addReminder();
+  for (let count = 0; count < 27; count++) await phone.tick(reminder, count % 2 === 0);
+  const entry = await phone.record({ systolic: 80, diastolic: 50 });
+  await phone.respond();
+  await phone.edit(entry, { pulse: 80 });
   await phone.flush();
-  expect(await phone.stored()).toMatchObject([{ weight_tenths: 714, measured_at: Date.parse('2027-03-09T06:30:00Z') }]);
+  expect(phone.requests.map(({ url }) => url)).toEqual([
+    '/vitals/batch',
+    '/responses',
+    `/vitals/${entry.record_id}`,
+    '/reminders',
+    ...Array(27).fill(`/reminders/${reminder.record_id}`),
+  ]);
+  expect(await phone.states()).toEqual(Array(31).fill('delivered'));
+});
+
+test('a reading saved while ticks are being sent is the next request', async ({ phone }) => {
+  const reminder = await phone.addReminder();
+  for (let count = 0; count < 5; count++) await phone.tick(reminder);
+  phone.networkFault = async () => void (phone.requests.length === 2 && (await phone.record()));
+  await phone.flush();
+  expect(phone.requests[2].url).toBe('/vitals/batch');
 });

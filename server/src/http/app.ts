@@ -14,7 +14,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import type * as z from 'zod';
 
 import type { Services } from '../services';
-import { ApiError, notFound, parseInput } from './errors';
+import { ApiError, conflict, notFound, parseInput } from './errors';
 import { answerHeaders } from './headers';
 import { LIMITS } from './limits';
 import { logReply, LogWithoutUrls } from './logging';
@@ -104,6 +104,12 @@ export async function createApp(services: Services): Promise<App> {
   app.addHook('onRequest', (_request, reply, next) => {
     reply.headers(answerHeaders(services));
     next();
+  });
+  app.addHook('preValidation', ({ headers }, _reply, next) => {
+    const isAsExpected = (headers[RESTORE_ID_HEADER] ?? services.restoreId) === services.restoreId;
+    next(
+      isAsExpected ? undefined : conflict('restored', 'The server has been restored. Send earlier writes again first'),
+    );
   });
   app.addHook('onResponse', (_request, reply, next) => {
     logReply(log, reply);

@@ -7,6 +7,7 @@ import * as z from 'zod';
 import type { Db, Tx } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import { readCursor, toPage } from '../http/paging';
+import { messageTo } from '../realtime/bus';
 import { announceChange } from './access';
 import { thresholdsOf, toThresholdColumns } from './threshold-columns';
 
@@ -31,6 +32,7 @@ export async function setThresholds(
     await tx.db.updateTable('patients').set(columns).where('id', '=', patient.id).execute();
     await tx.db.insertInto('threshold_changes').values(changes).execute();
     announceChange(tx, patient);
+    tx.announce(messageTo({ profiles: [patient.profile_id] }, { type: 'thresholds.changed' }));
   }
   return after;
 }
