@@ -3,9 +3,10 @@ import type { DestinationStream } from 'pino';
 
 import { authenticate } from './accounts/guard';
 import { lastRestore } from './backup/restores';
+import { addDays, dateAt } from './calendar';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
-import { readDisclaimer } from './content/disclaimer';
+import { publishDisclaimer, readDisclaimer } from './content/disclaimer';
 import { openStore } from './db/open';
 import { type App, createApp } from './http/app';
 import { serveBrowserApp } from './http/browser-app';
@@ -13,6 +14,8 @@ import { registerHealth } from './http/health';
 import { createLogger } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import { limitRates } from './http/rate-limits';
+import { readQuestionnaires } from './questionnaires/content';
+import { publishQuestionnaires } from './questionnaires/publish';
 import { Hub } from './realtime/hub';
 import type { Services } from './services';
 import { SUBJECTS } from './subjects';
@@ -31,9 +34,11 @@ export async function createServer(config: Config, options: ServerOptions = {}):
   const { clock = systemClock, logDestination } = options;
   const log = createLogger(config, logDestination);
   const disclaimer = readDisclaimer(config.CONTENT_DIR);
+  const questionnaires = readQuestionnaires(config.CONTENT_DIR);
   const store = await openStore(config, log);
   const restoreId = (await lastRestore(store.db))?.id ?? NEVER_RESTORED;
-  const services: Services = { config, clock, log, store, hub: new Hub(store.bus, log), disclaimer, restoreId };
+  const hub = new Hub(store.bus, log);
+  const services: Services = { config, clock, log, store, hub, disclaimer: disclaimer.content, restoreId };
 
   const app = await createApp(services);
   // Close hooks run last to first, so the database outlives everything that uses it.
@@ -46,6 +51,11 @@ export async function createServer(config: Config, options: ServerOptions = {}):
     registerHealth(app, services);
     for (const register of SUBJECTS) register(app, services);
     await serveBrowserApp(app, config);
+    // Last and together, so that a fault in any content file leaves nothing stored.
+    await store.write(async (tx) => {
+      await publishDisclaimer(tx, disclaimer);
+      await publishQuestionnaires(tx, questionnaires, addDays(dateAt(clock.now(), config.PROGRAMME_TIME_ZONE), 1));
+    });
     await app.ready();
   } catch (error) {
     await app.close();

@@ -59,8 +59,24 @@ export const listedAccount = z.object({
   active: z.boolean(),
   /** The one-time password has not been replaced yet. */
   must_change_password: z.boolean(),
+  /** A restore brought it back, and no administrator has confirmed it yet. */
+  awaits_confirmation: z.boolean(),
   patient_id: id.nullable(),
   phone: z.string().nullable(),
   created_at: instant,
 });
 export type ListedAccount = z.infer<typeof listedAccount>;
+
+/** How many patients are named for each kind of held work. */
+export const HELD_WORK_CODES = 10;
+
+const heldItems = z.object({
+  kind: z.enum(['patients', 'visits', 'tasks']),
+  count: z.int(),
+  patient_codes: z.array(z.string()).describe(`The first ${HELD_WORK_CODES}`),
+  has_more_patients: z.boolean(),
+});
+export type HeldItems = z.infer<typeof heldItems>;
+
+/** What a member of staff has to finish or hand over before they can be deactivated. */
+export const heldWork = z.object({ held: z.array(heldItems) });

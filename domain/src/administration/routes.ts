@@ -3,10 +3,12 @@ import {
   contactBody,
   enrolmentBody,
   enrolmentReply,
+  heldWork,
   issuedAccess,
   listedAccount,
   staffBody,
 } from '../accounts/administration';
+import { confirmAccountsBody, restoreReviewReply } from '../accounts/restore-review';
 import { routes } from '../route';
 import { pageOf } from '../wire';
 
@@ -40,4 +42,8 @@ export const ADMINISTRATION_ROUTES = routes({
   replaceContact: { method: 'PUT', path: '/admin/accounts/:id/contact', ...ON_ACCOUNT, body: contactBody },
   resetPassword: { method: 'POST', path: '/admin/accounts/:id/reset', ...ON_ACCOUNT, reply: issuedAccess },
   deactivateAccount: { method: 'POST', path: '/admin/accounts/:id/deactivate', ...ON_ACCOUNT },
+  readHeldWork: { method: 'GET', path: '/admin/accounts/:id/work', ...ON_PROGRAMME, reply: heldWork },
+  readRestoreReview: { method: 'GET', path: '/admin/restore', ...ON_PROGRAMME, reply: restoreReviewReply },
+  confirmAccounts: { method: 'POST', path: '/admin/restore/confirm', ...ON_PROGRAMME, body: confirmAccountsBody },
+  finishRestoreReview: { method: 'POST', path: '/admin/restore/finish', ...ON_PROGRAMME },
 });

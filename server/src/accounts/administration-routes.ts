@@ -3,10 +3,15 @@ import { ADMINISTRATION_ROUTES } from '@telehf/domain/administration/routes';
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
 import type { Services } from '../services';
-import { createStaff, deactivate, resetPassword, withOneTimePassword } from './administration';
+import { createStaff, resetPassword, withOneTimePassword } from './administration';
 import { listAccounts } from './administration-list';
 import { replaceContact } from './contact';
+import { deactivate } from './deactivation';
 import { enrolPatient } from './enrolment';
+import { workHeldBy } from './held-work';
+import { requireProfile } from './profiles';
+import { finishRestoreReview, readRestoreReview } from './restore-review';
+import { endWait } from './waiting';
 
 export function registerAdministration(app: App, { store, clock, config }: Services): void {
   implement(app, ADMINISTRATION_ROUTES, {
@@ -18,6 +23,13 @@ export function registerAdministration(app: App, { store, clock, config }: Servi
       ),
     replaceContact: ({ params, body }) => store.write((tx) => replaceContact(tx, params.id, body)),
     resetPassword: ({ params }) => resetPassword(store, params.id),
-    deactivateAccount: ({ params }) => store.write((tx) => deactivate(tx, params.id, clock.now())),
+    deactivateAccount: ({ actor, params }) => store.write((tx) => deactivate(tx, actor.id, params.id, clock.now())),
+    async readHeldWork({ params }) {
+      const { id } = await requireProfile(store.db, params.id);
+      return { held: await workHeldBy(store.db, id) };
+    },
+    readRestoreReview: async () => ({ review: await readRestoreReview(store.db) }),
+    confirmAccounts: ({ body }) => store.write((tx) => endWait(tx, body.account_ids)),
+    finishRestoreReview: () => store.write(finishRestoreReview),
   });
 }

@@ -4,7 +4,7 @@ import type { Role } from '@telehf/domain/accounts/roles';
 import { searchText } from '@telehf/domain/patients/search';
 
 import { fold } from '../db/columns';
-import type { Tx } from '../db/store';
+import type { Db, Tx } from '../db/store';
 import type { ProfileRow } from '../db/tables/accounts';
 import { invalid, notFound } from '../http/errors';
 
@@ -41,8 +41,12 @@ export async function createProfile({ db }: Tx, profile: NewProfile, now: number
   return created.id;
 }
 
+export function requireProfile(db: Db, id: string): Promise<ProfileRow> {
+  return lockProfile({ db, locksRows: false }, id);
+}
+
 /** Lock a profile before any patient, never after. */
-export function lockProfile({ db, locksRows }: Tx, id: string): Promise<ProfileRow> {
+export function lockProfile({ db, locksRows }: Pick<Tx, 'db' | 'locksRows'>, id: string): Promise<ProfileRow> {
   return db
     .selectFrom('profiles')
     .selectAll()

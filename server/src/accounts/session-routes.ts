@@ -11,6 +11,7 @@ import { createPasswordCheck, forgetOldFailures } from './password-check';
 import { lockProfile, updateProfile } from './profiles';
 import { hashPassword, matchesPassword, sha256 } from './secrets';
 import { describeAccount, endSessions, startSession } from './sessions';
+import { refuseWhileWaiting } from './waiting';
 
 function notRecognised(): ApiError {
   return new ApiError(401, 'not_recognised', 'Access data not recognised');
@@ -30,6 +31,7 @@ export function registerSessions(app: App, services: Services): void {
         const profile = await lockProfile(tx, checked.id);
         if (profile.password_hash !== checked.password_hash) throw notRecognised();
         if (!profile.active) throw participationEnded();
+        await refuseWhileWaiting(tx, profile.id);
         return startSession(tx, profile.id, clock.now());
       });
       const account = await describeAccount(services, sha256(token));

@@ -1,54 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { sql } from 'kysely';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { readConfig } from '../config';
-import { connect, migrateStore, openStore } from '../db/open';
-import { createLogger } from '../http/logging';
+import { migrateStore, openStore } from '../db/open';
 import { createServer } from '../server';
-import { createTestDatabase } from '../testing/database';
 import { startDemo } from '../testing/demo-programme';
-import { startProgramme, TEST_PASSWORD } from '../testing/programme';
+import { backupOf, connectTo, newDatabase, newPath, onSqlite, serving, silentLog } from '../testing/on-disk';
+import { TEST_PASSWORD } from '../testing/programme';
 import { createBackup } from './create';
 import { restoreBackup } from './restore';
 import { listTables } from './tables';
 
-const folder = mkdtempSync(join(tmpdir(), 'telehf-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-const newPath = () => join(folder, randomUUID());
-const onSqlite = () => ({ DATA_DIR: newPath() });
-const silentLog = createLogger(readConfig({ LOG_LEVEL: 'silent' }));
-
-/** Of the kind under test, and on disk, so that a second connection can reach it. */
-async function newDatabase() {
-  if (!process.env.TEST_DATABASE_URL) return onSqlite();
-  const database = await createTestDatabase();
-  onTestFinished(database.drop);
-  return database.settings;
-}
-
-function connectTo(settings) {
-  const store = connect(readConfig(settings), silentLog);
-  onTestFinished(() => store.close());
-  return store;
-}
-
-async function serving(settings) {
-  const programme = await startProgramme({ settings });
-  onTestFinished(() => programme.close());
-  return programme;
-}
-
-async function backupOf(settings) {
-  const file = newPath();
-  await createBackup(connectTo(settings), file, 0);
-  return file;
-}
+const AS_A_MOVE = { isUnchanged: true };
 
 async function contentsOf(settings) {
   const { db } = connectTo(settings);
@@ -76,8 +44,8 @@ test('a restore equals its source row for row, from SQLite and back to it', asyn
   );
   await demo.app.close();
 
-  await restoreBackup(connectTo(middle), await backupOf(source));
-  await restoreBackup(connectTo(end), await backupOf(middle));
+  await restoreBackup(connectTo(middle), await backupOf(source), AS_A_MOVE);
+  await restoreBackup(connectTo(end), await backupOf(middle), AS_A_MOVE);
 
   const original = await contentsOf(source);
   expect(original.vital_entries.length).toBeGreaterThan(1000);
@@ -89,7 +57,7 @@ test('a restored programme serves its users, and still checks references', async
   const [source, target] = [onSqlite(), await newDatabase()];
   const { patient, clock } = await serving(source);
   const store = connectTo(target);
-  await restoreBackup(store, await backupOf(source));
+  await restoreBackup(store, await backupOf(source), AS_A_MOVE);
 
   const { app } = await createServer(readConfig({ ...target, LOG_LEVEL: 'error' }), { clock });
   onTestFinished(() => app.close());
@@ -114,7 +82,7 @@ test('a backup taken while readings arrive is one snapshot', async () => {
   await patient.call('POST', '/vitals/batch', { items: [reading({ spo2: 85 })] });
   const file = newPath();
   await createBackup({ ...store, db }, file, 0);
-  await restoreBackup(connectTo(target), file);
+  await restoreBackup(connectTo(target), file, AS_A_MOVE);
 
   const { vital_entries, alert_triggers } = await contentsOf(target);
   expect(sent).toBeGreaterThan(3);
@@ -133,7 +101,7 @@ test('restore accepts a database on which the server was only started', async ()
   const [source, target] = [onSqlite(), await newDatabase()];
   await serving(source);
   await (await createServer(readConfig(target))).app.close();
-  await restoreBackup(connectTo(target), await backupOf(source));
+  await restoreBackup(connectTo(target), await backupOf(source), AS_A_MOVE);
   expect(await contentsOf(target)).toEqual(await contentsOf(source));
 });
 
@@ -173,7 +141,7 @@ test('a restore that fails midway leaves no rows, and can be run again', async (
   const dangling = rewritten(file, (text) => text.replace(assistant.id, randomUUID()));
   await expect(restoreBackup(store, dangling)).rejects.toThrow(/refer to missing|foreign key/);
   expect(Object.values(await contentsOf(target)).flat()).toEqual([]);
-  await restoreBackup(store, file);
+  await restoreBackup(store, file, AS_A_MOVE);
   expect(await contentsOf(target)).toEqual(await contentsOf(source));
 });
 
@@ -181,7 +149,7 @@ test('a backup from an older release is restored and migrated', async () => {
   const [source, target] = [onSqlite(), await newDatabase()];
   await migrateStore(connectTo(source), '0001-accounts');
   await sql`insert into password_failures values ('key', 'user', 1, 2)`.execute(connectTo(source).db);
-  await restoreBackup(connectTo(target), await backupOf(source));
+  await restoreBackup(connectTo(target), await backupOf(source), AS_A_MOVE);
   expect(await contentsOf(target)).toMatchObject({ password_failures: [expect.any(String)], vital_entries: [] });
 });
 

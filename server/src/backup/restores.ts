@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { makeStaffWait } from '../accounts/waiting';
+import { createRestoreTables } from '../db/migrations/0010-restores';
 import type { Db } from '../db/store';
 import type { RestoreRow } from '../db/tables/restores';
 
@@ -9,6 +11,8 @@ export function lastRestore(db: Db): Promise<RestoreRow | undefined> {
 
 /** Its new id tells the phones to send again what the backup may lack. */
 export async function recordRestore(db: Db, restore: Omit<RestoreRow, 'id' | 'position'>): Promise<void> {
+  await createRestoreTables(db);
+  if (restore.needs_review) await makeStaffWait(db);
   const position = ((await lastRestore(db))?.position ?? 0) + 1;
   await db
     .insertInto('restores')

@@ -5,13 +5,24 @@ import { createBackup } from '../backup/create';
 import { restoreBackup } from '../backup/restore';
 import { systemClock } from '../clock';
 import { type Config, readConfig } from '../config';
+import { lockDataFolder } from '../db/folder-lock';
 import { connect, sqliteFileIn } from '../db/open';
+import { hasRunningServer } from '../db/postgres';
 import type { Store } from '../db/store';
 import { createLogger } from '../http/logging';
 
-async function withDatabase(config: Config, work: (store: Store) => Promise<number>): Promise<string> {
+const AFTER_A_MOVE = 'Everyone can sign in as before. Next, start the server: telehf serve';
+const AFTER_A_LOSS = `No member of staff can sign in, or see an alert, until an administrator has confirmed them. Next:
+
+  1. telehf create-admin USER_ID   (your own user ID, or a new one)
+  2. telehf serve
+  3. Sign in with the one-time password. Accounts lists who is waiting, and what else has to be checked.
+
+Patients’ phones send their last 30 days again by themselves.`;
+
+async function withDatabase<Result>(config: Config, work: (store: Store) => Promise<Result>): Promise<Result> {
   const store = connect(config, createLogger(config, process.stderr));
-  return (await work(store).finally(() => store.close())).toLocaleString('en');
+  return work(store).finally(() => store.close());
 }
 
 export async function backup(file: string): Promise<void> {
@@ -21,11 +32,20 @@ export async function backup(file: string): Promise<void> {
       `There is no database in ${resolve(config.DATA_DIR)}. Set DATA_DIR or DATABASE_URL as for the server.`,
     );
   }
-  console.log(
-    `Wrote ${await withDatabase(config, (store) => createBackup(store, file, systemClock.now()))} rows to ${file}`,
-  );
+  const rows = await withDatabase(config, (store) => createBackup(store, file, systemClock.now()));
+  console.log(`Wrote ${rows.toLocaleString('en')} rows to ${file}`);
 }
 
-export async function restore(file: string): Promise<void> {
-  console.log(`Restored ${await withDatabase(readConfig(process.env), (store) => restoreBackup(store, file))} rows`);
+export async function restore(file: string, { unchanged }: { unchanged?: boolean }): Promise<void> {
+  const config = readConfig(process.env);
+  // A server reads the restore's id at its start, so one that is running would never tell the phones.
+  lockDataFolder(config);
+  const { rows, backupMadeAt } = await withDatabase(config, async (store) => {
+    if (store.dialect === 'postgres' && (await hasRunningServer(store.db))) {
+      throw new Error('A TeleHF server is running on this database. Stop it first. Nothing was changed.');
+    }
+    return restoreBackup(store, file, { isUnchanged: unchanged });
+  });
+  console.log(`Restored ${rows.toLocaleString('en')} rows`);
+  console.log(`The backup was made at ${backupMadeAt}.\n\n${unchanged ? AFTER_A_MOVE : AFTER_A_LOSS}`);
 }

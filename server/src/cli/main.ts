@@ -19,7 +19,11 @@ telehf
   .option('--json', 'print the result as JSON')
   .action(createAdmin);
 telehf.command('backup <file>').description('write a backup, also while the server runs').action(backup);
-telehf.command('restore <file>').description('fill an empty database from a backup').action(restore);
+telehf
+  .command('restore <file>')
+  .description('fill an empty database from a backup')
+  .option('--unchanged', 'nothing has happened since the backup, as in a move, so staff need not be confirmed')
+  .action(restore);
 
 function explain(error: unknown): string {
   // A host with several addresses fails with one error for each, and no message of its own.

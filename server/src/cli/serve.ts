@@ -1,5 +1,11 @@
-import { readConfig } from '../config';
+import { type Config, readConfig } from '../config';
+import { lockDataFolder } from '../db/folder-lock';
 import { createServer, type Server } from '../server';
+
+export function createSoleServer(config: Config): Promise<Server> {
+  lockDataFolder(config);
+  return createServer(config);
+}
 
 /** Serves until the process is told to stop. Returns the address. */
 export function listen({ app, config, log }: Server): Promise<string> {
@@ -15,5 +21,5 @@ export function listen({ app, config, log }: Server): Promise<string> {
 }
 
 export async function serve(): Promise<void> {
-  await listen(await createServer(readConfig(process.env)));
+  await listen(await createSoleServer(readConfig(process.env)));
 }

@@ -12,7 +12,7 @@ import { readDisclaimer } from './disclaimer';
 const READERS = {
   'questionnaires.yaml': (folder) => readQuestionnaires(folder).content,
   'articles.yaml': readArticles,
-  'disclaimer.yaml': readDisclaimer,
+  'disclaimer.yaml': (folder) => readDisclaimer(folder).content,
 };
 const shipped = (name) => readFileSync(join(SHIPPED_CONTENT, name), 'utf8');
 const read = (name, content) => READERS[name](contentFolderWith({ [name]: content }));

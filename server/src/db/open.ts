@@ -1,5 +1,5 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import type { FastifyBaseLogger } from 'fastify';
 
@@ -16,20 +16,18 @@ export function sqliteFileIn(dataDir: string): string {
   return join(dataDir, 'telehf.sqlite');
 }
 
-function ownerOnlySqliteFile(dataDir: string): string {
-  if (dataDir === IN_MEMORY) return IN_MEMORY;
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = sqliteFileIn(dataDir);
+/** Creates the file and its folder where they are missing. */
+export function ownerOnlyFile(file: string): string {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   // SQLite gives its other files this one's mode.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   return file;
 }
 
 /** The database as it is, without migrating it. */
-export function connect(config: Config, log: FastifyBaseLogger): Store {
-  return config.DATABASE_URL
-    ? openPostgres(config.DATABASE_URL, log)
-    : openSqlite(ownerOnlySqliteFile(config.DATA_DIR));
+export function connect({ DATA_DIR, DATABASE_URL }: Config, log: FastifyBaseLogger): Store {
+  if (DATABASE_URL) return openPostgres(DATABASE_URL, log);
+  return openSqlite(DATA_DIR === IN_MEMORY ? IN_MEMORY : ownerOnlyFile(sqliteFileIn(DATA_DIR)));
 }
 
 /** Migrates all the way or not at all. Kysely sees to that itself only on PostgreSQL. */

@@ -1,17 +1,18 @@
 import { SECOND } from '@telehf/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 import type { BusEvent } from '../realtime/bus';
 import { PostgresBus } from '../realtime/postgres-bus';
-import type { Store } from './store';
+import type { Db, Store } from './store';
 import type { Tables } from './tables';
 
 // Times and counts fit a double, and SQLite returns them as numbers.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const POOL_SIZE = 16;
+const BUS_NAME = 'telehf bus';
 
 function createPool(settings: pg.PoolConfig, log: FastifyBaseLogger): pg.Pool {
   const pool = new pg.Pool(settings);
@@ -19,6 +20,12 @@ function createPool(settings: pg.PoolConfig, log: FastifyBaseLogger): pg.Pool {
   // A connection in use reports its loss to its query too, and an unheard error event would end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
+}
+
+/** Every server keeps a connection open, on which it hears the others. */
+export async function hasRunningServer(db: Db): Promise<boolean> {
+  const listeners = sql`select 1 from pg_stat_activity where datname = current_database() and application_name = ${BUS_NAME}`;
+  return (await listeners.execute(db)).rows.length > 0;
 }
 
 export function openPostgres(connectionString: string, log: FastifyBaseLogger): Store {
@@ -33,7 +40,7 @@ export function openPostgres(connectionString: string, log: FastifyBaseLogger): 
   };
   const pool = createPool({ ...settings, max: POOL_SIZE }, log);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  const busSettings = { ...settings, application_name: 'telehf bus', query_timeout: 10 * SECOND };
+  const busSettings = { ...settings, application_name: BUS_NAME, query_timeout: 10 * SECOND };
   const bus = new PostgresBus(busSettings, createPool({ ...busSettings, max: 1, idleTimeoutMillis: 0 }, log), log);
 
   return {

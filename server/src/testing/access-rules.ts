@@ -114,6 +114,8 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   }),
   'POST /admin/accounts/:id/reset': theAccount,
   'POST /admin/accounts/:id/deactivate': theAccount,
+  'GET /admin/accounts/:id/work': ({ assistant }) => ({ id: assistant.id }),
+  'POST /admin/restore/confirm': ({ assistant }) => ({ body: { account_ids: [assistant.id] } }),
 
   'GET /patients': ({ assistant }) => ({ query: `assistant_id=${assistant.id}` }),
   'GET /dashboard': anAlert,

@@ -66,6 +66,18 @@ export interface ProgrammeOptions extends ServerOptions {
   settings?: Record<string, string>;
 }
 
+export function callAs(app: Server['app'], token?: string): Call {
+  return async (method, url, payload) => {
+    const response = await app.inject({
+      method,
+      url,
+      payload,
+      headers: token ? { authorization: `Bearer ${token}` } : {},
+    });
+    return { status: response.statusCode, body: response.json() };
+  };
+}
+
 export async function startProgramme(options: ProgrammeOptions = {}): Promise<Programme> {
   const { clock = new TestClock(TEST_START), settings = {} } = options;
   const database = await createTestDatabase(settings.DATA_DIR || settings.DATABASE_URL ? '' : undefined);
@@ -78,19 +90,8 @@ export async function startProgramme(options: ProgrammeOptions = {}): Promise<Pr
   const server = await createServer(config, { ...options, clock });
   const { app, store } = server;
   const accounts = readyAccounts(server, await passwordHash);
+  const callWith = (token?: string): Call => callAs(app, token);
   let count = 0;
-
-  function callWith(token?: string): Call {
-    return async (method, url, payload) => {
-      const response = await app.inject({
-        method,
-        url,
-        payload,
-        headers: token ? { authorization: `Bearer ${token}` } : {},
-      });
-      return { status: response.statusCode, body: response.json() };
-    };
-  }
 
   function signIn(id: string, userId: string): Promise<TestUser> {
     const user: TestUser = {
