@@ -7,6 +7,8 @@ import { DESK, expect, signIn, test } from './support/fixtures';
 import { button, checkScreen, shown } from './support/screens';
 
 const lockScreen = (page) => page.getByRole('heading', { name: 'Locked' });
+const lastInput = (page) =>
+  page.evaluate(() => Number(Object.entries(localStorage).find(([key]) => key.startsWith('telehf.last-input'))?.[1]));
 
 async function openWithOwnClock(openApp, { userId }) {
   const page = await openApp({ viewport: DESK, permissions: ['microphone'] });
@@ -28,10 +30,14 @@ test('15 idle minutes lock the app and end its token, and the password leads bac
 }) => {
   const { patient, specialist } = programme;
   await monitoring(programme).raise(patient, { spo2: 85 });
+  await programme.addStaff('assistant', 'colleague');
   const page = await openWithOwnClock(openApp, specialist);
   await page.getByRole('radio', { name: /^High/ }).click();
   await rows(page).first().click();
   await comment(page).fill('Half a thought');
+  await button(page, /^Escalates to/).click();
+  await button(page, 'Escalate to: Test assistant').click();
+  await page.getByRole('radio', { name: 'Test colleague' }).click();
   const address = page.url();
   const { token } = JSON.parse(await page.evaluate(() => sessionStorage.getItem('telehf.credentials')));
 
@@ -45,15 +51,40 @@ test('15 idle minutes lock the app and end its token, and the password leads bac
     expect((await page.content()) + stored).not.toContain(secret);
   await checkScreen(page, 'locked');
 
+  await monitoring(programme).record(patient, { spo2: 74 });
   await unlock(page);
   await expect(comment(page)).toHaveValue('Half a thought');
   await expect(page.getByRole('radio', { name: /^High/ })).toBeChecked();
   expect(page.url()).toBe(address);
+  await expect(button(page, 'Escalate to: Test colleague')).toBeVisible();
+  await expect(review(page)).toContainText('This alert has changed');
+  await button(page, 'Acknowledge').click();
+  await expect(review(page)).toContainText('Nothing was saved');
+});
+
+test('an idle duplicate tab does not lock the one in use', async ({ openApp, programme }) => {
+  const page = await openWithOwnClock(openApp, programme.assistant);
+  // Like a duplicate, a tab opened in this way starts with a copy of the session.
+  const [duplicate] = await Promise.all([
+    page.waitForEvent('popup'),
+    page.evaluate(() => void window.open(location.href)),
+  ]);
+  await expect(rows(duplicate)).toHaveCount(1);
+  await page.clock.fastForward(10 * MINUTE);
+  const before = await lastInput(page);
+  await page.mouse.move(5, 5);
+  await page.clock.fastForward(MINUTE);
+  await expect.poll(() => lastInput(duplicate)).toBeGreaterThan(before);
+
+  await page.clock.fastForward(9 * MINUTE);
+  await rows(page).first().click();
+  await expect(page.getByRole('tab', { name: 'Alerts' })).toBeVisible();
+  await expect(rows(duplicate)).toHaveCount(1);
 });
 
 test('input keeps the app and the server’s session alive, and a reload does not', async ({ openApp, programme }) => {
   const page = await openWithOwnClock(openApp, programme.assistant);
-  const remembered = () => page.evaluate(() => sessionStorage.getItem('telehf.last-input'));
+  const remembered = () => lastInput(page);
   for (let round = 1; round <= 3; round++) {
     const before = await remembered();
     await page.mouse.move(round, round);
@@ -110,9 +141,7 @@ test('a call is not idle, also after a reload, but its preview is', async ({ ope
     await Promise.all([page.waitForResponse('**/auth/account'), open()]);
     await page.clock.fastForward(20 * MINUTE);
     const now = await page.evaluate(() => Date.now());
-    const lastActive = async () =>
-      Number((await page.evaluate(() => sessionStorage.getItem('telehf.last-input')))?.split(' ')[1]);
-    await expect.poll(lastActive).toBeGreaterThan(now - MINUTE);
+    await expect.poll(() => lastInput(page)).toBeGreaterThan(now - MINUTE);
     await expect(lockScreen(page)).toHaveCount(0);
     await expect(page).toHaveURL(/\/call\//);
   }

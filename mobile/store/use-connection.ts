@@ -1,6 +1,9 @@
+import type { ServerMessage } from '@telehf/domain/socket';
+import { SECOND } from '@telehf/domain/time';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { isFailure } from '@/lib/api/client';
 import { scheduleBackgroundSync } from '@/lib/platform/background-task';
 import { onNetworkChange } from '@/lib/platform/network';
 import { SERVER_URL } from '@/lib/platform/server-address';
@@ -19,6 +22,9 @@ import { refreshAccount, restoreSession } from './session';
 import { liveChanged } from './slices/connection';
 import { refreshAfterOtherTab, refreshLimits, sync } from './sync';
 
+/** Staff hear of no alert without the socket, and are too few to crowd a server that restarts. */
+const STAFF_RECONNECT_DELAY = 4 * SECOND;
+
 const checkSession = coalesce(refreshAccount);
 
 function tryNow(): void {
@@ -34,6 +40,15 @@ function followSocket(isOpen: boolean): void {
   if (!isOpen) return;
   store.dispatch(api.internalActions.onOnline());
   void sync();
+}
+
+/** A short cut fails requests but spares the socket, so no reconnection repeats them. The next heartbeat does. */
+function repeatFailed({ type }: ServerMessage): void {
+  if (type !== 'pong') return;
+  const state = store.getState();
+  if (!state.connection.isOnline) void checkSession();
+  const errors = Object.values(state[api.reducerPath].queries).map((query): unknown => query?.error);
+  if (errors.some((error) => isFailure(error) && error.status === 0)) store.dispatch(api.internalActions.onOnline());
 }
 
 function followOtherTab(key: string): void {
@@ -55,6 +70,7 @@ export function useConnection(): void {
     const stops = [
       onNetworkChange(tryNow),
       liveSocket.onStatus(followSocket),
+      liveSocket.onMessage(repeatFailed),
       liveSocket.onMessage(({ type }) => type === 'thresholds.changed' && refreshLimits()),
       onChangeInOtherTab(followOtherTab),
       () => foreground.remove(),
@@ -63,8 +79,9 @@ export function useConnection(): void {
   }, []);
 
   useEffect(() => {
-    liveSocket.connectTo(token && isReady ? `${SERVER_URL.replace(/^http/, 'ws')}/ws?token=${token}` : null);
-  }, [token, isReady]);
+    const url = token && isReady ? `${SERVER_URL.replace(/^http/, 'ws')}/ws?token=${token}` : null;
+    liveSocket.connectTo(url, isPatient ? undefined : STAFF_RECONNECT_DELAY);
+  }, [token, isReady, isPatient]);
 
   useEffect(() => void sync(), [token, isReady, language]);
 

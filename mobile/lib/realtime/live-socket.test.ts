@@ -50,6 +50,16 @@ test('reconnecting slows down, and a change of network skips the wait', () => {
   expect(sockets).toHaveLength(21);
 });
 
+test('a capped wait holds however long the outage lasts', () => {
+  live.connectTo('ws://server/ws', 4000);
+  for (let attempt = 0; attempt < 20; attempt++) {
+    const failed = sockets.at(-1);
+    failed.onclose();
+    vi.advanceTimersByTime(5000);
+    expect(sockets.at(-1)).not.toBe(failed);
+  }
+});
+
 test('after disconnecting, nothing reconnects', () => {
   live.connectTo(null);
   live.nudge();

@@ -18,14 +18,16 @@ export class LiveSocket {
   private url: string | null = null;
   private socket: WebSocket | undefined;
   private failures = 0;
+  private longestDelay = LATER_RECONNECT_DELAY;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isAnswerOwed = false;
   private readonly messageListeners = new Set<Listener<ServerMessage>>();
   private readonly statusListeners = new Set<Listener<boolean>>();
 
-  /** Null disconnects. */
-  connectTo(url: string | null): void {
+  /** Null disconnects. `longestDelay` caps the wait between two attempts. */
+  connectTo(url: string | null, longestDelay = LATER_RECONNECT_DELAY): void {
     this.url = url;
+    this.longestDelay = longestDelay;
     this.failures = 0;
     this.drop();
     this.open();
@@ -79,7 +81,7 @@ export class LiveSocket {
   }
 
   private reconnectLater(): void {
-    const delay = RECONNECT_DELAYS[this.failures++] ?? LATER_RECONNECT_DELAY;
+    const delay = Math.min(RECONNECT_DELAYS[this.failures++] ?? Infinity, this.longestDelay);
     this.drop();
     // Spread out, so that a restarted server does not meet every phone at once.
     this.after(delay * (0.75 + Math.random() / 2), () => this.open());
