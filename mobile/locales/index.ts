@@ -3,6 +3,7 @@ import type { Language } from '@telehf/domain/accounts/session';
 import { admin } from './admin';
 import { auth } from './auth';
 import { common } from './common';
+import { hospitalStays } from './hospital-stays';
 import { information } from './information';
 import { questionnaires } from './questionnaires';
 import { reminders } from './reminders';
@@ -20,6 +21,7 @@ const SUBJECTS = {
   vitals,
   sync,
   staff,
+  hospitalStays,
   visits,
   questionnaires,
   reminders,

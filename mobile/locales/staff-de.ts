@@ -112,7 +112,7 @@ export const staffInGerman = {
       closed: 'Geschlossen von {{by}}',
     },
     closedByReading: 'Durch eine neue Messung geschlossen',
-    pausedUntil: 'Pausiert bis {{date}}',
+    pausedUntil: 'Als in der Klinik gemeldet, bis {{date}}',
     comment: 'Kommentar',
     commentHint: 'Kommentar: Ihr Befund oder Ihr Auftrag',
     actions: { acknowledge: 'Bestätigen', escalate: 'Eskalieren', close: 'Alarm schließen' },
@@ -122,9 +122,6 @@ export const staffInGerman = {
     taskFor: 'Eskalieren an',
     taskGoesTo: 'Eskalation geht an {{name}} · ändern',
     reassigns: 'Beim Eskalieren wird die Person dieser Assistenz zugewiesen.',
-    pause: 'Bis zu einem Datum pausieren',
-    pauseUntil: 'Kein neuer Alarm bis',
-    pauseHint: 'Etwa während eines Klinikaufenthalts. Gilt, wenn Sie bestätigen.',
   },
   figures: { days_7: 'Gewicht, 7 Tage', days_28: 'Gewicht, 28 Tage', unknown: 'Unbekannt' },
   patient: {
@@ -195,6 +192,5 @@ export const staffInGerman = {
     alert_handled: 'Dieser Alarm wurde bereits bearbeitet.',
     task_closed: 'Diese Aufgabe wurde bereits geschlossen.',
     minimum_not_lower: 'Das Minimum muss kleiner sein als das Maximum.',
-    pause_out_of_range: 'Bitte ein Datum von heute bis in 90 Tagen wählen.',
   },
 };

@@ -112,7 +112,7 @@ export const staffInEnglish = {
       closed: 'Closed by {{by}}',
     },
     closedByReading: 'Closed by a new reading',
-    pausedUntil: 'Paused until {{date}}',
+    pausedUntil: 'Reported as in hospital until {{date}}',
     comment: 'Comment',
     commentHint: 'Comment: what you found, or what should be done',
     actions: { acknowledge: 'Acknowledge', escalate: 'Escalate', close: 'Close alert' },
@@ -122,9 +122,6 @@ export const staffInEnglish = {
     taskFor: 'Escalate to',
     taskGoesTo: 'Escalates to {{name}} · change',
     reassigns: 'Escalating also assigns the patient to this assistant.',
-    pause: 'Pause until a date',
-    pauseUntil: 'No new alert until',
-    pauseHint: 'For example during a hospital stay. It applies when you acknowledge.',
   },
   figures: { days_7: 'Weight, 7 days', days_28: 'Weight, 28 days', unknown: 'Unknown' },
   patient: {
@@ -194,6 +191,5 @@ export const staffInEnglish = {
     alert_handled: 'This alert has already been handled.',
     task_closed: 'This task has already been closed.',
     minimum_not_lower: 'The minimum must be lower than the maximum.',
-    pause_out_of_range: 'Please choose a date from today to 90 days ahead.',
   },
 };

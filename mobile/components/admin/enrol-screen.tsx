@@ -16,7 +16,7 @@ import { useAccount } from '@/store/hooks';
 
 import { type ClinicalStaff, missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
 import { NewAccountForm, VERBATIM } from './new-account-form';
-import { PickedField } from './picked-field';
+import { PickedField } from '@/components/ui/picked-field';
 
 const EMPTY = { code: '', diagnosis_date: '', discharge_date: '', display_name: '', phone: '' };
 

@@ -9,7 +9,7 @@ import { useParams } from '@/lib/navigation';
 import { createStaff } from '@/store/administration';
 
 import { NewAccountForm, VERBATIM } from './new-account-form';
-import { PickedField } from './picked-field';
+import { PickedField } from '@/components/ui/picked-field';
 
 const staffRole = staffBody.shape.role;
 

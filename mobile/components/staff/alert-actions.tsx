@@ -7,7 +7,6 @@ import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
-import { DateTimeField } from '@/components/ui/date-time-field';
 import { FormField } from '@/components/ui/field';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { useIsDesk } from '@/components/ui/screen';
@@ -21,7 +20,7 @@ import { useActOnAlertMutation } from '@/store/endpoints/alerts';
 
 import { useAssistantOptions } from './assistant-options';
 
-const actionForm = escalateBody.omit({ revision: true });
+const actionForm = escalateBody.omit({ revision: true, paused_until: true });
 
 const REFUSED_AS_CHANGED = ['alert_changed', 'alert_handled'];
 
@@ -52,16 +51,16 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const [draft, setDraft] = useCommentDraft(alert.id);
-  const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null, paused_until: null });
+  const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null });
   useKeptThroughLock(form, `review ${alert.id}`);
   const [send] = useActOnAlertMutation();
   const [pending, setPending] = useState<AlertAction>();
   const isSending = useRef(false);
-  const [unfolded, setUnfolded] = useStateThroughLock(`unfolded ${alert.id}`, { assistant: false, pause: false });
+  const [isChoosingAssistant, setChoosingAssistant] = useStateThroughLock(`choosing ${alert.id}`, false);
   // What the specialist has seen. No live update or lock moves it on, or a new trigger could be handled unread.
   const [seenRevision, setSeenRevision] = useStateThroughLock(`seen ${alert.id}`, alert.revision);
   const { errors } = form.formState;
-  const [assistantId, pausedUntil] = form.watch(['assistant_id', 'paused_until']);
+  const assistantId = form.watch('assistant_id');
   const actions = ACTIONS_FROM[alert.status];
   const hasChanged = alert.revision > seenRevision && !pending;
   // Any other error is older news than the change.
@@ -70,20 +69,20 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
   function refuse(failure: Failure): void {
     feel('refused');
     showFailure(form, failure);
-    if (failure.field === 'assistant_id') setUnfolded({ ...unfolded, assistant: true });
+    if (failure.field === 'assistant_id') setChoosingAssistant(true);
   }
 
   const submit = (action: AlertAction): Promise<void> =>
-    form.handleSubmit(async ({ comment, assistant_id, paused_until }) => {
+    form.handleSubmit(async ({ comment, assistant_id }) => {
       if (isSending.current) return;
       isSending.current = true;
       setPending(action);
-      const options = { acknowledge: { paused_until }, escalate: { assistant_id }, close: {} }[action];
+      const options = action === 'escalate' && { assistant_id };
       const { data, error } = await send({ alert, action, body: { comment, revision: seenRevision, ...options } });
       if (data) {
         setDraft('');
         setSeenRevision(data.revision);
-        form.reset({ comment: '', assistant_id: null, paused_until: null });
+        form.reset({ comment: '', assistant_id: null });
         feel('saved');
         toast(t(`staff.review.acted.${action}`, { code: patient.code }));
         await onHandled(alert);
@@ -132,23 +131,16 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
           />
         ))}
       </Actions>
-      <View className="-my-2 flex-row flex-wrap justify-between">
-        {actions.includes('escalate') && !unfolded.assistant && (
+      <View className="-my-2 flex-row">
+        {actions.includes('escalate') && !isChoosingAssistant && (
           <Button
             kind="link"
             label={t('staff.review.taskGoesTo', { name: patient.assistant.display_name })}
-            onPress={() => setUnfolded({ ...unfolded, assistant: true })}
-          />
-        )}
-        {alert.kind === 'missing_data' && actions.includes('acknowledge') && !unfolded.pause && (
-          <Button
-            kind="link"
-            label={t('staff.review.pause')}
-            onPress={() => setUnfolded({ ...unfolded, pause: true })}
+            onPress={() => setChoosingAssistant(true)}
           />
         )}
       </View>
-      {actions.includes('escalate') && unfolded.assistant && (
+      {actions.includes('escalate') && isChoosingAssistant && (
         <AssistantChoice
           value={assistantId ?? patient.assistant_id}
           hint={assistantId ? t('staff.review.reassigns') : undefined}
@@ -159,16 +151,6 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
               shouldDirty: true,
             })
           }
-        />
-      )}
-      {actions.includes('acknowledge') && unfolded.pause && (
-        <DateTimeField
-          mode="date"
-          label={t('staff.review.pauseUntil')}
-          hint={t('staff.review.pauseHint')}
-          error={errors.paused_until?.message}
-          value={pausedUntil ?? ''}
-          onChange={(date) => form.setValue('paused_until', date || null, { shouldValidate: true, shouldDirty: true })}
         />
       )}
     </View>

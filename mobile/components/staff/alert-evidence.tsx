@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CurrentStay } from '@/components/hospital-stays/current-stay';
 import { Card, CardHeader, DetailLine } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { ValueGrid } from '@/components/vitals/value-grid';
@@ -53,6 +54,7 @@ export function AlertEvidence({ alert, patient, now, onOpen, children }: AlertEv
     <View className="flex-row flex-wrap items-start gap-3">
       <View className="shrink grow-[3] basis-[560px] gap-2">
         <AlertHeadline alert={alert} now={now} />
+        <CurrentStay patient={patient} alert={alert} />
         <AlertLinks label={t('staff.review.others')} alerts={others} {...{ now, onOpen }} />
         {alert.kind === 'questionnaire' && <ScoredAnswers alert={alert} now={now} />}
         <Figures patient={patient} />

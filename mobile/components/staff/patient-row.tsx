@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { periodText, StayPill } from '@/components/hospital-stays/stay-status';
 import { DetailLine, PressableCard } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { useIsCramped } from '@/components/ui/text-scale';
-import { formatDay, formatDayAndTime } from '@/lib/format';
+import { formatDay, formatDayAndTime, formatShortDate } from '@/lib/format';
 import { patientTitle, reasonText, valuesText, waitingText } from '@/lib/staff/alert-texts';
 import { measureText } from '@/lib/vitals/measures';
 
@@ -37,13 +38,14 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
   const { patient, now, isSelected, selectedRow, hasMoved, showsVisit, isDense, onOpen } = props;
   const { t } = useTranslation();
   const isCramped = useIsCramped();
-  const { last_entry: entry, next_visit_at: visitAt } = patient;
+  const { last_entry: entry, next_visit_at: visitAt, hospital_stay: stay } = patient;
   const [alert, ...others] = patient.alerts;
   const line = { numberOfLines: isDense ? 1 : undefined };
   const circumstances = [
+    stay && (alert ? t(`hospitalStays.status.${stay.status}`) : periodText(stay, formatShortDate)),
     alert && waitingText(alert.created_at, now),
     others.length > 0 && t('staff.list.moreAlerts', { count: others.length }),
-    alert && patient.status !== 'active' && t(`staff.status.${patient.status}`),
+    (alert ?? stay) && patient.status !== 'active' && t(`staff.status.${patient.status}`),
   ].filter(Boolean);
 
   return (
@@ -63,6 +65,8 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
             <Pill tone="neutral" icon="repeat" label={t('staff.list.moved')} />
           ) : alert ? (
             <AlertPill alert={alert} />
+          ) : stay ? (
+            <StayPill stay={stay} />
           ) : (
             <ParticipationPill status={patient.status} />
           )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HospitalStaysCard } from '@/components/hospital-stays/stays-card';
 import { QuestionnairesTab } from '@/components/questionnaires/staff-tab';
 import { RemindersTab } from '@/components/reminders/staff-tab';
 import { Button } from '@/components/ui/button';
@@ -12,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { Loaded } from '@/components/ui/states';
 import { VisitsTab } from '@/components/visits/staff-tab';
 import { isFailure } from '@/lib/api/client';
-import { formatDate } from '@/lib/format';
+import { formatDate, toLocalDate } from '@/lib/format';
 import { navigate, useParams, useSetParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
 import { useStateThroughLock } from '@/lib/staff/drafts';
@@ -41,6 +42,7 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const { role, programme } = useAccount();
   const [isAssigning, setAssigning] = useStateThroughLock(`assigning ${patient.id}`, false);
+  const isDischarged = patient.discharge_date <= toLocalDate(useNow());
   const diagnosis = { date: formatDate(patient.diagnosis_date), name: patient.diagnosing_specialist.display_name };
   return (
     <Card>
@@ -54,7 +56,9 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
         <DetailLine icon="map-pin">{programme.regions[patient.region]}</DetailLine>
         {patient.phone ? <DetailLine icon="phone">{patient.phone}</DetailLine> : null}
         <DetailLine icon="home">
-          {t('staff.patient.discharged', { date: formatDate(patient.discharge_date) })}
+          {t(isDischarged ? 'staff.patient.discharged' : 'hospitalStays.dischargePlanned', {
+            date: formatDate(patient.discharge_date),
+          })}
         </DetailLine>
         <DetailLine icon="clipboard">{t('staff.patient.diagnosed', diagnosis)}</DetailLine>
       </View>
@@ -105,6 +109,7 @@ export function PatientScreen(): ReactElement {
               now={now}
               onOpen={openAlertScreen}
             />
+            <HospitalStaysCard key={`stays ${patient.id}`} patient={patient} />
             <View role="tablist" aria-label={t('staff.patient.sections')} className="flex-row flex-wrap gap-2">
               {TABS.map((name) => (
                 <Chip

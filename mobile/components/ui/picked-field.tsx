@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { Bound } from '@/components/ui/field';
-import { useRevealAsFocus } from '@/components/ui/reveal';
+import type { Bound } from './field';
+import { useRevealAsFocus } from './reveal';
 
 interface PickedFieldProps<Typed extends FieldValues, Parsed> extends Bound<Typed, Parsed> {
   label: string;
