@@ -1,14 +1,13 @@
 import type { HospitalStay, HospitalStayStatus } from '@telehf/domain/hospital-stays/schemas';
 import { toInstant, toOptionalInstant } from '@telehf/domain/time';
-import { date, id, type Page, type pageQuery } from '@telehf/domain/wire';
+import { date, id, type Page, type PageQuery } from '@telehf/domain/wire';
 import type { SelectQueryBuilder } from 'kysely';
-import * as z from 'zod';
 
 import { dateAt, type Moment } from '../calendar';
 import type { Db } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { HospitalStayRow } from '../db/tables/hospital-stays';
-import { readCursor, toPage } from '../http/paging';
+import { readPage } from '../http/paging';
 
 type NamedRow = HospitalStayRow & { creator_name: string; changer_name: string | null };
 
@@ -59,19 +58,19 @@ export async function describeStay(db: Db, stayId: string, moment: Moment): Prom
 export async function listStays(
   db: Db,
   patientId: string,
-  { cursor, limit }: z.infer<typeof pageQuery>,
+  page: PageQuery,
   moment: Moment,
 ): Promise<Page<HospitalStay>> {
-  let query = namedStays(db).where('patient_id', '=', patientId);
-  const after = readCursor(cursor, z.tuple([date, id]));
-  if (after) query = query.where((row) => row(row.refTuple('admitted_on', 'id'), '<', row.tuple(...after)));
-
-  const rows = await query
-    .orderBy('admitted_on', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { items, next } = toPage(rows, limit, (row) => [row.admitted_on, row.id]);
+  const stays = namedStays(db).where('patient_id', '=', patientId);
+  const { items, next } = await readPage(
+    stays,
+    page,
+    [
+      ['admitted_on', date],
+      ['id', id],
+    ],
+    'desc',
+  );
   return { items: items.map((row) => presentStay(row, moment)), next };
 }
 
