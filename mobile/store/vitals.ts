@@ -6,6 +6,7 @@ import type { VitalValues } from '@telehf/domain/vitals/values';
 import { findHighValues } from '@/lib/advice/high-values';
 import type { Change } from '@/lib/sync/item';
 import { type HistoryEntry, overlayChanges } from '@/lib/vitals/history';
+import { queuedMeasuredAt } from '@/lib/vitals/measured-time';
 import { todaySource, vitalsSource } from '@/lib/vitals/sources';
 
 import { store } from '.';
@@ -36,12 +37,12 @@ export function correctedNow(): number {
   return Date.now() + store.getState().device.clockShift;
 }
 
-/** A `typedTime` is the true time, so it is queued as this device's clock would have shown it. */
+/** Without a `typedTime`, it was measured now. */
 export function recordVitals(id: string, values: VitalValues, typedTime?: number): Promise<void> {
   const state = store.getState();
   const { clockShift, lastContact } = state.device;
   const now = Date.now();
-  const payload = { ...values, measured_at: toInstant(typedTime === undefined ? now : typedTime - clockShift) };
+  const payload = { ...values, measured_at: toInstant(queuedMeasuredAt(typedTime, { deviceNow: now, clockShift })) };
   const change = { table: 'vitals', op: 'insert', record_id: id, payload } as const;
 
   // The new entry can itself show that the clock was changed, so the history is timed with it.

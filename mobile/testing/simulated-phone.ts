@@ -5,7 +5,7 @@ import { toInstant } from '@telehf/domain/time';
 import { SERVER_TIME_HEADER } from '@telehf/domain/wire';
 import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import axios from 'axios';
-import type { InjectOptions } from 'fastify';
+import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 
 import { createApiClient } from '@/lib/api/client';
 import type { Send } from '@/lib/sync/delivery';
@@ -28,8 +28,8 @@ export const NETWORK_FAULTS = [
   '429',
 ] as const;
 export const DISK_FAULTS = ['fails', 'fails after', 'killed', 'killed after'] as const;
-type NetworkFault = (typeof NETWORK_FAULTS)[number] | 'killed after';
-type DiskFault = (typeof DISK_FAULTS)[number];
+export type NetworkFault = (typeof NETWORK_FAULTS)[number] | 'killed after';
+export type DiskFault = (typeof DISK_FAULTS)[number];
 type Answer = Pick<AxiosResponse, 'status' | 'headers' | 'data'>;
 
 export class SimulatedFault extends Error {}
@@ -94,6 +94,10 @@ export class SimulatedPhone {
     return [...this.disk.values()].reduce((sum, value) => sum + value.length, 0);
   }
 
+  protected arrive(request: InjectOptions): Promise<LightMyRequestResponse> {
+    return this.programme.app.inject(request);
+  }
+
   private store(key: string, value: string): void {
     const growth = value.length - (this.disk.get(key)?.length ?? 0);
     if (growth > 0 && this.usedSpace() + growth > this.capacity) throw new SimulatedFault('full');
@@ -135,7 +139,7 @@ export class SimulatedPhone {
     if (fault === '408') return ours(408, 'timeout');
     if (fault === '429') return ours(429, 'too_many_requests');
 
-    const response = await this.programme.app.inject(request);
+    const response = await this.arrive(request);
     if (fault === 'killed after') this.isKilled = true;
     if (fault === 'lost answer' || fault === 'killed after') throw new SimulatedFault(fault);
     if (fault === '500 after') return ours(500, 'server_error');

@@ -95,7 +95,6 @@ function doubtedContacts(queue: readonly Clues[]): Set<number | undefined> {
     if (earlier?.lastContact === undefined || later.lastContact === undefined) return;
     if (later.lastContact < earlier.lastContact || later.lastContact >= earlier.deliveredAt) return;
     const ranBackwards = later.ownTime < earlier.ownTime - CLOCK_TOLERANCE;
-    if (ranBackwards) doubted.add(later.lastContact);
     if (ranBackwards || differ(earlier.savedShift, later.savedShift)) doubted.add(earlier.lastContact);
   });
   doubted.delete(undefined);

@@ -1,4 +1,4 @@
-import { clockShift } from '@telehf/domain/sync/phone-clock';
+import { clockEvidence, clockShift } from '@telehf/domain/sync/phone-clock';
 import { toInstant } from '@telehf/domain/time';
 import { batchReply, writeReply } from '@telehf/domain/vitals/schemas';
 import type { ErrorBody } from '@telehf/domain/wire';
@@ -21,27 +21,27 @@ export function isBatchable({ table, op }: QueueItem): boolean {
 }
 
 function batchRequest(run: Run, sent_at: string): ApiRequest {
-  const items = run.map(({ record_id, payload, acted_at, last_contact, clock_shift }) => ({
-    ...payload,
-    id: record_id,
-    recorded_at: acted_at,
-    last_contact,
-    clock_shift,
+  const items = run.map((item) => ({
+    ...item.payload,
+    id: item.record_id,
+    recorded_at: item.acted_at,
+    ...clockEvidence.parse(item),
   }));
   return { method: 'POST', url: '/vitals/batch', body: { sent_at, items } };
 }
 
 function singleRequest(item: QueueItem, sent_at: string, device_id: string): ApiRequest {
-  const { table, record_id, payload, acted_at, last_contact, clock_shift } = item;
+  const { table, record_id, payload, acted_at } = item;
+  const clock = { sent_at, ...clockEvidence.parse(item) };
   if (item.op === 'insert') {
     return {
       method: 'POST',
       url: `/${table}`,
-      body: { ...payload, id: record_id, recorded_at: acted_at, sent_at, last_contact },
+      body: { ...payload, id: record_id, recorded_at: acted_at, ...clock },
     };
   }
   const url = `/${table}/${record_id}`;
-  const stamp = { change_id: item.id, changed_at: acted_at, sent_at, last_contact, clock_shift, device_id };
+  const stamp = { change_id: item.id, changed_at: acted_at, ...clock, device_id };
   return item.op === 'update'
     ? { method: 'PATCH', url, body: { ...payload, ...stamp } }
     : { method: 'DELETE', url, params: stamp };

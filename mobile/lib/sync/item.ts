@@ -28,6 +28,8 @@ export const queueItem = z.object({
   last_contact: instant.nullable(),
   /** What was then known to be needed to correct the phone's clock. */
   clock_shift: z.number(),
+  /** The queue has shown that the phone's clock was set since that contact. */
+  clock_was_set: z.boolean().optional(),
   /** A delivered item stays until the cached data includes it, and its advice has been dismissed. */
   state: z.enum(['pending', 'refused', 'delivered', 'cached']),
   attempts: z.int(),

@@ -8,6 +8,7 @@ import { deliver, type Run, type Send, type Verdict } from './delivery';
 import { isResent, type QueueItem } from './item';
 import { nextRun } from './next-run';
 import type { Queue } from './queue';
+import { readWithClockMarks } from './stamps';
 
 /** After a timeout, a long backlog goes in pieces that a slow link can carry. */
 const BATCH_SIZE_AFTER_TIMEOUT = 20;
@@ -56,7 +57,7 @@ async function sendInOrder(queue: Queue, send: Send, onProgress: () => Promise<v
   let restoreId = (await queue.restoreIds()).join();
 
   for (;;) {
-    const { items } = await queue.read();
+    const items = await readWithClockMarks(queue);
     if (items.some((item) => item.last_error?.error === TIMED_OUT.error))
       maxSize = Math.min(maxSize, BATCH_SIZE_AFTER_TIMEOUT);
     const run = nextRun(items, failed, maxSize);

@@ -21,6 +21,11 @@ export function timeProblem(measuredAt: number, now: number): string | undefined
   return measuredAt > now ? 'in_future' : undefined;
 }
 
+/** The server corrects what is queued. A `typedTime` is right already, so it goes as this clock would have shown it. */
+export function queuedMeasuredAt(typedTime: number | undefined, { deviceNow, clockShift }: DeviceClock): number {
+  return typedTime === undefined ? deviceNow : typedTime - clockShift;
+}
+
 /** The times that the server will give the queued readings, by their ids. */
 export function timeQueuedReadings(queue: readonly QueuedChange[], clock: DeviceClock): Map<string, EntryTime> {
   const readings = queue
