@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+
+import { toInstant } from '@telehf/domain/time';
+import type { VitalEntry } from '@telehf/domain/vitals/schemas';
+import { isEditable } from '@telehf/domain/vitals/values';
+import type { Page } from '@telehf/domain/wire';
+import type { InjectOptions, LightMyRequestResponse } from 'fastify';
+
+import { type Change, isUnsent, parseItem, type QueueItem } from '@/lib/sync/item';
+import { QUEUE_KEY_PREFIX } from '@/lib/sync/queue';
+import { renewCache } from '@/lib/sync/renew-cache';
+import { sendQueue } from '@/lib/sync/sender';
+import { overlayChanges } from '@/lib/vitals/history';
+import { queuedMeasuredAt, timeProblem } from '@/lib/vitals/measured-time';
+
+import { endSessions, startSession } from '../../../server/src/accounts/sessions';
+import type { Programme, TestPatient } from '../../../server/src/testing/programme';
+import { SimulatedFault, SimulatedPhone } from '../simulated-phone';
+import type { Act, Truth } from './oracle';
+import type { RunPlan, Step } from './plan';
+
+const REQUEST_TAKES = 30;
+
+const actIdOf = ({ op, id, record_id }: QueueItem): string => (op === 'insert' ? record_id : id);
+
+function ignoreSimulatedFault(error: unknown): void {
+  if (!(error instanceof SimulatedFault)) throw error;
+}
+
+/** One patient who follows a plan on a simulated phone, while the truth is written down. */
+export class PatientRun extends SimulatedPhone {
+  readonly truth: Truth = { acts: [], clockSettings: [] };
+  private cached: VitalEntry[] = [];
+  private readonly departures = new Map<InjectOptions, number>();
+
+  constructor(
+    public override programme: Programme,
+    readonly owner: TestPatient,
+    private readonly plan: RunPlan,
+  ) {
+    super(programme, owner);
+    this.setClock(plan.firstClockError);
+    this.known = { lastContact: this.trueNow(), clockShift: -plan.firstClockError };
+    this.diskFault = () => plan.diskFaults.pop();
+    this.networkFault = (request) => {
+      this.departures.set(request, this.trueNow());
+      return plan.networkFaults.pop();
+    };
+  }
+
+  async playRound(round: number): Promise<void> {
+    await this.programme.clock.advance(1000);
+    const step = this.plan.steps[round];
+    if (step) await this.take(step).catch(ignoreSimulatedFault);
+    if (step?.kind === 'sync') this.noteWhatIsSent();
+    if (this.isKilled) this.launch();
+  }
+
+  /** The faults end, the queue is sent, and then every request that is still travelling arrives. */
+  async settle(): Promise<void> {
+    this.plan.networkFaults.length = this.plan.diskFaults.length = 0;
+    await this.take({ kind: 'sign in' });
+    await this.sync();
+    const Authorization = `Bearer ${this.owner.token}`;
+    for (const request of this.stragglers)
+      await super.arrive({ ...request, headers: { ...request.headers, Authorization } });
+  }
+
+  unsentIds(): string[] {
+    return this.itemsOnDisk().filter(isUnsent).map(actIdOf);
+  }
+
+  protected override async arrive(request: InjectOptions): Promise<LightMyRequestResponse> {
+    await this.programme.clock.advance(REQUEST_TAKES);
+    const response = await super.arrive(request);
+    const leftAt = this.departures.get(request) ?? 0;
+    const sent = JSON.stringify(request);
+    for (const { id, journeys, knownSentAt = Infinity } of this.truth.acts) {
+      if (response.statusCode === 401 || leftAt > knownSentAt || !sent.includes(id)) continue;
+      journeys.push({ leftAt, arrivedAt: this.trueNow(), wasNews: response.body.includes(`"${id}","status":201`) });
+    }
+    return response;
+  }
+
+  private async take(step: Step): Promise<unknown> {
+    const { store } = this.programme;
+    switch (step.kind) {
+      case 'record':
+        return this.record(step);
+      case 'change':
+        return this.change(step);
+      case 'sync':
+        return this.sync();
+      case 'set clock':
+        return this.setClock(step.error);
+      case 'straggler': {
+        const request = this.stragglers[step.pick % this.stragglers.length];
+        return request && this.arrive(request);
+      }
+      case 'session ends':
+        return store.write((tx) => endSessions(tx, this.owner.id));
+      case 'sign in':
+        return (this.owner.token = await store.write((tx) => startSession(tx, this.owner.id, this.trueNow())));
+    }
+  }
+
+  private async record({ values, earlierBy, typedFrom, savingTakes }: Step & { kind: 'record' }): Promise<void> {
+    const clock = { deviceNow: this.now(), clockShift: this.known.clockShift };
+    const shownNow = clock.deviceNow + clock.clockShift;
+    const typedTime = (typedFrom === 'wall' ? this.trueNow() : shownNow) - earlierBy;
+    const isTyped = earlierBy > 0 && !timeProblem(typedTime, shownNow);
+    const measuredAt = this.trueNow() - (isTyped ? earlierBy : 0);
+    const payload = { ...values, measured_at: toInstant(queuedMeasuredAt(isTyped ? typedTime : undefined, clock)) };
+    await this.programme.clock.advance(savingTakes);
+    await this.save({ op: 'insert', record_id: randomUUID(), payload }, { values, measuredAt });
+  }
+
+  /** Edits or deletes an entry for which the app offers it, and which is truly under a day old. */
+  private async change({ values, pick }: Step & { kind: 'change' }): Promise<void> {
+    const { clockShift } = this.known;
+    const offered = overlayChanges(this.cached, (await this.queue.read()).items, clockShift, this.now())
+      .filter(({ measuredAt }) => isEditable(measuredAt, this.now() + clockShift))
+      .flatMap(({ id }) => this.truth.acts.findLast((act) => act.entryId === id) ?? [])
+      .filter((last) => last.values && isEditable(last.measuredAt, this.trueNow()));
+    const entry = offered[pick % offered.length];
+    if (!entry) return;
+    const op = values ? 'update' : 'delete';
+    await this.save({ op, record_id: entry.entryId, payload: { ...values } }, { values, measuredAt: entry.measuredAt });
+  }
+
+  private async save(change: Omit<Change, 'table'>, facts: Pick<Act, 'values' | 'measuredAt'>): Promise<void> {
+    const { acts } = this.truth;
+    const item =
+      (await this.queue.add({ ...change, table: 'vitals' }, this.known).catch(ignoreSimulatedFault)) ??
+      // A write can land and still be reported as failed. It is then sent like any other.
+      this.itemsOnDisk().find((stored) => !acts.some(({ id }) => id === actIdOf(stored)));
+    if (!item) return;
+    const times = { savedAt: this.trueNow(), lastContactAt: this.known.lastContact ?? 0 };
+    acts.push({ ...facts, ...times, id: actIdOf(item), entryId: change.record_id, journeys: [] });
+  }
+
+  private async sync(): Promise<void> {
+    await sendQueue(this.queue, this.send);
+    await renewCache(this.queue, this.send, async (send) => {
+      const { data } = await send({ url: `/patients/${this.owner.patientId}/vitals`, params: { limit: 500 } });
+      if (data) this.cached = (data as Page<VitalEntry>).items;
+      return data ? ['vitals'] : [];
+    });
+    // The answer may have told of a restore.
+    await sendQueue(this.queue, this.send);
+  }
+
+  private noteWhatIsSent(): void {
+    const unsent = this.unsentIds();
+    for (const act of this.truth.acts) if (!unsent.includes(act.id)) act.knownSentAt ??= this.trueNow();
+  }
+
+  private setClock(error: number): void {
+    this.clockError = error;
+    this.truth.clockSettings.push({ at: this.trueNow(), error });
+  }
+
+  private itemsOnDisk(): QueueItem[] {
+    return [...this.disk].flatMap(([key, stored]) =>
+      key.startsWith(QUEUE_KEY_PREFIX) ? (parseItem(stored) ?? []) : [],
+    );
+  }
+
+  private trueNow(): number {
+    return this.programme.clock.now();
+  }
+}
