@@ -1,8 +1,52 @@
+import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.{test,spec,jest}.{ts,tsx}'];
+
+/** A folder imports only from the lines below its own. */
+const SERVER_ORDER = [
+  'testing',
+  'cli',
+  'demo',
+  'server.ts',
+  'subjects.ts',
+  'administration backup dashboard handover health',
+  'questionnaires reminders vitals',
+  'alerts',
+  'assignment',
+  'visits',
+  'hospital-stays tasks',
+  'patients',
+  'accounts audit',
+  'services.ts',
+  'content realtime',
+  'db http',
+  'events',
+];
+
+function keepInOrder(root, order) {
+  const levels = order.map((line) => line.split(' '));
+  const folders = readdirSync(new URL(root, import.meta.url)).filter((name) => !name.includes('.'));
+  const unplaced = folders.filter((name) => !levels.flat().includes(name));
+  if (unplaced.length > 0) throw new Error(`Give ${unplaced.join(', ')} a place in the order of ${root}`);
+
+  const zones = levels.flatMap((level, index) =>
+    level.flatMap((name) => {
+      const from = levels.slice(0, index + 1).flatMap((others) => others.filter((other) => other !== name));
+      return from.length > 0 ? { target: name, from, message: 'See the order of folders in eslint.config.js.' } : [];
+    }),
+  );
+  const basePath = fileURLToPath(new URL(root, import.meta.url));
+  return {
+    files: [`${root}/**`],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { basePath, zones }] },
+  };
+}
 
 function forbidImports(files, group, message) {
   return {
@@ -53,6 +97,7 @@ export default defineConfig(
   { files: ['{domain,server,mobile}/**/*.{ts,tsx}'], ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
+  keepInOrder('server/src', SERVER_ORDER),
   forbidImports(['domain/**'], ['node:*', '**/server/**', '**/mobile/**', '@telehf/*'], 'The domain is pure rules.'),
   forbidImports(
     ['server/**'],

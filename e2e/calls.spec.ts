@@ -110,21 +110,22 @@ test('a call survives 5 seconds without its socket, and is aborted by a longer d
   let socket;
   const meeting = await meet({ prepare: async (page) => (socket = await socketSwitch(page)) });
   const { id, patient, assistant } = meeting;
-  const lostSeats = () => programme.store.db.selectFrom('visit_seats').selectAll().where('closed', '=', 1).execute();
+  const lostParticipants = () =>
+    programme.store.db.selectFrom('call_participants').selectAll().where('closed', '=', 1).execute();
   await connect(meeting);
 
   await socket.cut();
   await expect(shown(patient, /^You are offline/)).toBeVisible();
-  await expect.poll(lostSeats).toHaveLength(1);
+  await expect.poll(lostParticipants).toHaveLength(1);
   await Promise.all([patient.waitForTimeout(5000), programme.clock.advance(5000)]);
   socket.mend();
-  await expect.poll(lostSeats).toEqual([]);
+  await expect.poll(lostParticipants).toEqual([]);
   await programme.clock.advance(20_000);
   await Promise.all([expectMedia(patient), expectMedia(assistant)]);
   expect(await visitStatus(programme, id)).toBe('live');
 
   await socket.cut();
-  await expect.poll(lostSeats).toHaveLength(1);
+  await expect.poll(lostParticipants).toHaveLength(1);
   await programme.clock.advance(15_000);
   await expect(assistant.getByRole('radio', { name: 'Aborted' })).toBeChecked();
   socket.mend();

@@ -7,7 +7,7 @@ import { DASHBOARD_ROUTES } from './dashboard/routes';
 import { HANDOVER_ROUTES } from './handover/routes';
 import { HEALTH_ROUTES } from './health';
 import { HOSPITAL_STAY_ROUTES } from './hospital-stays/routes';
-import { PATIENT_ROUTES } from './patients/routes';
+import { ASSIGNMENT_ROUTES, PATIENT_ROUTES } from './patients/routes';
 import { QUESTIONNAIRE_ROUTES } from './questionnaires/routes';
 import { REMINDER_ROUTES } from './reminders/routes';
 import type { Route, Routes } from './route';
@@ -18,6 +18,7 @@ const TABLES: Routes[] = [
   ADMINISTRATION_ROUTES,
   ALERT_ROUTES,
   ARTICLE_ROUTES,
+  ASSIGNMENT_ROUTES,
   AUDIT_ROUTES,
   DASHBOARD_ROUTES,
   HANDOVER_ROUTES,

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { firstError } from '@telehf/domain/wire';
 import * as z from 'zod';
 
-import { relaySettings } from './visits/relay-settings';
+import { relaySettings } from './relay-settings';
 
 // Two levels up is the package root from both server/src and dist/server.
 const packageRoot = fileURLToPath(new URL('../..', import.meta.url));

@@ -1,14 +1,16 @@
-import { registerAdministration } from './accounts/administration-routes';
 import { registerSessions } from './accounts/session-routes';
+import { registerSocket } from './accounts/socket-route';
+import { registerAdministration } from './administration/routes';
 import { registerAlerts } from './alerts/routes';
+import { registerAssignment } from './assignment/routes';
 import { registerAudit } from './audit/routes';
 import { registerArticles } from './content/routes';
+import { registerDashboard } from './dashboard/routes';
 import { registerHandover } from './handover/routes';
 import { registerHospitalStays } from './hospital-stays/routes';
 import type { App } from './http/app';
 import { registerPatients } from './patients/routes';
 import { registerQuestionnaires } from './questionnaires/routes';
-import { registerSocket } from './realtime/routes';
 import { registerReminders } from './reminders/routes';
 import type { Services } from './services';
 import { registerVisits } from './visits/routes';
@@ -21,6 +23,8 @@ export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerSessions,
   registerAdministration,
   registerPatients,
+  registerAssignment,
+  registerDashboard,
   registerHospitalStays,
   registerVitals,
   registerAlerts,

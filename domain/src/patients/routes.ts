@@ -9,7 +9,6 @@ const SET_BY_SPECIALIST = { method: 'PUT', roles: ['specialist'], about: 'one pa
 
 export const PATIENT_ROUTES = routes({
   setThresholds: { ...SET_BY_SPECIALIST, path: '/patients/:id/thresholds', body: thresholdsBody, reply: thresholds },
-  assignAssistant: { ...SET_BY_SPECIALIST, path: '/patients/:id/assistant', body: assignmentBody },
   listThresholdChanges: {
     method: 'GET',
     path: '/patients/:id/threshold-changes',
@@ -26,4 +25,8 @@ export const PATIENT_ROUTES = routes({
     query: staffQuery,
     reply: pageOf(staffMember),
   },
+});
+
+export const ASSIGNMENT_ROUTES = routes({
+  assignAssistant: { ...SET_BY_SPECIALIST, path: '/patients/:id/assistant', body: assignmentBody },
 });

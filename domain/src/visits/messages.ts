@@ -18,8 +18,8 @@ function fitsInSignal(data: unknown): boolean {
 export const leaveMessage = z.object({ visit_id: id });
 
 export const joinMessage = leaveMessage.extend({
-  /** Names this stay in the call across reconnects, so that the other side can keep its peer connection. */
-  stay_id: id.optional(),
+  /** Names this join across reconnects, so that the other side can keep its peer connection. */
+  join_id: id.optional(),
   /** An automatic rejoin, which gives way if another device has taken over meanwhile. */
   resume: z.boolean().optional(),
 });
@@ -44,8 +44,8 @@ export interface VisitState {
   status: VisitStatus;
   /** Grows with every change, since states from different servers can overtake each other. */
   revision: number;
-  /** The `stay_id` of each party who is in the call. */
-  stays: Partial<Record<Party, string>>;
+  /** The `join_id` of each party who is in the call. */
+  join_ids: Partial<Record<Party, string>>;
   /** Whose join, or return after a dropped socket, this state reports. */
   arrived?: Party;
   /** Only in the reply to a join. */

@@ -32,9 +32,9 @@ async function startEngine() {
     newId: () => 'own',
     onChange: (view) => (call.view = view),
   }).start();
-  call.receive({ type: 'visit.state', status: 'live', revision: 2, stays: { patient: 'own', assistant: 'other' } });
+  call.receive({ type: 'visit.state', status: 'live', revision: 2, join_ids: { patient: 'own', assistant: 'other' } });
   // The join reply, overtaken by the state above.
-  call.receive({ type: 'visit.state', status: 'live', revision: 1, stays: { patient: 'own' }, ice_servers: [] });
+  call.receive({ type: 'visit.state', status: 'live', revision: 1, join_ids: { patient: 'own' }, ice_servers: [] });
   return Object.assign(call, { connection });
 }
 

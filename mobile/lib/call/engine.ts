@@ -3,8 +3,8 @@ import type { VisitState } from '@telehf/domain/visits/messages';
 import { otherParty, type Party, RECONNECT_GRACE } from '@telehf/domain/visits/states';
 
 import type { CallMedia, Facing } from './media';
+import { type CallSocket, Membership, type MembershipRefusal } from './membership';
 import { PeerLink } from './peer-link';
-import { type CallSocket, Seat, type SeatRefusal } from './seat';
 import type { CallSignal, SideState } from './signals';
 
 /** After this long without a connection the call says so. It goes on trying. */
@@ -12,7 +12,7 @@ const CONNECT_LIMIT = 15 * SECOND;
 /** A link that dropped is restarted at once, and then given this long, which a slow relay needs. */
 const RETRY_INTERVAL = 7 * SECOND;
 
-export type Ending = SeatRefusal | 'hung_up' | 'connection_lost' | 'no_microphone';
+export type Ending = MembershipRefusal | 'hung_up' | 'connection_lost' | 'no_microphone';
 
 export interface CallView {
   phase: 'joining' | 'waiting' | 'connecting' | 'connected' | 'reconnecting' | 'unreachable';
@@ -21,7 +21,7 @@ export interface CallView {
   remote?: MediaStream;
   own: SideState;
   other: SideState;
-  /** Whether the other side has been there during this stay. */
+  /** Whether the other side has been there since this join. */
   hasMet: boolean;
   hasCamera: boolean;
   facing: Facing;
@@ -40,12 +40,12 @@ export interface CallOptions {
 
 const UNKNOWN_SIDE: SideState = { microphone: true, camera: true, isWeak: false };
 
-/** One stay in a visit's call, the same on phones and in browsers. The assistant's side makes every offer. */
+/** A visit's call from joining to leaving, the same on phones and in browsers. The assistant's side makes every offer. */
 export class CallEngine {
   private local: MediaStream | undefined;
-  private seat: Seat | undefined;
+  private membership: Membership | undefined;
   private link: PeerLink | undefined;
-  private otherStay: string | undefined;
+  private otherJoinId: string | undefined;
   private other = UNKNOWN_SIDE;
   private wishes = { microphone: true, camera: true, loudspeaker: true, facing: 'user' as Facing };
   private isTurningCamera = false;
@@ -56,7 +56,7 @@ export class CallEngine {
   private ending: Ending | undefined;
   private timer: ReturnType<typeof setInterval> | undefined;
   /** When each was last known to be in order, or last tried. */
-  private times = { seated: 0, linked: 0, retried: 0 };
+  private times = { inCall: 0, linked: 0, retried: 0 };
 
   constructor(private readonly options: CallOptions) {}
 
@@ -67,10 +67,10 @@ export class CallEngine {
     if (this.ending) return media.close(local);
     this.local = local;
     const now = Date.now();
-    this.times = { seated: now, linked: now, retried: now };
-    this.seat = new Seat(
+    this.times = { inCall: now, linked: now, retried: now };
+    this.membership = new Membership(
       socket,
-      { visitId, party, stayId: newId() },
+      { visitId, party, joinId: newId() },
       {
         onState: (state, hasArrival) => this.followState(state, hasArrival),
         onSignal: (signal) => this.followSignal(signal),
@@ -107,9 +107,9 @@ export class CallEngine {
 
   /** Looks for a new route to the other side, as after a change of network. */
   restart(): void {
-    if (!this.otherStay || !this.seat?.isHeld) return;
+    if (!this.otherJoinId || !this.membership?.isHeld) return;
     this.times.retried = Date.now();
-    if (this.options.party === 'patient') return this.seat.send({ type: 'restart' });
+    if (this.options.party === 'patient') return this.membership.send({ type: 'restart' });
     (this.link ?? this.openLink(this.options.newId()))?.offer();
   }
 
@@ -117,26 +117,26 @@ export class CallEngine {
     if (this.ending) return;
     this.ending = ending;
     clearInterval(this.timer);
-    this.seat?.leave();
+    this.membership?.leave();
     this.closeLink();
     if (this.local) this.options.media.close(this.local);
     this.local = undefined;
     this.show();
   }
 
-  private followState({ stays }: VisitState, hasArrival: boolean): void {
-    const stay = stays[otherParty(this.options.party)];
-    const isNewStay = stay !== this.otherStay;
-    if (isNewStay) {
-      if (this.otherStay) {
+  private followState({ join_ids }: VisitState, hasArrival: boolean): void {
+    const joinId = join_ids[otherParty(this.options.party)];
+    const isNewJoin = joinId !== this.otherJoinId;
+    if (isNewJoin) {
+      if (this.otherJoinId) {
         this.closeLink();
         this.other = UNKNOWN_SIDE;
       }
-      this.otherStay = stay;
+      this.otherJoinId = joinId;
       this.hasMet = true;
       this.times.linked = this.times.retried = Date.now();
     }
-    if (isNewStay || hasArrival) {
+    if (isNewJoin || hasArrival) {
       this.toldSide = '';
       // A socket that comes back has often changed networks.
       if (this.options.party === 'assistant') this.restart();
@@ -156,15 +156,18 @@ export class CallEngine {
   }
 
   private openLink(id: string | undefined): PeerLink | undefined {
-    const { local, seat } = this;
-    if (!local || !seat) return undefined;
+    const { local, membership } = this;
+    if (!local || !membership) return undefined;
     this.closeLink();
-    const connection = this.options.media.createConnection({ iceServers: seat.iceServers, bundlePolicy: 'max-bundle' });
+    const connection = this.options.media.createConnection({
+      iceServers: membership.iceServers,
+      bundlePolicy: 'max-bundle',
+    });
     this.link = new PeerLink({
       id,
       connection,
       local,
-      send: (signal) => seat.send(signal),
+      send: (signal) => membership.send(signal),
       onChange: () => this.update(),
     });
     return this.link;
@@ -177,20 +180,20 @@ export class CallEngine {
   }
 
   private check(): void {
-    const { seat, link, times } = this;
+    const { membership, link, times } = this;
     const now = Date.now();
-    if (seat?.isHeld) times.seated = now;
+    if (membership?.isHeld) times.inCall = now;
     // While sound still flows, the server may only be restarting, and it is the server's to abort the visit.
     if (link?.isConnected) {
       times.linked = now;
       link.measure();
-    } else if (now - times.seated >= RECONNECT_GRACE) {
+    } else if (now - times.inCall >= RECONNECT_GRACE) {
       return this.end('connection_lost');
     }
-    if (!(seat?.isHeld && link?.isConnected) && now - times.retried >= RETRY_INTERVAL) {
+    if (!(membership?.isHeld && link?.isConnected) && now - times.retried >= RETRY_INTERVAL) {
       times.retried = now;
-      if (seat?.isHeld) this.restart();
-      else seat?.join();
+      if (membership?.isHeld) this.restart();
+      else membership?.join();
     }
     this.update();
   }
@@ -206,7 +209,7 @@ export class CallEngine {
 
   private get phase(): CallView['phase'] {
     if (this.link?.isConnected) return 'connected';
-    if (!this.otherStay) return this.seat?.isHeld ? 'waiting' : 'joining';
+    if (!this.otherJoinId) return this.membership?.isHeld ? 'waiting' : 'joining';
     if (Date.now() - this.times.linked >= CONNECT_LIMIT) return 'unreachable';
     return this.hasConnected ? 'reconnecting' : 'connecting';
   }
@@ -221,9 +224,9 @@ export class CallEngine {
     link?.sendVideo(camera && own.camera && !own.isWeak && !this.other.isWeak ? camera : null);
     if (link?.isConnected) this.hasConnected = true;
 
-    if (this.otherStay && this.toldSide !== JSON.stringify(own)) {
+    if (this.otherJoinId && this.toldSide !== JSON.stringify(own)) {
       this.toldSide = JSON.stringify(own);
-      this.seat?.send({ type: 'side', state: own });
+      this.membership?.send({ type: 'side', state: own });
     }
     this.show();
   }

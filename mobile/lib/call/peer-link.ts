@@ -9,7 +9,7 @@ interface LinkOptions {
   onChange(): void;
 }
 
-/** One peer connection to one stay of the other party. */
+/** One peer connection to one join of the other party. */
 export class PeerLink {
   readonly id: string | undefined;
   readonly quality = new LinkQuality();

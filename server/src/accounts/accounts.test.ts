@@ -1,10 +1,10 @@
 import { DAY, MINUTE } from '@telehf/domain/time';
 import { describe, expect } from 'vitest';
 
+import { createOrResetAdmin } from '../administration/issue-access';
 import { test } from '../testing/fixture';
 import { TEST_PASSWORD } from '../testing/programme';
 import { openSocket } from '../testing/socket';
-import { createOrResetAdmin } from './administration';
 
 const NEW_PASSWORD = 'grüne Wiese am See';
 const login = (programme, user_id, password = TEST_PASSWORD) =>

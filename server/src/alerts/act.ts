@@ -1,18 +1,17 @@
 import { ACTIONS_FROM, type AlertAction, STATUS_AFTER } from '@telehf/domain/alerts/actions';
 import type { ActionBody } from '@telehf/domain/alerts/schemas';
 
+import { lockAndAssign } from '../assignment/assign';
 import type { Moment } from '../calendar';
 import type { Tx } from '../db/store';
 import type { AlertRow } from '../db/tables/alerts';
-import type { PatientRow } from '../db/tables/patients';
 import { pauseUntil } from '../hospital-stays/change';
 import type { Actor } from '../http/actor';
 import { conflict, invalid } from '../http/errors';
 import { lockPatient } from '../patients/access';
-import { lockAndAssign } from '../patients/assignment';
+import { createTask } from '../tasks/create';
 import { requireAlert } from './queries';
 import { takeStep } from './steps';
-import { createTask } from './tasks';
 
 export async function actOnAlert(
   tx: Tx,
@@ -20,7 +19,7 @@ export async function actOnAlert(
   alertId: string,
   { action, comment, revision, assistant_id, paused_until }: ActionBody & { action: AlertAction },
   moment: Moment,
-): Promise<{ alert: AlertRow; patient: PatientRow }> {
+): Promise<AlertRow> {
   const isEscalation = action === 'escalate';
   const { patient_id } = await requireAlert(tx.db, alertId, actor);
   const patient = isEscalation
@@ -48,5 +47,5 @@ export async function actOnAlert(
     paused_until,
     assistant_id: isEscalation ? patient.assistant_id : null,
   };
-  return { alert: await takeStep(tx, patient, alert, step, moment), patient };
+  return takeStep(tx, patient, alert, step, moment);
 }

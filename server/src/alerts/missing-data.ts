@@ -5,9 +5,8 @@ import { addDays, dateAt, type Moment } from '../calendar';
 import { compiledOnce } from '../db/compiled-once';
 import type { Db, Store, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
-import type { PatientRow } from '../db/tables/patients';
 import { endPauseByReading, staysDuring, unendedStays } from '../hospital-stays/pause';
-import { lockPatient } from '../patients/access';
+import { type LockedPatient, lockPatient } from '../patients/access';
 import { raiseAlerts } from './raise';
 import { silenceStart, SILENT_DAYS } from './silence';
 import { takeStep } from './steps';
@@ -93,10 +92,10 @@ const awaitingAReading = compiledOnce<{ patientId: string }, { id: string }>((db
     .unionAll(unendedStays(db).clearSelect().select('id').where('patient_id', '=', parameter('patientId'))),
 );
 
-/** Ends the pause of a hospital stay too. Called with the patient locked, whenever readings have been stored. */
+/** Ends the pause of a hospital stay too. Called whenever readings have been stored. */
 export async function closeMissingData(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   { measuredAt, ...moment }: Moment & { measuredAt: number },
 ): Promise<void> {
   if ((await awaitingAReading(tx.db, { patientId: patient.id })).length === 0) return;

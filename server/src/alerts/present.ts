@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/store';
 import type { AlertRow, AlertTriggerRow } from '../db/tables/alerts';
 import type { VitalEntryRow } from '../db/tables/vitals';
-import { valuesOf } from '../vitals/value-columns';
+import { valuesOf } from '../db/vital-columns';
 
 const JUDGED_VALUE: Partial<Record<AlertKind, keyof VitalValues>> = {
   weight_gain: 'weight_kg',

@@ -3,14 +3,14 @@ import type { Person } from '@telehf/domain/patients/people';
 import { toInstant } from '@telehf/domain/time';
 import { id, type Page } from '@telehf/domain/wire';
 import type { SelectQueryBuilder } from 'kysely';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import type { Db } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { AlertRow } from '../db/tables/alerts';
 import type { Actor } from '../http/actor';
 import { notFound } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { readPage } from '../http/paging';
 import { requirePatient, visibleTo } from '../patients/access';
 import { loadChangedEntries, presentTrigger, summariseAlerts } from './present';
 
@@ -42,14 +42,7 @@ export async function listAlerts(
     alerts = alerts.where('patient_id', '=', query.patient_id);
   }
   if (query.status) alerts = alerts.where('alerts.status', '=', query.status);
-  const after = readCursor(query.cursor, z.tuple([id]));
-  if (after) alerts = alerts.where('alerts.id', '<', after[0]);
-
-  const rows = await alerts
-    .orderBy('alerts.id', 'desc')
-    .limit(query.limit + 1)
-    .execute();
-  const { items, next } = toPage(rows, query.limit, (row) => [row.id]);
+  const { items, next } = await readPage(alerts, query, [['alerts.id', id]], 'desc');
   return { items: await summariseAlerts(db, items), next };
 }
 

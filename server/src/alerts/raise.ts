@@ -4,9 +4,7 @@ import { v7 as timeOrderedId } from 'uuid';
 
 import type { Tx } from '../db/store';
 import type { AlertRow } from '../db/tables/alerts';
-import type { PatientRow } from '../db/tables/patients';
-import { careTeamOf } from '../patients/access';
-import { messageTo } from '../realtime/bus';
+import { careTeamOf, type LockedPatient } from '../patients/access';
 import { presentAlert } from './present';
 import { refreshStanding } from './standing';
 
@@ -45,10 +43,10 @@ async function openOrUpdate(
     .executeTakeFirstOrThrow();
 }
 
-/** Opens an alert for each kind triggered, or adds to the one that is open. The patient must be locked. */
+/** Opens an alert for each kind triggered, or adds to the one that is open. */
 export async function raiseAlerts(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   triggers: readonly Trigger[],
   now: number,
 ): Promise<void> {
@@ -65,7 +63,7 @@ export async function raiseAlerts(
     }));
     while (rows.length > 0)
       await tx.db.insertInto('alert_triggers').values(rows.splice(0, TRIGGERS_PER_INSERT)).execute();
-    tx.announce(messageTo(careTeamOf(patient), { type: 'alert.new', alert: presentAlert(alert) }));
+    tx.notify(careTeamOf(patient), { type: 'alert.new', alert: presentAlert(alert) });
   }
-  await refreshStanding(tx, patient.id);
+  await refreshStanding(tx, patient);
 }

@@ -10,7 +10,6 @@ import type { Services } from '../services';
 import { actOnAlert } from './act';
 import { raiseMissingData } from './missing-data';
 import { presentAlert } from './present';
-import { pushGateway } from './push';
 import { describeAlert, listAlerts } from './queries';
 import { completeTask, listTasks } from './work-list';
 
@@ -18,17 +17,12 @@ const MISSING_DATA_INTERVAL = 5 * MINUTE;
 
 export function registerAlerts(app: App, services: Services): void {
   const { store } = services;
-  const push = pushGateway(services);
 
   function act(action: AlertAction): Handler<(typeof ALERT_ROUTES)[AlertAction]> {
-    return async ({ actor, params, body }) => {
-      const handled = await store.write((tx) =>
-        actOnAlert(tx, actor, params.id, { ...body, action }, momentOf(services)),
+    return async ({ actor, params, body }) =>
+      presentAlert(
+        await store.write((tx) => actOnAlert(tx, actor, params.id, { ...body, action }, momentOf(services))),
       );
-      const { id, assistant_id } = handled.patient;
-      if (action === 'escalate') await push.notify(assistant_id, { type: 'task.new', patient_id: id });
-      return presentAlert(handled.alert);
-    };
   }
 
   implement(app, ALERT_ROUTES, {

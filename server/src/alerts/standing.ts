@@ -1,14 +1,15 @@
 import { standingOf } from '@telehf/domain/alerts/ranking';
 
 import type { Tx } from '../db/store';
+import type { LockedPatient } from '../patients/access';
 
-/** Call after any change to a patient's alerts, with the patient locked. */
-export async function refreshStanding({ db }: Tx, patientId: string): Promise<void> {
+/** Call after any change to a patient's alerts. */
+export async function refreshStanding({ db }: Tx, patient: LockedPatient): Promise<void> {
   const alerts = await db
     .selectFrom('alerts')
     .select(['status', 'severity', 'created_at'])
-    .where('patient_id', '=', patientId)
+    .where('patient_id', '=', patient.id)
     .where('status', 'in', ['open', 'escalated'])
     .execute();
-  await db.updateTable('patients').set(standingOf(alerts)).where('id', '=', patientId).execute();
+  await db.updateTable('patients').set(standingOf(alerts)).where('id', '=', patient.id).execute();
 }

@@ -3,8 +3,7 @@ import type { AlertStatus } from '@telehf/domain/alerts/schemas';
 import type { Moment } from '../calendar';
 import type { Tx } from '../db/store';
 import type { AlertRow, AlertStepRow } from '../db/tables/alerts';
-import type { PatientRow } from '../db/tables/patients';
-import { announceChange } from '../patients/access';
+import { announceChange, type LockedPatient } from '../patients/access';
 import { quietUntil } from './silence';
 import { refreshStanding } from './standing';
 
@@ -12,10 +11,10 @@ type Step = { status: AlertStatus } & Partial<
   Pick<AlertStepRow, 'taken_by' | 'comment' | 'assistant_id' | 'paused_until'>
 >;
 
-/** Moves an alert on and keeps the step. Closing it closes its task. The patient must be locked. */
+/** Moves an alert on and keeps the step. Closing it closes its task. */
 export async function takeStep(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   alert: AlertRow,
   step: Step,
   moment: Moment,
@@ -47,7 +46,7 @@ export async function takeStep(
       .where('alert_id', '=', alert.id)
       .execute();
   }
-  await refreshStanding(tx, patient.id);
+  await refreshStanding(tx, patient);
   announceChange(tx, patient);
   return { ...alert, ...changes };
 }

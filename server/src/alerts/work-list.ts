@@ -1,6 +1,6 @@
 import type { Task } from '@telehf/domain/alerts/schemas';
 import { toInstant } from '@telehf/domain/time';
-import { id, type Page, type pageQuery } from '@telehf/domain/wire';
+import { id, type Page, type PageQuery } from '@telehf/domain/wire';
 import { sql } from 'kysely';
 import * as z from 'zod';
 
@@ -8,7 +8,7 @@ import type { Moment } from '../calendar';
 import type { Db, Tx } from '../db/store';
 import type { Actor } from '../http/actor';
 import { conflict, notFound } from '../http/errors';
-import { readCursor, toPage } from '../http/paging';
+import { readPage } from '../http/paging';
 import { announceChange, lockPatient, visibleTo } from '../patients/access';
 import { summariseAlerts } from './present';
 import { requireAlert } from './queries';
@@ -17,32 +17,23 @@ import { takeStep } from './steps';
 const priority = sql<number>`case when alerts.severity = 'high' then 0 else 1 end`;
 
 /** The open tasks: those of high alerts first, then the longest-waiting. */
-export async function listTasks(
-  db: Db,
-  actor: Actor,
-  { cursor, limit }: z.infer<typeof pageQuery>,
-): Promise<Page<Task>> {
-  let query = db
+export async function listTasks(db: Db, actor: Actor, page: PageQuery): Promise<Page<Task>> {
+  const query = db
     .selectFrom('tasks')
     .innerJoin('patients', 'patients.id', 'tasks.patient_id')
     .innerJoin('profiles as patient', 'patient.id', 'patients.profile_id')
     .innerJoin('profiles as author', 'author.id', 'tasks.created_by')
     .leftJoin('alerts', 'alerts.id', 'tasks.alert_id')
     .selectAll('tasks')
-    .select(['code', 'patient.display_name', 'author.display_name as author_name', priority.as('priority')])
+    .select(['code', 'patient.display_name', 'author.display_name as author_name'])
     .where(visibleTo(actor))
     .where('closed_at', 'is', null);
-  const after = readCursor(cursor, z.tuple([z.literal([0, 1]), z.int(), id]));
-  if (after)
-    query = query.where((row) => row(row.refTuple(priority, 'tasks.created_at', 'tasks.id'), '>', row.tuple(...after)));
+  const { items, next } = await readPage(query, page, [
+    [priority, z.literal([0, 1])],
+    ['tasks.created_at', z.int()],
+    ['tasks.id', id],
+  ]);
 
-  const rows = await query
-    .orderBy('priority')
-    .orderBy('tasks.created_at')
-    .orderBy('tasks.id')
-    .limit(limit + 1)
-    .execute();
-  const { items, next } = toPage(rows, limit, (row) => [row.priority, row.created_at, row.id]);
   const alertIds = items.flatMap((row) => row.alert_id ?? []);
   const alertRows =
     alertIds.length > 0 ? await db.selectFrom('alerts').selectAll().where('id', 'in', alertIds).execute() : [];

@@ -1,7 +1,7 @@
 import { HOUR } from '@telehf/domain/time';
 import { expect, test } from 'vitest';
 
-import { createOrResetAdmin } from '../accounts/administration';
+import { createOrResetAdmin } from '../administration/issue-access';
 import { backupOf, connectTo, newDatabase, onSqlite, serverOn, serving } from '../testing/on-disk';
 import { callAs, TEST_PASSWORD, TEST_START } from '../testing/programme';
 import { openSocket } from '../testing/socket';

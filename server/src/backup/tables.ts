@@ -7,9 +7,6 @@ export type Values = Record<string, Row[number]>;
 /** A database whose tables are known only at run time. */
 export type AnyDb = Kysely<Record<string, Values>>;
 
-/** Describes the servers that are running, and not the programme. */
-const TRANSIENT_TABLE = 'unannounced_commits';
-
 export function untyped(db: Db): AnyDb {
   return db as unknown as AnyDb;
 }
@@ -21,6 +18,6 @@ export async function listTables(db: AnyDb): Promise<Heading[]> {
     ? (await sql<{ name: string }>`select current_schema() as name`.execute(db)).rows[0]?.name
     : undefined;
   return tables
-    .filter(({ name, schema, isView }) => !isView && schema === ownSchema && name !== TRANSIENT_TABLE)
+    .filter(({ schema, isView }) => !isView && schema === ownSchema)
     .map(({ name, columns }) => ({ table: name, columns: columns.map((column) => column.name) }));
 }

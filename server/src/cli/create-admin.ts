@@ -1,6 +1,6 @@
 import { staffBody } from '@telehf/domain/accounts/administration';
 
-import { createOrResetAdmin } from '../accounts/administration';
+import { createOrResetAdmin } from '../administration/issue-access';
 import { systemClock } from '../clock';
 import { readConfig } from '../config';
 import { openStore } from '../db/open';

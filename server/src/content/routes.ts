@@ -2,12 +2,12 @@ import { ARTICLE_ROUTES } from '@telehf/domain/content/routes';
 import { toInstant } from '@telehf/domain/time';
 
 import type { App } from '../http/app';
+import type { HttpContext } from '../http/context';
 import { implement } from '../http/implement';
 import { pageOfShortList } from '../http/paging';
-import type { Services } from '../services';
 import { readArticles } from './articles';
 
-export function registerArticles(app: App, { config, clock }: Services): void {
+export function registerArticles(app: App, { config, clock }: HttpContext): void {
   const articles = readArticles(config.CONTENT_DIR);
 
   implement(app, ARTICLE_ROUTES, {

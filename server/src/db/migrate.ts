@@ -12,6 +12,7 @@ import * as bus from './migrations/0009-bus';
 import * as restores from './migrations/0010-restores';
 import * as hospitalStays from './migrations/0011-hospital-stays';
 import * as timeSpans from './migrations/0012-time-spans';
+import * as plainSearchAndNames from './migrations/0013-plain-search-and-names';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0010-restores': restores,
   '0011-hospital-stays': hospitalStays,
   '0012-time-spans': timeSpans,
+  '0013-plain-search-and-names': plainSearchAndNames,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

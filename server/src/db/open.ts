@@ -27,7 +27,7 @@ export function ownerOnlyFile(file: string): string {
 /** The database as it is, without migrating it. */
 export function connect({ DATA_DIR, DATABASE_URL }: Config, log: FastifyBaseLogger): Store {
   if (DATABASE_URL) return openPostgres(DATABASE_URL, log);
-  return openSqlite(DATA_DIR === IN_MEMORY ? IN_MEMORY : ownerOnlyFile(sqliteFileIn(DATA_DIR)));
+  return openSqlite(DATA_DIR === IN_MEMORY ? IN_MEMORY : ownerOnlyFile(sqliteFileIn(DATA_DIR)), log);
 }
 
 /** Migrates all the way or not at all. Kysely sees to that itself only on PostgreSQL. */

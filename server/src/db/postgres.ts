@@ -3,9 +3,9 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
-import type { BusEvent } from '../realtime/bus';
-import { PostgresBus } from '../realtime/postgres-bus';
-import type { Db, Store } from './store';
+import { PostgresBus } from '../events/postgres-bus';
+import { inAppGateway } from '../events/push-gateway';
+import { beginWrite, type Db, type Store } from './store';
 import type { Tables } from './tables';
 
 // Times and counts fit a double, and SQLite returns them as numbers.
@@ -43,30 +43,23 @@ export function openPostgres(connectionString: string, log: FastifyBaseLogger): 
   const busSettings = { ...settings, application_name: BUS_NAME, query_timeout: 10 * SECOND };
   const bus = new PostgresBus(busSettings, createPool({ ...busSettings, max: 1, idleTimeoutMillis: 0 }, log), log);
 
-  return {
+  const store: Store = {
     dialect: 'postgres',
     db,
     bus,
+    push: inAppGateway(bus, log),
     async write(work) {
-      const events: BusEvent[] = [];
-      let mark: string | undefined;
-      try {
-        const result = await db.transaction().execute(async (transaction) => {
-          const outcome = await work({ db: transaction, locksRows: true, announce: (event) => events.push(event) });
-          if (events.length > 0) mark = await bus.markUnannounced(transaction);
-          return outcome;
-        });
-        if (mark) bus.announce(events, mark);
-        return result;
-      } catch (error) {
-        // The commit itself failed, so it may or may not have happened.
-        if (mark) bus.announce([{ kind: 'events_missed' }], mark);
-        throw error;
-      }
+      const { result, committed } = await db.transaction().execute(async (transaction) => {
+        const write = beginWrite(transaction, store);
+        return { ...write, result: await work(write.tx) };
+      });
+      committed();
+      return result;
     },
     async close() {
       await db.destroy();
       await bus.close();
     },
   };
+  return store;
 }

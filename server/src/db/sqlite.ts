@@ -1,9 +1,11 @@
 import Sqlite from 'better-sqlite3';
+import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-import { type BusEvent, LocalBus } from '../realtime/bus';
-import type { Db, Store, Tx } from './store';
+import { LocalBus } from '../events/bus';
+import { inAppGateway } from '../events/push-gateway';
+import { beginWrite, type Db, type Store, type Tx } from './store';
 import type { Tables } from './tables';
 
 interface Write {
@@ -13,7 +15,7 @@ interface Write {
 }
 
 /** Writes that arrive together share one commit, and so one disk sync. A savepoint keeps each atomic. */
-export function openSqlite(file: string): Store {
+export function openSqlite(file: string, log: FastifyBaseLogger): Store {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
@@ -27,13 +29,13 @@ export function openSqlite(file: string): Store {
   let lastCommit = Promise.resolve();
 
   async function runOne(write: Write, connection: Db): Promise<() => void> {
-    const events: BusEvent[] = [];
+    const { tx, committed } = beginWrite(connection, store);
     prepare('savepoint one_write').run();
     try {
-      const resolve = await write.run({ db: connection, locksRows: false, announce: (event) => events.push(event) });
+      const resolve = await write.run(tx);
       prepare('release one_write').run();
       return () => {
-        for (const event of events) bus.publish(event);
+        committed();
         resolve();
       };
     } catch (error) {
@@ -67,10 +69,11 @@ export function openSqlite(file: string): Store {
     }
   }
 
-  return {
+  const store: Store = {
     dialect: 'sqlite',
     db,
     bus,
+    push: inAppGateway(bus, log),
     write: (work) =>
       new Promise((resolve, reject) => {
         const run = async (tx: Tx): Promise<() => void> => {
@@ -84,4 +87,5 @@ export function openSqlite(file: string): Store {
       await db.destroy();
     },
   };
+  return store;
 }

@@ -11,18 +11,17 @@ import { addDays, dateAt, type Moment, startOfDate } from '../calendar';
 import { flag } from '../db/columns';
 import type { Tx } from '../db/store';
 import type { HospitalStayRow } from '../db/tables/hospital-stays';
-import type { PatientRow } from '../db/tables/patients';
 import type { Actor } from '../http/actor';
 import { conflict, invalid, notFound } from '../http/errors';
-import { announceChange, lockPatient, visibleTo } from '../patients/access';
+import { announceChange, type LockedPatient, lockPatient, visibleTo } from '../patients/access';
 import { checkDates, refuseOverlap } from './checks';
 import { keptStays, wasForHeartFailure } from './queries';
 
-/** Who writes about which patient, and when. The patient must be locked. */
+/** Who writes about which patient, and when. */
 interface StayWrite extends Moment {
   tx: Tx;
   actor: Pick<Actor, 'id'>;
-  patient: PatientRow;
+  patient: LockedPatient;
 }
 
 const FACTS = ['admitted_on', 'expected_until', 'discharged_on', 'for_heart_failure'] as const;
@@ -54,7 +53,7 @@ export async function lockStay(
   tx: Tx,
   stayId: string,
   actor: Actor,
-): Promise<{ stay: HospitalStayRow; patient: PatientRow }> {
+): Promise<{ stay: HospitalStayRow; patient: LockedPatient }> {
   const query = tx.db
     .selectFrom('hospital_stays')
     .innerJoin('patients', 'patients.id', 'patient_id')

@@ -4,8 +4,7 @@ import { dateAt } from '../calendar';
 import type { Db, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { HospitalStayRow } from '../db/tables/hospital-stays';
-import type { PatientRow } from '../db/tables/patients';
-import { announceChange } from '../patients/access';
+import { announceChange, type LockedPatient } from '../patients/access';
 import { keptStays } from './queries';
 
 type Stays = SelectQueryBuilder<Tables, 'hospital_stays', HospitalStayRow>;
@@ -23,10 +22,10 @@ export function unendedStays(db: Db): Stays {
   return keptStays(db).where('discharged_on', 'is', null).where('home_reading_on', 'is', null);
 }
 
-/** A reading from before the admission, delivered late, ends nothing. The patient must be locked. */
+/** A reading from before the admission, delivered late, ends nothing. */
 export async function endPauseByReading(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   measuredAt: number,
   timeZone: string,
 ): Promise<void> {

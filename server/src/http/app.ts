@@ -13,7 +13,7 @@ import Fastify, {
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 
-import type { Services } from '../services';
+import type { HttpContext } from './context';
 import { ApiError, conflict, notFound, parseInput } from './errors';
 import { answerHeaders } from './headers';
 import { LIMITS } from './limits';
@@ -59,15 +59,15 @@ function speakJson(app: App): void {
   app.setSerializerCompiler(serializerCompiler);
 }
 
-async function acceptSockets(app: App, services: Services): Promise<void> {
+async function acceptSockets(app: App, context: HttpContext): Promise<void> {
   await app.register(websocket, {
     options: { maxPayload: LIMITS.socketFrameBytes },
     // A broken frame is its sender's fault, and `ws` has already closed that socket with the reason.
-    errorHandler: (error) => services.log.debug({ err: error }, 'A socket broke'),
+    errorHandler: (error) => context.log.debug({ err: error }, 'A socket broke'),
     // The hub says goodbye to the open sockets. This only turns new ones away.
     preClose: () => Promise.resolve(app.websocketServer.close()),
   });
-  app.websocketServer.on('wsClientError', (error, socket) => refuseConnection(services, socket, error));
+  app.websocketServer.on('wsClientError', (error, socket) => refuseConnection(context, socket, error));
 }
 
 /** Requests in progress are answered. Node would then keep their connections, and the shutdown, waiting. */
@@ -80,8 +80,8 @@ function drainOnClose(app: App): void {
   });
 }
 
-export async function createApp(services: Services): Promise<App> {
-  const { config, log } = services;
+export async function createApp(context: HttpContext): Promise<App> {
+  const { config, log } = context;
   const app: App = Fastify({
     loggerInstance: log,
     logController: new LogWithoutUrls(),
@@ -91,22 +91,22 @@ export async function createApp(services: Services): Promise<App> {
     // After an outage the timed jobs have much to catch up on at start-up.
     pluginTimeout: 0,
     return503OnClosing: false,
-    frameworkErrors: (error, _request, reply) => logReply(log, refuse(services, reply, error)),
-    clientErrorHandler: (error, socket) => refuseConnection(services, socket, error),
+    frameworkErrors: (error, _request, reply) => logReply(log, refuse(context, reply, error)),
+    clientErrorHandler: (error, socket) => refuseConnection(context, socket, error),
   }).withTypeProvider<ZodTypeProvider>();
 
   speakJson(app);
-  app.setErrorHandler<FastifyError>((error, _request, reply) => void refuse(services, reply, error));
-  app.setNotFoundHandler((_request, reply) => void refuse(services, reply, notFound('route')));
+  app.setErrorHandler<FastifyError>((error, _request, reply) => void refuse(context, reply, error));
+  app.setNotFoundHandler((_request, reply) => void refuse(context, reply, notFound('route')));
 
   app.decorate('declaredRoutes', []);
   app.addHook('onRoute', (route) => void app.declaredRoutes.push(route));
   app.addHook('onRequest', (_request, reply, next) => {
-    reply.headers(answerHeaders(services));
+    reply.headers(answerHeaders(context));
     next();
   });
   app.addHook('preValidation', ({ headers }, _reply, next) => {
-    const isAsExpected = (headers[RESTORE_ID_HEADER] ?? services.restoreId) === services.restoreId;
+    const isAsExpected = (headers[RESTORE_ID_HEADER] ?? context.restoreId) === context.restoreId;
     next(
       isAsExpected ? undefined : conflict('restored', 'The server has been restored. Send earlier writes again first'),
     );
@@ -121,7 +121,7 @@ export async function createApp(services: Services): Promise<App> {
     const exposedHeaders = [SERVER_TIME_HEADER, RESTORE_ID_HEADER];
     await app.register(cors, { origin: config.DEV_APP_ORIGIN, methods, exposedHeaders });
   }
-  await acceptSockets(app, services);
+  await acceptSockets(app, context);
   drainOnClose(app);
   return app;
 }

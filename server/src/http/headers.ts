@@ -1,7 +1,7 @@
 import { toInstant } from '@telehf/domain/time';
 import { RESTORE_ID_HEADER, SERVER_TIME_HEADER } from '@telehf/domain/wire';
 
-import type { Services } from '../services';
+import type { HttpContext } from './context';
 
 /** For data. The browser app's files replace the content policy and the caching. */
 const FIXED_HEADERS = {
@@ -30,6 +30,6 @@ export const BROWSER_APP_HEADERS = {
 };
 
 /** Every answer carries these. Without the time, the app takes an answer for a captive portal's. */
-export function answerHeaders({ clock, restoreId }: Services): Record<string, string> {
+export function answerHeaders({ clock, restoreId }: HttpContext): Record<string, string> {
   return { ...FIXED_HEADERS, [SERVER_TIME_HEADER]: toInstant(clock.now()), [RESTORE_ID_HEADER]: restoreId };
 }

@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 
 import type { FastifyError, FastifyReply } from 'fastify';
 
-import type { Services } from '../services';
+import type { HttpContext } from './context';
 import { ApiError, invalid, notFound } from './errors';
 import { answerHeaders } from './headers';
 import { LIMITS } from './limits';
@@ -30,27 +30,27 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   );
 }
 
-export function refuse(services: Services, reply: FastifyReply, error: FastifyError | ApiError): FastifyReply {
+export function refuse(context: HttpContext, reply: FastifyReply, error: FastifyError | ApiError): FastifyReply {
   const refusal = toApiError(error);
   if (refusal.status === 500)
-    services.log.error({ err: error, route: reply.request.routeOptions.url }, 'A request failed');
+    context.log.error({ err: error, route: reply.request.routeOptions.url }, 'A request failed');
   // A refused file has had its own headers set already.
   for (const name of ['content-encoding', 'etag', 'last-modified']) reply.removeHeader(name);
-  return reply.status(refusal.status).headers(answerHeaders(services)).type(JSON_TYPE).send(refusal.body);
+  return reply.status(refusal.status).headers(answerHeaders(context)).type(JSON_TYPE).send(refusal.body);
 }
 
 /** For what never becomes a request: broken HTTP, or a broken WebSocket handshake. */
-export function refuseConnection(services: Services, socket: Duplex, error: NodeJS.ErrnoException): void {
+export function refuseConnection(context: HttpContext, socket: Duplex, error: NodeJS.ErrnoException): void {
   if (error.code === 'ECONNRESET' || !socket.writable) return void socket.destroy();
   const { status, body } = BY_CODE[error.code ?? ''] ?? new ApiError(400, 'malformed', error.message);
   const json = JSON.stringify(body);
   const headers = {
-    ...answerHeaders(services),
+    ...answerHeaders(context),
     'content-type': JSON_TYPE,
     'content-length': Buffer.byteLength(json),
     connection: 'close',
   };
   const head = Object.entries(headers).map(([name, value]) => `${name}: ${value}`);
-  logAnswer(services.log, { status });
+  logAnswer(context.log, { status });
   socket.end([`HTTP/1.1 ${status} ${STATUS_CODES[status]}`, ...head, '', json].join('\r\n'), () => socket.destroy());
 }

@@ -1,9 +1,9 @@
 import type { Cancel } from '../clock';
-import type { Services } from '../services';
 import type { App } from './app';
+import type { HttpContext } from './context';
 
 /** Runs `job` at start-up and then `interval` after each run, until the server closes. A failed run is logged. */
-export function repeat(app: App, { clock, log }: Services, interval: number, job: () => Promise<void>): void {
+export function repeat(app: App, { clock, log }: HttpContext, interval: number, job: () => Promise<void>): void {
   let cancel: Cancel | undefined;
   let running = Promise.resolve();
   let isClosing = false;

@@ -1,4 +1,4 @@
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 
 import { notePatients } from '../audit/trail';
 import type { Db, Tx } from '../db/store';
@@ -6,7 +6,11 @@ import type { Tables } from '../db/tables';
 import type { PatientRow } from '../db/tables/patients';
 import type { Actor } from '../http/actor';
 import { forbidden, notFound, participationEnded } from '../http/errors';
-import { type Audience, messageTo } from '../realtime/bus';
+
+declare const lockHeld: unique symbol;
+
+/** Only `lockPatient` gives one, so a write that asks for it cannot run without the lock. */
+export type LockedPatient = PatientRow & { readonly [lockHeld]: true };
 
 const where = expressionBuilder<Tables, 'patients'>();
 
@@ -18,13 +22,13 @@ export function visibleTo(actor: Actor): Expression<SqlBool> {
 }
 
 /** The staff who are told about a patient as things happen. */
-export function careTeamOf(patient: Pick<PatientRow, 'assistant_id'>): Audience {
-  return { roles: ['specialist'], profiles: [patient.assistant_id] };
+export function careTeamOf(patient: Pick<PatientRow, 'assistant_id'>): string[] {
+  return ['specialist', patient.assistant_id];
 }
 
 /** Has the care team's screens load the patient again. */
-export function announceChange(tx: Tx, patient: Pick<PatientRow, 'id' | 'assistant_id'>): void {
-  tx.announce(messageTo(careTeamOf(patient), { type: 'patient.changed', patient_id: patient.id }));
+export function announceChange(tx: Tx, patient: LockedPatient): void {
+  tx.notify(careTeamOf(patient), { type: 'patient.changed', patient_id: patient.id });
 }
 
 export function ownPatientId(actor: Actor): string {
@@ -47,12 +51,12 @@ export function requirePatient(db: Db, id: string, actor: Actor): Promise<Patien
 }
 
 /** The first step of every write about a patient, which makes that patient's writes take turns. Timers pass no actor. */
-export function lockPatient(tx: Tx, id: string, actor?: Actor): Promise<PatientRow> {
-  return selectPatient(tx.db, id, actor, tx.locksRows);
+export function lockPatient(tx: Tx, id: string, actor?: Actor): Promise<LockedPatient> {
+  return selectPatient(tx.db, id, actor, tx.locksRows) as Promise<LockedPatient>;
 }
 
 /** For a patient's own writes. Participation may have ended since the request was let in. */
-export async function lockOwnPatient(tx: Tx, actor: Actor): Promise<PatientRow> {
+export async function lockOwnPatient(tx: Tx, actor: Actor): Promise<LockedPatient> {
   const patient = await lockPatient(tx, ownPatientId(actor));
   if (patient.status === 'ended') throw participationEnded();
   return patient;

@@ -18,3 +18,4 @@ export function listStaff(db: Db, { role, ...page }: z.infer<typeof staffQuery>)
     ['id', id],
   ]);
 }
+import '../alerts/raise';

@@ -1,20 +1,19 @@
 import { THRESHOLD_FIELDS, type ThresholdChange, type Thresholds } from '@telehf/domain/patients/thresholds';
 import { toInstant } from '@telehf/domain/time';
-import { id, type Page, type pageQuery } from '@telehf/domain/wire';
+import { id, type Page, type PageQuery } from '@telehf/domain/wire';
 import { v7 as timeOrderedId } from 'uuid';
 import * as z from 'zod';
 
 import type { Db, Tx } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
-import { readCursor, toPage } from '../http/paging';
-import { messageTo } from '../realtime/bus';
-import { announceChange } from './access';
+import { readPage } from '../http/paging';
+import { announceChange, type LockedPatient } from './access';
 import { thresholdsOf, toThresholdColumns } from './threshold-columns';
 
-/** Keeps each limit that changed, and returns the limits as stored. The patient must be locked. */
+/** Keeps each limit that changed, and returns the limits as stored. */
 export async function setThresholds(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   limits: Thresholds,
   stamp: { changed_by: string; changed_at: number },
 ): Promise<Thresholds> {
@@ -32,7 +31,7 @@ export async function setThresholds(
     await tx.db.updateTable('patients').set(columns).where('id', '=', patient.id).execute();
     await tx.db.insertInto('threshold_changes').values(changes).execute();
     announceChange(tx, patient);
-    tx.announce(messageTo({ profiles: [patient.profile_id] }, { type: 'thresholds.changed' }));
+    tx.notify(patient.profile_id, { type: 'thresholds.changed' });
   }
   return after;
 }
@@ -41,23 +40,23 @@ export async function setThresholds(
 export async function listThresholdChanges(
   db: Db,
   patient: PatientRow,
-  { cursor, limit }: z.infer<typeof pageQuery>,
+  page: PageQuery,
 ): Promise<Page<ThresholdChange>> {
-  let query = db
+  const query = db
     .selectFrom('threshold_changes as change')
     .innerJoin('profiles', 'profiles.id', 'changed_by')
     .selectAll('change')
     .select('display_name')
     .where('patient_id', '=', patient.id);
-  const after = readCursor(cursor, z.tuple([z.int(), id]));
-  if (after) query = query.where((row) => row(row.refTuple('changed_at', 'change.id'), '<', row.tuple(...after)));
-
-  const rows = await query
-    .orderBy('changed_at', 'desc')
-    .orderBy('change.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { items, next } = toPage(rows, limit, (row) => [row.changed_at, row.id]);
+  const { items, next } = await readPage(
+    query,
+    page,
+    [
+      ['changed_at', z.int()],
+      ['change.id', id],
+    ],
+    'desc',
+  );
   return {
     next,
     items: items.map((row) => ({

@@ -8,9 +8,8 @@ import { raiseAlerts } from '../alerts/raise';
 import { addDays, dateAt, DUE_HORIZON_DAYS } from '../calendar';
 import { flag } from '../db/columns';
 import type { Tx } from '../db/store';
-import type { PatientRow } from '../db/tables/patients';
 import { invalid, parseInput } from '../http/errors';
-import { announceChange } from '../patients/access';
+import { announceChange, type LockedPatient } from '../patients/access';
 import { hasClosed, nextDueDate } from './dues';
 import { loadEditions, versionsFor } from './editions';
 
@@ -20,10 +19,10 @@ function submittedAt(body: ResponseBody, enrolledAt: number, now: number): numbe
   return at < enrolledAt ? now : at;
 }
 
-/** Stores, scores and judges a response, however late, and also a second phone's. The patient must be locked. */
+/** Stores, scores and judges a response, however late, and also a second phone's. */
 export async function storeResponse(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   body: ResponseBody,
   { now, timeZone }: { now: number; timeZone: string },
 ): Promise<ResponseReply> {

@@ -3,9 +3,9 @@ import { SESSION_ENDED_CLOSE_CODE } from '@telehf/domain/socket';
 import type { FastifyBaseLogger } from 'fastify';
 import * as z from 'zod';
 
+import type { Bus, BusEvent } from '../events/bus';
 import { ApiError, forbidden, parseInput } from '../http/errors';
 import { LIMITS } from '../http/limits';
-import type { Audience, Bus, BusEvent } from './bus';
 import type { Connection } from './connection';
 
 interface Handler {
@@ -40,7 +40,7 @@ export class Hub {
   readonly handlers = new Map<string, Handler>();
   private readonly byAddress = new Map<string, Set<Connection>>();
   private readonly closeListeners: ((connection: Connection) => Promise<void>)[] = [];
-  private readonly farewells = new Set<Promise<unknown>>();
+  private readonly runningCloseHandlers = new Set<Promise<unknown>>();
 
   constructor(
     bus: Bus,
@@ -80,13 +80,13 @@ export class Hub {
       others?.delete(connection);
       if (others?.size === 0) this.byAddress.delete(address);
     }
-    const farewell = Promise.all([
+    const closeHandlers = Promise.all([
       connection.inTurn(() => Promise.resolve()),
       ...this.closeListeners.map((listener) => this.attempt(connection, () => listener(connection))),
     ]);
-    this.farewells.add(farewell);
-    await farewell;
-    this.farewells.delete(farewell);
+    this.runningCloseHandlers.add(closeHandlers);
+    await closeHandlers;
+    this.runningCloseHandlers.delete(closeHandlers);
   }
 
   receive(connection: Connection, raw: Buffer): Promise<void> {
@@ -116,7 +116,7 @@ export class Hub {
   /** Tells every app to reconnect, and resolves once the subjects have seen them go. */
   async disconnectAll(): Promise<void> {
     for (const connection of this.connections) this.disconnect(connection, RECONNECT_CLOSE_CODE, 'reconnect');
-    await Promise.all(this.farewells);
+    await Promise.all(this.runningCloseHandlers);
   }
 
   private attempt(connection: Connection, work: () => Promise<void>): Promise<void> {
@@ -128,10 +128,8 @@ export class Hub {
     );
   }
 
-  private matching({ roles = [], profiles = [], connections = [] }: Audience): Set<Connection> {
-    return new Set(
-      [...roles, ...profiles, ...connections].flatMap((address) => [...(this.byAddress.get(address) ?? [])]),
-    );
+  private matching(recipients: string[]): Set<Connection> {
+    return new Set(recipients.flatMap((address) => [...(this.byAddress.get(address) ?? [])]));
   }
 
   private deliver(event: BusEvent): void {
@@ -141,7 +139,7 @@ export class Hub {
       for (const connection of this.matching(event.to)) connection.sendJson(json);
       return;
     }
-    for (const connection of this.matching({ profiles: [event.profile] })) {
+    for (const connection of this.matching([event.profile])) {
       const { sessionKey } = connection.actor;
       if (sessionKey !== event.except && sessionKey === (event.only ?? sessionKey))
         this.endSession(connection, event.reason);

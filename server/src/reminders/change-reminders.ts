@@ -8,28 +8,25 @@ import {
   type ReminderChangeBody,
   reminderValues,
 } from '@telehf/domain/reminders/schemas';
+import { supersedes } from '@telehf/domain/sync/last-edit';
 import { timeWrite } from '@telehf/domain/sync/phone-clock';
 
 import { flag } from '../db/columns';
 import type { Db, Tx } from '../db/store';
-import type { PatientRow } from '../db/tables/patients';
 import type { ReminderRow } from '../db/tables/reminders';
 import type { Actor } from '../http/actor';
 import { conflict, invalid, notFound, parseInput } from '../http/errors';
-import { announceChange } from '../patients/access';
-import { messageTo } from '../realtime/bus';
+import { announceChange, type LockedPatient } from '../patients/access';
 import { toValueColumns, valuesOf } from './value-columns';
-
-// Every function here needs the patient locked.
 
 type Author = Pick<Actor, 'id' | 'role'>;
 
-function tellEveryone(tx: Tx, patient: PatientRow): void {
+function tellEveryone(tx: Tx, patient: LockedPatient): void {
   announceChange(tx, patient);
-  tx.announce(messageTo({ profiles: [patient.profile_id] }, { type: 'patient.changed', patient_id: patient.id }));
+  tx.notify(patient.profile_id, { type: 'patient.changed', patient_id: patient.id });
 }
 
-function findReminder(db: Db, patient: PatientRow, id: string): Promise<ReminderRow | undefined> {
+function findReminder(db: Db, patient: LockedPatient, id: string): Promise<ReminderRow | undefined> {
   return db
     .selectFrom('reminders')
     .selectAll()
@@ -38,7 +35,7 @@ function findReminder(db: Db, patient: PatientRow, id: string): Promise<Reminder
     .executeTakeFirst();
 }
 
-async function requireReminder(db: Db, patient: PatientRow, id: string): Promise<ReminderRow> {
+async function requireReminder(db: Db, patient: LockedPatient, id: string): Promise<ReminderRow> {
   const row = await findReminder(db, patient, id);
   if (!row) throw notFound('reminder');
   return row;
@@ -52,7 +49,12 @@ function checkOwner(row: ReminderRow, author: Author): void {
 }
 
 /** Returns the reminder's id. */
-export async function addReminder(tx: Tx, patient: PatientRow, author: Author, body: NewReminderBody): Promise<string> {
+export async function addReminder(
+  tx: Tx,
+  patient: LockedPatient,
+  author: Author,
+  body: NewReminderBody,
+): Promise<string> {
   const { db } = tx;
   const { id = randomUUID() } = body;
   if (await findReminder(db, patient, id)) return id;
@@ -93,16 +95,13 @@ async function applyMark(db: Db, reminder_id: string, { date, done, until }: Don
   if (done) await db.insertInto('reminder_marks').values({ reminder_id, date, until }).execute();
 }
 
-/** Of two devices' edits, the one made last wins. */
 async function applyEdit(db: Db, row: ReminderRow, edit: ReminderChangeBody, now: number): Promise<void> {
   const values = toValueColumns(parseInput(reminderValues, { ...valuesOf(row), ...edit }));
-  const edited_at = timeWrite(edit.changed_at, edit, now).at;
-  const edited_on = edit.device_id ?? null;
-  const isSameDevice = edited_on !== null && edited_on === row.edited_on;
-  if (row.edited_at !== null && edited_at < row.edited_at && !isSameDevice) return;
+  const made = { madeAt: timeWrite(edit.changed_at, edit, now).at, deviceId: edit.device_id ?? null };
+  if (!supersedes(made, { madeAt: row.edited_at ?? -Infinity, deviceId: row.edit_device_id })) return;
   await db
     .updateTable('reminders')
-    .set({ ...values, edited_at, edited_on })
+    .set({ ...values, edited_at: made.madeAt, edit_device_id: made.deviceId })
     .where('id', '=', row.id)
     .execute();
 }
@@ -110,7 +109,7 @@ async function applyEdit(db: Db, row: ReminderRow, edit: ReminderChangeBody, now
 /** A change to a deleted reminder is accepted and does nothing, since it may have been made offline before. */
 export async function changeReminder(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   author: Author,
   change: ReminderChangeBody & { id: string },
   now: number,
@@ -123,7 +122,7 @@ export async function changeReminder(
   tellEveryone(tx, patient);
 }
 
-export async function deleteReminder(tx: Tx, patient: PatientRow, author: Author, id: string): Promise<void> {
+export async function deleteReminder(tx: Tx, patient: LockedPatient, author: Author, id: string): Promise<void> {
   checkOwner(await requireReminder(tx.db, patient, id), author);
   await tx.db.updateTable('reminders').set({ deleted: 1 }).where('id', '=', id).execute();
   tellEveryone(tx, patient);

@@ -2,25 +2,24 @@ import { REMINDER_ROUTES } from '@telehf/domain/reminders/routes';
 
 import { dateAt } from '../calendar';
 import type { Tx } from '../db/store';
-import type { PatientRow } from '../db/tables/patients';
 import type { Actor } from '../http/actor';
 import type { App } from '../http/app';
 import { invalid, notFound } from '../http/errors';
 import { implement } from '../http/implement';
-import { lockOwnPatient, lockPatient, visibleTo } from '../patients/access';
+import { type LockedPatient, lockOwnPatient, lockPatient, visibleTo } from '../patients/access';
 import type { Services } from '../services';
 import { addReminder, changeReminder, deleteReminder } from './change-reminders';
 import { listReminders } from './list-reminders';
 
 const ACCEPTED = { high_alert: false };
 
-async function lockNamedPatient(tx: Tx, actor: Actor, patientId: string | undefined): Promise<PatientRow> {
+async function lockNamedPatient(tx: Tx, actor: Actor, patientId: string | undefined): Promise<LockedPatient> {
   if (actor.patientId && (patientId ?? actor.patientId) === actor.patientId) return lockOwnPatient(tx, actor);
   if (!patientId) throw invalid('required', 'patient_id: Name the patient', 'patient_id');
   return lockPatient(tx, patientId, actor);
 }
 
-async function lockPatientOf(tx: Tx, actor: Actor, reminderId: string): Promise<PatientRow> {
+async function lockPatientOf(tx: Tx, actor: Actor, reminderId: string): Promise<LockedPatient> {
   const { patient_id } = await tx.db
     .selectFrom('reminders')
     .innerJoin('patients', 'patients.id', 'reminders.patient_id')

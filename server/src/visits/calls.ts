@@ -4,9 +4,9 @@ import { PARTIES } from '@telehf/domain/visits/states';
 import type { App } from '../http/app';
 import { repeat } from '../http/repeat';
 import type { Services } from '../services';
+import { joinVisit, leaveVisit, passSignal } from './participants';
 import { Presence, PRESENCE_INTERVAL } from './presence';
 import { iceServers } from './relay';
-import { joinVisit, leaveVisit, passSignal } from './seats';
 
 export function registerCalls(app: App, services: Services): void {
   const { hub, store, clock, config } = services;

@@ -2,17 +2,15 @@ import type { VisitState } from '@telehf/domain/visits/messages';
 import { PARTIES, type Party, REFUSALS, step, type VisitEvent, type VisitFacts } from '@telehf/domain/visits/states';
 
 import type { Db, Tx } from '../db/store';
-import type { PatientRow } from '../db/tables/patients';
-import type { SeatRow, VisitRow } from '../db/tables/visits';
+import type { ParticipantRow, VisitRow } from '../db/tables/visits';
 import type { Actor } from '../http/actor';
 import { conflict, notFound } from '../http/errors';
-import { announceChange, lockPatient, visibleTo } from '../patients/access';
-import { messageTo } from '../realtime/bus';
+import { announceChange, type LockedPatient, lockPatient, visibleTo } from '../patients/access';
 
 /** A visit as read under its patient's lock. */
 export interface LockedVisit {
   visit: VisitRow;
-  patient: PatientRow;
+  patient: LockedPatient;
 }
 
 export function factsOfRow(row: VisitRow): VisitFacts {
@@ -41,8 +39,8 @@ export async function lockVisit(tx: Tx, id: string, actor?: Actor): Promise<Lock
   return { patient, visit: await requireVisit(tx.db, id) };
 }
 
-export function seatsOf(db: Db, visitId: string): Promise<SeatRow[]> {
-  return db.selectFrom('visit_seats').selectAll().where('visit_id', '=', visitId).execute();
+export function participantsOf(db: Db, visitId: string): Promise<ParticipantRow[]> {
+  return db.selectFrom('call_participants').selectAll().where('visit_id', '=', visitId).execute();
 }
 
 /** The status that `event` leads to, or a 409 that says why it leads nowhere. */
@@ -52,22 +50,31 @@ export function statusAfter(visit: VisitRow, event: VisitEvent, now: number): Vi
   return status;
 }
 
-export function stateOf({ id, status, revision }: VisitRow, seats: SeatRow[] = [], arrived?: Party): VisitState {
-  const stays = Object.fromEntries(seats.map((seat) => [seat.party, seat.stay_id]));
-  return { type: 'visit.state', visit_id: id, status, revision, stays, ...(arrived && { arrived }) };
+export function stateOf(
+  { id, status, revision }: VisitRow,
+  participants: ParticipantRow[] = [],
+  arrived?: Party,
+): VisitState {
+  const join_ids = Object.fromEntries(participants.map((participant) => [participant.party, participant.join_id]));
+  return { type: 'visit.state', visit_id: id, status, revision, join_ids, ...(arrived && { arrived }) };
 }
 
-/** Stores a change to a visit or its seats. Only a live visit keeps any seats. */
+/** Stores a change to a visit or its participants. Only a live visit keeps any participants. */
 export async function saveVisit({ db }: Tx, visit: VisitRow, changes: Partial<VisitRow>): Promise<VisitRow> {
   const revised = { ...changes, revision: visit.revision + 1 };
   await db.updateTable('televisits').set(revised).where('id', '=', visit.id).execute();
   const saved = { ...visit, ...revised };
-  if (saved.status !== 'live') await db.deleteFrom('visit_seats').where('visit_id', '=', visit.id).execute();
+  if (saved.status !== 'live') await db.deleteFrom('call_participants').where('visit_id', '=', visit.id).execute();
   return saved;
 }
 
-export function tellParties(tx: Tx, patient: PatientRow, state: VisitState, assistantId = patient.assistant_id): void {
-  tx.announce(messageTo({ profiles: [patient.profile_id, assistantId] }, state));
+export function tellParties(
+  tx: Tx,
+  patient: LockedPatient,
+  state: VisitState,
+  assistantId = patient.assistant_id,
+): void {
+  tx.notify([patient.profile_id, assistantId], state);
 }
 
 /** Ends a visit by `event`, and tells everyone concerned. */

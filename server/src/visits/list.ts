@@ -29,11 +29,11 @@ const where = expressionBuilder<Tables, 'televisits'>();
 
 function isOverdue(now: number): Condition {
   const end = where('televisits.starts_at', '+', where('televisits.duration_min', '*', MINUTE));
-  const seats = where.selectFrom('visit_seats').select('party').whereRef('visit_id', '=', 'televisits.id');
+  const participants = where.selectFrom('call_participants').select('party').whereRef('visit_id', '=', 'televisits.id');
   return where.and([
     where('televisits.status', '=', 'live'),
     where(end, '<=', now - NOTE_OVERDUE_AFTER),
-    where.not(where.exists(seats)),
+    where.not(where.exists(participants)),
   ]);
 }
 
@@ -79,8 +79,8 @@ function selectRows(
 /** Field by field, so that nothing of a note reaches a patient. */
 async function present(db: Db, actor: Actor, rows: ListedRow[]): Promise<Visit[]> {
   const live = rows.filter((row) => row.status === 'live').map((row) => row.id);
-  const seats =
-    live.length > 0 ? await db.selectFrom('visit_seats').selectAll().where('visit_id', 'in', live).execute() : [];
+  const participants =
+    live.length > 0 ? await db.selectFrom('call_participants').selectAll().where('visit_id', 'in', live).execute() : [];
 
   return rows.map((row) => ({
     id: row.id,
@@ -95,7 +95,9 @@ async function present(db: Db, actor: Actor, rows: ListedRow[]): Promise<Visit[]
     channel: row.id,
     series_id: row.series_id,
     joined: [...factsOfRow(row).joined],
-    present: PARTIES.filter((party) => seats.some((seat) => seat.visit_id === row.id && seat.party === party)),
+    present: PARTIES.filter((party) =>
+      participants.some((participant) => participant.visit_id === row.id && participant.party === party),
+    ),
     ...(isStaff(actor.role) && {
       patient_phone: row.patient_phone,
       note: row.note,

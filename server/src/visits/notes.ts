@@ -1,10 +1,10 @@
 import type { NoteBody, NoteDraft } from '@telehf/domain/visits/schemas';
 import { awaitsNote, REFUSALS } from '@telehf/domain/visits/states';
 
-import { createTask } from '../alerts/tasks';
 import { flag } from '../db/columns';
 import type { Tx } from '../db/store';
 import { conflict } from '../http/errors';
+import { createTask } from '../tasks/create';
 import { endVisit, factsOfRow, type LockedVisit } from './change';
 
 export async function saveNote(

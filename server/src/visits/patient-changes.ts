@@ -1,23 +1,22 @@
 import { awaitsNote } from '@telehf/domain/visits/states';
 
 import type { Tx } from '../db/store';
-import type { PatientRow } from '../db/tables/patients';
-import { messageTo } from '../realtime/bus';
-import { endVisit, factsOfRow, saveVisit, seatsOf, stateOf, tellParties } from './change';
+import type { LockedPatient } from '../patients/access';
+import { endVisit, factsOfRow, participantsOf, saveVisit, stateOf, tellParties } from './change';
+import { removeParticipant } from './participants';
 import { scheduledVisitsOf } from './schedule';
-import { vacateSeat } from './seats';
 
-/** Called with the patient locked, when their participation ends. */
-export async function cancelScheduledVisits(tx: Tx, patient: PatientRow, now: number): Promise<void> {
+/** Called when their participation ends. */
+export async function cancelScheduledVisits(tx: Tx, patient: LockedPatient, now: number): Promise<void> {
   for (const visit of await scheduledVisitsOf(tx, patient))
     await endVisit(tx, { patient, visit }, { type: 'cancel' }, now);
 }
 
 /**
- * Called with the patient locked, as they were before the reassignment. Whatever is still to be held or written up
+ * Takes the patient as they were before the reassignment. Whatever is still to be held or written up
  * moves, even into a slot that is taken: a reassignment must not fail over a diary, and the agenda marks the clash.
  */
-export async function moveVisits(tx: Tx, patient: PatientRow, newAssistantId: string): Promise<void> {
+export async function moveVisits(tx: Tx, patient: LockedPatient, newAssistantId: string): Promise<void> {
   if (newAssistantId === patient.assistant_id) return;
   const unnoted = await tx.db
     .selectFrom('televisits')
@@ -27,9 +26,12 @@ export async function moveVisits(tx: Tx, patient: PatientRow, newAssistantId: st
     .execute();
 
   for (const visit of unnoted.filter((row) => row.status === 'scheduled' || awaitsNote(factsOfRow(row)))) {
-    await vacateSeat(tx, visit.id, 'assistant');
-    const state = stateOf(await saveVisit(tx, visit, { assistant_id: newAssistantId }), await seatsOf(tx.db, visit.id));
+    await removeParticipant(tx, visit.id, 'assistant');
+    const state = stateOf(
+      await saveVisit(tx, visit, { assistant_id: newAssistantId }),
+      await participantsOf(tx.db, visit.id),
+    );
     tellParties(tx, patient, state, newAssistantId);
-    tx.announce(messageTo({ profiles: [patient.assistant_id] }, state));
+    tx.notify(patient.assistant_id, state);
   }
 }

@@ -2,11 +2,11 @@ import { SECOND } from '@telehf/domain/time';
 import { RECONNECT_GRACE } from '@telehf/domain/visits/states';
 
 import type { Tx } from '../db/store';
-import type { SeatRow } from '../db/tables/visits';
+import type { ParticipantRow } from '../db/tables/visits';
 import type { Connection } from '../realtime/connection';
 import type { Services } from '../services';
-import { endVisit, lockVisit, seatsOf } from './change';
-import { removeFromCall } from './seats';
+import { endVisit, lockVisit, participantsOf } from './change';
+import { removeFromCall } from './participants';
 
 export const PRESENCE_INTERVAL = SECOND;
 /** A slow link answers a ping a few checks late. */
@@ -15,7 +15,7 @@ const TOLERATED_QUIET_CHECKS = 2;
 const STALL = 5 * SECOND;
 
 /**
- * Finds the people whom a call has lost. A seat is a lease: its server renews it while the socket answers, and any
+ * Finds the people whom a call has lost. A participant holds a lease: its server renews it while the socket answers, and any
  * server ends it once it has run out. So a server that dies needs to clean up nothing.
  */
 export class Presence {
@@ -48,7 +48,7 @@ export class Presence {
     const { store, clock } = this.services;
     const changes = { closed: 1, ...(quiet <= TOLERATED_QUIET_CHECKS && { heard_at: clock.now() }) } as const;
     await store.write(({ db }) =>
-      db.updateTable('visit_seats').set(changes).where('connection_id', '=', connection.id).execute(),
+      db.updateTable('call_participants').set(changes).where('connection_id', '=', connection.id).execute(),
     );
   }
 
@@ -57,18 +57,19 @@ export class Presence {
     const now = clock.now();
     this.startedAt ??= now;
     if (now - this.checkedAt > STALL) this.steadySince = now;
-    await this.renewSeats(now);
+    await this.renewLeases(now);
 
     const stale = await store.db
-      .selectFrom('visit_seats')
+      .selectFrom('call_participants')
       .selectAll()
       .where('heard_at', '<=', now - RECONNECT_GRACE)
       .execute();
-    for (const seat of stale) if (this.isLost(seat, now)) await store.write((tx) => this.endSeat(tx, seat, now));
+    for (const participant of stale)
+      if (this.isLost(participant, now)) await store.write((tx) => this.dropParticipant(tx, participant, now));
     this.checkedAt = now;
   }
 
-  private async renewSeats(now: number): Promise<void> {
+  private async renewLeases(now: number): Promise<void> {
     const answering: Connection[] = [];
     for (const [connection, quiet] of this.quietChecks) {
       if (quiet <= TOLERATED_QUIET_CHECKS) answering.push(connection);
@@ -78,29 +79,29 @@ export class Presence {
     if (answering.length === 0) return;
 
     const ids = answering.map(({ id }) => id);
-    const seated = await this.services.store.write(async ({ db, locksRows }) => {
-      const own = db.selectFrom('visit_seats').where('connection_id', 'in', ids);
-      // A seat that is being changed waits for the next check, which keeps this out of any deadlock.
+    const inCall = await this.services.store.write(async ({ db, locksRows }) => {
+      const own = db.selectFrom('call_participants').where('connection_id', 'in', ids);
+      // A participant that is being changed waits for the next check, which keeps this out of any deadlock.
       const free = own.select('connection_id').$if(locksRows, (query) => query.forUpdate().skipLocked());
-      await db.updateTable('visit_seats').set({ heard_at: now }).where('connection_id', 'in', free).execute();
-      return new Set((await own.select('connection_id').execute()).map((seat) => seat.connection_id));
+      await db.updateTable('call_participants').set({ heard_at: now }).where('connection_id', 'in', free).execute();
+      return new Set((await own.select('connection_id').execute()).map((participant) => participant.connection_id));
     });
     // A socket that spoke meanwhile may just have joined again.
     for (const connection of answering)
-      if (!seated.has(connection.id) && this.quietChecks.get(connection) !== 0) this.quietChecks.delete(connection);
+      if (!inCall.has(connection.id) && this.quietChecks.get(connection) !== 0) this.quietChecks.delete(connection);
   }
 
   /** Nobody can come back to a server that is down, and no lease can be renewed in a database that is. */
-  private isLost({ heard_at, closed }: SeatRow, now: number): boolean {
+  private isLost({ heard_at, closed }: ParticipantRow, now: number): boolean {
     const watchedSince = closed ? (this.startedAt ?? now) : this.steadySince;
     return now - Math.max(heard_at, watchedSince) >= RECONNECT_GRACE;
   }
 
-  private async endSeat(tx: Tx, { visit_id, party }: SeatRow, now: number): Promise<void> {
+  private async dropParticipant(tx: Tx, { visit_id, party }: ParticipantRow, now: number): Promise<void> {
     const locked = await lockVisit(tx, visit_id);
-    const seat = (await seatsOf(tx.db, visit_id)).find((current) => current.party === party);
-    if (!seat || !this.isLost(seat, now)) return;
-    if (seat.paired) await endVisit(tx, locked, { type: 'connection_lost' }, now);
+    const participant = (await participantsOf(tx.db, visit_id)).find((current) => current.party === party);
+    if (!participant || !this.isLost(participant, now)) return;
+    if (participant.paired) await endVisit(tx, locked, { type: 'connection_lost' }, now);
     else await removeFromCall(tx, locked, party);
   }
 }

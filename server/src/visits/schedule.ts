@@ -12,7 +12,7 @@ import type { PatientRow } from '../db/tables/patients';
 import type { VisitRow } from '../db/tables/visits';
 import type { Actor } from '../http/actor';
 import { invalid } from '../http/errors';
-import { announceChange, lockPatient } from '../patients/access';
+import { announceChange, type LockedPatient, lockPatient } from '../patients/access';
 import { endVisit, factsOfRow, type LockedVisit, stateOf, tellParties } from './change';
 import { isOpen } from './conditions';
 
@@ -56,7 +56,7 @@ async function overlapping({ db }: Tx, visit: VisitRow): Promise<VisitRow[]> {
 }
 
 /** Locks the assistant too, or two patients could be given one slot at the same moment. */
-async function lockForScheduling(tx: Tx, actor: Actor, patientId: string): Promise<PatientRow> {
+async function lockForScheduling(tx: Tx, actor: Actor, patientId: string): Promise<LockedPatient> {
   await lockProfile(tx, actor.id);
   const patient = await lockPatient(tx, patientId, actor);
   if (patient.status === 'ended')
@@ -64,7 +64,7 @@ async function lockForScheduling(tx: Tx, actor: Actor, patientId: string): Promi
   return patient;
 }
 
-async function addVisits(tx: Tx, patient: PatientRow, visits: VisitRow[]): Promise<void> {
+async function addVisits(tx: Tx, patient: LockedPatient, visits: VisitRow[]): Promise<void> {
   await tx.db.insertInto('televisits').values(visits).execute();
   for (const visit of visits) tellParties(tx, patient, stateOf(visit));
   announceChange(tx, patient);
@@ -115,7 +115,7 @@ export async function visitForNow(tx: Tx, actor: Actor, patientId: string, now: 
   return visit.id;
 }
 
-export async function scheduledVisitsOf({ db }: Tx, patient: PatientRow): Promise<VisitRow[]> {
+export async function scheduledVisitsOf({ db }: Tx, patient: LockedPatient): Promise<VisitRow[]> {
   const open = await db
     .selectFrom('televisits')
     .selectAll()

@@ -14,11 +14,13 @@ import { iceServers } from './relay';
 
 const NOTE = { status: 'completed', note: 'Ankles swollen', follow_up: false };
 
-const seats = ({ store }) => store.db.selectFrom('visit_seats').selectAll().execute();
+const participants = ({ store }) => store.db.selectFrom('call_participants').selectAll().execute();
 
 async function drop(programme, { socket }) {
   socket.terminate();
-  await expect.poll(async () => (await seats(programme)).some((seat) => seat.closed), { timeout: 30_000 }).toBe(true);
+  await expect
+    .poll(async () => (await participants(programme)).some((participant) => participant.closed), { timeout: 30_000 })
+    .toBe(true);
 }
 
 async function passSeconds({ clock }, count, ...answering) {
@@ -66,11 +68,11 @@ describe('a call', () => {
   test('goes to a second device, and not back when the first reconnects', async ({ programme }) => {
     const { app, patient } = programme;
     const { id } = (await scheduleVisit(programme)).body;
-    const stay_id = randomUUID();
-    const first = await joinOnSocket(app, patient, id, { stay_id });
+    const join_id = randomUUID();
+    const first = await joinOnSocket(app, patient, id, { join_id });
     await joinOnSocket(app, patient, id);
     expect(await first.next('error')).toMatchObject({ error: 'replaced' });
-    expect(await (await joinOnSocket(app, patient, id, { stay_id, resume: true })).next('error')).toMatchObject({
+    expect(await (await joinOnSocket(app, patient, id, { join_id, resume: true })).next('error')).toMatchObject({
       error: 'replaced',
     });
   });
@@ -92,7 +94,7 @@ describe('a call', () => {
     await assistant.settle();
     await drop(programme, patient);
     await passSeconds(programme, 16);
-    expect([await visitStatus(programme, id), await seats(programme)]).toEqual(['live', []]);
+    expect([await visitStatus(programme, id), await participants(programme)]).toEqual(['live', []]);
   });
 
   test('is aborted when a socket only looks open', async ({ programme }) => {
@@ -122,9 +124,9 @@ describe('a call', () => {
       try {
         await passSeconds(programme, 20, patient, assistant);
         expect(await visitStatus(programme, id)).toBe('live');
-        // What a dead server leaves behind: a seat that nobody renews or closes.
+        // What a dead server leaves behind: a participant whose lease nobody renews.
         await programme.store.db
-          .updateTable('visit_seats')
+          .updateTable('call_participants')
           .set({ connection_id: 'gone' })
           .where('party', '=', 'patient')
           .execute();

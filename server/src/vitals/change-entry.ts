@@ -1,4 +1,5 @@
 import { evaluateReading, hasHighSeverity } from '@telehf/domain/alerts/rules';
+import { supersedes } from '@telehf/domain/sync/last-edit';
 import { parseOptionalInstant, timeWrite } from '@telehf/domain/sync/phone-clock';
 import type { ChangeStamp, EditBody, WriteReply } from '@telehf/domain/vitals/schemas';
 import { latestOf } from '@telehf/domain/vitals/timing';
@@ -7,15 +8,13 @@ import { isEditable, vitalValues } from '@telehf/domain/vitals/values';
 import { raiseAlerts } from '../alerts/raise';
 import { flag } from '../db/columns';
 import type { Tx } from '../db/store';
-import type { PatientRow } from '../db/tables/patients';
 import type { VitalEntryRow, VitalVersionRow } from '../db/tables/vitals';
+import { toValueColumns, valuesOf } from '../db/vital-columns';
 import { invalid, notFound, parseInput } from '../http/errors';
-import { careTeamOf } from '../patients/access';
+import { announceChange, type LockedPatient } from '../patients/access';
 import { thresholdsOf } from '../patients/threshold-columns';
-import { messageTo } from '../realtime/bus';
 import { isDeliveredLate } from './entry-times';
 import { loadRuleHistory } from './rule-history';
-import { toValueColumns, valuesOf } from './value-columns';
 
 type Change = (EditBody & { op: 'update' }) | (ChangeStamp & { op: 'delete' });
 
@@ -36,12 +35,15 @@ function checkTimeUnchanged(entry: VitalEntryRow, change: Change): void {
   }
 }
 
-/** A deletion is final. Otherwise the change made last wins. */
+/** A deletion is final. */
 function wins(entry: VitalEntryRow, versions: VitalVersionRow[], change: Change, madeAt: number): boolean {
   if (entry.deleted) return false;
   const current = versions.findLast((version) => version.applied && version.op === 'update');
   if (!current || change.op === 'delete') return true;
-  return madeAt >= current.changed_at || (current.device_id !== null && current.device_id === change.device_id);
+  return supersedes(
+    { madeAt, deviceId: change.device_id },
+    { madeAt: current.changed_at, deviceId: current.device_id },
+  );
 }
 
 function originalOf(entry: VitalEntryRow): VitalVersionRow {
@@ -64,10 +66,10 @@ function replyTo({ op, applied, high_alert }: VitalVersionRow, entry: VitalEntry
   return { high_alert: high_alert === 1, ...(isLostToDeletion && { entry_deleted: true }) };
 }
 
-/** Edits or deletes an entry, and keeps every version. The patient must be locked. */
+/** Edits or deletes an entry, and keeps every version. */
 export async function changeEntry(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   id: string,
   change: Change,
   now: number,
@@ -125,6 +127,6 @@ export async function changeEntry(
       .execute();
     await raiseAlerts(tx, patient, triggers, now);
   }
-  tx.announce(messageTo(careTeamOf(patient), { type: 'patient.changed', patient_id: patient.id }));
+  announceChange(tx, patient);
   return replyTo(version, entry);
 }

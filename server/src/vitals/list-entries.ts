@@ -5,10 +5,8 @@ import * as z from 'zod';
 
 import type { Db } from '../db/store';
 import type { VitalEntryRow, VitalVersionRow } from '../db/tables/vitals';
-import { readCursor, toPage } from '../http/paging';
-import { valuesOf } from './value-columns';
-
-const entryKey = z.tuple([z.int(), id]);
+import { valuesOf } from '../db/vital-columns';
+import { readPage } from '../http/paging';
 
 export function presentEntry(row: VitalEntryRow): VitalEntry {
   return {
@@ -58,22 +56,22 @@ async function withVersions(db: Db, entries: VitalEntry[]): Promise<VitalEntry[]
 export async function listEntries(
   db: Db,
   patientId: string,
-  { cursor, limit, since, before }: z.infer<typeof vitalsQuery>,
+  { since, before, ...page }: z.infer<typeof vitalsQuery>,
   forStaff: boolean,
 ): Promise<Page<VitalEntry>> {
   let query = db.selectFrom('vital_entries').selectAll().where('patient_id', '=', patientId);
   if (!forStaff) query = query.where('deleted', '=', 0);
   if (since) query = query.where('measured_at', '>=', Date.parse(since));
   if (before) query = query.where('measured_at', '<', Date.parse(before));
-  const after = readCursor(cursor, entryKey);
-  if (after) query = query.where((row) => row(row.refTuple('measured_at', 'id'), '<', row.tuple(...after)));
-
-  const rows = await query
-    .orderBy('measured_at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { items, next } = toPage(rows, limit, (row) => [row.measured_at, row.id]);
+  const { items, next } = await readPage(
+    query,
+    page,
+    [
+      ['measured_at', z.int()],
+      ['id', id],
+    ],
+    'desc',
+  );
   const entries = items.map(presentEntry);
   return { items: forStaff ? await withVersions(db, entries) : entries, next };
 }

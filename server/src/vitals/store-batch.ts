@@ -1,6 +1,6 @@
 import { evaluateReading, hasHighSeverity, type Trigger } from '@telehf/domain/alerts/rules';
 import { differ, parseOptionalInstant } from '@telehf/domain/sync/phone-clock';
-import { type BatchBody, type ItemResult, vitalItem, type VitalItem } from '@telehf/domain/vitals/schemas';
+import { type BatchBody, type ItemResult, type VitalItem, vitalItem } from '@telehf/domain/vitals/schemas';
 import type { ImpossibleTime, MeasuredTime } from '@telehf/domain/vitals/timing';
 import { type ErrorBody, firstError } from '@telehf/domain/wire';
 import * as z from 'zod';
@@ -9,13 +9,12 @@ import { closeMissingData } from '../alerts/missing-data';
 import { raiseAlerts } from '../alerts/raise';
 import { flag } from '../db/columns';
 import type { Db, Tx } from '../db/store';
-import type { PatientRow } from '../db/tables/patients';
 import type { VitalEntryRow } from '../db/tables/vitals';
+import { toValueColumns } from '../db/vital-columns';
+import type { LockedPatient } from '../patients/access';
 import { thresholdsOf } from '../patients/threshold-columns';
-import { messageTo } from '../realtime/bus';
 import { isDeliveredLate, timeItems } from './entry-times';
 import { loadRuleHistory } from './rule-history';
-import { toValueColumns } from './value-columns';
 
 const TIME_RULES: Record<ImpossibleTime, string> = {
   in_future: 'measured_at: Must not be in the future',
@@ -59,7 +58,7 @@ async function findStored(db: Db, items: readonly VitalItem[]): Promise<Map<stri
 }
 
 /** Judges the rows in queue order, notes each one's answer on it, and stores them with their alerts. */
-async function judgeAndInsert(tx: Tx, patient: PatientRow, rows: VitalEntryRow[], now: number): Promise<void> {
+async function judgeAndInsert(tx: Tx, patient: LockedPatient, rows: VitalEntryRow[], now: number): Promise<void> {
   const limits = thresholdsOf(patient);
   const history = await loadRuleHistory(tx.db, patient.id, rows);
   const triggers = rows.flatMap((row): Trigger[] => {
@@ -74,10 +73,10 @@ async function judgeAndInsert(tx: Tx, patient: PatientRow, rows: VitalEntryRow[]
   await raiseAlerts(tx, patient, [...distinct.values()], now);
 }
 
-/** Stores what is new and valid, and answers for each item. The patient must be locked. */
+/** Stores what is new and valid, and answers for each item. */
 export async function storeBatch(
   tx: Tx,
-  patient: PatientRow,
+  patient: LockedPatient,
   batch: BatchBody,
   { now, timeZone }: { now: number; timeZone: string },
 ): Promise<ItemResult[]> {
@@ -98,7 +97,7 @@ export async function storeBatch(
     const rows = [...fresh.values()];
     await judgeAndInsert(tx, patient, rows, now);
     await closeMissingData(tx, patient, { measuredAt: Math.max(...rows.map((row) => row.measured_at)), now, timeZone });
-    tx.announce(messageTo({ profiles: [patient.assistant_id] }, { type: 'patient.changed', patient_id: patient.id }));
+    tx.notify(patient.assistant_id, { type: 'patient.changed', patient_id: patient.id });
   }
 
   function answer(item: VitalItem): Omit<ItemResult, 'id'> {

@@ -20,4 +20,6 @@ export interface Tables
     QuestionnaireTables,
     ReminderTables,
     RestoreTables,
-    AuditTables {}
+    AuditTables {
+  health_probes: { id: string };
+}

@@ -44,6 +44,5 @@ export interface ThresholdChangeRow {
 
 export interface PatientTables {
   patients: PatientRow;
-  patient_search: { term: string; patient_id: string };
   threshold_changes: ThresholdChangeRow;
 }

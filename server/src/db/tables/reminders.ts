@@ -19,9 +19,8 @@ export interface ReminderRow extends ReminderValueColumns {
   from_staff: Flag;
   /** The row stays, so that a repeated insert cannot bring the reminder back. */
   deleted: Flag;
-  /** When and on which device the edit that stands was made. */
   edited_at: Millis | null;
-  edited_on: string | null;
+  edit_device_id: string | null;
 }
 
 export interface ReminderTables {

@@ -22,11 +22,11 @@ export interface VisitRow {
 }
 
 /** Someone who is in a visit's call. It is stored, so that every server knows, also after a restart. */
-export interface SeatRow {
+export interface ParticipantRow {
   visit_id: string;
   party: Party;
   connection_id: string;
-  stay_id: string;
+  join_id: string;
   /** Whether the two have been in the call together, which makes losing either an abort. */
   paired: Flag;
   /** Renewed by the server that holds the socket, for as long as both are alive. */
@@ -37,5 +37,5 @@ export interface SeatRow {
 
 export interface VisitTables {
   televisits: VisitRow;
-  visit_seats: SeatRow;
+  call_participants: ParticipantRow;
 }

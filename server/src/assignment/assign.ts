@@ -1,10 +1,8 @@
 import { requireActiveStaff } from '../accounts/profiles';
 import type { Tx } from '../db/store';
-import type { PatientRow } from '../db/tables/patients';
 import type { Actor } from '../http/actor';
-import { messageTo } from '../realtime/bus';
+import { announceChange, type LockedPatient, lockPatient, requirePatient } from '../patients/access';
 import { moveVisits } from '../visits/patient-changes';
-import { announceChange, lockPatient, requirePatient } from './access';
 
 /**
  * Locks a patient and sees to it that they have an active assistant: the one named, or else the one they have.
@@ -15,7 +13,7 @@ export async function lockAndAssign(
   actor: Actor,
   patientId: string,
   assistantId: string | null | undefined,
-): Promise<PatientRow> {
+): Promise<LockedPatient> {
   const { assistant_id: presentId } = await requirePatient(tx.db, patientId, actor);
   await requireActiveStaff(tx, assistantId ?? presentId, 'assistant', 'assistant_id');
   const before = await lockPatient(tx, patientId, actor);
@@ -25,6 +23,6 @@ export async function lockAndAssign(
   await tx.db.updateTable('patients').set({ assistant_id: assistantId }).where('id', '=', patientId).execute();
   const after = { ...before, assistant_id: assistantId };
   announceChange(tx, after);
-  tx.announce(messageTo({ profiles: [before.assistant_id] }, { type: 'patient.changed', patient_id: patientId }));
+  tx.notify(before.assistant_id, { type: 'patient.changed', patient_id: patientId });
   return after;
 }

@@ -1,7 +1,7 @@
 import type { VitalValues } from '@telehf/domain/vitals/values';
 import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
 
-import type { ValueColumns } from '../db/tables/vitals';
+import type { ValueColumns } from './tables/vitals';
 
 export function toValueColumns({ weight_kg, systolic, diastolic, pulse, spo2, wellbeing }: VitalValues): ValueColumns {
   return { weight_tenths: toTenths(weight_kg), systolic, diastolic, pulse, spo2, wellbeing };

@@ -9,11 +9,11 @@ import type { Moment } from '../calendar';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import type { VitalEntryRow } from '../db/tables/vitals';
+import { valuesOf } from '../db/vital-columns';
 import { currentStays } from '../hospital-stays/queries';
 import { notFound } from '../http/errors';
+import { thresholdsOf } from '../patients/threshold-columns';
 import { nextVisitStarts } from '../visits/next-visits';
-import { valuesOf } from '../vitals/value-columns';
-import { thresholdsOf } from './threshold-columns';
 
 type Weighing = Pick<VitalEntryRow, 'patient_id' | 'measured_at' | 'weight_tenths'>;
 

@@ -1,15 +1,7 @@
-import type { Role } from '@telehf/domain/accounts/roles';
 import type { ServerMessage } from '@telehf/domain/socket';
 
-/** Everyone who matches any of these. */
-export interface Audience {
-  roles?: Role[];
-  profiles?: string[];
-  connections?: string[];
-}
-
 export type BusEvent =
-  | { kind: 'message'; to: Audience; message: ServerMessage }
+  | { kind: 'message'; to: string[]; message: ServerMessage }
   | { kind: 'sessions_ended'; reason: string; profile: string; only?: string; except?: string }
   // Makes every app reconnect, which checks its session again and lets it catch up.
   | { kind: 'events_missed' };
@@ -38,8 +30,4 @@ export class LocalBus implements Bus {
   subscribe(listener: (event: BusEvent) => void): void {
     this.listeners.push(listener);
   }
-}
-
-export function messageTo(to: Audience, message: ServerMessage): BusEvent {
-  return { kind: 'message', to, message };
 }

@@ -3,10 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND } from '@telehf/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
-import { sql } from 'kysely';
 import pg from 'pg';
 
-import type { Db } from '../db/store';
 import { type BusEvent, LocalBus } from './bus';
 import { createReassembler, toNotifications } from './notifications';
 
@@ -14,27 +12,21 @@ const MISSED: BusEvent = { kind: 'events_missed' };
 const RETRY_DELAY = SECOND / 2;
 const CHECK_INTERVAL = 3 * SECOND;
 
-// One transaction, so the marks go exactly when the events do. It need not wait for the disk:
-// a crash of the database drops every listener, and they all catch up.
-const SEND = `
-  with announced as (delete from unannounced_commits where id = any($1))
-  select set_config('synchronous_commit', 'off', true), pg_notify('telehf', part) from unnest($2::text[]) as part`;
-const FOREIGN_MARKS = 'select id from unannounced_commits where not starts_with(id, $1)';
+// It need not wait for the disk: a crash of the database drops every listener, and they all catch up.
+const SEND = `select set_config('synchronous_commit', 'off', true), pg_notify('telehf', part) from unnest($1::text[]) as part`;
 
 /**
  * Delivers events here at once, and to the other servers by NOTIFY, in the order of publishing.
  *
- * A transaction that notifies holds a database-wide lock through its commit, so writes do not. Each leaves a mark
- * instead, which is removed when its events go out in a batch. A mark that stays shows that its server died in between.
- * That, a failed send and a lost listener all become `events_missed`.
+ * A transaction that notifies holds a database-wide lock through its commit, so events follow their write in batches.
+ * A failed send and a lost listener become `events_missed`. If a server dies in between, the others' apps catch up
+ * when they next load by timer.
  */
 export class PostgresBus extends LocalBus {
   override isListening = false;
   private readonly id = randomUUID();
   private readonly closing = new AbortController();
-  private markCount = 0;
   private events: BusEvent[] = [];
-  private marks: string[] = [];
   private sending: Promise<void> | undefined;
   private listening: Promise<void> | undefined;
 
@@ -51,20 +43,9 @@ export class PostgresBus extends LocalBus {
   }
 
   override publish(event: BusEvent): void {
-    this.announce([event]);
-  }
-
-  async markUnannounced(transaction: Db): Promise<string> {
-    const mark = `${this.id} ${++this.markCount}`;
-    await sql`insert into unannounced_commits (id) values (${mark})`.execute(transaction);
-    return mark;
-  }
-
-  announce(events: BusEvent[], mark?: string): void {
-    this.events.push(...events);
-    if (mark) this.marks.push(mark);
+    this.events.push(event);
     this.sending ??= this.sendWaiting();
-    for (const event of events) super.publish(event);
+    super.publish(event);
   }
 
   async close(): Promise<void> {
@@ -76,16 +57,12 @@ export class PostgresBus extends LocalBus {
   private async sendWaiting(): Promise<void> {
     await new Promise(setImmediate);
     while (this.events.length > 0) {
-      const { events, marks } = this;
-      this.events = [];
-      this.marks = [];
       try {
-        await this.sender.query(SEND, [marks, toNotifications(this.id, events)]);
+        await this.sender.query(SEND, [toNotifications(this.id, this.events.splice(0))]);
       } catch (error) {
         this.log.warn({ err: error }, 'Events could not be sent to the other servers');
         if (!(await this.pause(RETRY_DELAY))) break;
         this.events = [MISSED];
-        this.marks = marks.concat(this.marks);
       }
     }
     this.sending = undefined;
@@ -130,20 +107,11 @@ export class PostgresBus extends LocalBus {
     } while (await this.pause(RETRY_DELAY));
   }
 
-  /** Looks for marks that stay, which also finds out a connection that only looks open. Throws once it is lost. */
+  /** Finds out a connection that only looks open. Throws once it is lost. */
   private async watch({ client, lost }: Listener): Promise<void> {
     const interrupted = AbortSignal.any([lost, this.closing.signal]);
-    let seen = new Set<string>();
     try {
-      while (await this.pause(CHECK_INTERVAL, interrupted)) {
-        const marks = (await client.query<{ id: string }>(FOREIGN_MARKS, [this.id])).rows.map((row) => row.id);
-        const stale = marks.filter((mark) => seen.has(mark));
-        seen = new Set(marks);
-        if (stale.length === 0) continue;
-        this.log.warn('Another server stopped before it had announced a change');
-        this.marks = this.marks.concat(stale);
-        this.publish(MISSED);
-      }
+      while (await this.pause(CHECK_INTERVAL, interrupted)) await client.query('select 1');
       lost.throwIfAborted();
     } finally {
       void client.end();

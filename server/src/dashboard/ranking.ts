@@ -10,52 +10,36 @@ import type { Db } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { PatientRow } from '../db/tables/patients';
 import type { Actor } from '../http/actor';
-import { readCursor, toPage } from '../http/paging';
-import { visibleTo } from './access';
-import { findCandidates, matchesSearch } from './search';
+import { readPage } from '../http/paging';
+import { visibleTo } from '../patients/access';
+import { matchesSearch } from '../patients/search';
 
 const RANK_OF: Record<Urgency, number> = { high: RANK.openHigh, low: RANK.openLow, escalated: RANK.escalated };
 const LATEST_HIGH_ALERTS = 5;
-const rankingKey = z.tuple([z.literal(Object.values(RANK)), z.int(), text(64)]);
 const where = expressionBuilder<Tables, 'patients'>();
 
 type Matching = SelectQueryBuilder<Tables, 'patients', object>;
 
 /** Whom the actor may see, within the search and the filters. The list and its counts both start here. */
-async function findMatching(db: Db, actor: Actor, { region, assistant_id, q }: DashboardQuery): Promise<Matching> {
-  const candidates = await findCandidates(db, q);
-  // A cross join makes SQLite start from the candidates, and not from an index that is already in order.
-  const source = candidates
-    ? db
-        .selectFrom(candidates.as('found'))
-        .crossJoin('patients')
-        .whereRef('patients.id', '=', 'found.patient_id')
-        .selectAll('patients')
-    : db.selectFrom('patients').selectAll();
+function selectMatching(db: Db, actor: Actor, { region, assistant_id, q }: DashboardQuery): Matching {
   const conditions = [visibleTo(actor), where.and({ region, assistant_id }), matchesSearch('patients', q)];
-  return db.selectFrom(source.$castTo<PatientRow>().as('patients')).where(where.and(conditions));
+  return db.selectFrom('patients').where(where.and(conditions));
 }
 
 /** A page in the dashboard's order. Once their alerts are handled, former participants show only in a search. */
-export async function rankPatients(db: Db, actor: Actor, query: PatientsQuery): Promise<Page<PatientRow>> {
-  const after = readCursor(query.cursor, rankingKey);
-  let patients = await findMatching(db, actor, query);
+export function rankPatients(db: Db, actor: Actor, query: PatientsQuery): Promise<Page<PatientRow>> {
+  let patients = selectMatching(db, actor, query);
   if (!query.q) patients = patients.where(where.or([where('status', '!=', 'ended'), where('rank', '<', RANK.none)]));
   if (query.urgency) patients = patients.where('rank', '=', RANK_OF[query.urgency]);
-  if (after) patients = patients.where(where.refTuple('rank', 'waiting_since', 'code'), '>', where.tuple(...after));
-
-  const rows = await patients
-    .selectAll()
-    .orderBy('rank')
-    .orderBy('waiting_since')
-    .orderBy('code')
-    .limit(query.limit + 1)
-    .execute();
-  return toPage(rows, query.limit, (row) => [row.rank, row.waiting_since, row.code]);
+  return readPage(patients.selectAll(), query, [
+    ['rank', z.literal(Object.values(RANK))],
+    ['waiting_since', z.int()],
+    ['code', text(64)],
+  ]);
 }
 
 export async function describeDashboard(db: Db, actor: Actor, query: DashboardQuery): Promise<Dashboard> {
-  const patients = await findMatching(db, actor, query);
+  const patients = selectMatching(db, actor, query);
   const ranks = await patients
     .select(({ fn }) => ['rank', fn.countAll<number>().as('count')])
     .where('rank', '<', RANK.none)

@@ -1,10 +1,9 @@
 import type { ContactBody } from '@telehf/domain/accounts/administration';
 
+import { lockProfile, nameColumns, updateProfile } from '../accounts/profiles';
 import type { Tx } from '../db/store';
 import { invalid } from '../http/errors';
 import { announceChange, lockPatient } from '../patients/access';
-import { indexForSearch, removeFromSearch } from '../patients/search';
-import { lockProfile, nameColumns, updateProfile } from './profiles';
 
 /** Replaces an account's name and, for a patient, the number that staff call about an alert. */
 export async function replaceContact(tx: Tx, profileId: string, { display_name, phone }: ContactBody): Promise<void> {
@@ -17,7 +16,5 @@ export async function replaceContact(tx: Tx, profileId: string, { display_name, 
   const patient = await lockPatient(tx, own.id);
   const changes = { search_text: name.search_text, phone: phone || null };
   await tx.db.updateTable('patients').set(changes).where('id', '=', patient.id).execute();
-  await removeFromSearch(tx, patient);
-  await indexForSearch(tx, patient.id, name.search_text);
   announceChange(tx, patient);
 }

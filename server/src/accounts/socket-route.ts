@@ -5,19 +5,20 @@ import { SECOND } from '@telehf/domain/time';
 import type { WebSocket } from 'ws';
 import * as z from 'zod';
 
-import { findSession } from '../accounts/sessions';
 import type { Actor } from '../http/actor';
 import type { App } from '../http/app';
 import { ApiError, unavailable } from '../http/errors';
 import { LIMITS } from '../http/limits';
 import { logAnswer } from '../http/logging';
 import { repeat } from '../http/repeat';
+import { Connection } from '../realtime/connection';
+import type { Hub } from '../realtime/hub';
 import type { Services } from '../services';
-import { Connection } from './connection';
-import type { Hub } from './hub';
 
 /** A minute of silence: browsers slow the timers of a hidden tab down to about that. */
 const MAX_SILENT_CHECKS = 14;
+/** Patients are many, so their sessions take turns to be looked up: each about once a minute. */
+const PATIENT_TURNS = 12;
 const CLOSE_CODE = { overLimit: 1008, tryAgain: 1013 };
 /** How long a shutdown waits for an app to confirm the close. */
 const CLOSE_GRACE = SECOND;
@@ -30,28 +31,29 @@ function dropDeadSockets({ hub, clock }: Services): void {
   }
 }
 
-/** Pings keep a socket open, but must not keep patient data flowing to an unattended desk. */
-async function dropIdleStaff({ hub, clock, store }: Services): Promise<void> {
-  const staff = [...hub.connections].filter(({ actor }) => isStaff(actor.role));
-  if (staff.length === 0) return;
-  const sessions = await store.db
+/** Pings keep a socket open, but must not keep data flowing to an unattended desk, or to a session whose end went untold. */
+async function dropEndedSessions({ hub, clock, store }: Services, connections: Connection[]): Promise<void> {
+  if (connections.length === 0) return;
+  const rows = await store.db
     .selectFrom('sessions')
-    .select('token_hash')
-    .where('token_hash', 'in', [...new Set(staff.map(({ actor }) => actor.sessionKey))])
-    .where('last_request_at', '>', clock.now() - STAFF_IDLE_LIMIT)
+    .innerJoin('profiles', 'profiles.id', 'profile_id')
+    .select(['token_hash', 'last_request_at', 'active'])
+    .where('token_hash', 'in', [...new Set(connections.map(({ actor }) => actor.sessionKey))])
     .execute();
-  const alive = new Set(sessions.map((session) => session.token_hash));
-  for (const connection of staff) if (!alive.has(connection.actor.sessionKey)) hub.endSession(connection, 'locked');
+  const sessions = new Map(rows.map((row) => [row.token_hash, row]));
+  for (const connection of connections) {
+    const session = sessions.get(connection.actor.sessionKey);
+    if (!session?.active) hub.endSession(connection, session ? 'ended' : 'expired');
+    else if (isStaff(connection.actor.role) && clock.now() - session.last_request_at >= STAFF_IDLE_LIMIT)
+      hub.endSession(connection, 'locked');
+  }
 }
 
 /** A session that ended between the guard's look and the socket's opening was announced to nobody. */
-async function confirmSession({ hub, store }: Services, connection: Connection): Promise<void> {
-  try {
-    const session = await findSession(store.db, connection.actor.sessionKey);
-    if (!session?.active) hub.endSession(connection, session ? 'ended' : 'expired');
-  } catch {
-    hub.disconnect(connection, CLOSE_CODE.tryAgain, 'unavailable');
-  }
+function confirmSession(services: Services, connection: Connection): Promise<void> {
+  return dropEndedSessions(services, [connection]).catch(() =>
+    services.hub.disconnect(connection, CLOSE_CODE.tryAgain, 'unavailable'),
+  );
 }
 
 function receiveWithinLimits(hub: Hub, connection: Connection): (data: Buffer) => void {
@@ -95,9 +97,14 @@ export function registerSocket(app: App, services: Services): void {
 
   hub.on('ping', { roles: ROLES, schema: z.unknown() }, (connection) => connection.send({ type: 'pong' }));
 
+  let turn = 0;
   repeat(app, services, PING_INTERVAL, async () => {
     dropDeadSockets(services);
-    await dropIdleStaff(services);
+    turn = (turn + 1) % PATIENT_TURNS;
+    const due = [...hub.connections].filter(
+      ({ actor }, index) => isStaff(actor.role) || index % PATIENT_TURNS === turn,
+    );
+    await dropEndedSessions(services, due);
   });
 
   app.addHook('preClose', async () => {

@@ -1,12 +1,12 @@
 import type { Role } from '@telehf/domain/accounts/roles';
 
+import { lockProfile, requireProfile, updateProfile } from '../accounts/profiles';
+import { endWait, isWaiting } from '../accounts/waiting';
 import type { Tx } from '../db/store';
 import { conflict } from '../http/errors';
 import { lockPatient } from '../patients/access';
 import { cancelScheduledVisits } from '../visits/patient-changes';
 import { describeWork, workHeldBy } from './held-work';
-import { lockProfile, requireProfile, updateProfile } from './profiles';
-import { endWait, isWaiting } from './waiting';
 
 /** The roles without which a programme cannot run. */
 const NEEDED_ROLES: Partial<Record<Role, string>> = {

@@ -1,13 +1,13 @@
 import type { IssuedAccess, StaffBody } from '@telehf/domain/accounts/administration';
 
+import { forgetFailuresOf } from '../accounts/password-check';
+import { createProfile, lockProfile, updateProfile } from '../accounts/profiles';
+import { hashPassword, newOneTimePassword } from '../accounts/secrets';
+import { endSessions } from '../accounts/sessions';
+import { endWait } from '../accounts/waiting';
 import { fold } from '../db/columns';
 import type { Store, Tx } from '../db/store';
 import { conflict } from '../http/errors';
-import { forgetFailuresOf } from './password-check';
-import { createProfile, lockProfile, updateProfile } from './profiles';
-import { hashPassword, newOneTimePassword } from './secrets';
-import { endSessions } from './sessions';
-import { endWait } from './waiting';
 
 /** Runs `save` with the hash of a new one-time password, and adds the password to what it returns. */
 export async function withOneTimePassword<Saved>(

@@ -9,17 +9,17 @@ import { type CallSignal, callSignal } from './signals';
 export type CallSocket = Pick<LiveSocket, 'isOpen' | 'send' | 'onMessage' | 'onStatus'>;
 
 const REFUSALS = ['replaced', 'visit_over', 'join_not_open', 'join_closed', 'not_found'] as const;
-export type SeatRefusal = (typeof REFUSALS)[number];
+export type MembershipRefusal = (typeof REFUSALS)[number];
 
-interface SeatListener {
+interface MembershipListener {
   /** `hasArrival` says that one of the two has just joined or come back, and so may have missed signals. */
   onState(state: VisitState, hasArrival: boolean): void;
   onSignal(signal: CallSignal): void;
-  onRefused(refusal: SeatRefusal): void;
+  onRefused(refusal: MembershipRefusal): void;
 }
 
 /** This device's place in a visit's call. It takes the place up again whenever the socket returns. */
-export class Seat {
+export class Membership {
   isHeld = false;
   iceServers: IceServer[] = [];
   private latest: VisitState | undefined;
@@ -28,8 +28,8 @@ export class Seat {
 
   constructor(
     private readonly socket: CallSocket,
-    private readonly own: { visitId: string; party: Party; stayId: string },
-    private readonly listener: SeatListener,
+    private readonly own: { visitId: string; party: Party; joinId: string },
+    private readonly listener: MembershipListener,
   ) {
     this.stops = [socket.onMessage((message) => this.receive(message)), socket.onStatus(() => this.join())];
     this.join();
@@ -40,7 +40,7 @@ export class Seat {
     this.socket.send({
       type: 'visit.join',
       visit_id: this.own.visitId,
-      stay_id: this.own.stayId,
+      join_id: this.own.joinId,
       resume: this.wasHeld,
     });
   }
@@ -78,7 +78,7 @@ export class Seat {
     }
     if (!this.isHeld || !(isNews || state.ice_servers)) return;
     // The place is gone or taken. Asking for it again either regains it or learns why not.
-    if (latest.stays[this.own.party] !== this.own.stayId) return this.join();
+    if (latest.join_ids[this.own.party] !== this.own.joinId) return this.join();
     this.listener.onState(latest, state.arrived !== undefined);
   }
 }

@@ -3,10 +3,10 @@ import { routeName } from '@telehf/domain/route';
 import { SECOND } from '@telehf/domain/time';
 import { expect } from 'vitest';
 
-import { ATTEMPTS, SOCKET_RULES } from '../testing/access-rules';
-import { test } from '../testing/fixture';
-import { monitoring } from '../testing/monitoring';
-import { openSocket } from '../testing/socket';
+import { ATTEMPTS, SOCKET_RULES } from './testing/access-rules';
+import { test } from './testing/fixture';
+import { monitoring } from './testing/monitoring';
+import { openSocket } from './testing/socket';
 
 const CALLERS = [
   {

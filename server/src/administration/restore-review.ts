@@ -3,7 +3,7 @@ import { toInstant } from '@telehf/domain/time';
 
 import type { Db, Tx } from '../db/store';
 import { conflict } from '../http/errors';
-import { listWaitingAccounts } from './administration-list';
+import { listWaitingAccounts } from './list-accounts';
 
 export async function readRestoreReview(db: Db): Promise<RestoreReview | null> {
   // A backup made before a review was finished lacks what the earlier backup lacked.

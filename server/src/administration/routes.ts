@@ -1,17 +1,17 @@
 import { ADMINISTRATION_ROUTES } from '@telehf/domain/administration/routes';
 
+import { requireProfile } from '../accounts/profiles';
+import { endWait } from '../accounts/waiting';
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
 import type { Services } from '../services';
-import { createStaff, resetPassword, withOneTimePassword } from './administration';
-import { listAccounts } from './administration-list';
 import { replaceContact } from './contact';
 import { deactivate } from './deactivation';
 import { enrolPatient } from './enrolment';
 import { workHeldBy } from './held-work';
-import { requireProfile } from './profiles';
+import { createStaff, resetPassword, withOneTimePassword } from './issue-access';
+import { listAccounts } from './list-accounts';
 import { finishRestoreReview, readRestoreReview } from './restore-review';
-import { endWait } from './waiting';
 
 export function registerAdministration(app: App, { store, clock, config }: Services): void {
   implement(app, ADMINISTRATION_ROUTES, {

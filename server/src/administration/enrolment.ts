@@ -4,12 +4,11 @@ import type { EnrolmentBody, EnrolmentReply } from '@telehf/domain/accounts/admi
 import { standingOf } from '@telehf/domain/alerts/ranking';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
 
+import { createProfile, nameColumns, requireActiveStaff } from '../accounts/profiles';
 import { addDays, dateAt } from '../calendar';
 import type { Tx } from '../db/store';
 import { invalid } from '../http/errors';
-import { indexForSearch } from '../patients/search';
 import { toThresholdColumns } from '../patients/threshold-columns';
-import { createProfile, nameColumns, requireActiveStaff } from './profiles';
 
 export async function enrolPatient(
   tx: Tx,
@@ -47,6 +46,5 @@ export async function enrolPatient(
       first_sign_in_at: null,
     })
     .execute();
-  await indexForSearch(tx, id, search_text);
   return { id, profile_id, user_id: code };
 }

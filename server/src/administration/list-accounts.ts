@@ -1,0 +1,48 @@
+import type { AccountsQuery, ListedAccount } from '@telehf/domain/accounts/administration';
+import { toInstant } from '@telehf/domain/time';
+import { type Page, text } from '@telehf/domain/wire';
+import type { SelectQueryBuilder, SqlBool } from 'kysely';
+
+import { isWaiting } from '../accounts/waiting';
+import type { Db } from '../db/store';
+import type { Tables } from '../db/tables';
+import type { ProfileRow } from '../db/tables/accounts';
+import { readPage } from '../http/paging';
+import { matchesSearch } from '../patients/search';
+
+type AccountRow = Pick<
+  ProfileRow,
+  'id' | 'user_id' | 'display_name' | 'role' | 'active' | 'must_change_password' | 'created_at'
+> &
+  Pick<ListedAccount, 'patient_id' | 'phone'> & { awaits_confirmation: SqlBool };
+
+function selectAccounts(db: Db): SelectQueryBuilder<Tables, 'profiles', AccountRow> {
+  return db
+    .selectFrom('profiles')
+    .leftJoin('patients', 'patients.profile_id', 'profiles.id')
+    .select(['profiles.id', 'user_id', 'display_name', 'role', 'active', 'must_change_password'])
+    .select(['profiles.created_at', 'patients.id as patient_id', 'phone', isWaiting.as('awaits_confirmation')]);
+}
+
+function presentAccount(row: AccountRow): ListedAccount {
+  return {
+    ...row,
+    active: row.active === 1,
+    must_change_password: row.must_change_password === 1,
+    awaits_confirmation: Boolean(row.awaits_confirmation),
+    created_at: toInstant(row.created_at),
+  };
+}
+
+/** Accounts by user ID. They are searched by user ID and name, as patients are by code and name. */
+export async function listAccounts(db: Db, { q, role, ...page }: AccountsQuery): Promise<Page<ListedAccount>> {
+  const accounts = selectAccounts(db)
+    .where(matchesSearch('profiles', q))
+    .where((account) => account.and({ role }));
+  const { items, next } = await readPage(accounts, page, [['user_key', text(500)]]);
+  return { items: items.map(presentAccount), next };
+}
+
+export async function listWaitingAccounts(db: Db): Promise<ListedAccount[]> {
+  return (await selectAccounts(db).where(isWaiting).orderBy('user_key').execute()).map(presentAccount);
+}

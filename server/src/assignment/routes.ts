@@ -1,0 +1,13 @@
+import { ASSIGNMENT_ROUTES } from '@telehf/domain/patients/routes';
+
+import type { App } from '../http/app';
+import { implement } from '../http/implement';
+import type { Services } from '../services';
+import { lockAndAssign } from './assign';
+
+export function registerAssignment(app: App, { store }: Services): void {
+  implement(app, ASSIGNMENT_ROUTES, {
+    assignAssistant: ({ actor, params, body }) =>
+      store.write((tx) => lockAndAssign(tx, actor, params.id, body.assistant_id)),
+  });
+}
