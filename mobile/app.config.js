@@ -22,8 +22,6 @@ module.exports = {
     package: appId,
     // A store takes an update only with a higher number.
     versionCode: version.split('.').reduce((code, part) => code * 1000 + parseInt(part, 10), 0),
-    // A restored backup would hand one phone's queue and readings to another.
-    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: light.primary },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -33,7 +31,8 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    // Built with Xcode 27, an app without the scene life cycle does not launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-background-task',
     'expo-font',
     '@react-native-community/datetimepicker',
@@ -49,8 +48,9 @@ module.exports = {
       },
     ],
     './plugins/with-https-only',
+    './plugins/without-backups',
     ...callPlugins,
     ...notificationPlugins,
   ],
-  experiments: { typedRoutes: true, ...(baseUrl && { baseUrl }) },
+  experiments: { baseUrl },
 };

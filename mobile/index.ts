@@ -2,4 +2,10 @@
 import './lib/zod-settings';
 // The system may start the app for this task alone, with no screen mounted.
 import './store/background-sync';
-import 'expo-router/entry';
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './app/root';
+
+registerRootComponent(App);

@@ -1,8 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-// Icon fonts that Paper and the router import and this app never shows, and zod's fifty languages.
-const UNUSED = /vector-icons\/MaterialCommunityIcons$|^expo-symbols$/;
+// The icon font that Paper imports and this app never shows, and zod's fifty languages.
+const UNUSED = /vector-icons\/MaterialCommunityIcons$/;
 const isZodLocales = (context, name) =>
   name.endsWith('locales/index.js') && /[\\/]zod[\\/]/.test(context.originModulePath);
 

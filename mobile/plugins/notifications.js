@@ -37,5 +37,6 @@ exports.notificationPlugins = [
   withoutRemotePush,
   withExactAlarms,
   withTimeSensitive,
+  './plugins/with-time-zone-receiver',
   ['expo-notifications', { icon: './assets/notification-icon.png', color: light.primary }],
 ];

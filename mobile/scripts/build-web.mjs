@@ -8,7 +8,9 @@ import { generateSW } from 'workbox-build';
 
 import { exportApp } from './export-app.mjs';
 
-const MAX_BROTLI_JAVASCRIPT = 1_000_000;
+const MAX_FIRST_LOAD = 450_000;
+// Fetched once a member of staff has signed in. They need a connection, so it is not kept for an offline start.
+const STAFF_BUNDLE = 'staff-bundle-';
 const BASE_URL = '/app';
 // --quick compresses lightly and skips the size check, for work on the screens.
 const isQuick = process.argv.includes('--quick');
@@ -18,7 +20,7 @@ const output = exportApp('app', ['--platform', 'web'], { TELEHF_BASE_URL: BASE_U
 await generateSW({
   globDirectory: output,
   globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
-  globIgnores: [],
+  globIgnores: [`**/${STAFF_BUNDLE}*`],
   maximumFileSizeToCacheInBytes: 10_000_000,
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   swDest: join(output, 'sw.js'),
@@ -30,6 +32,7 @@ await generateSW({
   cleanupOutdatedCaches: true,
 });
 
+/** Returns the file's size with Brotli. */
 async function compress(name) {
   const file = join(output, name);
   const content = await readFile(file);
@@ -38,10 +41,18 @@ async function compress(name) {
   });
   await writeFile(`${file}.br`, brotli);
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
-  return name.endsWith('.js') ? brotli.length : 0;
+  return brotli.length;
+}
+
+async function compressAll(files) {
+  return (await Promise.all(files.map(compress))).reduce((sum, bytes) => sum + bytes, 0);
 }
 
 const names = (await readdir(output, { recursive: true })).filter((name) => /\.(html|js|css|ttf)$/.test(name));
-const size = (await Promise.all(names.map(compress))).reduce((sum, bytes) => sum + bytes, 0);
-console.log(`JavaScript with Brotli: ${Math.round(size / 1000)} KB of at most ${MAX_BROTLI_JAVASCRIPT / 1000} KB`);
-if (!isQuick && size > MAX_BROTLI_JAVASCRIPT) throw new Error('The browser app has outgrown its size limit');
+const firstLoad = await compressAll(names.filter((name) => !name.includes(STAFF_BUNDLE)));
+const staffLoad = await compressAll(names.filter((name) => name.includes(STAFF_BUNDLE)));
+const inKb = (bytes) => `${Math.round(bytes / 1000)} KB`;
+console.log(
+  `First load with Brotli: ${inKb(firstLoad)} of at most ${inKb(MAX_FIRST_LOAD)}. Staff: ${inKb(staffLoad)} more`,
+);
+if (!isQuick && firstLoad > MAX_FIRST_LOAD) throw new Error('A patient’s first load has outgrown its limit');

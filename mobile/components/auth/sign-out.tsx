@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Confirm } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Row, RowGroup } from '@/components/ui/rows';
-import { forgetAddress } from '@/lib/session/return-address';
 import { isUnsent } from '@/lib/sync/item';
 import { useAppSelector } from '@/store/hooks';
 import { selectStage } from '@/store/selectors';
@@ -20,7 +19,7 @@ export function SignOut(): ReactElement {
 
   function leave(): void {
     setStep(undefined);
-    signOut().then(forgetAddress, () => setStep('failed'));
+    signOut().catch(() => setStep('failed'));
   }
 
   return (

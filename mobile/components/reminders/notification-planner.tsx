@@ -6,7 +6,7 @@ import { AppState, ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { openAddress, useOpenCall } from '@/lib/navigation';
+import { useOpenAddress, useOpenCall } from '@/lib/navigation';
 import { onDueInPage, onNotificationTap } from '@/lib/notifications/scheduler';
 import type { Message } from '@/lib/notifications/types';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
@@ -33,6 +33,7 @@ function useRenewal(): void {
 export function NotificationPlanner(): ReactElement | null {
   const { t } = useTranslation();
   const isInCall = useOpenCall() !== undefined;
+  const openAddress = useOpenAddress();
   const [due, setDue] = useState<Message[]>([]);
   useRenewal();
   useServerMessages(({ type }) => type === 'patient.changed' && refreshReminders());

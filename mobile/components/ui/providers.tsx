@@ -1,7 +1,9 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { DefaultTheme as NavigationTheme, type Theme } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+// Not `MD3LightTheme` or `MD3DarkTheme`: Paper's Babel plugin does not know them, and would then bundle all of Paper.
+import { DefaultTheme as PaperTheme, PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 
 import { useIsDark } from '@/constants/dark-mode';
@@ -13,46 +15,52 @@ import { ToastHost } from './toast';
 // In a browser this is off by default, and the keyboard could then reach the tabs that are not shown.
 enableScreens();
 
-/** Hands the one palette to Paper and the navigators. */
-export function UiProviders({ children }: { children: ReactNode }): ReactElement {
+export function useNavigationTheme(): Theme {
+  const { primary, page, surface, ink, line, danger } = useColours();
+  const dark = useIsDark();
+  return useMemo(
+    () => ({
+      ...NavigationTheme,
+      dark,
+      colors: { primary, background: page, card: surface, text: ink, border: line, notification: danger },
+    }),
+    [dark, primary, page, surface, ink, line, danger],
+  );
+}
+
+function usePaperTheme(): typeof PaperTheme {
   const colours = useColours();
-  const isDark = useIsDark();
-
-  const themes = useMemo(() => {
-    const { primary, page, surface, ink, line, subtle } = colours;
-    const paper = isDark ? MD3DarkTheme : MD3LightTheme;
-    const navigation = isDark ? DarkTheme : DefaultTheme;
-    return {
-      paper: {
-        ...paper,
-        colors: {
-          ...paper.colors,
-          primary,
-          onPrimary: colours['on-primary'],
-          background: page,
-          surface,
-          surfaceVariant: subtle,
-          onSurface: ink,
-          outline: colours.outline,
-          error: colours.danger,
-        },
+  const dark = useIsDark();
+  return useMemo(
+    () => ({
+      ...PaperTheme,
+      dark,
+      colors: {
+        ...PaperTheme.colors,
+        primary: colours.primary,
+        onPrimary: colours['on-primary'],
+        background: colours.page,
+        surface: colours.surface,
+        surfaceVariant: colours.subtle,
+        onSurface: colours.ink,
+        outline: colours.outline,
+        error: colours.danger,
       },
-      navigation: {
-        ...navigation,
-        colors: { ...navigation.colors, primary, background: page, card: surface, text: ink, border: line },
-      },
-    };
-  }, [colours, isDark]);
+    }),
+    [colours, dark],
+  );
+}
 
+export function UiProviders({ children }: { children: ReactNode }): ReactElement {
   return (
-    <KeyboardProvider>
-      <PaperProvider theme={themes.paper}>
-        <ThemeProvider value={themes.navigation}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <PaperProvider theme={usePaperTheme()}>
           <StatusBar style="auto" />
           {children}
           <ToastHost />
-        </ThemeProvider>
-      </PaperProvider>
-    </KeyboardProvider>
+        </PaperProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

@@ -14,6 +14,7 @@ export type ScreenParams = {
   Settings: undefined;
   Password: undefined;
   Call: { id: string; joined?: 'video' | 'sound' | 'no' };
+  NotFound: undefined;
 
   Today: undefined;
   History: undefined;
@@ -45,6 +46,16 @@ export type ScreenParams = {
 };
 
 export type ScreenName = keyof ScreenParams;
+
+/** The screens that are tabs, by their navigator. Every other screen lies directly in its role's stack. */
+export const TABS = {
+  PatientTabs: ['Today', 'History', 'Visits', 'Reminders', 'Information'],
+  StaffTabs: ['Patients', 'Tasks', 'Agenda'],
+} satisfies Record<string, ScreenName[]>;
+
+export function tabNavigatorOf(name: string): string | undefined {
+  return Object.entries<string[]>(TABS).find(([, tabs]) => tabs.includes(name))?.[0];
+}
 
 /** A screen's name, then its parameters if it needs any. */
 export type Target = {

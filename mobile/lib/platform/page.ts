@@ -5,4 +5,4 @@ export function guardUnsaved(_isUnsaved: () => boolean): () => void {
   return () => undefined;
 }
 
-export function useNewRelease(_pathname: string): void {}
+export function noteScreenChange(_isCall: boolean): void {}

@@ -1,5 +1,4 @@
 import { HOUR } from '@telehf/domain/time';
-import { useEffect } from 'react';
 
 let isReleaseWaiting = false;
 /** Whether a reload could lose something: a call, or anything done on this screen. */
@@ -50,12 +49,9 @@ export function describePage(title: string, language: string): void {
   document.documentElement.lang = language;
 }
 
-/** Loads a new release at once on an untouched screen, and otherwise on reaching the next one. */
-export function useNewRelease(pathname: string): void {
-  useEffect(() => {
-    isInUse = pathname.startsWith('/call/');
-    // The router updates the address just after this effect.
-    const timer = setTimeout(reloadIfHarmless, 100);
-    return () => clearTimeout(timer);
-  }, [pathname]);
+/** A new release loads at once on an untouched screen, and otherwise on reaching the next one. */
+export function noteScreenChange(isCall: boolean): void {
+  isInUse = isCall;
+  // The browser's address follows a moment later.
+  setTimeout(reloadIfHarmless, 100);
 }

@@ -1,5 +1,0 @@
-import { memo } from 'react';
-
-import { RemindersScreen } from '@/components/reminders/reminders-screen';
-
-export default memo(RemindersScreen);

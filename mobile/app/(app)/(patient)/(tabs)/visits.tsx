@@ -1,5 +1,0 @@
-import { memo } from 'react';
-
-import { VisitsScreen } from '@/components/visits/visits-screen';
-
-export default memo(VisitsScreen);

@@ -1,1 +1,0 @@
-export { ArticleScreen as default } from '@/components/information/article-screen';

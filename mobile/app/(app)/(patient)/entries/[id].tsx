@@ -1,1 +1,0 @@
-export { EditEntryScreen as default } from '@/components/vitals/edit-entry-screen';

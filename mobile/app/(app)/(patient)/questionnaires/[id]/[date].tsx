@@ -1,1 +1,0 @@
-export { QuestionnaireScreen as default } from '@/components/questionnaires/questionnaire-screen';

@@ -1,1 +1,0 @@
-export { AnsweredScreen as default } from '@/components/questionnaires/answered-screen';

@@ -1,5 +1,0 @@
-import { memo } from 'react';
-
-import { RecordScreen } from '@/components/vitals/record-screen';
-
-export default memo(RecordScreen);

@@ -1,1 +1,0 @@
-export { ReminderScreen as default } from '@/components/reminders/reminder-screen';

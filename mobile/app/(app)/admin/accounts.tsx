@@ -1,1 +1,0 @@
-export { AccountsScreen as default } from '@/components/admin/accounts-screen';

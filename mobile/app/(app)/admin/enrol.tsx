@@ -1,1 +1,0 @@
-export { EnrolScreen as default } from '@/components/admin/enrol-screen';

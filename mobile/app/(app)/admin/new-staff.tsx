@@ -1,1 +1,0 @@
-export { NewStaffScreen as default } from '@/components/admin/new-staff-screen';

@@ -1,1 +1,0 @@
-export { CallScreen as default } from '@/components/call/call-screen';

@@ -1,1 +1,0 @@
-export { PasswordScreen as default } from '@/components/settings/password-screen';

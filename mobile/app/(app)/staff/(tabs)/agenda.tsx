@@ -1,5 +1,0 @@
-import { memo } from 'react';
-
-import { AgendaScreen } from '@/components/visits/agenda-screen';
-
-export default memo(AgendaScreen);

@@ -1,1 +1,0 @@
-export { AlertScreen as default } from '@/components/staff/alert-review';

@@ -1,1 +1,0 @@
-export { NoteScreen as default } from '@/components/visits/note-screen';

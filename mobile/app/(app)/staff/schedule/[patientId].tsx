@@ -1,1 +1,0 @@
-export { ScheduleScreen as default } from '@/components/visits/schedule-screen';

@@ -1,1 +1,0 @@
-export { ThresholdsScreen as default } from '@/components/staff/thresholds-screen';

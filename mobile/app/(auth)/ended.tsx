@@ -1,1 +1,0 @@
-export { EndedScreen as default } from '@/components/auth/ended-screen';

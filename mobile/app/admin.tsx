@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { AccountsScreen } from '@/components/admin/accounts-screen';
+import { EnrolScreen } from '@/components/admin/enrol-screen';
+import { NewStaffScreen } from '@/components/admin/new-staff-screen';
+import { AlertScreen } from '@/components/staff/alert-review';
+import { PatientScreen } from '@/components/staff/patient-screen';
+import { PatientsScreen } from '@/components/staff/patients-screen';
+import { StaffLayout } from '@/components/staff/staff-layout';
+import { NoteScreen } from '@/components/visits/note-screen';
+
+import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
+
+/** Administrators only look in on the dashboard, which has a way back to their accounts. */
+function Dashboard(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={() => null}>
+      <Tabs.Screen name="Patients" component={PatientsScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function AdminNavigator(): ReactElement {
+  return (
+    <SignedInStack Layout={StaffLayout}>
+      <Stack.Screen name="Accounts" component={AccountsScreen} />
+      <Stack.Screen name="Enrol" component={EnrolScreen} />
+      <Stack.Screen name="NewStaff" component={NewStaffScreen} />
+      <Stack.Screen name="StaffTabs" component={Dashboard} />
+      <Stack.Screen name="Patient" component={PatientScreen} />
+      <Stack.Screen name="Alert" component={AlertScreen} />
+      <Stack.Screen name="Note" component={NoteScreen} />
+    </SignedInStack>
+  );
+}

@@ -1,0 +1,11 @@
+// One bundle for both: Expo would put what two of them share into everyone's first load.
+import type { ReactElement } from 'react';
+
+import { useAccount } from '@/store/hooks';
+
+import { AdminNavigator } from './admin';
+import { StaffNavigator } from './staff';
+
+export function StaffApp(): ReactElement {
+  return useAccount().role === 'admin' ? <AdminNavigator /> : <StaffNavigator />;
+}

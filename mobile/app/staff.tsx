@@ -1,0 +1,79 @@
+import { MINUTE } from '@telehf/domain/time';
+import { MAX_PAGE_SIZE } from '@telehf/domain/wire';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CallScreen } from '@/components/call/call-screen';
+import { AlertScreen } from '@/components/staff/alert-review';
+import { PatientScreen } from '@/components/staff/patient-screen';
+import { PatientsScreen } from '@/components/staff/patients-screen';
+import { StaffLayout } from '@/components/staff/staff-layout';
+import { ThresholdsScreen } from '@/components/staff/thresholds-screen';
+import { WorkListScreen } from '@/components/staff/work-list-screen';
+import { useIsDesk } from '@/components/ui/screen';
+import { tab, TabBar } from '@/components/ui/tab-bar';
+import { AgendaScreen } from '@/components/visits/agenda-screen';
+import { NoteScreen } from '@/components/visits/note-screen';
+import { ScheduleScreen } from '@/components/visits/schedule-screen';
+import { useTasksQuery } from '@/store/endpoints/alerts';
+import { useVisitsInfiniteQuery } from '@/store/endpoints/visits';
+import { useAccount } from '@/store/hooks';
+
+import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
+
+function StaffTabs(): ReactElement {
+  const { t } = useTranslation();
+  const isAssistant = useAccount().role === 'assistant';
+  const tabBarPosition = useIsDesk() ? 'left' : 'bottom';
+  const tasks = useTasksQuery(undefined, { skip: !isAssistant }).data?.items.length;
+  const visits = useVisitsInfiniteQuery({ only: 'overdue', limit: MAX_PAGE_SIZE }, { pollingInterval: MINUTE });
+  const overdue = visits.data?.pages[0]?.items.length;
+  return (
+    <Tabs.Navigator screenOptions={{ ...NO_HEADER, tabBarPosition }} tabBar={(props) => <TabBar {...props} />}>
+      {isAssistant ? (
+        <>
+          <Tabs.Screen name="Patients" component={PatientsScreen} options={tab(t('staff.tabs.patients'), 'users')} />
+          <Tabs.Screen
+            name="Tasks"
+            component={WorkListScreen}
+            options={tab(t('staff.tabs.tasks'), 'check-square', tasks)}
+          />
+          <Tabs.Screen
+            name="Agenda"
+            component={AgendaScreen}
+            options={tab(t('staff.tabs.agenda'), 'calendar', overdue)}
+          />
+        </>
+      ) : (
+        <>
+          <Tabs.Screen
+            name="Patients"
+            component={PatientsScreen}
+            options={tab(t('staff.tabs.dashboard'), 'activity')}
+          />
+          <Tabs.Screen
+            name="Agenda"
+            component={AgendaScreen}
+            options={tab(t('staff.tabs.notes'), 'file-text', overdue)}
+          />
+        </>
+      )}
+    </Tabs.Navigator>
+  );
+}
+
+/** For assistants and specialists. */
+export function StaffNavigator(): ReactElement {
+  const { role } = useAccount();
+  return (
+    <SignedInStack Layout={StaffLayout}>
+      <Stack.Screen name="StaffTabs" component={StaffTabs} />
+      <Stack.Screen name="Patient" component={PatientScreen} />
+      <Stack.Screen name="Alert" component={AlertScreen} />
+      <Stack.Screen name="Schedule" component={ScheduleScreen} />
+      <Stack.Screen name="Note" component={NoteScreen} />
+      {role === 'specialist' && <Stack.Screen name="Thresholds" component={ThresholdsScreen} />}
+      {role === 'assistant' && <Stack.Screen name="Call" component={CallScreen} options={{ gestureEnabled: false }} />}
+    </SignedInStack>
+  );
+}
