@@ -1,3 +1,4 @@
+import { updateProfile } from '../server/src/accounts/profiles';
 import { TEST_PASSWORD } from '../server/src/testing/programme';
 import { DESK, expect, signIn, test } from './support/fixtures';
 import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
@@ -91,7 +92,8 @@ test('each refusal stands at its field, and then the password is shown once', as
 
 test('without a care team, the administrator is led to create one before enrolling', async ({ openAs, programme }) => {
   const { admin, patient, assistant, specialist } = programme;
-  for (const { id } of [patient, assistant, specialist]) await admin.call('POST', `/admin/accounts/${id}/deactivate`);
+  for (const { id } of [patient, assistant]) await admin.call('POST', `/admin/accounts/${id}/deactivate`);
+  await programme.store.write((tx) => updateProfile(tx, specialist.id, { active: 0 }));
   const page = await openAs(admin, { viewport: DESK });
   await expect(shown(page, 'Add the care team first')).toBeVisible();
   await expect(button(page, 'Enrol patient')).toHaveCount(0);
@@ -157,6 +159,7 @@ test('an account is found, reset and deactivated, and a refusal says why', async
   await button(page, /^Test assistant/).click();
   await deactivate(page);
   await expect(shown(page, /^This assistant still has patients/)).toBeVisible();
+  await expect(shown(page, /^52 patients: HF-001, HF-100, .*, …$/)).toBeVisible();
   await checkScreen(page, 'account-refused');
   await button(page, 'Close').click();
 

@@ -32,6 +32,14 @@ export const admin = defineTexts({
       },
     },
     irreversible: 'I understand that this cannot be undone',
+    held: {
+      patients_one: '1 patient',
+      patients_other: '{{count}} patients',
+      visits_one: '1 visit without its note',
+      visits_other: '{{count}} visits without their note',
+      tasks_one: '1 open task',
+      tasks_other: '{{count}} open tasks',
+    },
     staffFirst: 'Add the care team first',
     staffFirstHint: 'To enrol a patient, the programme needs a specialist and a medical assistant.',
     add: { specialist: 'Add a specialist', assistant: 'Add a medical assistant' },
@@ -70,6 +78,10 @@ export const admin = defineTexts({
       not_an_active_assistant: 'This assistant is no longer active. Please choose another.',
       account_inactive: 'This account has been deactivated.',
       last_admin: 'The last administrator cannot be deactivated.',
+      last_specialist: 'Without this specialist, nobody would handle alerts. Add or confirm another one first.',
+      own_account: 'Ask another administrator to deactivate your account.',
+      work_not_handed_over:
+        'This person still has work to finish. To hand it over, ask a specialist to assign these patients to someone else.',
       assistant_has_patients:
         'This assistant still has patients. Ask a specialist to assign them to someone else first.',
     },
@@ -105,6 +117,14 @@ export const admin = defineTexts({
       },
     },
     irreversible: 'Mir ist klar, dass das endgültig ist',
+    held: {
+      patients_one: '1 Patient/in',
+      patients_other: '{{count}} Patienten',
+      visits_one: '1 Visite ohne Notiz',
+      visits_other: '{{count}} Visiten ohne Notiz',
+      tasks_one: '1 offene Aufgabe',
+      tasks_other: '{{count}} offene Aufgaben',
+    },
     staffFirst: 'Legen Sie zuerst das Team an',
     staffFirstHint: 'Zum Einschreiben braucht das Programm eine Fachärztin oder einen Facharzt und eine Assistenz.',
     add: { specialist: 'Fachärztin oder Facharzt anlegen', assistant: 'Assistenz anlegen' },
@@ -143,6 +163,11 @@ export const admin = defineTexts({
       not_an_active_assistant: 'Diese Assistenz ist nicht mehr aktiv. Bitte wählen Sie eine andere.',
       account_inactive: 'Dieses Konto wurde deaktiviert.',
       last_admin: 'Das letzte Verwaltungskonto lässt sich nicht deaktivieren.',
+      last_specialist:
+        'Ohne dieses Konto würde niemand Alarme bearbeiten. Legen Sie zuerst ein anderes fachärztliches Konto an, oder bestätigen Sie eines.',
+      own_account: 'Ihr eigenes Konto kann nur jemand anderes aus der Verwaltung deaktivieren.',
+      work_not_handed_over:
+        'Diese Person hat noch offene Arbeit. Bitten Sie zur Übergabe eine Fachärztin oder einen Facharzt, diese Patienten neu zuzuteilen.',
       assistant_has_patients:
         'Dieser Assistenz sind noch Patienten zugeteilt. Bitten Sie eine Fachärztin oder einen Facharzt, sie neu zuzuteilen.',
     },

@@ -7,6 +7,7 @@ import { hospitalStays } from './hospital-stays';
 import { information } from './information';
 import { questionnaires } from './questionnaires';
 import { reminders } from './reminders';
+import { restore } from './restore';
 import { settings } from './settings';
 import { staff } from './staff';
 import { sync } from './sync';
@@ -28,6 +29,7 @@ const SUBJECTS = {
   information,
   settings,
   admin,
+  restore,
 };
 
 export type Texts = { [Name in keyof typeof SUBJECTS]: (typeof SUBJECTS)[Name]['en'] };

@@ -20,6 +20,9 @@ import { useAccount } from '@/store/hooks';
 import { AccessData } from './access-data';
 import { ContactForm } from './contact-form';
 import { DeactivationCheck } from './deactivation-check';
+import { HeldWork } from './held-work';
+
+const HELD_WORK_REFUSALS = ['assistant_has_patients', 'work_not_handed_over'];
 
 type Action = 'reset' | 'deactivate';
 type Step = 'menu' | 'contact' | Action | 'working' | IssuedAccess;
@@ -50,6 +53,7 @@ function Menu({
       {phone && <DetailLine icon="phone">{phone}</DetailLine>}
       <DetailLine icon="calendar">{t('admin.created', { date: formatDate(created_at) })}</DetailLine>
       <ErrorNotice text={failureText(failure)} />
+      {failure && HELD_WORK_REFUSALS.includes(failure.error) && <HeldWork profileId={id} />}
       {isOwn && <Notice tone="info" text={t('admin.ownAccount')} />}
       {!active && <Notice tone="neutral" text={errorText({ error: 'account_inactive' })} />}
       {patient_id && <Button kind="secondary" icon="file-text" label={t('admin.openRecord')} onPress={openRecord} />}

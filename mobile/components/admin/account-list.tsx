@@ -22,20 +22,22 @@ const ICONS: Record<Role, IconName> = {
   admin: 'shield',
 };
 
+function AccountStatus({ account }: { account: ListedAccount }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!account.active) return <Pill tone="neutral" icon="slash" label={t('admin.inactive')} />;
+  if (account.awaits_confirmation) return <Pill tone="warning" icon="clock" label={t('restore.waiting')} />;
+  return account.must_change_password ? <Pill tone="warning" icon="key" label={t('admin.access.password')} /> : null;
+}
+
 function AccountRow({ account, onPress }: { account: ListedAccount; onPress(): void }): ReactElement {
   const { t } = useTranslation();
-  const { display_name, user_id, role, active, must_change_password } = account;
-  const status = active ? (
-    must_change_password && <Pill tone="warning" icon="key" label={t('admin.access.password')} />
-  ) : (
-    <Pill tone="neutral" icon="slash" label={t('admin.inactive')} />
-  );
+  const { display_name, user_id, role } = account;
   return (
     <Row
       icon={ICONS[role]}
       label={display_name}
       detail={`${t(`common.roles.${role}`)} · ${user_id}`}
-      status={status}
+      status={<AccountStatus account={account} />}
       onPress={onPress}
     />
   );

@@ -9,6 +9,7 @@ import { refreshAccounts } from '@/store/administration';
 
 import { AccountList } from './account-list';
 import { missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
+import { AfterRestore } from './restore-review';
 
 export function AccountsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function AccountsScreen(): ReactElement {
 
   return (
     <Screen title={t('admin.accounts')} action={<SettingsButton />} needsConnection onRefresh={refreshAccounts}>
+      <AfterRestore />
       {staff && <MissingStaff staff={staff} />}
       <Actions>
         {!lacksStaff && (

@@ -1,0 +1,26 @@
+import type { HeldItems } from '@telehf/domain/accounts/administration';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailLine } from '@/components/ui/card';
+import type { IconName } from '@/components/ui/icon';
+import { Loaded } from '@/components/ui/states';
+import { useHeldWorkQuery } from '@/store/endpoints/accounts';
+
+const ICONS: Record<HeldItems['kind'], IconName> = { patients: 'users', visits: 'file-text', tasks: 'clipboard' };
+
+/** What has to be handed over before this member of staff can be deactivated. */
+export function HeldWork({ profileId }: { profileId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Loaded query={useHeldWorkQuery(profileId)}>
+      {({ held }) =>
+        held.map(({ kind, count, patient_codes, has_more_patients }) => (
+          <DetailLine key={kind} icon={ICONS[kind]} colour="danger">
+            {`${t(`admin.held.${kind}`, { count })}: ${patient_codes.join(', ')}${has_more_patients ? ', …' : ''}`}
+          </DetailLine>
+        ))
+      }
+    </Loaded>
+  );
+}
