@@ -18,6 +18,10 @@ export const sync = defineTexts({
       'The entries on this device could not all be read. Nothing has been removed. If this stays, please call your programme.',
     nextTry: 'Next try: {{time}}',
     heldUp: 'Waits for an earlier change to the same entry.',
+    waitsForOtherDevice:
+      'This changes an entry that your programme is missing. Please open the app on the device where you made it.',
+    sendingAgain:
+      'Your programme’s data was restored from a backup. Your recent entries are being sent again, and none will count twice. Still to go: {{count}}.',
     correct: 'Correct',
     discard: 'Discard',
     discardCheck: { title: 'Discard this?', message: 'It will never reach your care team.' },
@@ -46,6 +50,10 @@ export const sync = defineTexts({
       'Die Einträge auf diesem Gerät konnten nicht alle gelesen werden. Es wurde nichts entfernt. Wenn das so bleibt, rufen Sie bitte Ihr Programm an.',
     nextTry: 'Nächster Versuch: {{time}}',
     heldUp: 'Wartet auf eine frühere Änderung am selben Eintrag.',
+    waitsForOtherDevice:
+      'Das betrifft einen Eintrag, der Ihrem Programm fehlt. Bitte öffnen Sie die App auf dem Gerät, auf dem Sie ihn angelegt haben.',
+    sendingAgain:
+      'Die Daten Ihres Programms wurden aus einer Sicherung wiederhergestellt. Ihre letzten Einträge werden noch einmal gesendet, keiner zählt doppelt. Noch offen: {{count}}.',
     correct: 'Korrigieren',
     discard: 'Verwerfen',
     discardCheck: { title: 'Wirklich verwerfen?', message: 'Ihr Betreuungsteam erhält diesen Eintrag dann nicht.' },

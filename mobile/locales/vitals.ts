@@ -7,6 +7,8 @@ export const vitals = defineTexts({
     forPatient: 'For {{name}}',
     saved: 'Saved',
     deleted: 'Entry deleted',
+    changeWaits: 'Change waiting to be sent',
+    deletionWaits: 'Deletion waiting to be sent',
     fields: {
       weight_kg: 'Weight',
       systolic: 'Systolic (upper value)',
@@ -61,6 +63,8 @@ export const vitals = defineTexts({
       time_incomplete: 'Please enter the date and the time of measurement.',
       too_long_ago: 'This date is more than 90 days ago. Please check the month and the year.',
       in_future: 'The time of measurement cannot be in the future.',
+      entry_deleted:
+        'This entry was deleted on another device, so it cannot be changed. If these values are right, please record them as a new entry.',
       edit_window_closed: 'An entry can be changed for 24 hours after it was measured.',
     },
   },
@@ -70,6 +74,8 @@ export const vitals = defineTexts({
     forPatient: 'Für {{name}}',
     saved: 'Gespeichert',
     deleted: 'Eintrag gelöscht',
+    changeWaits: 'Änderung wird noch gesendet',
+    deletionWaits: 'Löschung wird noch gesendet',
     fields: {
       weight_kg: 'Gewicht',
       systolic: 'Systolisch (oberer\u00A0Wert)',
@@ -127,6 +133,8 @@ export const vitals = defineTexts({
       time_incomplete: 'Bitte Datum und Uhrzeit der Messung angeben.',
       too_long_ago: 'Dieses Datum liegt über 90 Tage zurück. Bitte prüfen Sie Monat und Jahr.',
       in_future: 'Die Messzeit darf nicht in der Zukunft liegen.',
+      entry_deleted:
+        'Dieser Eintrag wurde auf einem anderen Gerät gelöscht und lässt sich nicht mehr ändern. Wenn diese Werte stimmen, tragen Sie sie bitte neu ein.',
       edit_window_closed: 'Ein Eintrag lässt sich bis 24 Stunden nach der Messung ändern.',
     },
   },

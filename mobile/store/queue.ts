@@ -31,7 +31,7 @@ export function currentPatientProfileId(): string | undefined {
 /** The action that copies a queue to the screens. A failed read keeps the last copy: it is not an empty queue. */
 export function readQueue(ownerId: string): Promise<ReturnType<typeof syncChanged>> {
   return queueOf(ownerId)
-    .read()
+    .readSaved()
     .then(
       ({ items, damaged }) => syncChanged({ items, hasDiskFault: damaged > 0 }),
       () => syncChanged({ hasDiskFault: true }),

@@ -13,14 +13,14 @@ export const selectReminders = createSelector(
   (cached, queue) => overlayReminders(cached ?? [], queue),
 );
 
-export function saveReminder(op: 'insert' | 'update', id: string, values: ReminderValues): Promise<void> {
-  return enqueue({ table: 'reminders', op, record_id: id, payload: values });
+export async function saveReminder(op: 'insert' | 'update', id: string, values: ReminderValues): Promise<void> {
+  await enqueue({ table: 'reminders', op, record_id: id, payload: values });
 }
 
-export function markReminder({ id, title }: ListedReminder, mark: DoneMark): Promise<void> {
-  return enqueue({ table: 'reminders', op: 'update', record_id: id, payload: { title, mark } });
+export async function markReminder({ id, title }: ListedReminder, mark: DoneMark): Promise<void> {
+  await enqueue({ table: 'reminders', op: 'update', record_id: id, payload: { title, mark } });
 }
 
-export function deleteReminder({ id, title }: ListedReminder): Promise<void> {
-  return enqueue({ table: 'reminders', op: 'delete', record_id: id, payload: { title } });
+export async function deleteReminder({ id, title }: ListedReminder): Promise<void> {
+  await enqueue({ table: 'reminders', op: 'delete', record_id: id, payload: { title } });
 }

@@ -8,7 +8,7 @@ import type { Send } from '@/lib/sync/delivery';
 import { canAlert, type Change } from '@/lib/sync/item';
 import type { Queue } from '@/lib/sync/queue';
 import { renewCache, watchForRestore } from '@/lib/sync/renew-cache';
-import { saveChange } from '@/lib/sync/save';
+import { saveChange, type Saved } from '@/lib/sync/save';
 import { senderFinished, sendQueue } from '@/lib/sync/sender';
 import type { Source } from '@/lib/sync/sources';
 import { todaySource } from '@/lib/vitals/sources';
@@ -107,8 +107,8 @@ function sendNow(isOnDisk: boolean): Promise<unknown> {
 }
 
 /** Resolves once the change is safe, and rejects with `NotSaved` if it is not. Sending follows by itself. */
-export async function enqueue(change: Change): Promise<void> {
-  await changeQueue((queue) => saveChange(queue, change, store.getState().device, sendNow)).finally(
+export function enqueue(change: Change): Promise<Saved> {
+  return changeQueue((queue) => saveChange(queue, change, store.getState().device, sendNow)).finally(
     () => void (canAlert(change) ? sync() : sendPending().then(refreshReminders)),
   );
 }

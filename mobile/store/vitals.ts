@@ -5,6 +5,7 @@ import type { VitalValues } from '@telehf/domain/vitals/values';
 
 import { findHighValues } from '@/lib/advice/high-values';
 import type { Change } from '@/lib/sync/item';
+import type { Saved } from '@/lib/sync/save';
 import { type HistoryEntry, overlayChanges } from '@/lib/vitals/history';
 import { queuedMeasuredAt } from '@/lib/vitals/measured-time';
 import { todaySource, vitalsSource } from '@/lib/vitals/sources';
@@ -38,7 +39,7 @@ export function correctedNow(): number {
 }
 
 /** Without a `typedTime`, it was measured now. */
-export function recordVitals(id: string, values: VitalValues, typedTime?: number): Promise<void> {
+export function recordVitals(id: string, values: VitalValues, typedTime?: number): Promise<Saved> {
   const state = store.getState();
   const { clockShift, lastContact } = state.device;
   const now = Date.now();
@@ -54,7 +55,7 @@ export function recordVitals(id: string, values: VitalValues, typedTime?: number
   return enqueue({ ...change, ...(timed && findings(timed, others)) });
 }
 
-export function editVitals(entry: HistoryEntry, values: VitalValues): Promise<void> {
+export function editVitals(entry: HistoryEntry, values: VitalValues): Promise<Saved> {
   return enqueue({
     table: 'vitals',
     op: 'update',
@@ -64,6 +65,6 @@ export function editVitals(entry: HistoryEntry, values: VitalValues): Promise<vo
   });
 }
 
-export function deleteVitals(entry: HistoryEntry): Promise<void> {
+export function deleteVitals(entry: HistoryEntry): Promise<Saved> {
   return enqueue({ table: 'vitals', op: 'delete', record_id: entry.id, payload: {} });
 }

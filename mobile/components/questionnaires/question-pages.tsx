@@ -1,16 +1,17 @@
 import type { Answers } from '@telehf/domain/questionnaires/questions';
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotSavedNotice } from '@/components/sync/not-saved-notice';
 import { Button } from '@/components/ui/button';
 import { Actions, DetailLine } from '@/components/ui/card';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { errorText } from '@/lib/i18n';
 import { feel } from '@/lib/platform/haptics';
 import { readAnswer } from '@/lib/questionnaires/draft';
 import type { OpenDue } from '@/lib/questionnaires/overlay';
+import { NotSaved } from '@/lib/sync/save';
+import { useRecordId } from '@/lib/sync/use-record-id';
 import { useAppSelector } from '@/store/hooks';
 import { keepProgress, selectProgress, submitResponse } from '@/store/questionnaires';
 import type { Progress } from '@/store/slices/questionnaire-drafts';
@@ -27,7 +28,8 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
   const { title, note, questions } = due.questionnaire;
   const { page, given } = useAppSelector((state) => selectProgress(state, due)) ?? NOT_BEGUN;
   const [problem, setProblem] = useState<string>();
-  const [hasFailed, setFailed] = useState(false);
+  const [failure, setFailure] = useState<NotSaved>();
+  const idFor = useRecordId();
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
   useOpenWork();
@@ -45,11 +47,11 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
     if (isSaving.current) return;
     isSaving.current = true;
     try {
-      await submitResponse(randomUUID(), due, all);
-    } catch {
+      await submitResponse(idFor(all), due, all);
+    } catch (error) {
       isSaving.current = false;
       feel('refused');
-      return setFailed(true);
+      return setFailure(NotSaved.from(error));
     }
     feel('saved');
     onSubmitted();
@@ -97,7 +99,7 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
       />
       {page === 0 && note && <DetailLine icon="info">{note}</DetailLine>}
       {isLast && <DetailLine icon="lock">{t('questionnaires.lockHint')}</DetailLine>}
-      <ErrorNotice text={hasFailed ? errorText({ error: 'not_saved' }) : undefined} />
+      {failure && <NotSavedNotice failure={failure} />}
     </Screen>
   );
 }

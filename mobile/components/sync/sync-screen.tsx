@@ -14,7 +14,7 @@ import { EmptyState } from '@/components/ui/states';
 import { errorText } from '@/lib/i18n';
 import { navigate } from '@/lib/navigation';
 import { isBatchable } from '@/lib/sync/delivery';
-import { isUnsent, type QueueItem } from '@/lib/sync/item';
+import { isResent, isUnsent, type QueueItem } from '@/lib/sync/item';
 import type { Queue } from '@/lib/sync/queue';
 import { useAppSelector } from '@/store/hooks';
 import { selectToken } from '@/store/selectors';
@@ -24,7 +24,13 @@ import { ItemSummary } from './item-summary';
 import { UNSENT_LOOKS } from './unsent-looks';
 import { WaitingNotice } from './waiting-notice';
 
-function RefusedCard({ item }: { item: QueueItem }): ReactElement {
+/** After a restore, only the device that made a record can bring it back. */
+function waitsForOtherDevice({ state, last_error }: QueueItem): boolean {
+  return state === 'pending' && last_error?.error === 'not_found';
+}
+
+/** An item that will not leave without the patient. */
+function StuckCard({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
   const [step, setStep] = useState<'asking' | 'failed'>();
 
@@ -35,8 +41,17 @@ function RefusedCard({ item }: { item: QueueItem }): ReactElement {
 
   return (
     <Card>
-      <ItemSummary item={item} status={<Pill {...UNSENT_LOOKS.refused} label={t('sync.notAccepted')} />} />
-      <Notice tone="danger" text={errorText(item.last_error ?? { error: 'invalid' })} />
+      {item.state === 'refused' ? (
+        <>
+          <ItemSummary item={item} status={<Pill {...UNSENT_LOOKS.refused} label={t('sync.notAccepted')} />} />
+          <Notice tone="danger" text={errorText(item.last_error ?? { error: 'invalid' })} />
+        </>
+      ) : (
+        <>
+          <ItemSummary item={item} status={<Pill {...UNSENT_LOOKS.pending} label={t('sync.waiting')} />} />
+          <Notice tone="warning" text={t('sync.waitsForOtherDevice')} />
+        </>
+      )}
       <Actions>
         {isBatchable(item) ? (
           <Button
@@ -93,7 +108,8 @@ export function SyncScreen(): ReactElement {
   const unsent = items.filter(isUnsent);
   const pending = unsent.filter((item) => item.state === 'pending');
   const canSend = useAppSelector(selectToken) !== null && (pending.length > 0 || hasDiskFault);
-  const isWaiting = canSend && pending.length > 0;
+  const onTheirWay = pending.filter((item) => !waitsForOtherDevice(item));
+  const isWaiting = (canSend && onTheirWay.length > 0) || onTheirWay.some(isResent);
   const isAllSent = unsent.length === 0 && !hasDiskFault;
   useAnnouncement(isAllSent ? t('sync.allSentTitle') : undefined);
   const isHeldUp = (item: QueueItem): boolean =>
@@ -113,14 +129,14 @@ export function SyncScreen(): ReactElement {
         </Notice>
       )}
       <View role="status" aria-live="polite" className={isAllSent || isWaiting ? '' : '-mb-4'}>
-        {isWaiting && <WaitingNotice pending={pending} />}
+        {isWaiting && <WaitingNotice pending={onTheirWay} />}
         {isAllSent && <EmptyState icon="check" title={t('sync.allSentTitle')} hint={t('sync.allSentHint')} />}
       </View>
       {unsent.map((item) =>
-        item.state === 'refused' ? (
-          <RefusedCard key={item.id} item={item} />
+        item.state === 'refused' || waitsForOtherDevice(item) ? (
+          <StuckCard key={item.id} item={item} />
         ) : (
-          <PendingCard key={item.id} item={item} isHeldUp={isHeldUp(item)} />
+          !isResent(item) && <PendingCard key={item.id} item={item} isHeldUp={isHeldUp(item)} />
         ),
       )}
     </Screen>

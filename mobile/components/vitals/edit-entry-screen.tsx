@@ -18,9 +18,12 @@ export function EditEntryScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useParams<'Entry'>();
   const history = useAppSelector(selectHistory);
-  const entry = history.find((candidate) => candidate.id === id);
-  // Fixed, so that the form does not vanish under the patient's hands when the 24 hours end.
+  const current = history.find((candidate) => candidate.id === id);
+  // Held, so that neither the end of the 24 hours nor another phone's deletion takes the form from under the patient.
   const [openedAt] = useState(serverNow);
+  const [opened, setOpened] = useState(current);
+  if (current && !opened) setOpened(current);
+  const entry = current ?? opened;
 
   if (!entry || !isEditable(entry.measuredAt, openedAt)) {
     return (
@@ -34,7 +37,7 @@ export function EditEntryScreen(): ReactElement {
       title={t('vitals.edit')}
       back="History"
       initial={entry}
-      last={history[history.indexOf(entry) + 1]}
+      last={current && history[history.indexOf(current) + 1]}
       time={
         <DetailLine icon="clock">
           {t('vitals.measuredAt', { time: formatDayAndTime(entry.measuredAt, openedAt) })}

@@ -12,72 +12,86 @@ import { toast } from '@/components/ui/toast';
 import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { navigate } from '@/lib/navigation';
+import { NotSaved } from '@/lib/sync/save';
 import type { HistoryEntry } from '@/lib/vitals/history';
+import { serverNow } from '@/store';
 import { deleteVitals } from '@/store/vitals';
 
 import { ValueGrid } from './value-grid';
 
-function EntryActions({ entry, time }: { entry: HistoryEntry; time: string }): ReactElement {
+interface EntryProps {
+  entry: HistoryEntry;
+  now: number;
+}
+
+/** A question that is open when the 24 hours end stays, and its answer is told why it came too late. */
+function EntryActions({ entry, now }: EntryProps): ReactElement {
   const { t } = useTranslation();
-  const [step, setStep] = useState<'asking' | 'failed'>();
+  const [isAsking, setAsking] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const time = formatDayAndTime(entry.measuredAt, now);
 
   function remove(): void {
-    setStep(undefined);
+    const isInTime = isEditable(entry.measuredAt, serverNow());
+    setAsking(false);
+    setProblem(isInTime ? undefined : 'edit_window_closed');
+    if (!isInTime) return;
     deleteVitals(entry).then(
-      () => toast(t('vitals.deleted')),
-      () => setStep('failed'),
+      (saved) => toast(t(saved === 'saved' ? 'vitals.deleted' : 'vitals.deletionWaits')),
+      (error) => setProblem(NotSaved.from(error).reason),
     );
   }
 
   return (
     <>
-      <Actions>
-        <Button
-          kind="secondary"
-          className="grow"
-          icon="edit-2"
-          label={t('common.edit')}
-          aria-label={t('vitals.editEntry', { time })}
-          onPress={() => navigate('Entry', { id: entry.id })}
-        />
-        <Button
-          kind="danger"
-          className="grow"
-          icon="trash-2"
-          label={t('common.delete')}
-          aria-label={t('vitals.deleteEntry', { time })}
-          onPress={() => setStep('asking')}
-        />
-      </Actions>
-      <ErrorNotice text={step === 'failed' ? errorText({ error: 'not_saved' }) : undefined} />
-      {step === 'asking' && (
+      {isEditable(entry.measuredAt, now) && (
+        <Actions>
+          <Button
+            kind="secondary"
+            className="grow"
+            icon="edit-2"
+            label={t('common.edit')}
+            aria-label={t('vitals.editEntry', { time })}
+            onPress={() => navigate('Entry', { id: entry.id })}
+          />
+          <Button
+            kind="danger"
+            className="grow"
+            icon="trash-2"
+            label={t('common.delete')}
+            aria-label={t('vitals.deleteEntry', { time })}
+            onPress={() => setAsking(true)}
+          />
+        </Actions>
+      )}
+      <ErrorNotice text={problem && errorText({ error: problem })} />
+      {isAsking && (
         <Confirm
           {...t('vitals.deleteCheck', { returnObjects: true })}
           confirm={t('common.delete')}
           isDestructive
           onConfirm={remove}
-          onCancel={() => setStep(undefined)}
+          onCancel={() => setAsking(false)}
         />
       )}
     </>
   );
 }
 
-export function EntryCard({ entry, now }: { entry: HistoryEntry; now: number }): ReactElement {
+export function EntryCard({ entry, now }: EntryProps): ReactElement {
   const { t } = useTranslation();
   const { delivery } = entry;
-  const time = formatDayAndTime(entry.measuredAt, now);
   return (
     <Card>
       <CardHeader
-        title={time}
+        title={formatDayAndTime(entry.measuredAt, now)}
         status={delivery !== 'sent' && <Pill {...UNSENT_LOOKS[delivery]} label={t(`vitals.delivery.${delivery}`)} />}
       />
       <ValueGrid values={entry} />
       {delivery === 'refused' ? (
         <Button kind="secondary" label={t('sync.correct')} onPress={() => navigate('Sync')} />
       ) : (
-        isEditable(entry.measuredAt, now) && <EntryActions entry={entry} time={time} />
+        <EntryActions entry={entry} now={now} />
       )}
     </Card>
   );

@@ -1,5 +1,4 @@
 import type { VitalValues } from '@telehf/domain/vitals/values';
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,8 @@ import { DetailLine } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { formatTime, fromLocal, toLocalDate } from '@/lib/format';
 import { backTo, useParams } from '@/lib/navigation';
+import type { Saved } from '@/lib/sync/save';
+import { useRecordId } from '@/lib/sync/use-record-id';
 import { timeProblem } from '@/lib/vitals/measured-time';
 import { useAppSelector } from '@/store/hooks';
 import { changeQueue } from '@/store/sync';
@@ -35,11 +36,17 @@ export function RecordScreen(): ReactElement {
   );
   const refused = history.find((entry) => entry.id === refusedItem?.record_id);
   const [earlier, setEarlier] = useState(refused && toWallTime(refused.measuredAt));
+  const idFor = useRecordId();
 
-  async function save(values: VitalValues): Promise<void> {
-    await recordVitals(randomUUID(), values, earlier && fromLocal(earlier.date, earlier.time));
+  async function save(values: VitalValues): Promise<Saved> {
+    const saved = await recordVitals(
+      idFor({ values, earlier }),
+      values,
+      earlier && fromLocal(earlier.date, earlier.time),
+    );
     // The new entry is saved either way. A refused one that stays can be discarded by hand.
     if (refusedItem) await changeQueue((queue) => queue.discard(refusedItem)).catch(() => undefined);
+    return saved;
   }
 
   const time = earlier ? (

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { NotSavedNotice } from '@/components/sync/not-saved-notice';
 import { Button } from '@/components/ui/button';
 import { Confirm } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/field';
@@ -18,6 +19,7 @@ import { useSchemaForm } from '@/lib/forms';
 import { errorText } from '@/lib/i18n';
 import { type Destination } from '@/lib/navigation';
 import { feel } from '@/lib/platform/haptics';
+import { NotSaved, type Saved } from '@/lib/sync/save';
 import { MEASURES } from '@/lib/vitals/measures';
 import { useAccount } from '@/store/hooks';
 
@@ -55,8 +57,7 @@ interface VitalsFormProps {
   time: ReactNode;
   /** Returns an error code if the entry cannot be saved just now. */
   check(): string | undefined;
-  /** Resolves once the entry is on disk. */
-  save(values: VitalValues): Promise<void>;
+  save(values: VitalValues): Promise<Saved>;
   onSaved(): void;
 }
 
@@ -67,7 +68,7 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
   const { control, formState } = form;
   const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
   const [doubted, setDoubted] = useState<VitalValues>();
-  const [setback, setSetback] = useState<'refused' | 'failed'>();
+  const [setback, setSetback] = useState<'refused' | NotSaved>();
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
   const inOrder = useFieldOrder(
@@ -91,14 +92,13 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
     if (isSaving.current || refusal) return;
     isSaving.current = true;
     try {
-      await save(values);
-    } catch {
+      toast(t((await save(values)) === 'saved' ? 'vitals.saved' : 'vitals.changeWaits'));
+    } catch (error) {
       isSaving.current = false;
       feel('refused');
-      return setSetback('failed');
+      return setSetback(NotSaved.from(error));
     }
     feel('saved');
-    toast(t('vitals.saved'));
     allowLeaving();
     onSaved();
   }
@@ -116,10 +116,11 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
   }
 
   const hasErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0;
-  const problem = setback === 'failed' ? 'not_saved' : setback && check();
+  const problem = setback === 'refused' ? check() : undefined;
+  const hasFailed = setback instanceof NotSaved;
   const footer = (
     <>
-      {(hasErrors || problem !== undefined) && <NotSavedYet />}
+      {(hasErrors || hasFailed || problem !== undefined) && <NotSavedYet />}
       <Button icon="check" label={t('common.save')} onPress={submit} />
     </>
   );
@@ -151,6 +152,7 @@ export function VitalsForm({ title, back, initial, last, time, check, save, onSa
       <FeelingChoice control={control} />
       {time}
       <ErrorNotice text={problem && errorText({ error: problem })} />
+      {hasFailed && <NotSavedNotice failure={setback} />}
       {question}
       {doubted && last && (
         <Confirm

@@ -3,7 +3,7 @@ import { toInstant, toOptionalInstant } from '@telehf/domain/time';
 import type { Contact } from '@/lib/api/client';
 
 import { Disk, type Storage } from './disk';
-import { type Change, isUnsent, parseItem, type QueueItem, restoreIdOf } from './item';
+import { type Change, isResent, isUnsent, parseItem, type QueueItem, restoreIdOf } from './item';
 import type { WithLock } from './locks';
 import { SentLog } from './sent-log';
 
@@ -36,6 +36,8 @@ export class Queue {
   private readonly prefix: string;
   private readonly disk: Disk;
   private readonly sent: SentLog;
+  /** The ids of items that the disk did not take. */
+  private readonly unsaved = new Set<string>();
 
   constructor(
     readonly device: Device,
@@ -59,7 +61,7 @@ export class Queue {
   addOrHold(change: Change, known: KnownTime): Promise<{ item: QueueItem; isOnDisk: boolean }> {
     return this.exclusively(async () => {
       const item = await this.newItem(change, known);
-      return { item, isOnDisk: await this.writeOrHold(item) };
+      return { item, isOnDisk: await this.saveOrHold(item) };
     });
   }
 
@@ -69,7 +71,7 @@ export class Queue {
       const oldestFirst = (await this.sent.pages()).sort((a, b) => a.day - b.day);
       for (const { key } of oldestFirst) {
         await this.disk.remove(key);
-        if (await this.writeOrHold(item)) return true;
+        if (await this.saveOrHold(item)) return true;
       }
       return false;
     });
@@ -80,6 +82,12 @@ export class Queue {
     const stored = await this.disk.read(among?.map((item) => this.keyOf(item)) ?? (await this.disk.keys(this.prefix)));
     const items = stored.flatMap((value) => parseItem(value) ?? []).sort((a, b) => a.sequence - b.sequence);
     return { items, damaged: stored.length - items.length };
+  }
+
+  /** Without an item that is neither on disk nor delivered, which must not pass for saved. */
+  async readSaved(): Promise<QueueContents> {
+    const { items, damaged } = await this.read();
+    return { items: items.filter((item) => !this.unsaved.has(item.id) || !isUnsent(item) || isResent(item)), damaged };
   }
 
   /** Changes the items as they are now. `undefined` leaves one alone, and `null` removes it. */
@@ -171,6 +179,11 @@ export class Queue {
       ...NOT_TRIED,
       advice: looksHigh ? 'unconfirmed' : null,
     };
+  }
+
+  private async saveOrHold(item: QueueItem): Promise<boolean> {
+    this.unsaved.add(item.id);
+    return (await this.writeOrHold(item)) && this.unsaved.delete(item.id);
   }
 
   /** Without room for the move they stay, unseen, and are moved with a later one. */

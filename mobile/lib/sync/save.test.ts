@@ -29,16 +29,20 @@ test('with no room at all it is sent directly, and its advice shows until it is 
   expect(await save(phone)).toBe('saved');
   expect(await phone.stored()).toMatchObject([{ ...LOW, high_alert: 1 }]);
   await renewCache(phone.queue, phone.send, async () => []);
-  expect(await phone.items()).toMatchObject([{ state: 'delivered', advice: 'confirmed' }]);
+  expect((await phone.queue.readSaved()).items).toMatchObject([{ state: 'delivered', advice: 'confirmed' }]);
   await phone.queue.revise(() => ({ advice: null }));
   expect(await phone.items()).toMatchObject([{ advice: null }]);
 });
 
 test('with no room and no connection it is not saved, asks for advice, and is not left pending', async ({ phone }) => {
   fill(phone);
-  phone.networkFault = () => 'lost request';
+  let shownMeanwhile;
+  phone.networkFault = async () => {
+    shownMeanwhile = (await phone.queue.readSaved()).items;
+    return 'lost request';
+  };
   await expect(save(phone)).rejects.toMatchObject({ reason: 'not_saved', looksHigh: true });
-  expect(await phone.items()).toEqual([]);
+  expect([shownMeanwhile, await phone.items()]).toEqual([[], []]);
 });
 
 test('before that, the copies of what was sent give way', async ({ phone }) => {

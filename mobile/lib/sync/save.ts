@@ -33,8 +33,8 @@ async function saveOrSend(queue: Queue, change: Change, known: KnownTime, sendNo
   if (item.state === 'pending' && (isOnDisk || (await queue.storeInPlaceOfSent(item))))
     return change.op === 'insert' ? 'saved' : 'undecided';
 
-  // The form stays open and says why, so the queue need not say it again.
-  await queue.discard(item);
+  // A form stays open and says why. A deletion has none, so its refusal stays on the list.
+  if (item.op !== 'delete' || !isOnDisk) await queue.discard(item);
   throw new NotSaved((item.state === 'refused' && item.last_error?.error) || 'not_saved', change.looksHigh);
 }
 
