@@ -28,6 +28,15 @@ const SERVER_ORDER = [
   'events',
 ];
 
+const DOMAIN_ORDER = [
+  'all-routes.ts socket.ts',
+  'administration audit dashboard handover',
+  'alerts questionnaires reminders visits',
+  'content hospital-stays vitals',
+  'patients sync',
+  'accounts',
+];
+
 function keepInOrder(root, order) {
   const levels = order.map((line) => line.split(' '));
   const folders = readdirSync(new URL(root, import.meta.url)).filter((name) => !name.includes('.'));
@@ -97,6 +106,7 @@ export default defineConfig(
   { files: ['{domain,server,mobile}/**/*.{ts,tsx}'], ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
+  keepInOrder('domain/src', DOMAIN_ORDER),
   keepInOrder('server/src', SERVER_ORDER),
   forbidImports(['domain/**'], ['node:*', '**/server/**', '**/mobile/**', '@telehf/*'], 'The domain is pure rules.'),
   forbidImports(

@@ -120,7 +120,8 @@ test('the list is paged, searched and filtered', async ({ openAs, programme }) =
   const colleague = await programme.addStaff('assistant', 'colleague');
   const { record } = monitoring(programme);
   await record(programme.patient, { spo2: 80 });
-  for (let number = 100; number < 125; number++) await record(await programme.addPatient({ code: `HF-${number}` }), { pulse: 120 });
+  for (let number = 100; number < 125; number++)
+    await record(await programme.addPatient({ code: `HF-${number}` }), { pulse: 120 });
   await programme.addPatient({ code: 'HF-200', display_name: 'Made-up Müller', region: 'region_b' });
   await programme.addPatient({ code: 'HF-201', region: 'region_b', assistant_id: colleague.id });
   const page = await openAs(programme.specialist, AT_DESK);

@@ -13,6 +13,7 @@ import { REMINDER_ROUTES } from './reminders/routes';
 import type { Route, Routes } from './route';
 import { VISIT_ROUTES } from './visits/routes';
 import { VITALS_ROUTES } from './vitals/routes';
+import { THRESHOLD_ROUTES } from './vitals/threshold-routes';
 
 const TABLES: Routes[] = [
   ADMINISTRATION_ROUTES,
@@ -28,6 +29,7 @@ const TABLES: Routes[] = [
   QUESTIONNAIRE_ROUTES,
   REMINDER_ROUTES,
   SESSION_ROUTES,
+  THRESHOLD_ROUTES,
   VISIT_ROUTES,
   VITALS_ROUTES,
 ];

@@ -1,4 +1,4 @@
-import type { ContactBody, EnrolmentBody, IssuedAccess, StaffBody } from '@telehf/domain/accounts/administration';
+import type { ContactBody, EnrolmentBody, IssuedAccess, StaffBody } from '@telehf/domain/administration/schemas';
 
 import type { Outcome } from '@/lib/api/client';
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { DEFAULT_THRESHOLDS, type Thresholds } from '@telehf/domain/patients/thresholds';
 import { toInstant, toOptionalInstant } from '@telehf/domain/time';
+import { DEFAULT_THRESHOLDS, type Thresholds } from '@telehf/domain/vitals/thresholds';
 import type { VitalValues } from '@telehf/domain/vitals/values';
 
 import { findHighValues } from '@/lib/advice/high-values';

@@ -1,3 +1,6 @@
+import { routes } from '../route';
+import { pageOf } from '../wire';
+import { confirmAccountsBody, restoreReviewReply } from './restore-review';
 import {
   accountsQuery,
   contactBody,
@@ -7,10 +10,7 @@ import {
   issuedAccess,
   listedAccount,
   staffBody,
-} from '../accounts/administration';
-import { confirmAccountsBody, restoreReviewReply } from '../accounts/restore-review';
-import { routes } from '../route';
-import { pageOf } from '../wire';
+} from './schemas';
 
 const ON_PROGRAMME = { roles: ['admin'], about: 'programme' } as const;
 const ON_ACCOUNT = { roles: ['admin'], about: 'one patient' } as const;

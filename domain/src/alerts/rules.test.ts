@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { DEFAULT_THRESHOLDS } from '../patients/thresholds';
 import { HOUR } from '../time';
+import { DEFAULT_THRESHOLDS } from '../vitals/thresholds';
 import { evaluateReading } from './rules';
 
 const reading = (id, hours, weight_tenths, rest = {}) => ({

@@ -1,5 +1,5 @@
-import type { Thresholds } from '../patients/thresholds';
 import { HOUR } from '../time';
+import type { Thresholds } from '../vitals/thresholds';
 import { earliestOf, latestOf, type MeasuredTime } from '../vitals/timing';
 import { toKilograms, toTenths } from '../vitals/weight';
 import type { AlertKind, Severity } from './schemas';

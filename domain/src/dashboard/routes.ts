@@ -1,7 +1,7 @@
 import { STAFF_ROLES } from '../accounts/roles';
-import { dashboard, dashboardQuery, patientDetail, patientsQuery, patientSummary } from '../patients/schemas';
 import { routes } from '../route';
 import { pageOf } from '../wire';
+import { dashboard, dashboardQuery, patientDetail, patientsQuery, patientSummary } from './schemas';
 
 const STAFF_READ = { method: 'GET', roles: STAFF_ROLES } as const;
 

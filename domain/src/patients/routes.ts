@@ -1,22 +1,10 @@
-import { STAFF_ROLES } from '../accounts/roles';
-import { routes } from '../route';
-import { pageOf, pageQuery } from '../wire';
-import { staffMember, staffQuery } from './people';
-import { assignmentBody } from './schemas';
-import { thresholdChange, thresholds, thresholdsBody } from './thresholds';
+import * as z from 'zod';
 
-const SET_BY_SPECIALIST = { method: 'PUT', roles: ['specialist'], about: 'one patient' } as const;
+import { routes } from '../route';
+import { id, pageOf } from '../wire';
+import { staffMember, staffQuery } from './people';
 
 export const PATIENT_ROUTES = routes({
-  setThresholds: { ...SET_BY_SPECIALIST, path: '/patients/:id/thresholds', body: thresholdsBody, reply: thresholds },
-  listThresholdChanges: {
-    method: 'GET',
-    path: '/patients/:id/threshold-changes',
-    roles: STAFF_ROLES,
-    about: 'one patient',
-    query: pageQuery,
-    reply: pageOf(thresholdChange),
-  },
   listStaff: {
     method: 'GET',
     path: '/staff',
@@ -28,5 +16,11 @@ export const PATIENT_ROUTES = routes({
 });
 
 export const ASSIGNMENT_ROUTES = routes({
-  assignAssistant: { ...SET_BY_SPECIALIST, path: '/patients/:id/assistant', body: assignmentBody },
+  assignAssistant: {
+    method: 'PUT',
+    path: '/patients/:id/assistant',
+    roles: ['specialist'],
+    about: 'one patient',
+    body: z.object({ assistant_id: id }),
+  },
 });

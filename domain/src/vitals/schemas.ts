@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { thresholds } from '../patients/thresholds';
 import { clockEvidence } from '../sync/phone-clock';
 import { date, errorBody, id, instant, pageQuery, requiredText } from '../wire';
+import { thresholds } from './thresholds';
 import { isPressureOrdered, PRESSURE_ORDER, vitalFields } from './values';
 
 export const MAX_BATCH_SIZE = 500;

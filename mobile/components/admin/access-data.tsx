@@ -1,4 +1,4 @@
-import type { IssuedAccess } from '@telehf/domain/accounts/administration';
+import type { IssuedAccess } from '@telehf/domain/administration/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

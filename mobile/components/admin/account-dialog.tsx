@@ -1,4 +1,4 @@
-import type { IssuedAccess, ListedAccount } from '@telehf/domain/accounts/administration';
+import type { IssuedAccess, ListedAccount } from '@telehf/domain/administration/schemas';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import type { ListedAccount } from '@telehf/domain/accounts/administration';
 import { type Role, ROLES } from '@telehf/domain/accounts/roles';
+import type { ListedAccount } from '@telehf/domain/administration/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

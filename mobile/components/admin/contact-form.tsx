@@ -1,4 +1,4 @@
-import { contactBody, type ListedAccount } from '@telehf/domain/accounts/administration';
+import { contactBody, type ListedAccount } from '@telehf/domain/administration/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { enrolmentBody } from '@telehf/domain/accounts/administration';
+import { enrolmentBody } from '@telehf/domain/administration/schemas';
 import type { StaffMember } from '@telehf/domain/patients/people';
 import { REGIONS } from '@telehf/domain/patients/regions';
 import type { ReactElement } from 'react';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Choice } from '@/components/ui/choice';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { FormField } from '@/components/ui/field';
+import { PickedField } from '@/components/ui/picked-field';
 import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { Loaded } from '@/components/ui/states';
@@ -16,7 +17,6 @@ import { useAccount } from '@/store/hooks';
 
 import { type ClinicalStaff, missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
 import { NewAccountForm, VERBATIM } from './new-account-form';
-import { PickedField } from '@/components/ui/picked-field';
 
 const EMPTY = { code: '', diagnosis_date: '', discharge_date: '', display_name: '', phone: '' };
 

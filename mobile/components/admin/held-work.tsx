@@ -1,4 +1,4 @@
-import type { HeldItems } from '@telehf/domain/accounts/administration';
+import type { HeldItems } from '@telehf/domain/administration/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import type { IssuedAccess } from '@telehf/domain/accounts/administration';
+import type { IssuedAccess } from '@telehf/domain/administration/schemas';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,15 +1,15 @@
-import { staffBody } from '@telehf/domain/accounts/administration';
+import { staffBody } from '@telehf/domain/administration/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '@/components/ui/choice';
 import { FormField } from '@/components/ui/field';
+import { PickedField } from '@/components/ui/picked-field';
 import { useSchemaForm } from '@/lib/forms';
 import { useParams } from '@/lib/navigation';
 import { createStaff } from '@/store/administration';
 
 import { NewAccountForm, VERBATIM } from './new-account-form';
-import { PickedField } from '@/components/ui/picked-field';
 
 const staffRole = staffBody.shape.role;
 

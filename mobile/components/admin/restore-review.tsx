@@ -1,5 +1,5 @@
-import type { ListedAccount } from '@telehf/domain/accounts/administration';
-import type { RestoreReview } from '@telehf/domain/accounts/restore-review';
+import type { RestoreReview } from '@telehf/domain/administration/restore-review';
+import type { ListedAccount } from '@telehf/domain/administration/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

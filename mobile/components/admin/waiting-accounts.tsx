@@ -1,4 +1,4 @@
-import type { ListedAccount } from '@telehf/domain/accounts/administration';
+import type { ListedAccount } from '@telehf/domain/administration/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

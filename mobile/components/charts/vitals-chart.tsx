@@ -1,4 +1,4 @@
-import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import type { Thresholds } from '@telehf/domain/vitals/thresholds';
 import { VITAL_RANGES, type VitalValues } from '@telehf/domain/vitals/values';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';

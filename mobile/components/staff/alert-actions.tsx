@@ -1,6 +1,6 @@
 import { ACTIONS_FROM, type AlertAction } from '@telehf/domain/alerts/actions';
 import { type Alert, escalateBody } from '@telehf/domain/alerts/schemas';
-import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Alert, AlertDetail } from '@telehf/domain/alerts/schemas';
-import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Dashboard } from '@telehf/domain/patients/schemas';
+import type { Dashboard } from '@telehf/domain/dashboard/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';

@@ -1,5 +1,5 @@
+import { type Dashboard, MAX_SEARCH_LENGTH, URGENCIES } from '@telehf/domain/dashboard/schemas';
 import { REGIONS } from '@telehf/domain/patients/regions';
-import { type Dashboard, MAX_SEARCH_LENGTH, URGENCIES } from '@telehf/domain/patients/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

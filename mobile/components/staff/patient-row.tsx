@@ -1,4 +1,4 @@
-import type { PatientSummary } from '@telehf/domain/patients/schemas';
+import type { PatientSummary } from '@telehf/domain/dashboard/schemas';
 import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

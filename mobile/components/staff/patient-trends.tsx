@@ -1,5 +1,5 @@
 import type { AlertTrigger } from '@telehf/domain/alerts/schemas';
-import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { Alert } from '@telehf/domain/alerts/schemas';
-import type { Dashboard, PatientSummary } from '@telehf/domain/patients/schemas';
+import type { Dashboard, PatientSummary } from '@telehf/domain/dashboard/schemas';
 import { MINUTE } from '@telehf/domain/time';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { PatientSummary } from '@telehf/domain/patients/schemas';
+import type { PatientSummary } from '@telehf/domain/dashboard/schemas';
 import { type ReactElement, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { type PatientSummary, SPARKLINE_DAYS } from '@telehf/domain/patients/schemas';
+import { type PatientSummary, SPARKLINE_DAYS } from '@telehf/domain/dashboard/schemas';
 import { DAY } from '@telehf/domain/time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { Alert, AlertTrigger } from '@telehf/domain/alerts/schemas';
-import type { PatientSummary } from '@telehf/domain/patients/schemas';
+import type { PatientSummary } from '@telehf/domain/dashboard/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

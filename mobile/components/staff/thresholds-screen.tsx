@@ -1,5 +1,5 @@
-import type { PatientDetail } from '@telehf/domain/patients/schemas';
-import { THRESHOLD_FIELDS, type Thresholds, thresholdsForm } from '@telehf/domain/patients/thresholds';
+import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
+import { THRESHOLD_FIELDS, type Thresholds, thresholdsForm } from '@telehf/domain/vitals/thresholds';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { PatientDetail } from '@telehf/domain/patients/schemas';
+import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import type { VitalEntry } from '@telehf/domain/vitals/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -17,7 +17,7 @@ import { toast } from '@/components/ui/toast';
 import { formatNumber, formatWeight } from '@/lib/format';
 import { useSchemaForm } from '@/lib/forms';
 import { errorText } from '@/lib/i18n';
-import { type Destination } from '@/lib/navigation';
+import type { Destination } from '@/lib/navigation';
 import { feel } from '@/lib/platform/haptics';
 import { NotSaved, type Saved } from '@/lib/sync/save';
 import { MEASURES } from '@/lib/vitals/measures';

@@ -1,5 +1,5 @@
-import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
 import { HOUR, toInstant } from '@telehf/domain/time';
+import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,4 +1,4 @@
-import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import type { Thresholds } from '@telehf/domain/vitals/thresholds';
 import { vitalFields } from '@telehf/domain/vitals/values';
 
 import type { HighValue, QueueItem } from '@/lib/sync/item';

@@ -1,6 +1,6 @@
 import { evaluateReading } from '@telehf/domain/alerts/rules';
 import type { AlertKind } from '@telehf/domain/alerts/schemas';
-import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import type { Thresholds } from '@telehf/domain/vitals/thresholds';
 
 import type { HighValue } from '@/lib/sync/item';
 import { type HistoryEntry, toReading } from '@/lib/vitals/history';

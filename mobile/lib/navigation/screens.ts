@@ -1,5 +1,5 @@
 import type { Role } from '@telehf/domain/accounts/roles';
-import type { PatientsQuery } from '@telehf/domain/patients/schemas';
+import type { PatientsQuery } from '@telehf/domain/dashboard/schemas';
 
 /**
  * Every screen, with its parameters. These show in the browser's address and history,

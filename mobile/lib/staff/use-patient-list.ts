@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type PatientsQuery, patientsQuery, type PatientSummary } from '@telehf/domain/patients/schemas';
+import { type PatientsQuery, patientsQuery, type PatientSummary } from '@telehf/domain/dashboard/schemas';
 import type { Page } from '@telehf/domain/wire';
 import { useCallback, useEffect, useState } from 'react';
 

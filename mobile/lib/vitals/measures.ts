@@ -1,4 +1,4 @@
-import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import type { Thresholds } from '@telehf/domain/vitals/thresholds';
 import type { VitalValues } from '@telehf/domain/vitals/values';
 
 import { formatNumber } from '@/lib/format';

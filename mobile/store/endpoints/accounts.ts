@@ -1,5 +1,5 @@
-import type { AccountsQuery, HeldItems, ListedAccount } from '@telehf/domain/accounts/administration';
-import type { RestoreReview } from '@telehf/domain/accounts/restore-review';
+import type { RestoreReview } from '@telehf/domain/administration/restore-review';
+import type { AccountsQuery, HeldItems, ListedAccount } from '@telehf/domain/administration/schemas';
 import type { Page } from '@telehf/domain/wire';
 
 import { api } from '../api';

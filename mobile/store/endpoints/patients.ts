@@ -1,18 +1,18 @@
-import type { StaffMember } from '@telehf/domain/patients/people';
 import type {
   Dashboard,
   DashboardQuery,
   PatientDetail,
   PatientsQuery,
   PatientSummary,
-} from '@telehf/domain/patients/schemas';
-import type { ThresholdChange, Thresholds } from '@telehf/domain/patients/thresholds';
+} from '@telehf/domain/dashboard/schemas';
+import type { StaffMember } from '@telehf/domain/patients/people';
 import { DAY, toInstant } from '@telehf/domain/time';
 import type { VitalEntry } from '@telehf/domain/vitals/schemas';
+import type { ThresholdChange, Thresholds } from '@telehf/domain/vitals/thresholds';
 import { MAX_PAGE_SIZE, type Page } from '@telehf/domain/wire';
 
-import { serverNow } from '..';
 import { api } from '../api';
+import { serverNow } from '..';
 
 const TREND_DAYS = 90;
 

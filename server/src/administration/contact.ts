@@ -1,4 +1,4 @@
-import type { ContactBody } from '@telehf/domain/accounts/administration';
+import type { ContactBody } from '@telehf/domain/administration/schemas';
 
 import { lockProfile, nameColumns, updateProfile } from '../accounts/profiles';
 import type { Tx } from '../db/store';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { EnrolmentBody, EnrolmentReply } from '@telehf/domain/accounts/administration';
+import type { EnrolmentBody, EnrolmentReply } from '@telehf/domain/administration/schemas';
 import { standingOf } from '@telehf/domain/alerts/ranking';
-import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
+import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
 
 import { createProfile, nameColumns, requireActiveStaff } from '../accounts/profiles';
 import { addDays, dateAt } from '../calendar';

@@ -1,4 +1,4 @@
-import { HELD_WORK_CODES, type HeldItems } from '@telehf/domain/accounts/administration';
+import { HELD_WORK_CODES, type HeldItems } from '@telehf/domain/administration/schemas';
 
 import type { Db } from '../db/store';
 

@@ -1,4 +1,4 @@
-import type { IssuedAccess, StaffBody } from '@telehf/domain/accounts/administration';
+import type { IssuedAccess, StaffBody } from '@telehf/domain/administration/schemas';
 
 import { forgetFailuresOf } from '../accounts/password-check';
 import { createProfile, lockProfile, updateProfile } from '../accounts/profiles';

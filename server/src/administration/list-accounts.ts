@@ -1,4 +1,4 @@
-import type { AccountsQuery, ListedAccount } from '@telehf/domain/accounts/administration';
+import type { AccountsQuery, ListedAccount } from '@telehf/domain/administration/schemas';
 import { toInstant } from '@telehf/domain/time';
 import { type Page, text } from '@telehf/domain/wire';
 import type { SelectQueryBuilder, SqlBool } from 'kysely';

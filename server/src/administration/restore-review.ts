@@ -1,4 +1,4 @@
-import type { RestoreReview } from '@telehf/domain/accounts/restore-review';
+import type { RestoreReview } from '@telehf/domain/administration/restore-review';
 import { toInstant } from '@telehf/domain/time';
 
 import type { Db, Tx } from '../db/store';

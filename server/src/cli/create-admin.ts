@@ -1,4 +1,4 @@
-import { staffBody } from '@telehf/domain/accounts/administration';
+import { staffBody } from '@telehf/domain/administration/schemas';
 
 import { createOrResetAdmin } from '../administration/issue-access';
 import { systemClock } from '../clock';

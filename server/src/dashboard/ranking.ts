@@ -1,5 +1,5 @@
 import { RANK } from '@telehf/domain/alerts/ranking';
-import type { Dashboard, DashboardQuery, PatientsQuery, Urgency } from '@telehf/domain/patients/schemas';
+import type { Dashboard, DashboardQuery, PatientsQuery, Urgency } from '@telehf/domain/dashboard/schemas';
 import { type Page, text } from '@telehf/domain/wire';
 import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import * as z from 'zod';

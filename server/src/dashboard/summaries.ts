@@ -1,8 +1,8 @@
 import { rankOf } from '@telehf/domain/alerts/ranking';
-import { type PatientDetail, type PatientSummary, SPARKLINE_DAYS } from '@telehf/domain/patients/schemas';
-import { WEIGHT_CHANGE_TOLERANCE, weightChange } from '@telehf/domain/patients/weight-change';
+import { type PatientDetail, type PatientSummary, SPARKLINE_DAYS } from '@telehf/domain/dashboard/schemas';
 import { DAY, toInstant, toOptionalInstant } from '@telehf/domain/time';
 import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
+import { WEIGHT_CHANGE_TOLERANCE, weightChange } from '@telehf/domain/vitals/weight-change';
 
 import { summariseAlerts } from '../alerts/present';
 import type { Moment } from '../calendar';

@@ -1,5 +1,5 @@
-import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
 import { MINUTE } from '@telehf/domain/time';
+import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
 import { expect } from 'vitest';
 
 import { test } from '../testing/fixture';

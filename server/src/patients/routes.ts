@@ -1,4 +1,5 @@
 import { PATIENT_ROUTES } from '@telehf/domain/patients/routes';
+import { THRESHOLD_ROUTES } from '@telehf/domain/vitals/threshold-routes';
 
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
@@ -8,14 +9,18 @@ import { listStaff } from './staff';
 import { listThresholdChanges, setThresholds } from './thresholds';
 
 export function registerPatients(app: App, { store, clock }: Services): void {
-  implement(app, PATIENT_ROUTES, {
-    setThresholds: ({ actor, params, body }) =>
-      store.write(async (tx) => {
-        const patient = await lockPatient(tx, params.id, actor);
-        return setThresholds(tx, patient, body, { changed_by: actor.id, changed_at: clock.now() });
-      }),
-    listThresholdChanges: async ({ actor, params, query }) =>
-      listThresholdChanges(store.db, await requirePatient(store.db, params.id, actor), query),
-    listStaff: ({ query }) => listStaff(store.db, query),
-  });
+  implement(
+    app,
+    { ...PATIENT_ROUTES, ...THRESHOLD_ROUTES },
+    {
+      setThresholds: ({ actor, params, body }) =>
+        store.write(async (tx) => {
+          const patient = await lockPatient(tx, params.id, actor);
+          return setThresholds(tx, patient, body, { changed_by: actor.id, changed_at: clock.now() });
+        }),
+      listThresholdChanges: async ({ actor, params, query }) =>
+        listThresholdChanges(store.db, await requirePatient(store.db, params.id, actor), query),
+      listStaff: ({ query }) => listStaff(store.db, query),
+    },
+  );
 }

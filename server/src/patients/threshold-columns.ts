@@ -1,4 +1,4 @@
-import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import type { Thresholds } from '@telehf/domain/vitals/thresholds';
 import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
 
 import type { ThresholdColumns } from '../db/tables/patients';

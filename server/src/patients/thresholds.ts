@@ -1,5 +1,5 @@
-import { THRESHOLD_FIELDS, type ThresholdChange, type Thresholds } from '@telehf/domain/patients/thresholds';
 import { toInstant } from '@telehf/domain/time';
+import { THRESHOLD_FIELDS, type ThresholdChange, type Thresholds } from '@telehf/domain/vitals/thresholds';
 import { id, type Page, type PageQuery } from '@telehf/domain/wire';
 import { v7 as timeOrderedId } from 'uuid';
 import * as z from 'zod';

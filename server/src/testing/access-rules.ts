@@ -1,8 +1,8 @@
 import { ROLES } from '@telehf/domain/accounts/roles';
 import type { Task } from '@telehf/domain/alerts/schemas';
-import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
 import type { Route } from '@telehf/domain/route';
 import { toInstant } from '@telehf/domain/time';
+import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
 import type { Page } from '@telehf/domain/wire';
 
 import type { Monitoring } from './monitoring';

@@ -1,5 +1,5 @@
 import type { AlertSummary } from '@telehf/domain/alerts/schemas';
-import type { PatientSummary } from '@telehf/domain/patients/schemas';
+import type { PatientSummary } from '@telehf/domain/dashboard/schemas';
 import type { Page } from '@telehf/domain/wire';
 
 import type { Answer, Programme, TestPatient, TestUser } from './programme';

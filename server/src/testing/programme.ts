@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { EnrolmentBody } from '@telehf/domain/accounts/administration';
 import type { Role } from '@telehf/domain/accounts/roles';
+import type { EnrolmentBody } from '@telehf/domain/administration/schemas';
 import { DAY, HOUR, toInstant } from '@telehf/domain/time';
 import type { InjectOptions } from 'fastify';
 

@@ -1,4 +1,4 @@
-import { DEFAULT_THRESHOLDS } from '@telehf/domain/patients/thresholds';
+import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
 import { describe, expect } from 'vitest';
 
 import { toThresholdColumns } from '../patients/threshold-columns';

@@ -1,5 +1,5 @@
 import type { Region } from '@telehf/domain/patients/regions';
-import type { Thresholds } from '@telehf/domain/patients/thresholds';
+import type { Thresholds } from '@telehf/domain/vitals/thresholds';
 
 import type { Millis } from '../columns';
 

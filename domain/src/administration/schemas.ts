@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
+import { ROLES, STAFF_ROLES } from '../accounts/roles';
 import { isRegion } from '../patients/regions';
 import { date, id, instant, pageQuery, problem, requiredText, text } from '../wire';
-import { ROLES, STAFF_ROLES } from './roles';
 
 /** Line breaks and invisible marks come with pasted text. Nobody can type them back, and some reverse a whole line. */
 function printable(field: z.ZodString): z.ZodString {

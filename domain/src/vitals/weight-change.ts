@@ -1,5 +1,5 @@
 import { DAY } from '../time';
-import { toKilograms } from '../vitals/weight';
+import { toKilograms } from './weight';
 
 /** How far from the start of the period its first weight may have been measured. */
 export const WEIGHT_CHANGE_TOLERANCE = 2.5 * DAY;

@@ -2,11 +2,11 @@ import * as z from 'zod';
 
 import { alertSummary } from '../alerts/schemas';
 import { hospitalStay } from '../hospital-stays/schemas';
+import { patientLabel, person } from '../patients/people';
+import { REGIONS } from '../patients/regions';
+import { thresholds } from '../vitals/thresholds';
 import { vitalFields } from '../vitals/values';
 import { date, id, instant, pageQuery, text } from '../wire';
-import { patientLabel, person } from './people';
-import { REGIONS } from './regions';
-import { thresholds } from './thresholds';
 
 export const SPARKLINE_DAYS = 14;
 export const MAX_SEARCH_LENGTH = 200;
@@ -62,5 +62,3 @@ export const dashboard = z.object({
   latest_high: z.array(alertSummary.extend({ patient: patientLabel })).describe('Whatever the filters'),
 });
 export type Dashboard = z.infer<typeof dashboard>;
-
-export const assignmentBody = z.object({ assistant_id: id });

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
+import { person } from '../patients/people';
 import { type NumberField, typedNumber } from '../typed-number';
-import { VITAL_RANGES } from '../vitals/values';
 import { instant, problem } from '../wire';
-import { person } from './people';
+import { VITAL_RANGES } from './values';
 
 export const thresholds = z.object({
   weight_gain_3d_kg: z.number(),

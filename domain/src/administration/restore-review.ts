@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { id, instant } from '../wire';
-import { listedAccount } from './administration';
+import { listedAccount } from './schemas';
 
 export const restoreReview = z.object({
   backup_made_at: instant,
