@@ -12,8 +12,9 @@ const ICONS: Record<HeldItems['kind'], IconName> = { patients: 'users', visits: 
 /** What has to be handed over before this member of staff can be deactivated. */
 export function HeldWork({ profileId }: { profileId: string }): ReactElement {
   const { t } = useTranslation();
+  const work = useHeldWorkQuery(profileId);
   return (
-    <Loaded query={useHeldWorkQuery(profileId)}>
+    <Loaded query={work}>
       {({ held }) =>
         held.map(({ kind, count, patient_codes, has_more_patients }) => (
           <DetailLine key={kind} icon={ICONS[kind]} colour="danger">
