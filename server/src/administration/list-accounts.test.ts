@@ -13,6 +13,7 @@ test('the list shows each account’s state, and nothing secret', async ({ progr
   expect((await list(programme, { role: 'patient' })).items).toEqual([
     {
       id: patient.id,
+      awaits_confirmation: false,
       patient_id: patient.patientId,
       phone: null,
       user_id: 'HF-001',
