@@ -13,6 +13,8 @@ import { registerPatients } from './patients/routes';
 import { registerQuestionnaires } from './questionnaires/routes';
 import { registerReminders } from './reminders/routes';
 import type { Services } from './services';
+import { registerTasks } from './tasks/routes';
+import { registerTriage } from './triage/routes';
 import { registerVisits } from './visits/routes';
 import { registerVitals } from './vitals/routes';
 
@@ -28,6 +30,8 @@ export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerHospitalStays,
   registerVitals,
   registerAlerts,
+  registerTriage,
+  registerTasks,
   registerVisits,
   registerQuestionnaires,
   registerReminders,

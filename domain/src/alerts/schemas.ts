@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { patientLabel, person } from '../patients/people';
+import { TASK_KINDS } from '../tasks/kinds';
 import { date, id, instant, pageQuery, requiredText } from '../wire';
 
 export const ALERT_KINDS = [
@@ -89,7 +90,8 @@ export const task = z.object({
   id,
   patient_id: id,
   patient: patientLabel,
-  /** Null for the follow-up of a visit. */
+  kind: z.enum(TASK_KINDS),
+  due_on: date,
   alert: alertSummary.nullable(),
   visit_id: id.nullable(),
   text: z.string(),

@@ -13,6 +13,7 @@ import * as restores from './migrations/0010-restores';
 import * as hospitalStays from './migrations/0011-hospital-stays';
 import * as timeSpans from './migrations/0012-time-spans';
 import * as plainSearchAndNames from './migrations/0013-plain-search-and-names';
+import * as followUp from './migrations/0015-follow-up';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0011-hospital-stays': hospitalStays,
   '0012-time-spans': timeSpans,
   '0013-plain-search-and-names': plainSearchAndNames,
+  '0015-follow-up': followUp,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

@@ -1,6 +1,7 @@
 import { VISIT_ROUTES } from '@telehf/domain/visits/routes';
 import type { Visit } from '@telehf/domain/visits/schemas';
 
+import { momentOf } from '../calendar';
 import type { Tx } from '../db/store';
 import type { Actor } from '../http/actor';
 import type { App } from '../http/app';
@@ -41,7 +42,7 @@ export function registerVisits(app: App, services: Services): void {
     cancelVisit: ({ actor, params, body }) =>
       change(actor, params.id, (tx, locked) => cancelVisit(tx, locked, body?.following ?? false, clock.now())),
     saveNote: ({ actor, params, body }) =>
-      change(actor, params.id, (tx, locked) => saveNote(tx, locked, body, clock.now())),
+      change(actor, params.id, (tx, locked) => saveNote(tx, locked, body, momentOf(services))),
     saveDraft: ({ actor, params, body }) =>
       store.write(async (tx) => saveDraft(tx, await lockVisit(tx, params.id, actor), body)),
   });

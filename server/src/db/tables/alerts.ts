@@ -1,4 +1,5 @@
 import type { AlertKind, AlertStatus, Severity } from '@telehf/domain/alerts/schemas';
+import type { TaskKind } from '@telehf/domain/tasks/kinds';
 
 import type { Millis } from '../columns';
 
@@ -47,6 +48,8 @@ export interface AlertTriggerRow {
 export interface TaskRow {
   id: string;
   patient_id: string;
+  kind: TaskKind;
+  due_on: string;
   alert_id: string | null;
   visit_id: string | null;
   text: string;

@@ -1,6 +1,8 @@
 import { ACTIONS_FROM, type AlertAction, STATUS_AFTER } from '@telehf/domain/alerts/actions';
 import type { ActionBody } from '@telehf/domain/alerts/schemas';
 
+import { requireAlert } from '../alerts/queries';
+import { takeStep } from '../alerts/steps';
 import { lockAndAssign } from '../assignment/assign';
 import type { Moment } from '../calendar';
 import type { Tx } from '../db/store';
@@ -10,8 +12,6 @@ import type { Actor } from '../http/actor';
 import { conflict, invalid } from '../http/errors';
 import { lockPatient } from '../patients/access';
 import { createTask } from '../tasks/create';
-import { requireAlert } from './queries';
-import { takeStep } from './steps';
 
 export async function actOnAlert(
   tx: Tx,
@@ -38,7 +38,7 @@ export async function actOnAlert(
 
   if (paused_until) await pauseUntil({ tx, actor, patient, ...moment }, paused_until);
   if (isEscalation) {
-    await createTask(tx, patient, { alert_id: alert.id, text: comment, created_by: actor.id, created_at: moment.now });
+    await createTask(tx, patient, { kind: 'alert', alert_id: alert.id, text: comment, created_by: actor.id }, moment);
   }
   const step = {
     status: STATUS_AFTER[action],
