@@ -11,6 +11,7 @@ export const SESSION_ENDED_CLOSE_CODE = 4401;
 export type ServerMessage =
   | { type: 'pong' }
   | { type: 'thresholds.changed' }
+  | { type: 'vitals.changed' }
   | ({ type: 'error' } & ErrorBody)
   | MonitoringMessage
   | VisitMessage;

@@ -12,10 +12,16 @@ export interface Reading extends MeasuredTime {
   id: string;
   /** Null while it waits on the phone. */
   synced_at: number | null;
-  weight_tenths: number;
-  systolic: number;
-  pulse: number;
+  weight_tenths: number | null;
+  systolic: number | null;
+  pulse: number | null;
   spo2: number | null;
+}
+
+type Weighed = Reading & { weight_tenths: number };
+
+function isWeighed(reading: Reading): reading is Weighed {
+  return reading.weight_tenths !== null;
 }
 
 export interface Trigger {
@@ -42,7 +48,7 @@ function isInWindowOf(reading: Reading, other: Reading): boolean {
   return earliestOf(other) <= latestOf(reading) && latestOf(other) >= earliestOf(reading) - WEIGHT_WINDOW;
 }
 
-function baselineOf(reading: Reading, lightestFirst: readonly Reading[]): Reading | undefined {
+function baselineOf(reading: Reading, lightestFirst: readonly Weighed[]): Weighed | undefined {
   return lightestFirst.find((other) => isInWindowOf(reading, other));
 }
 
@@ -50,7 +56,7 @@ function trigger(reading: Reading, kind: AlertKind, severity: Severity, value: n
   return { kind, severity, source_id: reading.id, measured_at: reading.measured_at, value, limit_value: limit };
 }
 
-function weightGain(reading: Reading, baseline: Reading | undefined, limits: Thresholds): Trigger[] {
+function weightGain(reading: Weighed, baseline: Weighed | undefined, limits: Thresholds): Trigger[] {
   if (!baseline || reading.weight_tenths - baseline.weight_tenths < toTenths(limits.weight_gain_3d_kg)) return [];
   return [
     {
@@ -63,6 +69,7 @@ function weightGain(reading: Reading, baseline: Reading | undefined, limits: Thr
 
 function pressure(reading: Reading, limits: Thresholds): Trigger[] {
   const { systolic } = reading;
+  if (systolic === null) return [];
   const severity = systolic < SEVERE_SYSTOLIC.below || systolic > SEVERE_SYSTOLIC.above ? 'high' : 'low';
   if (systolic < limits.sys_min) return [trigger(reading, 'bp_low', severity, systolic, limits.sys_min)];
   if (systolic > limits.sys_max) return [trigger(reading, 'bp_high', severity, systolic, limits.sys_max)];
@@ -70,6 +77,7 @@ function pressure(reading: Reading, limits: Thresholds): Trigger[] {
 }
 
 function pulse(reading: Reading, limits: Thresholds): Trigger[] {
+  if (reading.pulse === null) return [];
   if (reading.pulse < limits.pulse_min) return [trigger(reading, 'pulse', 'low', reading.pulse, limits.pulse_min)];
   if (reading.pulse > limits.pulse_max) return [trigger(reading, 'pulse', 'low', reading.pulse, limits.pulse_max)];
   return [];
@@ -80,35 +88,37 @@ function oxygen(reading: Reading, limits: Thresholds): Trigger[] {
   return [trigger(reading, 'spo2', 'high', reading.spo2, limits.spo2_min)];
 }
 
-/** A late or edited weight can change the baseline of the entries after it. `others` come lightest first. */
+/** A late, edited or withdrawn weight can change the baseline of the entries after it. `others` come lightest first. */
 function laterWeightGains(
   reading: Reading,
   before: Reading | undefined,
-  others: Reading[],
+  others: Weighed[],
   limits: Thresholds,
 ): Trigger[] {
   return others.flatMap((later) => {
     if (!isInWindowOf(later, reading)) return [];
     const lowestOther = baselineOf(later, others);
-    const baseline = lowestOther && lowestOther.weight_tenths <= reading.weight_tenths ? lowestOther : reading;
+    const baseline =
+      isWeighed(reading) && reading.weight_tenths < (lowestOther?.weight_tenths ?? Infinity) ? reading : lowestOther;
     const previous = Math.min(lowestOther?.weight_tenths ?? Infinity, before?.weight_tenths ?? Infinity);
-    return baseline.weight_tenths === previous ? [] : weightGain(later, baseline, limits);
+    return baseline?.weight_tenths === previous ? [] : weightGain(later, baseline, limits);
   });
 }
 
 /**
- * What a new or edited reading triggers. `history` holds the patient's undeleted readings as they were before it.
+ * What a new or edited reading triggers. `history` holds the patient's counted readings as they were before it.
  * Only a value that changed is judged, so nothing alerts twice and a new limit applies from then on.
  */
 export function evaluateReading(reading: Reading, history: readonly Reading[], limits: Thresholds): Trigger[] {
   const before = history.find((other) => other.id === reading.id);
   const triggers: Trigger[] = [];
-  if (reading.weight_tenths !== before?.weight_tenths) {
-    const others = history.filter((other) => other !== before).sort((a, b) => a.weight_tenths - b.weight_tenths);
-    triggers.push(
-      ...weightGain(reading, baselineOf(reading, others), limits),
-      ...laterWeightGains(reading, before, others, limits),
-    );
+  if (reading.weight_tenths !== (before?.weight_tenths ?? null)) {
+    const others = history
+      .filter(isWeighed)
+      .filter((other) => other !== before)
+      .sort((a, b) => a.weight_tenths - b.weight_tenths);
+    if (isWeighed(reading)) triggers.push(...weightGain(reading, baselineOf(reading, others), limits));
+    triggers.push(...laterWeightGains(reading, before, others, limits));
   }
   if (reading.systolic !== before?.systolic) triggers.push(...pressure(reading, limits));
   if (reading.pulse !== before?.pulse) triggers.push(...pulse(reading, limits));

@@ -40,13 +40,13 @@ export const alertsQuery = pageQuery.extend({ patient_id: id.optional(), status:
 const alertTrigger = z.object({
   source_id: id.nullable(),
   severity: z.enum(SEVERITIES),
-  measured_at: instant.describe('For missing data, the last reading, or else the enrolment'),
+  measured_at: instant.describe('For missing data, the last weight, or else the enrolment'),
   value: z.number(),
   limit_value: z.number(),
   baseline_value: z.number().nullable(),
   baseline_at: instant.nullable(),
-  /** What the patient has since done to the reading, or to a weight gain's baseline. */
-  reading_change: z.enum(['edited', 'deleted']).nullable(),
+  /** What has since been done to the reading, or to a weight gain's baseline. */
+  reading_change: z.enum(['edited', 'deleted', 'struck']).nullable(),
 });
 export type AlertTrigger = z.infer<typeof alertTrigger>;
 

@@ -1,21 +1,22 @@
 import * as z from 'zod';
 
+import { person } from '../patients/people';
 import { clockEvidence } from '../sync/phone-clock';
 import { date, errorBody, id, instant, pageQuery, requiredText } from '../wire';
 import { thresholds } from './thresholds';
-import { isPressureOrdered, PRESSURE_ORDER, vitalFields } from './values';
+import { vitalFields, withValueRules } from './values';
 
 export const MAX_BATCH_SIZE = 500;
 
-export const vitalItem = vitalFields
-  .extend({
+export const vitalItem = withValueRules(
+  vitalFields.extend({
     id,
     measured_at: instant,
     recorded_at: instant.nullish(),
     ...clockEvidence.shape,
     spo2: vitalFields.shape.spo2.default(null),
-  })
-  .refine(isPressureOrdered, PRESSURE_ORDER);
+  }),
+);
 export type VitalItem = z.infer<typeof vitalItem>;
 
 export const batchBody = z.object({
@@ -28,7 +29,7 @@ export const batchBody = z.object({
 });
 export type BatchBody = z.infer<typeof batchBody>;
 
-const itemResult = z.object({
+export const itemResult = z.object({
   id: z.string().nullable(),
   status: z.literal([200, 201, 422]),
   high_alert: z.boolean(),
@@ -70,6 +71,17 @@ const vitalVersion = vitalFields.extend({
 });
 export type VitalVersion = z.infer<typeof vitalVersion>;
 
+export const MAX_STRIKE_REASON = 500;
+export const strikeBody = z.object({ reason: requiredText(MAX_STRIKE_REASON) });
+
+const strike = z.object({
+  reason: z.string(),
+  by: person,
+  at: instant,
+  undone: z.object({ by: person, at: instant }).nullable(),
+});
+export type Strike = z.infer<typeof strike>;
+
 export const vitalEntry = vitalFields.extend({
   id,
   patient_id: id,
@@ -79,6 +91,8 @@ export const vitalEntry = vitalFields.extend({
   latest_measured_at: instant.nullable(),
   synced_at: instant,
   source: z.literal('manual'),
+  entered_by: person.nullable().describe('The member of staff who entered it for the patient'),
+  struck: z.boolean().describe('Staff have struck it, so it counts in no rule or trend'),
   deleted: z.boolean(),
   edited: z.boolean(),
   delivered_late: z.boolean(),
@@ -87,6 +101,8 @@ export const vitalEntry = vitalFields.extend({
   phone_measured_at: instant.nullable(),
   /** For staff, on an entry that was changed: every version, the original first. */
   versions: z.array(vitalVersion).optional(),
+  /** For staff, on an entry that was ever struck, the first time first. */
+  strikes: z.array(strike).optional(),
 });
 export type VitalEntry = z.infer<typeof vitalEntry>;
 

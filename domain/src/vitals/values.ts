@@ -18,23 +18,45 @@ function wholeNumberIn({ min, max }: { min: number; max: number }): z.ZodInt {
   return z.int().min(min).max(max);
 }
 
+/** Null means that the value could not be measured. SpO₂ is optional anyway. */
 export const vitalFields = z.object({
-  weight_kg: z.number().min(VITAL_RANGES.weight_kg.min).max(VITAL_RANGES.weight_kg.max),
-  systolic: wholeNumberIn(VITAL_RANGES.systolic),
-  diastolic: wholeNumberIn(VITAL_RANGES.diastolic),
-  pulse: wholeNumberIn(VITAL_RANGES.pulse),
+  weight_kg: z.number().min(VITAL_RANGES.weight_kg.min).max(VITAL_RANGES.weight_kg.max).nullable(),
+  systolic: wholeNumberIn(VITAL_RANGES.systolic).nullable(),
+  diastolic: wholeNumberIn(VITAL_RANGES.diastolic).nullable(),
+  pulse: wholeNumberIn(VITAL_RANGES.pulse).nullable(),
   spo2: wholeNumberIn(VITAL_RANGES.spo2).nullable(),
   wellbeing: wholeNumberIn(VITAL_RANGES.wellbeing),
 });
 export type VitalValues = z.infer<typeof vitalFields>;
 
 export function isPressureOrdered({ systolic, diastolic }: Pick<VitalValues, 'systolic' | 'diastolic'>): boolean {
-  return diastolic < systolic;
+  return systolic === null || diastolic === null || diastolic < systolic;
 }
 
 export const PRESSURE_ORDER = problem('diastolic_not_lower', 'Must be lower than systolic', 'diastolic');
 
-export const vitalValues = vitalFields.refine(isPressureOrdered, PRESSURE_ORDER);
+export function hasMeasuredValue({ weight_kg, systolic, pulse, spo2 }: VitalValues): boolean {
+  return [weight_kg, systolic, pulse, spo2].some((value) => value !== null);
+}
+
+export const NOTHING_MEASURED = problem('nothing_measured', 'At least one value must be measured', 'weight_kg');
+
+/** Adds the rules that span several values. */
+export function withValueRules<Schema extends z.ZodType<VitalValues>>(schema: Schema): Schema {
+  return schema
+    .refine(isPressureOrdered, PRESSURE_ORDER)
+    .refine(
+      ({ systolic, diastolic }) => (systolic === null) === (diastolic === null),
+      problem('half_a_pressure', 'Both pressures must be given, or both be null', 'diastolic'),
+    )
+    .refine(hasMeasuredValue, NOTHING_MEASURED);
+}
+
+export const vitalValues = withValueRules(vitalFields);
+
+export function haveSameValues(a: VitalValues, b: VitalValues): boolean {
+  return vitalFields.keyof().options.every((field) => a[field] === b[field]);
+}
 
 export function isEditable(measuredAt: number, at: number): boolean {
   return at - measuredAt <= EDIT_WINDOW;

@@ -3,8 +3,10 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { addDays, dateAt, type Moment } from '../calendar';
 import { compiledOnce } from '../db/compiled-once';
+import { countedWeighings, lastWeighing } from '../db/counted-entries';
 import type { Db, Store, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
+import type { VitalEntryRow } from '../db/tables/vitals';
 import { endPauseByReading, staysDuring, unendedStays } from '../hospital-stays/pause';
 import { type LockedPatient, lockPatient } from '../patients/access';
 import { raiseAlerts } from './raise';
@@ -40,7 +42,9 @@ function silentPatients(db: Db, moment: Moment): SelectQueryBuilder<Tables, 'pat
           alert.or([alert('alerts.status', 'in', ['open', 'escalated']), alert('quiet_until', '>', moment.now)]),
         );
       return and([
-        not(exists(readings.where('deleted', '=', 0).where('measured_at', '>=', since))),
+        not(
+          exists(countedWeighings(db).where('patient_id', '=', ref('patients.id')).where('measured_at', '>=', since)),
+        ),
         // The enrolment's discharge date may be a plan or a typo. Past a first try on the ward, a reading overrules it.
         or([
           eb('discharge_date', '<', firstDay),
@@ -57,14 +61,7 @@ export async function raiseIfSilent(tx: Tx, patientId: string, moment: Moment): 
   const patient = await lockPatient(tx, patientId);
   if (!(await silentPatients(tx.db, moment).where('patients.id', '=', patientId).executeTakeFirst())) return;
 
-  const last = await tx.db
-    .selectFrom('vital_entries')
-    .select('measured_at')
-    .where('patient_id', '=', patientId)
-    .where('deleted', '=', 0)
-    .orderBy('measured_at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const last = await lastWeighing(tx.db, patientId);
   const measured_at = last?.measured_at ?? patient.enrolled_at;
   const dayNumber = (at: number): number => Date.parse(dateAt(at, moment.timeZone)) / DAY;
   const silence = { measured_at, value: dayNumber(moment.now) - dayNumber(measured_at) - 1, limit_value: SILENT_DAYS };
@@ -92,15 +89,17 @@ const awaitingAReading = compiledOnce<{ patientId: string }, { id: string }>((db
     .unionAll(unendedStays(db).clearSelect().select('id').where('patient_id', '=', parameter('patientId'))),
 );
 
-/** Ends the pause of a hospital stay too. Called whenever readings have been stored. */
+/** Called whenever readings begin to count. Any of them ends a hospital stay's pause, but only a weight the alert. */
 export async function closeMissingData(
   tx: Tx,
   patient: LockedPatient,
-  { measuredAt, ...moment }: Moment & { measuredAt: number },
+  readings: readonly Pick<VitalEntryRow, 'measured_at' | 'weight_tenths'>[],
+  moment: Moment,
 ): Promise<void> {
   if ((await awaitingAReading(tx.db, { patientId: patient.id })).length === 0) return;
-  await endPauseByReading(tx, patient, measuredAt, moment.timeZone);
-  if (measuredAt < silenceStart(moment)) return;
+  await endPauseByReading(tx, patient, Math.max(...readings.map((reading) => reading.measured_at)), moment.timeZone);
+  const since = silenceStart(moment);
+  if (!readings.some((reading) => reading.weight_tenths !== null && reading.measured_at >= since)) return;
   const alerts = await tx.db
     .selectFrom('alerts')
     .selectAll()

@@ -31,7 +31,7 @@ export function presentAlert({ handled_at: _handledAt, quiet_until: _quietUntil,
   return { ...row, created_at: toInstant(row.created_at), triggered_at: toInstant(row.triggered_at) };
 }
 
-/** The edited and deleted entries that these triggers rest on. */
+/** The edited, struck and deleted entries that these triggers rest on. */
 export async function loadChangedEntries(db: Db, triggers: readonly AlertTriggerRow[]): Promise<VitalEntryRow[]> {
   const ids = triggers.map((trigger) => trigger.id);
   if (ids.length === 0) return [];
@@ -44,7 +44,7 @@ export async function loadChangedEntries(db: Db, triggers: readonly AlertTrigger
       )
       .selectAll('entry')
       .where('alert_triggers.id', 'in', ids)
-      .where((entry) => entry.or([entry('edited', '=', 1), entry('deleted', '=', 1)]));
+      .where((entry) => entry.or([entry('edited', '=', 1), entry('struck', '=', 1), entry('deleted', '=', 1)]));
   return entriesAt('alert_triggers.measured_at').unionAll(entriesAt('baseline_at')).execute();
 }
 
@@ -60,6 +60,7 @@ function readingChange(
     (entry) => entry !== source && entry.patient_id === alert.patient_id && entry.measured_at === trigger.baseline_at,
   );
   if (source?.deleted || baseline?.deleted) return 'deleted';
+  if (source?.struck || baseline?.struck) return 'struck';
   const differs = (entry: VitalEntryRow | undefined, judged: number | null): boolean =>
     entry !== undefined && valuesOf(entry)[field] !== judged;
   return differs(source, trigger.value) || differs(baseline, trigger.baseline_value) ? 'edited' : null;

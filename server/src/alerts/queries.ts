@@ -1,10 +1,10 @@
 import type { AlertDetail, alertsQuery, AlertStep, AlertSummary } from '@telehf/domain/alerts/schemas';
-import type { Person } from '@telehf/domain/patients/people';
 import { toInstant } from '@telehf/domain/time';
 import { id, type Page } from '@telehf/domain/wire';
 import type { SelectQueryBuilder } from 'kysely';
 import type * as z from 'zod';
 
+import { personOrNull } from '../accounts/person';
 import type { Db } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { AlertRow } from '../db/tables/alerts';
@@ -44,10 +44,6 @@ export async function listAlerts(
   if (query.status) alerts = alerts.where('alerts.status', '=', query.status);
   const { items, next } = await readPage(alerts, query, [['alerts.id', id]], 'desc');
   return { items: await summariseAlerts(db, items), next };
-}
-
-function personOrNull(profileId: string | null, display_name: string | null): Person | null {
-  return profileId !== null && display_name !== null ? { id: profileId, display_name } : null;
 }
 
 async function historyOf(db: Db, alert: AlertRow): Promise<AlertStep[]> {

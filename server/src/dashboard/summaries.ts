@@ -1,11 +1,12 @@
 import { rankOf } from '@telehf/domain/alerts/ranking';
 import { type PatientDetail, type PatientSummary, SPARKLINE_DAYS } from '@telehf/domain/dashboard/schemas';
 import { DAY, toInstant, toOptionalInstant } from '@telehf/domain/time';
-import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
+import { toKilograms } from '@telehf/domain/vitals/weight';
 import { WEIGHT_CHANGE_TOLERANCE, weightChange } from '@telehf/domain/vitals/weight-change';
 
 import { summariseAlerts } from '../alerts/present';
 import type { Moment } from '../calendar';
+import { countedEntries, countedWeighings, lastWeighing, type Weighing } from '../db/counted-entries';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import type { VitalEntryRow } from '../db/tables/vitals';
@@ -14,8 +15,6 @@ import { currentStays } from '../hospital-stays/queries';
 import { notFound } from '../http/errors';
 import { thresholdsOf } from '../patients/threshold-columns';
 import { nextVisitStarts } from '../visits/next-visits';
-
-type Weighing = Pick<VitalEntryRow, 'patient_id' | 'measured_at' | 'weight_tenths'>;
 
 function byPatient<Row extends { patient_id: string }>(rows: readonly Row[]): (patientId: string) => Row[] {
   const groups = new Map<string, Row[]>();
@@ -30,12 +29,9 @@ async function namesOf(db: Db, profileIds: string[]): Promise<(profileId: string
 }
 
 function weighingsSince(db: Db, patientIds: string[], since: number): Promise<Weighing[]> {
-  return db
-    .selectFrom('vital_entries')
-    .select(['patient_id', 'measured_at', 'weight_tenths'])
+  return countedWeighings(db)
     .where('patient_id', 'in', patientIds)
     .where('measured_at', '>=', since)
-    .where('deleted', '=', 0)
     .orderBy('patient_id')
     .orderBy('measured_at')
     .execute();
@@ -45,12 +41,10 @@ function lastEntries(db: Db, patientIds: string[]): Promise<VitalEntryRow[]> {
   const lastIds = db
     .selectFrom('patients')
     .select((patient) =>
-      patient
-        .selectFrom('vital_entries as last')
-        .select('last.id')
-        .whereRef('last.patient_id', '=', 'patients.id')
-        .where('last.deleted', '=', 0)
-        .orderBy('last.measured_at', 'desc')
+      countedEntries(db)
+        .select('vital_entries.id')
+        .where('patient_id', '=', patient.ref('patients.id'))
+        .orderBy('measured_at', 'desc')
         .limit(1)
         .as('id'),
     )
@@ -101,9 +95,9 @@ export async function summarisePatients(
   });
 }
 
-async function weightChanges(db: Db, { id, last_entry }: PatientSummary): Promise<PatientDetail['weight_change_kg']> {
-  if (!last_entry) return { days_7: null, days_28: null };
-  const last = { measured_at: Date.parse(last_entry.measured_at), weight_tenths: toTenths(last_entry.weight_kg) };
+async function weightChanges(db: Db, id: string): Promise<PatientDetail['weight_change_kg']> {
+  const last = await lastWeighing(db, id);
+  if (!last) return { days_7: null, days_28: null };
   const history = await weighingsSince(db, [id], last.measured_at - 28 * DAY - WEIGHT_CHANGE_TOLERANCE);
   return { days_7: weightChange(last, history, 7), days_28: weightChange(last, history, 28) };
 }
@@ -119,6 +113,6 @@ export async function describePatient(db: Db, patient: PatientRow, moment: Momen
     assistant: { id: assistant_id, display_name: nameOf(assistant_id) },
     diagnosing_specialist: { id: diagnosing_specialist_id, display_name: nameOf(diagnosing_specialist_id) },
     thresholds: thresholdsOf(patient),
-    weight_change_kg: await weightChanges(db, summary),
+    weight_change_kg: await weightChanges(db, patient.id),
   };
 }

@@ -14,6 +14,7 @@ import * as hospitalStays from './migrations/0011-hospital-stays';
 import * as timeSpans from './migrations/0012-time-spans';
 import * as plainSearchAndNames from './migrations/0013-plain-search-and-names';
 import * as followUp from './migrations/0015-follow-up';
+import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-readings';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0012-time-spans': timeSpans,
   '0013-plain-search-and-names': plainSearchAndNames,
   '0015-follow-up': followUp,
+  '0020-partial-and-struck-readings': partialAndStruckReadings,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

@@ -68,6 +68,40 @@ test('an edit and a deletion change the status and keep the ids', async ({ progr
   expect(after[0].valueQuantity.value).toBe(81);
 });
 
+test('a value not measured, an entry by staff and a strike are valid FHIR, and say what happened', async ({
+  programme,
+}) => {
+  const { patient, assistant, reading } = programme;
+  const partial = reading({ systolic: null, diastolic: null, pulse: null, spo2: null });
+  const phoned = reading({ hours_ago: 1, weight_kg: null, spo2: null });
+  const mistyped = reading({ hours_ago: 2, weight_kg: 38, spo2: null });
+  await patient.call('POST', '/vitals/batch', { items: [partial, mistyped] });
+  await assistant.call('POST', `/patients/${patient.patientId}/vitals`, phoned);
+  await assistant.call('POST', `/vitals/${mistyped.id}/strike`, { reason: 'Typed 38 for 83' });
+  const handOver = async () =>
+    observationsOf((await assistant.call('GET', `/patients/${patient.patientId}/fhir`)).body);
+  const observations = await handOver();
+
+  for (const observation of observations) {
+    const profile = profiles.find(({ url }) => url === observation.meta.profile[0]);
+    expect(validateResource(observation, { profile }).filter(({ severity }) => severity === 'error')).toEqual([]);
+  }
+  const absent = { dataAbsentReason: { coding: [{ code: 'not-performed' }] } };
+  const byStaff = { performer: [{ reference: `Patient/${patient.patientId}` }, { display: 'Test assistant' }] };
+  expect(observations).toMatchObject([
+    { status: 'final', valueQuantity: { value: 80 } },
+    { status: 'cancelled', component: [absent, absent] },
+    { status: 'cancelled', ...absent },
+    { status: 'cancelled', ...absent, ...byStaff },
+    ...Array(2).fill({ status: 'final', ...byStaff }),
+    ...Array(3).fill({ status: 'entered-in-error', note: [{ text: 'Struck: Typed 38 for 83' }] }),
+  ]);
+  await assistant.call('DELETE', `/vitals/${mistyped.id}/strike`);
+  expect((await handOver()).slice(6).map(({ status, note }) => [status, note])).toEqual(
+    Array(3).fill(['final', undefined]),
+  );
+});
+
 test('the next links lead through every reading once', async ({ programme: { patient, admin, reading } }) => {
   await patient.call('POST', '/vitals/batch', {
     items: [1, 2, 3, 4, 5].map((hours_ago) => reading({ hours_ago, pulse: 60 + hours_ago })),

@@ -129,6 +129,9 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   'POST /vitals/batch': ({ programme }) => ({ body: { items: [programme.reading()] } }),
   'PATCH /vitals/:id': anEntry,
   'DELETE /vitals/:id': anEntry,
+  'POST /patients/:id/vitals': ({ programme }) => ({ body: programme.reading() }),
+  'POST /vitals/:id/strike': async (scene) => ({ ...(await anEntry(scene)), body: { reason: 'Typing error' } }),
+  'DELETE /vitals/:id/strike': anEntry,
 
   'GET /alerts': anAlert,
   'GET /alerts/:id': anAlert,

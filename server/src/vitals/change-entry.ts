@@ -3,9 +3,11 @@ import { supersedes } from '@telehf/domain/sync/last-edit';
 import { parseOptionalInstant, timeWrite } from '@telehf/domain/sync/phone-clock';
 import type { ChangeStamp, EditBody, WriteReply } from '@telehf/domain/vitals/schemas';
 import { latestOf } from '@telehf/domain/vitals/timing';
-import { isEditable, vitalValues } from '@telehf/domain/vitals/values';
+import { haveSameValues, isEditable, vitalValues } from '@telehf/domain/vitals/values';
 
+import { closeMissingData } from '../alerts/missing-data';
 import { raiseAlerts } from '../alerts/raise';
+import type { Moment } from '../calendar';
 import { flag } from '../db/columns';
 import type { Tx } from '../db/store';
 import type { VitalEntryRow, VitalVersionRow } from '../db/tables/vitals';
@@ -33,6 +35,12 @@ function checkTimeUnchanged(entry: VitalEntryRow, change: Change): void {
   if (measuredAt !== undefined && measuredAt !== entry.measured_at && measuredAt !== entry.phone_measured_at) {
     throw invalid('time_is_fixed', 'measured_at: An edit cannot change it', 'measured_at');
   }
+}
+
+/** New values for a struck entry would be judged by no rule, so the patient is told to record them anew. */
+function checkOpenToPatient(entry: VitalEntryRow, change: Change): void {
+  if (entry.entered_by) throw invalid('entered_by_staff', 'Only staff can correct an entry that staff made');
+  if (entry.struck && change.op === 'update') throw invalid('entry_struck', 'Staff have struck this entry');
 }
 
 /** A deletion is final. */
@@ -72,9 +80,10 @@ export async function changeEntry(
   patient: LockedPatient,
   id: string,
   change: Change,
-  now: number,
+  moment: Moment,
 ): Promise<WriteReply> {
   const { db } = tx;
+  const { now } = moment;
   const entry = await db
     .selectFrom('vital_entries')
     .selectAll()
@@ -92,6 +101,7 @@ export async function changeEntry(
   if (repeated) return replyTo(repeated, entry);
   if (entry.deleted && change.op === 'delete') return { high_alert: false };
 
+  checkOpenToPatient(entry, change);
   checkTimeUnchanged(entry, change);
   const madeAt = timeChange(entry, change, now);
   const values = toValueColumns(parseInput(vitalValues, { ...valuesOf(entry), ...change }));
@@ -118,7 +128,7 @@ export async function changeEntry(
     .values(versions.length === 0 ? [originalOf(entry), version] : version)
     .execute();
 
-  if (applied) {
+  if (applied && (change.op === 'delete' || !haveSameValues(valuesOf(values), valuesOf(entry)))) {
     await db
       .updateTable('vital_entries')
       .set(change.op === 'delete' ? { deleted: 1 } : { ...values, edited: 1 })
@@ -126,6 +136,8 @@ export async function changeEntry(
       .where('id', '=', id)
       .execute();
     await raiseAlerts(tx, patient, triggers, now);
+    if (entry.weight_tenths === null && values.weight_tenths !== null)
+      await closeMissingData(tx, patient, [{ ...entry, ...values }], moment);
   }
   announceChange(tx, patient);
   return replyTo(version, entry);

@@ -1,14 +1,33 @@
 import { toInstant, toOptionalInstant } from '@telehf/domain/time';
-import type { VitalEntry, vitalsQuery, VitalVersion } from '@telehf/domain/vitals/schemas';
+import type { Strike, VitalEntry, vitalsQuery, VitalVersion } from '@telehf/domain/vitals/schemas';
 import { id, type Page } from '@telehf/domain/wire';
+import type { SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 
+import { personOrNull } from '../accounts/person';
 import type { Db } from '../db/store';
+import type { Tables } from '../db/tables';
 import type { VitalEntryRow, VitalVersionRow } from '../db/tables/vitals';
 import { valuesOf } from '../db/vital-columns';
 import { readPage } from '../http/paging';
 
-export function presentEntry(row: VitalEntryRow): VitalEntry {
+type NamedEntryRow = VitalEntryRow & { entered_by_name: string | null };
+
+/** Rows for `presentEntry`. */
+export function selectEntries(db: Db): SelectQueryBuilder<Tables, 'vital_entries', NamedEntryRow> {
+  return db
+    .selectFrom('vital_entries')
+    .selectAll()
+    .select((entry) =>
+      entry
+        .selectFrom('profiles')
+        .select('display_name')
+        .whereRef('profiles.id', '=', 'entered_by')
+        .as('entered_by_name'),
+    );
+}
+
+export function presentEntry(row: NamedEntryRow): VitalEntry {
   return {
     id: row.id,
     patient_id: row.patient_id,
@@ -18,6 +37,8 @@ export function presentEntry(row: VitalEntryRow): VitalEntry {
     ...valuesOf(row),
     source: 'manual',
     synced_at: toInstant(row.synced_at),
+    entered_by: personOrNull(row.entered_by, row.entered_by_name),
+    struck: row.struck === 1,
     deleted: row.deleted === 1,
     edited: row.edited === 1,
     delivered_late: row.delivered_late === 1,
@@ -52,14 +73,41 @@ async function withVersions(db: Db, entries: VitalEntry[]): Promise<VitalEntry[]
   });
 }
 
-/** A patient's entries, newest first. Staff also get the deleted ones, and every version. */
+async function withStrikes(db: Db, entries: VitalEntry[]): Promise<VitalEntry[]> {
+  const ids = entries.map((entry) => entry.id);
+  if (ids.length === 0) return entries;
+  const rows = await db
+    .selectFrom('vital_strikes')
+    .innerJoin('profiles as striker', 'striker.id', 'struck_by')
+    .leftJoin('profiles as undoer', 'undoer.id', 'undone_by')
+    .selectAll('vital_strikes')
+    .select(['striker.display_name as striker_name', 'undoer.display_name as undoer_name'])
+    .where('entry_id', 'in', ids)
+    .orderBy('vital_strikes.id')
+    .execute();
+  const present = (row: (typeof rows)[number]): Strike => {
+    const undoneBy = personOrNull(row.undone_by, row.undoer_name);
+    return {
+      reason: row.reason,
+      by: { id: row.struck_by, display_name: row.striker_name },
+      at: toInstant(row.struck_at),
+      undone: undoneBy && row.undone_at !== null ? { by: undoneBy, at: toInstant(row.undone_at) } : null,
+    };
+  };
+  return entries.map((entry) => {
+    const strikes = rows.filter((row) => row.entry_id === entry.id).map(present);
+    return strikes.length > 0 ? { ...entry, strikes } : entry;
+  });
+}
+
+/** A patient's entries, newest first. Staff also get the deleted ones, every version, and why any was struck. */
 export async function listEntries(
   db: Db,
   patientId: string,
   { since, before, ...page }: z.infer<typeof vitalsQuery>,
   forStaff: boolean,
 ): Promise<Page<VitalEntry>> {
-  let query = db.selectFrom('vital_entries').selectAll().where('patient_id', '=', patientId);
+  let query = selectEntries(db).where('patient_id', '=', patientId);
   if (!forStaff) query = query.where('deleted', '=', 0);
   if (since) query = query.where('measured_at', '>=', Date.parse(since));
   if (before) query = query.where('measured_at', '<', Date.parse(before));
@@ -73,5 +121,5 @@ export async function listEntries(
     'desc',
   );
   const entries = items.map(presentEntry);
-  return { items: forStaff ? await withVersions(db, entries) : entries, next };
+  return { items: forStaff ? await withStrikes(db, await withVersions(db, entries)) : entries, next };
 }

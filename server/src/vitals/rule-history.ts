@@ -2,16 +2,15 @@ import { type Reading, WEIGHT_WINDOW } from '@telehf/domain/alerts/rules';
 import { earliestOf, latestOf } from '@telehf/domain/vitals/timing';
 
 import { compiledOnce } from '../db/compiled-once';
+import { countedEntries } from '../db/counted-entries';
 import type { Db } from '../db/store';
 
 /** The entries that can have been measured since then. Each half of the union has its own index. */
 const readingsSince = compiledOnce<{ patientId: string; since: number }, Reading>((db, parameter) => {
-  const readings = db
-    .selectFrom('vital_entries')
+  const readings = countedEntries(db)
     .select(['id', 'measured_at', 'earliest_measured_at', 'latest_measured_at', 'synced_at'])
     .select(['weight_tenths', 'systolic', 'pulse', 'spo2'])
-    .where('patient_id', '=', parameter('patientId'))
-    .where('deleted', '=', 0);
+    .where('patient_id', '=', parameter('patientId'));
   return readings
     .where('latest_measured_at', 'is', null)
     .where('measured_at', '>=', parameter('since'))

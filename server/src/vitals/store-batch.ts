@@ -7,6 +7,7 @@ import * as z from 'zod';
 
 import { closeMissingData } from '../alerts/missing-data';
 import { raiseAlerts } from '../alerts/raise';
+import type { Moment } from '../calendar';
 import { flag } from '../db/columns';
 import type { Db, Tx } from '../db/store';
 import type { VitalEntryRow } from '../db/tables/vitals';
@@ -25,11 +26,16 @@ const withId = z.object({ id: z.string().max(100) });
 
 type Known = Pick<VitalEntryRow, 'patient_id' | 'high_alert'>;
 
+interface Delivery extends Moment {
+  /** The member of staff who enters the items for the patient. */
+  enteredBy?: string;
+}
+
 function refusal(error: ErrorBody): Omit<ItemResult, 'id'> {
   return { status: 422, high_alert: false, ...error };
 }
 
-function toRow(item: VitalItem, time: MeasuredTime, patientId: string, now: number): VitalEntryRow {
+function toRow(item: VitalItem, time: MeasuredTime, patientId: string, { now, enteredBy }: Delivery): VitalEntryRow {
   const phoneTime = Date.parse(item.measured_at);
   const isAdjusted = time.latest_measured_at !== null || differ(time.measured_at, phoneTime);
   return {
@@ -40,6 +46,8 @@ function toRow(item: VitalItem, time: MeasuredTime, patientId: string, now: numb
     ...toValueColumns(item),
     synced_at: now,
     high_alert: 0,
+    entered_by: enteredBy ?? null,
+    struck: 0,
     deleted: 0,
     edited: 0,
     delivered_late: flag(isDeliveredLate(time, item, now)),
@@ -78,8 +86,9 @@ export async function storeBatch(
   tx: Tx,
   patient: LockedPatient,
   batch: BatchBody,
-  { now, timeZone }: { now: number; timeZone: string },
+  delivery: Delivery,
 ): Promise<ItemResult[]> {
+  const { now } = delivery;
   const parsed = batch.items.map((item) => vitalItem.safeParse(item));
   const valid = parsed.flatMap((result) => result.data ?? []);
   const known = await findStored(tx.db, valid);
@@ -88,7 +97,7 @@ export async function storeBatch(
   const timings = await timeItems(tx.db, patient.id, valid, { sentAt: parseOptionalInstant(batch.sent_at), now });
   for (const [item, timing] of timings) {
     if (typeof timing === 'string' || known.has(item.id)) continue;
-    const row = toRow(item, timing, patient.id, now);
+    const row = toRow(item, timing, patient.id, delivery);
     fresh.set(item, row);
     known.set(item.id, row);
   }
@@ -96,7 +105,7 @@ export async function storeBatch(
   if (fresh.size > 0) {
     const rows = [...fresh.values()];
     await judgeAndInsert(tx, patient, rows, now);
-    await closeMissingData(tx, patient, { measuredAt: Math.max(...rows.map((row) => row.measured_at)), now, timeZone });
+    await closeMissingData(tx, patient, rows, delivery);
     tx.notify(patient.assistant_id, { type: 'patient.changed', patient_id: patient.id });
   }
 

@@ -1,10 +1,10 @@
 import type { Flag, Millis } from '../columns';
 
 export interface ValueColumns {
-  weight_tenths: number;
-  systolic: number;
-  diastolic: number;
-  pulse: number;
+  weight_tenths: number | null;
+  systolic: number | null;
+  diastolic: number | null;
+  pulse: number | null;
   spo2: number | null;
   wellbeing: number;
 }
@@ -24,6 +24,10 @@ export interface VitalEntryRow extends ValueColumns, Delivery {
   latest_measured_at: Millis | null;
   /** Set only where the phone's clock was corrected. */
   phone_measured_at: Millis | null;
+  /** Set where a member of staff entered it for the patient. */
+  entered_by: string | null;
+  /** Whether one of its strikes stands. */
+  struck: Flag;
   deleted: Flag;
   edited: Flag;
   delivered_late: Flag;
@@ -40,7 +44,18 @@ export interface VitalVersionRow extends ValueColumns, Delivery {
   applied: Flag;
 }
 
+export interface VitalStrikeRow {
+  id: string;
+  entry_id: string;
+  reason: string;
+  struck_by: string;
+  struck_at: Millis;
+  undone_by: string | null;
+  undone_at: Millis | null;
+}
+
 export interface VitalTables {
+  vital_strikes: VitalStrikeRow;
   vital_entries: VitalEntryRow;
   vital_versions: VitalVersionRow;
 }
