@@ -82,8 +82,12 @@ export const staffInGerman = {
     score: 'Alarm ab {{limit}}',
     silence: 'Alarm nach {{limit}} vollen Tagen',
   },
-  readingChange: { edited: 'Messung seither korrigiert', deleted: 'Messung seither gelöscht' },
-  changeMark: { edited: 'korrigiert', deleted: 'gelöscht' },
+  readingChange: {
+    edited: 'Messung seither korrigiert',
+    deleted: 'Messung seither gelöscht',
+    struck: 'Messung seither gestrichen',
+  },
+  changeMark: { edited: 'korrigiert', deleted: 'gelöscht', struck: 'gestrichen' },
   worstAndLatest: '{{worst}}, zuletzt {{latest}}',
   review: {
     title: 'Alarm prüfen',

@@ -82,8 +82,12 @@ export const staffInEnglish = {
     score: 'Alerts from {{limit}}',
     silence: 'Alerts after {{limit}} whole days',
   },
-  readingChange: { edited: 'Reading since corrected', deleted: 'Reading since deleted' },
-  changeMark: { edited: 'corrected', deleted: 'deleted' },
+  readingChange: {
+    edited: 'Reading since corrected',
+    deleted: 'Reading since deleted',
+    struck: 'Reading since struck',
+  },
+  changeMark: { edited: 'corrected', deleted: 'deleted', struck: 'struck' },
   worstAndLatest: '{{worst}}, latest {{latest}}',
   review: {
     title: 'Alert review',

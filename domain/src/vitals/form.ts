@@ -38,6 +38,7 @@ export const vitalsForm = z
 export type TypedVitals = z.input<typeof vitalsForm>;
 
 /** A jump this large is more often a slip of the finger than a real weight. */
-export function isSurprisingWeight(kilograms: number, lastKilograms: number): boolean {
+export function isSurprisingWeight(kilograms: number | null, lastKilograms: number | null): boolean {
+  if (kilograms === null || lastKilograms === null) return false;
   return Math.abs(toTenths(kilograms) - toTenths(lastKilograms)) >= SURPRISING_WEIGHT_CHANGE_TENTHS;
 }

@@ -23,7 +23,7 @@ export function findHighValues(entry: HistoryEntry, history: readonly HistoryEnt
     const from = [entry, ...history].find(
       ({ measuredAt, weight_kg }) => measuredAt === trigger.baseline_at && weight_kg === trigger.baseline_value,
     );
-    const baseline = from && { entry_id: from.id, weight_kg: from.weight_kg };
+    const baseline = from?.weight_kg ? { entry_id: from.id, weight_kg: from.weight_kg } : undefined;
     return { entry_id: trigger.source_id, field, value: trigger.value, baseline };
   });
 }

@@ -60,6 +60,6 @@ export function toReading(entry: HistoryEntry): Reading {
     earliest_measured_at: entry.earliestMeasuredAt ?? null,
     latest_measured_at: entry.latestMeasuredAt ?? null,
     synced_at: entry.syncedAt ?? null,
-    weight_tenths: toTenths(entry.weight_kg),
+    weight_tenths: entry.weight_kg && toTenths(entry.weight_kg),
   };
 }
