@@ -14,7 +14,7 @@ const SERVER_ORDER = [
   'demo',
   'server.ts',
   'subjects.ts',
-  'administration backup dashboard handover health',
+  'administration attention backup cover dashboard handover health',
   'questionnaires reminders vitals',
   'triage',
   'assignment',
@@ -32,7 +32,7 @@ const SERVER_ORDER = [
 
 const DOMAIN_ORDER = [
   'all-routes.ts socket.ts',
-  'administration audit dashboard handover',
+  'administration attention audit cover dashboard handover',
   'alerts questionnaires reminders visits',
   'content hospital-stays tasks vitals',
   'patients sync',

@@ -1,8 +1,10 @@
 import { SESSION_ROUTES } from './accounts/routes';
 import { ADMINISTRATION_ROUTES } from './administration/routes';
 import { ALERT_ROUTES } from './alerts/routes';
+import { ATTENTION_ROUTES } from './attention/routes';
 import { AUDIT_ROUTES } from './audit/routes';
 import { ARTICLE_ROUTES } from './content/routes';
+import { COVER_ROUTES } from './cover/routes';
 import { DASHBOARD_ROUTES } from './dashboard/routes';
 import { HANDOVER_ROUTES } from './handover/routes';
 import { HEALTH_ROUTES } from './health';
@@ -20,7 +22,9 @@ const TABLES: Routes[] = [
   ALERT_ROUTES,
   ARTICLE_ROUTES,
   ASSIGNMENT_ROUTES,
+  ATTENTION_ROUTES,
   AUDIT_ROUTES,
+  COVER_ROUTES,
   DASHBOARD_ROUTES,
   HANDOVER_ROUTES,
   HEALTH_ROUTES,

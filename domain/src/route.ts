@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import type { Role } from './accounts/roles';
+import type { Role, TokenScope } from './accounts/roles';
 
 /** One call of the API. The server's route, its OpenAPI entry, the access test and the app's client all read this. */
 export interface Route {
@@ -15,6 +15,8 @@ export interface Route {
   about: 'one patient' | 'patients' | 'caller' | 'programme';
   /** `setup` works before the password change and the disclaimer; `queue` ignores a newer disclaimer. */
   openDuring?: 'setup' | 'queue';
+  /** The narrow tokens that may call it, besides a full session. */
+  scopes?: readonly TokenScope[];
   summary?: string;
   query?: z.ZodType<object>;
   body?: z.ZodType;

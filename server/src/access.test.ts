@@ -8,6 +8,15 @@ import { test } from './testing/fixture';
 import { monitoring } from './testing/monitoring';
 import { openSocket } from './testing/socket';
 
+async function standIn({ programme, assistant }, { isOver }) {
+  const user = await programme.addStaff('assistant');
+  const specialist = await programme.addStaff('specialist');
+  const cover = { absent_id: assistant.id, stand_in_id: user.id, until: '2027-03-20' };
+  const { body } = await specialist.call('POST', '/covers', cover);
+  if (isOver) await specialist.call('DELETE', `/covers/${body.id}`);
+  return user;
+}
+
 const CALLERS = [
   {
     name: 'another patient',
@@ -21,8 +30,15 @@ const CALLERS = [
     isStranger: true,
     from: ({ programme }) => programme.addStaff('assistant'),
   },
+  {
+    name: 'a former stand-in',
+    role: 'assistant',
+    isStranger: true,
+    from: (people) => standIn(people, { isOver: true }),
+  },
   { name: 'the patient', role: 'patient', from: ({ patient }) => patient },
   { name: 'their assistant', role: 'assistant', from: ({ assistant }) => assistant },
+  { name: 'a stand-in', role: 'assistant', from: (people) => standIn(people, { isOver: false }) },
   { name: 'a specialist', role: 'specialist', from: ({ programme }) => programme.addStaff('specialist') },
   { name: 'an administrator', role: 'admin', from: ({ programme }) => programme.addStaff('admin') },
 ];
@@ -139,7 +155,7 @@ test.for(Object.keys(SOCKET_RULES))('the socket event %s', async (type, { progra
   }
 });
 
-test('only specialists and the patient’s own assistant hear of an alert and of what is done about it', async ({
+test('only specialists and the patient’s own assistant or stand-in hear of an alert and of what is done about it', async ({
   programme,
 }) => {
   const { app, patient, assistant } = programme;
@@ -156,5 +172,5 @@ test('only specialists and the patient’s own assistant hear of an alert and of
     if (socket.inbox.length > 0) heard[name] = [...new Set(socket.inbox.map(({ type }) => type))];
   }
   const both = ['alert.new', 'patient.changed'];
-  expect(heard).toEqual({ 'their assistant': both, 'a specialist': both });
+  expect(heard).toEqual({ 'their assistant': both, 'a stand-in': [...both, 'task.new'], 'a specialist': both });
 });

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { firstError } from '@telehf/domain/wire';
 import * as z from 'zod';
 
+import { mailSettings } from './mail-settings';
 import { relaySettings } from './relay-settings';
 
 // Two levels up is the package root from both server/src and dist/server.
@@ -27,6 +28,9 @@ function isAddressList(list: string): boolean {
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'Must be an address such as https://telehf.example.org' })
+    .optional(),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Must be a postgres:// address' }).optional(),
   CONTENT_DIR: z.string().default(resolve(packageRoot, 'content')),
@@ -42,12 +46,12 @@ const settings = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
-export type Config = z.infer<typeof settings> & z.infer<typeof relaySettings>;
+export type Config = z.infer<typeof settings> & z.infer<typeof relaySettings> & z.infer<typeof mailSettings>;
 
 export function readConfig(environment: Record<string, string | undefined>): Config {
   // An empty variable means "not set", as it does in most service managers' files.
   const given = Object.entries(environment).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
-  const parsed = settings.and(relaySettings).safeParse(Object.fromEntries(given));
+  const parsed = settings.and(relaySettings).and(mailSettings).safeParse(Object.fromEntries(given));
   if (!parsed.success) throw new Error(`Invalid setting ${firstError(parsed.error).message}`);
   return parsed.data;
 }

@@ -3,8 +3,10 @@ import { registerSocket } from './accounts/socket-route';
 import { registerAdministration } from './administration/routes';
 import { registerAlerts } from './alerts/routes';
 import { registerAssignment } from './assignment/routes';
+import { registerAttention } from './attention/routes';
 import { registerAudit } from './audit/routes';
 import { registerArticles } from './content/routes';
+import { registerCover } from './cover/routes';
 import { registerDashboard } from './dashboard/routes';
 import { registerHandover } from './handover/routes';
 import { registerHospitalStays } from './hospital-stays/routes';
@@ -26,10 +28,12 @@ export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerAdministration,
   registerPatients,
   registerAssignment,
+  registerCover,
   registerDashboard,
   registerHospitalStays,
   registerVitals,
   registerAlerts,
+  registerAttention,
   registerTriage,
   registerTasks,
   registerVisits,

@@ -8,7 +8,7 @@ const OWN_SESSION = { roles: ROLES, about: 'caller', openDuring: 'setup' } as co
 
 export const SESSION_ROUTES = routes({
   signIn: { method: 'POST', path: '/auth/login', roles: 'public', about: 'caller', body: loginBody, reply: loginReply },
-  signOut: { method: 'POST', path: '/auth/logout', ...OWN_SESSION },
+  signOut: { method: 'POST', path: '/auth/logout', ...OWN_SESSION, scopes: ['alert_count'] },
   readAccount: { method: 'GET', path: '/auth/account', ...OWN_SESSION, reply: account },
   setLanguage: { method: 'PUT', path: '/auth/locale', ...OWN_SESSION, body: z.object({ locale: language }) },
   changePassword: { method: 'POST', path: '/auth/password', ...OWN_SESSION, body: passwordBody },

@@ -23,4 +23,13 @@ export const ASSIGNMENT_ROUTES = routes({
     about: 'one patient',
     body: z.object({ assistant_id: id }),
   },
+  moveAllPatients: {
+    method: 'POST',
+    path: '/staff/:id/move-patients',
+    roles: ['specialist'],
+    about: 'programme',
+    summary: 'Gives all of an assistant’s patients to another, with their tasks and visits',
+    body: z.object({ assistant_id: id }),
+    reply: z.object({ moved: z.int() }),
+  },
 });

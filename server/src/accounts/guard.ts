@@ -8,6 +8,7 @@ import type { App } from '../http/app';
 import { ApiError, forbidden, participationEnded } from '../http/errors';
 import type { Services } from '../services';
 import { isInVisit, mayHaveOpenForm } from './disclaimer-wait';
+import { readRunningCovers } from './running-covers';
 import { sha256 } from './secrets';
 import { findSession, type Session } from './sessions';
 
@@ -18,10 +19,15 @@ function tokenOf(request: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
+/** A narrow token has nobody at its keyboard, so it is never idle. */
+function canBeLocked({ role, scope }: Session): boolean {
+  return isStaff(role) && scope === null;
+}
+
 function checkAlive(session: Session | undefined, now: number): asserts session is Session {
   if (!session || session.expires_at <= now) throw new ApiError(401, 'expired', 'Please sign in');
   if (!session.active) throw participationEnded();
-  if (isStaff(session.role) && now - session.last_request_at >= STAFF_IDLE_LIMIT) {
+  if (canBeLocked(session) && now - session.last_request_at >= STAFF_IDLE_LIMIT) {
     throw new ApiError(401, 'locked', 'Locked after 15 idle minutes. Please enter your password');
   }
 }
@@ -51,20 +57,23 @@ export function authenticate(app: App, { store, clock, disclaimer }: Services): 
   });
 
   app.addHook('onRequest', async (request) => {
-    const { roles, openDuring, isSocket } = request.routeOptions.config;
+    const { roles, scopes, openDuring, isSocket } = request.routeOptions.config;
     if (!roles || roles === 'public') return;
 
     const now = clock.now();
     const token = tokenOf(request);
     const session = token ? await findSession(store.db, sha256(token)) : undefined;
     checkAlive(session, now);
-    if (openDuring !== 'setup') await checkSetUp(request, session, now);
+    if (session.scope && !scopes?.includes(session.scope))
+      throw new ApiError(403, 'forbidden', 'This token may not do this');
+    if (!session.scope && openDuring !== 'setup') await checkSetUp(request, session, now);
     if (!roles.includes(session.role)) throw forbidden();
 
     const { id, role, patient_id: patientId, token_hash: sessionKey, expires_at: sessionExpiresAt } = session;
-    request.actor = { id, role, patientId, sessionKey, sessionExpiresAt };
+    const standsInFor = role === 'assistant' ? (await readRunningCovers(store.db, now))(id) : [];
+    request.actor = { id, role, patientId, standsInFor, sessionKey, sessionExpiresAt };
 
-    if (isStaff(role) && !isSocket && now - session.last_request_at >= SECOND) {
+    if (canBeLocked(session) && !isSocket && now - session.last_request_at >= SECOND) {
       await store.write(({ db }) =>
         db.updateTable('sessions').set({ last_request_at: now }).where('token_hash', '=', sessionKey).execute(),
       );

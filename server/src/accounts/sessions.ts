@@ -1,3 +1,4 @@
+import type { TokenScope } from '@telehf/domain/accounts/roles';
 import { type Account, SESSION_LIFETIME } from '@telehf/domain/accounts/session';
 import { toInstant } from '@telehf/domain/time';
 
@@ -18,7 +19,7 @@ const sessionsWithHash = compiledOnce<{ tokenHash: string }, Session>((db, param
     .selectFrom('sessions')
     .innerJoin('profiles', 'profiles.id', 'sessions.profile_id')
     .leftJoin('patients', 'patients.profile_id', 'profiles.id')
-    .select(['token_hash', 'expires_at', 'last_request_at', 'profiles.id', 'patients.id as patient_id'])
+    .select(['token_hash', 'expires_at', 'last_request_at', 'scope', 'profiles.id', 'patients.id as patient_id'])
     .select(['role', 'active', 'must_change_password', 'disclaimer_version'])
     .where('token_hash', '=', parameter('tokenHash')),
 );
@@ -28,7 +29,12 @@ export async function findSession(db: Db, tokenHash: string): Promise<Session | 
 }
 
 /** Returns the token, of which only the hash is kept. */
-export async function startSession({ db }: Tx, profileId: string, now: number): Promise<string> {
+export async function startSession(
+  { db }: Tx,
+  profileId: string,
+  now: number,
+  { scope }: { scope?: TokenScope } = {},
+): Promise<string> {
   const token = newToken();
   await db
     .insertInto('sessions')
@@ -37,6 +43,7 @@ export async function startSession({ db }: Tx, profileId: string, now: number): 
       profile_id: profileId,
       expires_at: now + SESSION_LIFETIME,
       last_request_at: now,
+      scope,
     })
     .execute();
   await db

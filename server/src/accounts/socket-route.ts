@@ -14,6 +14,7 @@ import { repeat } from '../http/repeat';
 import { Connection } from '../realtime/connection';
 import type { Hub } from '../realtime/hub';
 import type { Services } from '../services';
+import { readRunningCovers } from './running-covers';
 
 /** A minute of silence: browsers slow the timers of a hidden tab down to about that. */
 const MAX_SILENT_CHECKS = 14;
@@ -46,6 +47,16 @@ async function dropEndedSessions({ hub, clock, store }: Services, connections: C
     if (!session?.active) hub.endSession(connection, session ? 'ended' : 'expired');
     else if (isStaff(connection.actor.role) && clock.now() - session.last_request_at >= STAFF_IDLE_LIMIT)
       hub.endSession(connection, 'locked');
+  }
+}
+
+/** A socket keeps the access that it was opened with, so it is renewed when a cover begins or ends. */
+async function renewStandIns({ hub, clock, store }: Services, connections: Connection[]): Promise<void> {
+  const assistants = connections.filter(({ actor }) => actor.role === 'assistant');
+  if (assistants.length === 0) return;
+  const coveredBy = await readRunningCovers(store.db, clock.now());
+  for (const connection of assistants) {
+    if (coveredBy(connection.actor.id).join() !== connection.actor.standsInFor.join()) hub.reconnect(connection);
   }
 }
 
@@ -105,6 +116,7 @@ export function registerSocket(app: App, services: Services): void {
       ({ actor }, index) => isStaff(actor.role) || index % PATIENT_TURNS === turn,
     );
     await dropEndedSessions(services, due);
+    await renewStandIns(services, due);
   });
 
   app.addHook('preClose', async () => {

@@ -30,12 +30,12 @@ async function refuseLastInRole({ db, locksRows }: Tx, id: string, role: Role): 
   if (!members.some((member) => member.id !== id && !member.is_waiting)) throw conflict(`last_${role}`, refusal);
 }
 
-async function refuseHeldWork({ db }: Tx, id: string): Promise<void> {
-  const held = await workHeldBy(db, id);
+async function refuseHeldWork({ db }: Tx, id: string, now: number): Promise<void> {
+  const held = await workHeldBy(db, id, now);
   if (held.length === 0) return;
   throw conflict(
     held.some(({ kind }) => kind === 'patients') ? 'assistant_has_patients' : 'work_not_handed_over',
-    `${describeWork(held)} A specialist hands these over by assigning the patients to someone else`,
+    `${describeWork(held)} A specialist hands these over by assigning the patients to someone else, or by ending a cover`,
   );
 }
 
@@ -55,7 +55,7 @@ export async function deactivate(tx: Tx, actorId: string, id: string, now: numbe
   if (active) await refuseLastInRole(tx, id, role);
   if (id === actorId) throw conflict('own_account', 'Ask another administrator to deactivate your account');
   if (!(await lockProfile(tx, id)).active) return;
-  await (role === 'patient' ? endParticipation(tx, id, now) : refuseHeldWork(tx, id));
+  await (role === 'patient' ? endParticipation(tx, id, now) : refuseHeldWork(tx, id, now));
 
   // The sessions stay, so that their holders are told why they no longer work.
   await updateProfile(tx, id, { active: 0 });

@@ -19,8 +19,8 @@ function summarise(kind: HeldItems['kind'], rows: CountByPatient): HeldItems {
   };
 }
 
-/** The work that nobody would hold without this member of staff. An ended patient's tasks and notes count too. */
-export async function workHeldBy(db: Db, profileId: string): Promise<HeldItems[]> {
+/** The work that nobody would hold without this member of staff. An ended patient's tasks and notes count too, and so does cover. */
+export async function workHeldBy(db: Db, profileId: string, now: number): Promise<HeldItems[]> {
   const byPatient = db
     .selectFrom('patients')
     .select(({ fn }) => ['patients.code', fn.countAll<number>().as('count')])
@@ -28,7 +28,15 @@ export async function workHeldBy(db: Db, profileId: string): Promise<HeldItems[]
     .orderBy('patients.code');
   const assigned = byPatient.where('patients.assistant_id', '=', profileId);
 
-  const patients = await assigned.where('patients.status', '!=', 'ended').execute();
+  const covered = db
+    .selectFrom('covers')
+    .select('absent_id')
+    .where('stand_in_id', '=', profileId)
+    .where('ends_at', '>', now);
+  const patients = await byPatient
+    .where((patient) => patient('patients.assistant_id', '=', profileId).or('patients.assistant_id', 'in', covered))
+    .where('patients.status', '!=', 'ended')
+    .execute();
   // Before the tasks, since a note that is saved meanwhile can leave one.
   const visits = await byPatient
     .innerJoin('televisits', 'televisits.patient_id', 'patients.id')

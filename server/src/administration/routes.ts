@@ -26,7 +26,7 @@ export function registerAdministration(app: App, { store, clock, config }: Servi
     deactivateAccount: ({ actor, params }) => store.write((tx) => deactivate(tx, actor.id, params.id, clock.now())),
     async readHeldWork({ params }) {
       const { id } = await requireProfile(store.db, params.id);
-      return { held: await workHeldBy(store.db, id) };
+      return { held: await workHeldBy(store.db, id, clock.now()) };
     },
     readRestoreReview: async () => ({ review: await readRestoreReview(store.db) }),
     confirmAccounts: ({ body }) => store.write((tx) => endWait(tx, body.account_ids)),

@@ -1,9 +1,10 @@
 import { RANK } from '@telehf/domain/alerts/ranking';
 import type { Dashboard, DashboardQuery, PatientsQuery, Urgency } from '@telehf/domain/dashboard/schemas';
 import { type Page, text } from '@telehf/domain/wire';
-import { expressionBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 
+import { isOpenAndHigh } from '../alerts/open-high';
 import { summariseAlerts } from '../alerts/present';
 import { alertsVisibleTo } from '../alerts/queries';
 import type { Db } from '../db/store';
@@ -50,9 +51,7 @@ export async function describeDashboard(db: Db, actor: Actor, query: DashboardQu
   const rows = await alertsVisibleTo(db, actor)
     .innerJoin('profiles', 'profiles.id', 'patients.profile_id')
     .select(['code', 'display_name'])
-    // A literal, since a parameter would rule out the partial index.
-    .where('alerts.status', '=', sql.lit('open' as const))
-    .where('severity', '=', 'high')
+    .where(isOpenAndHigh)
     .orderBy('triggered_at', 'desc')
     .limit(LATEST_HIGH_ALERTS)
     .execute();

@@ -14,6 +14,8 @@ import * as hospitalStays from './migrations/0011-hospital-stays';
 import * as timeSpans from './migrations/0012-time-spans';
 import * as plainSearchAndNames from './migrations/0013-plain-search-and-names';
 import * as followUp from './migrations/0015-follow-up';
+import * as covers from './migrations/0017-covers';
+import * as alertMailsAndTokenScopes from './migrations/0018-alert-mails-and-token-scopes';
 import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-readings';
 import type { Db } from './store';
 
@@ -33,6 +35,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '0012-time-spans': timeSpans,
   '0013-plain-search-and-names': plainSearchAndNames,
   '0015-follow-up': followUp,
+  '0017-covers': covers,
+  '0018-alert-mails-and-token-scopes': alertMailsAndTokenScopes,
   '0020-partial-and-struck-readings': partialAndStruckReadings,
 };
 

@@ -3,6 +3,8 @@ import type { ServerMessage } from '@telehf/domain/socket';
 export type BusEvent =
   | { kind: 'message'; to: string[]; message: ServerMessage }
   | { kind: 'sessions_ended'; reason: string; profile: string; only?: string; except?: string }
+  // Makes one user's apps reconnect, so that they hear and show only what that user may now see.
+  | { kind: 'access_changed'; profile: string }
   // Makes every app reconnect, which checks its session again and lets it catch up.
   | { kind: 'events_missed' };
 

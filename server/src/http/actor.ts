@@ -1,4 +1,4 @@
-import type { Role } from '@telehf/domain/accounts/roles';
+import type { Role, TokenScope } from '@telehf/domain/accounts/roles';
 
 /** The signed-in user behind a request or a socket. */
 export interface Actor {
@@ -6,6 +6,8 @@ export interface Actor {
   id: string;
   role: Role;
   patientId: string | null;
+  /** The absent assistants whose patients this user has for now. */
+  standsInFor: readonly string[];
   /** The hash of the session's token. */
   sessionKey: string;
   sessionExpiresAt: number;
@@ -22,6 +24,7 @@ declare module 'fastify' {
     roles?: readonly Role[] | 'public';
     /** `setup` works before the password change and the disclaimer; `queue` ignores a newer disclaimer. */
     openDuring?: 'setup' | 'queue';
+    scopes?: readonly TokenScope[];
     /** Takes its token from the query, and does not count as staff activity. */
     isSocket?: boolean;
   }

@@ -22,13 +22,13 @@ export function implement<Table extends Routes>(
   handlers: { [Name in keyof Table]: Handler<Table[Name]> },
 ): void {
   for (const [name, route] of Object.entries(table)) {
-    const { method, path, roles, openDuring, summary, query, body, status = 200, contentType } = route;
+    const { method, path, roles, openDuring, scopes, summary, query, body, status = 200, contentType } = route;
     // Fastify checks each request against the very schemas that give the handler its types.
     const handle = handlers[name] as (request: unknown) => unknown;
     app.route({
       method,
       url: path,
-      config: { roles, openDuring },
+      config: { roles, openDuring, scopes },
       schema: {
         summary,
         ...(path.includes(':id') && { params: idParams }),

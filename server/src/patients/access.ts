@@ -17,11 +17,11 @@ const where = expressionBuilder<Tables, 'patients'>();
 /** The one place that decides who sees which patient. The query must select from or join `patients`. */
 export function visibleTo(actor: Actor): Expression<SqlBool> {
   if (actor.role === 'patient') return where('patients.profile_id', '=', actor.id);
-  if (actor.role === 'assistant') return where('patients.assistant_id', '=', actor.id);
+  if (actor.role === 'assistant') return where('patients.assistant_id', 'in', [actor.id, ...actor.standsInFor]);
   return where.and([]);
 }
 
-/** The staff who are told about a patient as things happen. */
+/** The staff who are told about a patient as things happen. What an assistant is told also reaches their stand-in. */
 export function careTeamOf(patient: Pick<PatientRow, 'assistant_id'>): string[] {
   return ['specialist', patient.assistant_id];
 }

@@ -30,8 +30,9 @@ function parseJson(raw: Buffer): unknown {
   }
 }
 
+/** A stand-in hears whatever the absent assistant is told. */
 function addresses({ id, actor }: Connection): string[] {
-  return [actor.role, actor.id, id];
+  return [actor.role, actor.id, id, ...actor.standsInFor];
 }
 
 /** This server's sockets: hands their messages to the subjects, and the bus's events to them. */
@@ -113,9 +114,13 @@ export class Hub {
     this.disconnect(connection, SESSION_ENDED_CLOSE_CODE, reason);
   }
 
+  reconnect(connection: Connection): void {
+    this.disconnect(connection, RECONNECT_CLOSE_CODE, 'reconnect');
+  }
+
   /** Tells every app to reconnect, and resolves once the subjects have seen them go. */
   async disconnectAll(): Promise<void> {
-    for (const connection of this.connections) this.disconnect(connection, RECONNECT_CLOSE_CODE, 'reconnect');
+    for (const connection of this.connections) this.reconnect(connection);
     await Promise.all(this.runningCloseHandlers);
   }
 
@@ -140,8 +145,10 @@ export class Hub {
       return;
     }
     for (const connection of this.matching([event.profile])) {
-      const { sessionKey } = connection.actor;
-      if (sessionKey !== event.except && sessionKey === (event.only ?? sessionKey))
+      const { id, sessionKey } = connection.actor;
+      if (id !== event.profile) continue;
+      if (event.kind === 'access_changed') this.reconnect(connection);
+      else if (sessionKey !== event.except && sessionKey === (event.only ?? sessionKey))
         this.endSession(connection, event.reason);
     }
   }

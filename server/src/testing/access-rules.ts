@@ -89,9 +89,23 @@ function aNewReminder({ patient }: Scene): Attempt {
 
 /** Made by the caller's side, since nobody changes the other side's reminders. */
 async function aReminder(scene: Scene): Promise<Attempt> {
-  const author = scene.caller === scene.assistant ? scene.assistant : scene.patient;
+  const author = scene.caller.userId.startsWith('assistant') ? scene.assistant : scene.patient;
   const { body } = await author.call<{ id: string }>('POST', '/reminders', aNewReminder(scene).body);
   return { id: body.id, body: { title: 'Long walk' } };
+}
+
+async function aNewCover({ programme, assistant }: Scene): Promise<Attempt> {
+  const standIn = await programme.addStaff('assistant');
+  return { body: { absent_id: assistant.id, stand_in_id: standIn.id, from: '2027-04-01', until: '2027-04-02' } };
+}
+
+async function aCover(scene: Scene): Promise<Attempt> {
+  const { body } = await scene.programme.specialist.call<{ id: string }>(
+    'POST',
+    '/covers',
+    (await aNewCover(scene)).body,
+  );
+  return { id: body.id };
 }
 
 /** For each call that needs more than the patient's id in its path. */
@@ -121,6 +135,12 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   'GET /dashboard': anAlert,
   'PUT /patients/:id/thresholds': sending(DEFAULT_THRESHOLDS),
   'PUT /patients/:id/assistant': ({ programme }) => ({ body: { assistant_id: programme.assistant.id } }),
+  'POST /staff/:id/move-patients': ({ programme, assistant }) => ({
+    id: assistant.id,
+    body: { assistant_id: programme.assistant.id },
+  }),
+  'POST /covers': aNewCover,
+  'DELETE /covers/:id': aCover,
 
   'POST /patients/:id/hospital-stays': sending(STAY),
   'PUT /hospital-stays/:id': aHospitalStay,

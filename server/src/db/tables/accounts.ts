@@ -1,4 +1,4 @@
-import type { Role } from '@telehf/domain/accounts/roles';
+import type { Role, TokenScope } from '@telehf/domain/accounts/roles';
 
 import type { Flag, Millis } from '../columns';
 
@@ -21,7 +21,13 @@ export interface ProfileRow {
 
 export interface AccountTables {
   profiles: ProfileRow;
-  sessions: { token_hash: string; profile_id: string; expires_at: Millis; last_request_at: Millis };
+  sessions: {
+    token_hash: string;
+    profile_id: string;
+    expires_at: Millis;
+    last_request_at: Millis;
+    scope: TokenScope | null;
+  };
   password_failures: { attempt_key: string; user_hash: string; failures: number; last_failed_at: Millis };
   /** What each version said, as JSON by language. */
   disclaimer_editions: { version: number; text: string };

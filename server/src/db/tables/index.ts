@@ -1,6 +1,8 @@
 import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
+import type { AttentionTables } from './attention';
 import type { AuditTables } from './audit';
+import type { CoverTables } from './covers';
 import type { HospitalStayTables } from './hospital-stays';
 import type { PatientTables } from './patients';
 import type { QuestionnaireTables } from './questionnaires';
@@ -16,6 +18,8 @@ export interface Tables
     HospitalStayTables,
     VitalTables,
     AlertTables,
+    AttentionTables,
+    CoverTables,
     VisitTables,
     QuestionnaireTables,
     ReminderTables,
