@@ -25,6 +25,10 @@ export const joinMessage = leaveMessage.extend({
 });
 export type JoinMessage = z.infer<typeof joinMessage>;
 
+/** Whether sound really flows between the two devices, as the sender's side sees it. */
+export const mediaMessage = leaveMessage.extend({ connected: z.boolean() });
+export type MediaMessage = z.infer<typeof mediaMessage>;
+
 export const signalMessage = leaveMessage.extend({
   data: z
     .unknown()
@@ -52,4 +56,8 @@ export interface VisitState {
   ice_servers?: IceServer[];
 }
 
-export type VisitMessage = VisitState | { type: 'signal'; visit_id: string; data: unknown };
+export type VisitMessage =
+  | VisitState
+  | { type: 'signal'; visit_id: string; data: unknown }
+  /** To the draft's author, whose other devices may show an older one. */
+  | { type: 'visit.draft'; visit_id: string; revision: number };

@@ -1,9 +1,21 @@
+import * as z from 'zod';
+
 import { ROLES } from '../accounts/roles';
 import { routes } from '../route';
-import { pageOf } from '../wire';
-import { callNowBody, cancelBody, noteBody, noteDraft, scheduleBody, visit, visitsQuery } from './schemas';
+import { done, pageOf } from '../wire';
+import {
+  addendumBody,
+  callNowBody,
+  cancelBody,
+  draftBody,
+  moveBody,
+  noteBody,
+  scheduleBody,
+  visit,
+  visitsQuery,
+} from './schemas';
 
-const BY_HOST = { roles: ['assistant'], about: 'one patient' } as const;
+const BY_CARE_TEAM = { roles: ['assistant', 'specialist'], about: 'one patient', reply: visit } as const;
 
 export const VISIT_ROUTES = routes({
   listVisits: {
@@ -15,9 +27,17 @@ export const VISIT_ROUTES = routes({
     reply: pageOf(visit),
   },
   readVisit: { method: 'GET', path: '/televisits/:id', roles: ROLES, about: 'one patient', reply: visit },
-  scheduleVisits: { method: 'POST', path: '/televisits', ...BY_HOST, body: scheduleBody, reply: visit },
-  callNow: { method: 'POST', path: '/televisits/now', ...BY_HOST, body: callNowBody, reply: visit },
-  cancelVisit: { method: 'POST', path: '/televisits/:id/cancel', ...BY_HOST, body: cancelBody, reply: visit },
-  saveNote: { method: 'POST', path: '/televisits/:id/note', ...BY_HOST, body: noteBody, reply: visit },
-  saveDraft: { method: 'PUT', path: '/televisits/:id/draft', ...BY_HOST, body: noteDraft },
+  scheduleVisits: { method: 'POST', path: '/televisits', ...BY_CARE_TEAM, body: scheduleBody },
+  callNow: { method: 'POST', path: '/televisits/now', ...BY_CARE_TEAM, body: callNowBody },
+  moveVisit: { method: 'POST', path: '/televisits/:id/move', ...BY_CARE_TEAM, body: moveBody },
+  cancelVisit: { method: 'POST', path: '/televisits/:id/cancel', ...BY_CARE_TEAM, body: cancelBody },
+  saveNote: { method: 'POST', path: '/televisits/:id/note', ...BY_CARE_TEAM, body: noteBody },
+  addAddendum: { method: 'POST', path: '/televisits/:id/addenda', ...BY_CARE_TEAM, body: addendumBody },
+  saveDraft: {
+    method: 'PUT',
+    path: '/televisits/:id/draft',
+    ...BY_CARE_TEAM,
+    body: draftBody,
+    reply: done.extend({ draft_revision: z.int() }),
+  },
 });

@@ -5,7 +5,7 @@ import { endWait, isWaiting } from '../accounts/waiting';
 import type { Tx } from '../db/store';
 import { conflict } from '../http/errors';
 import { lockPatient } from '../patients/access';
-import { cancelScheduledVisits } from '../visits/patient-changes';
+import { cancelScheduledVisits, handVisitsToAssistants } from '../visits/patient-changes';
 import { describeWork, workHeldBy } from './held-work';
 
 /** The roles without which a programme cannot run. */
@@ -55,6 +55,7 @@ export async function deactivate(tx: Tx, actorId: string, id: string, now: numbe
   if (active) await refuseLastInRole(tx, id, role);
   if (id === actorId) throw conflict('own_account', 'Ask another administrator to deactivate your account');
   if (!(await lockProfile(tx, id)).active) return;
+  if (role === 'specialist') await handVisitsToAssistants(tx, id);
   await (role === 'patient' ? endParticipation(tx, id, now) : refuseHeldWork(tx, id, now));
 
   // The sessions stay, so that their holders are told why they no longer work.

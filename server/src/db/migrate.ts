@@ -17,6 +17,7 @@ import * as followUp from './migrations/0015-follow-up';
 import * as covers from './migrations/0017-covers';
 import * as alertMailsAndTokenScopes from './migrations/0018-alert-mails-and-token-scopes';
 import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-readings';
+import * as visitRecord from './migrations/0022-visit-record';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -38,6 +39,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0017-covers': covers,
   '0018-alert-mails-and-token-scopes': alertMailsAndTokenScopes,
   '0020-partial-and-struck-readings': partialAndStruckReadings,
+  '0022-visit-record': visitRecord,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

@@ -5,6 +5,7 @@ import { toInstant } from '@telehf/domain/time';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
 import type { Page } from '@telehf/domain/wire';
 
+import { requireProfile } from '../accounts/profiles';
 import type { Monitoring } from './monitoring';
 import { type Programme, TEST_PASSWORD, type TestPatient, type TestUser } from './programme';
 import { duesFor, responseTo } from './questionnaires';
@@ -64,9 +65,14 @@ function aSlot({ programme, patient }: Scene): Attempt {
   return { body: { patient_id: patient.patientId, starts_at: toInstant(programme.clock.now()), duration_min: 15 } };
 }
 
+/** A specialist is the host of the visits that they schedule. */
+async function hostIn({ programme, caller, assistant }: Scene): Promise<TestUser> {
+  return (await requireProfile(programme.store.db, caller.id)).role === 'specialist' ? caller : assistant;
+}
+
 async function aVisit(scene: Scene): Promise<Attempt> {
-  const { body } = await scene.assistant.call<{ id: string }>('POST', '/televisits', aSlot(scene).body);
-  return { id: body.id, body: { visit_id: body.id, data: {} } };
+  const { body } = await (await hostIn(scene)).call<{ id: string }>('POST', '/televisits', aSlot(scene).body);
+  return { id: body.id, body: { visit_id: body.id, data: {}, connected: true } };
 }
 
 async function aVisitToNote(scene: Scene): Promise<Attempt> {
@@ -75,6 +81,12 @@ async function aVisitToNote(scene: Scene): Promise<Attempt> {
   socket.send({ type: 'visit.join', visit_id: id });
   await socket.settle();
   return { id, body: { status: 'completed', note: 'Stable', follow_up: false } };
+}
+
+async function aNotedVisit(scene: Scene): Promise<Attempt> {
+  const { id, body } = await aVisitToNote(scene);
+  await (await hostIn(scene)).call('POST', `/televisits/${id}/note`, body);
+  return { id, body: { text: 'One more thing' } };
 }
 
 async function aJoinedVisit(scene: Scene): Promise<Attempt> {
@@ -165,6 +177,8 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   'GET /televisits/:id': aVisit,
   'POST /televisits': aSlot,
   'POST /televisits/now': aSlot,
+  'POST /televisits/:id/move': async (scene) => ({ ...(await aVisit(scene)), ...aSlot(scene) }),
+  'POST /televisits/:id/addenda': aNotedVisit,
   'POST /televisits/:id/cancel': aVisit,
   'POST /televisits/:id/note': aVisitToNote,
   'PUT /televisits/:id/draft': aVisitToNote,
@@ -177,12 +191,13 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   'POST /responses': async ({ patient }) => ({ body: (await duesFor(patient)).items.map((due) => responseTo(due))[0] }),
 };
 
-const IN_VISIT = { roles: ['patient', 'assistant'], about: 'one patient' } as const;
+const IN_VISIT = { roles: ['patient', 'assistant', 'specialist'], about: 'one patient' } as const;
 
 /** For these, an attempt's `body` holds the message's fields. */
 export const SOCKET_RULES: Record<string, Pick<Route, 'roles' | 'about'> & { attempt?: MakeAttempt }> = {
   ping: { roles: ROLES, about: 'caller' },
   'visit.join': { ...IN_VISIT, attempt: aVisit },
   'visit.leave': { ...IN_VISIT, attempt: aJoinedVisit },
+  'visit.media': { ...IN_VISIT, attempt: aJoinedVisit },
   signal: { ...IN_VISIT, attempt: aJoinedVisit },
 };

@@ -1,18 +1,19 @@
-import { joinMessage, leaveMessage, signalMessage } from '@telehf/domain/visits/messages';
-import { PARTIES } from '@telehf/domain/visits/states';
+import { joinMessage, leaveMessage, mediaMessage, signalMessage } from '@telehf/domain/visits/messages';
 
 import type { App } from '../http/app';
 import { repeat } from '../http/repeat';
 import type { Services } from '../services';
-import { joinVisit, leaveVisit, passSignal } from './participants';
+import { joinVisit, leaveVisit, passSignal, reportMedia } from './participants';
 import { Presence, PRESENCE_INTERVAL } from './presence';
 import { iceServers } from './relay';
+
+const CALL_ROLES = ['patient', 'assistant', 'specialist'] as const;
 
 export function registerCalls(app: App, services: Services): void {
   const { hub, store, clock, config } = services;
   const presence = new Presence(services);
 
-  hub.on('visit.join', { roles: PARTIES, schema: joinMessage }, async (connection, message) => {
+  hub.on('visit.join', { roles: CALL_ROLES, schema: joinMessage }, async (connection, message) => {
     await store.write((tx) => {
       const now = clock.now();
       return joinVisit(tx, connection, message, { now, iceServers: iceServers(config, message.visit_id, now) });
@@ -20,11 +21,15 @@ export function registerCalls(app: App, services: Services): void {
     presence.watch(connection);
   });
 
-  hub.on('visit.leave', { roles: PARTIES, schema: leaveMessage }, (connection, { visit_id }) =>
-    store.write((tx) => leaveVisit(tx, connection, visit_id)),
+  hub.on('visit.leave', { roles: CALL_ROLES, schema: leaveMessage }, (connection, { visit_id }) =>
+    store.write((tx) => leaveVisit(tx, connection, visit_id, clock.now())),
   );
 
-  hub.on('signal', { roles: PARTIES, schema: signalMessage }, (connection, { visit_id, data }) =>
+  hub.on('visit.media', { roles: CALL_ROLES, schema: mediaMessage }, (connection, message) =>
+    store.write((tx) => reportMedia(tx, connection, message, clock.now())),
+  );
+
+  hub.on('signal', { roles: CALL_ROLES, schema: signalMessage }, (connection, { visit_id, data }) =>
     passSignal(store, connection, visit_id, data),
   );
 

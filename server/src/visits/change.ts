@@ -1,11 +1,13 @@
 import type { VisitState } from '@telehf/domain/visits/messages';
 import { PARTIES, type Party, REFUSALS, step, type VisitEvent, type VisitFacts } from '@telehf/domain/visits/states';
 
+import { notePatients } from '../audit/trail';
 import type { Db, Tx } from '../db/store';
 import type { ParticipantRow, VisitRow } from '../db/tables/visits';
 import type { Actor } from '../http/actor';
 import { conflict, notFound } from '../http/errors';
-import { announceChange, type LockedPatient, lockPatient, visibleTo } from '../patients/access';
+import { announceChange, type LockedPatient, lockPatient } from '../patients/access';
+import { visitVisibleTo } from './access';
 
 /** A visit as read under its patient's lock. */
 export interface LockedVisit {
@@ -24,19 +26,16 @@ export function factsOfRow(row: VisitRow): VisitFacts {
 
 /** Someone else's visit looks like one that does not exist. Timers pass no actor. */
 export function requireVisit(db: Db, id: string, actor?: Actor): Promise<VisitRow> {
-  let query = db
-    .selectFrom('televisits')
-    .innerJoin('patients', 'patients.id', 'televisits.patient_id')
-    .selectAll('televisits')
-    .where('televisits.id', '=', id);
-  if (actor) query = query.where(visibleTo(actor));
-  return query.executeTakeFirstOrThrow(() => notFound('visit'));
+  const query = db.selectFrom('televisits').selectAll().where('id', '=', id);
+  return (actor ? query.where(visitVisibleTo(actor)) : query).executeTakeFirstOrThrow(() => notFound('visit'));
 }
 
 export async function lockVisit(tx: Tx, id: string, actor?: Actor): Promise<LockedVisit> {
-  const patient = await lockPatient(tx, (await requireVisit(tx.db, id, actor)).patient_id, actor);
+  // Without the actor, who may hold this visit and no longer have its patient.
+  const patient = await lockPatient(tx, (await requireVisit(tx.db, id, actor)).patient_id);
+  if (actor) notePatients(actor, [patient.id]);
   // Read again, since it may have changed while the lock was awaited.
-  return { patient, visit: await requireVisit(tx.db, id) };
+  return { patient, visit: await requireVisit(tx.db, id, actor) };
 }
 
 export function participantsOf(db: Db, visitId: string): Promise<ParticipantRow[]> {
@@ -68,24 +67,20 @@ export async function saveVisit({ db }: Tx, visit: VisitRow, changes: Partial<Vi
   return saved;
 }
 
-export function tellParties(
-  tx: Tx,
-  patient: LockedPatient,
-  state: VisitState,
-  assistantId = patient.assistant_id,
-): void {
-  tx.notify([patient.profile_id, assistantId], state);
+/** The patient's assistant hears of every visit, since their screens also show those of other hosts. */
+export function tellParties(tx: Tx, { visit, patient }: LockedVisit, state = stateOf(visit)): void {
+  tx.notify([visit.assistant_id, ...(visit.tentative ? [] : [patient.profile_id, patient.assistant_id])], state);
 }
 
 /** Ends a visit by `event`, and tells everyone concerned. */
 export async function endVisit(
   tx: Tx,
   { visit, patient }: LockedVisit,
-  event: Exclude<VisitEvent, { type: 'join' }>,
+  event: Exclude<VisitEvent, { type: 'join' | 'move' }>,
   now: number,
   changes: Partial<VisitRow> = {},
 ): Promise<void> {
   const saved = await saveVisit(tx, visit, { ...changes, status: statusAfter(visit, event, now) });
-  tellParties(tx, patient, stateOf(saved));
+  tellParties(tx, { patient, visit: saved });
   announceChange(tx, patient);
 }

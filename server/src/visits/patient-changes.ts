@@ -1,37 +1,45 @@
-import { awaitsNote } from '@telehf/domain/visits/states';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { Tx } from '../db/store';
-import type { LockedPatient } from '../patients/access';
-import { endVisit, factsOfRow, participantsOf, saveVisit, stateOf, tellParties } from './change';
-import { removeParticipant } from './participants';
-import { scheduledVisitsOf } from './schedule';
+import type { Tables } from '../db/tables';
+import { type LockedPatient, lockPatient } from '../patients/access';
+import { participantsOf, saveVisit, stateOf, tellParties } from './change';
+import { isOpen } from './conditions';
+import { cancelVisits } from './rearrange';
 
 /** Called when their participation ends. */
 export async function cancelScheduledVisits(tx: Tx, patient: LockedPatient, now: number): Promise<void> {
-  for (const visit of await scheduledVisitsOf(tx, patient))
-    await endVisit(tx, { patient, visit }, { type: 'cancel' }, now);
-}
-
-/**
- * Takes the patient as they were before the reassignment. Whatever is still to be held or written up
- * moves, even into a slot that is taken: a reassignment must not fail over a diary, and the agenda marks the clash.
- */
-export async function moveVisits(tx: Tx, patient: LockedPatient, newAssistantId: string): Promise<void> {
-  if (newAssistantId === patient.assistant_id) return;
-  const unnoted = await tx.db
+  const scheduled = await tx.db
     .selectFrom('televisits')
     .selectAll()
     .where('patient_id', '=', patient.id)
-    .where('noted_at', 'is', null)
+    .where('status', '=', 'scheduled')
     .execute();
+  for (const visit of scheduled) await cancelVisits(tx, { patient, visit }, false, now);
+}
 
-  for (const visit of unnoted.filter((row) => row.status === 'scheduled' || awaitsNote(factsOfRow(row)))) {
-    await removeParticipant(tx, visit.id, 'assistant');
-    const state = stateOf(
-      await saveVisit(tx, visit, { assistant_id: newAssistantId }),
-      await participantsOf(tx.db, visit.id),
-    );
-    tellParties(tx, patient, state, newAssistantId);
-    tx.notify(patient.assistant_id, state);
+/** Whoever has joined a visit finishes it. A no-show needs no note, but one that was begun has to be finished. */
+function selectUnheld({ db }: Tx, hostId: string): SelectQueryBuilder<Tables, 'televisits', object> {
+  return db
+    .selectFrom('televisits')
+    .where('assistant_id', '=', hostId)
+    .where('assistant_joined_at', 'is', null)
+    .where((visit) => visit.or([isOpen, visit('status', '=', 'no_show').and('draft', 'is not', null)]));
+}
+
+/** Even into a slot that is taken: a reassignment must not fail over a diary, and the agenda marks the clash. */
+export async function handOverVisits(tx: Tx, patient: LockedPatient, fromId: string, toId: string): Promise<void> {
+  for (const before of await selectUnheld(tx, fromId).selectAll().where('patient_id', '=', patient.id).execute()) {
+    const visit = await saveVisit(tx, before, { assistant_id: toId });
+    tellParties(tx, { patient, visit }, stateOf(visit, await participantsOf(tx.db, visit.id)));
+  }
+}
+
+/** The visits that a leaving specialist had planned go to each patient's assistant. */
+export async function handVisitsToAssistants(tx: Tx, specialistId: string): Promise<void> {
+  const planned = await selectUnheld(tx, specialistId).select('patient_id').distinct().orderBy('patient_id').execute();
+  for (const { patient_id } of planned) {
+    const patient = await lockPatient(tx, patient_id);
+    await handOverVisits(tx, patient, specialistId, patient.assistant_id);
   }
 }

@@ -6,6 +6,7 @@ import type { ParticipantRow } from '../db/tables/visits';
 import type { Connection } from '../realtime/connection';
 import type { Services } from '../services';
 import { endVisit, lockVisit, participantsOf } from './change';
+import { onDisconnected } from './connected-time';
 import { removeFromCall } from './participants';
 
 export const PRESENCE_INTERVAL = SECOND;
@@ -101,7 +102,8 @@ export class Presence {
     const locked = await lockVisit(tx, visit_id);
     const participant = (await participantsOf(tx.db, visit_id)).find((current) => current.party === party);
     if (!participant || !this.isLost(participant, now)) return;
-    if (participant.paired) await endVisit(tx, locked, { type: 'connection_lost' }, now);
-    else await removeFromCall(tx, locked, party);
+    if (!participant.paired) return removeFromCall(tx, locked, party, now);
+    const changes = onDisconnected(locked.visit, participant.heard_at, 'failure');
+    await endVisit(tx, locked, { type: 'connection_lost' }, now, changes);
   }
 }

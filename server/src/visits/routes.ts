@@ -8,43 +8,54 @@ import type { App } from '../http/app';
 import { implement } from '../http/implement';
 import { repeat } from '../http/repeat';
 import type { Services } from '../services';
+import { addAddendum } from './addenda';
+import { visitForNow } from './call-now';
 import { registerCalls } from './calls';
-import { type LockedVisit, lockVisit } from './change';
+import { type LockedVisit, lockVisit, requireVisit } from './change';
+import { saveDraft } from './drafts';
 import { listVisits, readVisit } from './list';
 import { markNoShows, NO_SHOW_INTERVAL } from './no-shows';
-import { saveDraft, saveNote } from './notes';
-import { cancelVisit, scheduleVisits, visitForNow } from './schedule';
+import { saveNote } from './notes';
+import { cancelVisits, moveVisits } from './rearrange';
+import { scheduleVisits } from './schedule';
 
 export function registerVisits(app: App, services: Services): void {
-  const { store, clock, config } = services;
+  const { store, clock } = services;
+
+  /** Answers with the visit whose id `work` returns. */
+  function write(actor: Actor, work: (tx: Tx) => Promise<string>): Promise<Visit> {
+    return store.write(async (tx) => readVisit(tx.db, actor, await work(tx), clock.now()));
+  }
 
   function change(actor: Actor, id: string, work: (tx: Tx, locked: LockedVisit) => Promise<void>): Promise<Visit> {
-    return store.write(async (tx) => {
+    return write(actor, async (tx) => {
       await work(tx, await lockVisit(tx, id, actor));
-      return readVisit(tx.db, actor, id, clock.now());
+      return id;
     });
   }
 
   implement(app, VISIT_ROUTES, {
     listVisits: ({ actor, query }) => listVisits(store.db, actor, query, clock.now()),
-    readVisit: ({ actor, params }) => readVisit(store.db, actor, params.id, clock.now()),
-    scheduleVisits: ({ actor, body }) =>
-      store.write(async (tx) => {
-        const now = clock.now();
-        const id = await scheduleVisits(tx, actor, body, { now, timeZone: config.PROGRAMME_TIME_ZONE });
-        return readVisit(tx.db, actor, id, now);
-      }),
-    callNow: ({ actor, body }) =>
-      store.write(async (tx) => {
-        const now = clock.now();
-        return readVisit(tx.db, actor, await visitForNow(tx, actor, body.patient_id, now), now);
+    readVisit: async ({ actor, params }) =>
+      readVisit(store.db, actor, (await requireVisit(store.db, params.id, actor)).id, clock.now()),
+    scheduleVisits: ({ actor, body }) => write(actor, (tx) => scheduleVisits(tx, actor, body, momentOf(services))),
+    callNow: ({ actor, body }) => write(actor, (tx) => visitForNow(tx, actor, body.patient_id, clock.now())),
+    moveVisit: ({ actor, params, body }) =>
+      write(actor, async (tx) => {
+        await moveVisits(tx, actor, params.id, body, momentOf(services));
+        return params.id;
       }),
     cancelVisit: ({ actor, params, body }) =>
-      change(actor, params.id, (tx, locked) => cancelVisit(tx, locked, body?.following ?? false, clock.now())),
+      change(actor, params.id, (tx, locked) => cancelVisits(tx, locked, body?.following, clock.now())),
     saveNote: ({ actor, params, body }) =>
-      change(actor, params.id, (tx, locked) => saveNote(tx, locked, body, momentOf(services))),
+      change(actor, params.id, (tx, locked) => saveNote(tx, actor, locked, body, momentOf(services))),
+    addAddendum: ({ actor, params, body }) =>
+      change(actor, params.id, (tx, locked) => addAddendum(tx, actor, locked, body, clock.now())),
     saveDraft: ({ actor, params, body }) =>
-      store.write(async (tx) => saveDraft(tx, await lockVisit(tx, params.id, actor), body)),
+      store.write(async (tx) => {
+        const locked = await lockVisit(tx, params.id, actor);
+        return { ok: true, draft_revision: await saveDraft(tx, actor, locked, body, clock.now()) } as const;
+      }),
   });
 
   registerCalls(app, services);

@@ -36,15 +36,15 @@ describe('a call', () => {
     const { id } = (await scheduleVisit(programme, 11)).body;
     expect(await (await joinOnSocket(app, patient, id)).next('error')).toMatchObject({ error: 'join_not_open' });
     await clock.advance(MINUTE);
-    expect(await (await joinOnSocket(app, patient, id)).next('visit.state')).toMatchObject({
+    expect(await (await joinOnSocket(app, assistant, id)).next('visit.state')).toMatchObject({
       status: 'live',
       ice_servers: [],
     });
     await clock.advance(41 * MINUTE);
-    expect(await (await joinOnSocket(app, await assistant.renew(), id)).next('error')).toMatchObject({
-      error: 'join_closed',
+    expect(await (await joinOnSocket(app, patient, id)).next('error')).toMatchObject({ error: 'join_closed' });
+    expect(await (await joinOnSocket(app, await assistant.renew(), id)).next('visit.state')).toMatchObject({
+      status: 'live',
     });
-    expect(await (await joinOnSocket(app, patient, id)).next('visit.state')).toMatchObject({ status: 'live' });
   });
 
   test('passes any signal on, and answers a bad or foreign one only to its sender', async ({ programme }) => {
