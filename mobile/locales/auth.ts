@@ -41,6 +41,8 @@ export const auth = defineTexts({
     errors: {
       not_recognised: 'Access data not recognised',
       ended: 'Your participation has ended',
+      awaiting_confirmation:
+        'The server was restored from a backup, so an administrator has to confirm your account before you can sign in. Administrators get new access from whoever runs the server.',
       too_many_attempts: 'Too many wrong passwords. Please wait a few minutes and try again.',
       wrong_password: 'This password is not right.',
       password_length: 'Please use 10 to 128 characters.',
@@ -92,6 +94,8 @@ export const auth = defineTexts({
     errors: {
       not_recognised: 'Zugangsdaten nicht erkannt',
       ended: 'Ihre Teilnahme ist beendet',
+      awaiting_confirmation:
+        'Der Server wurde auf eine Sicherung zurückgesetzt. Die Verwaltung muss Ihr Konto bestätigen, bevor Sie sich anmelden können. Die Verwaltung selbst erhält neuen Zugang vom Betreiber des Servers.',
       too_many_attempts: 'Zu viele falsche Passwörter. Bitte warten Sie einige Minuten.',
       wrong_password: 'Dieses Passwort stimmt nicht.',
       password_length: 'Bitte 10 bis 128 Zeichen verwenden.',

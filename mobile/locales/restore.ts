@@ -34,8 +34,6 @@ export const restore = defineTexts({
     finished: 'The check after the restore is finished',
     waiting: 'Not confirmed',
     errors: {
-      awaiting_confirmation:
-        'The server was restored from a backup, so an administrator has to confirm your account before you can sign in. Administrators get new access from whoever runs the server.',
       accounts_waiting: 'Confirm or deactivate every waiting account first.',
     },
   },
@@ -72,8 +70,6 @@ export const restore = defineTexts({
     finished: 'Die Prüfung ist abgeschlossen',
     waiting: 'Nicht bestätigt',
     errors: {
-      awaiting_confirmation:
-        'Der Server wurde auf eine Sicherung zurückgesetzt. Die Verwaltung muss Ihr Konto bestätigen, bevor Sie sich anmelden können. Die Verwaltung selbst erhält neuen Zugang vom Betreiber des Servers.',
       accounts_waiting: 'Bestätigen oder deaktivieren Sie zuerst alle wartenden Konten.',
     },
   },
