@@ -10,6 +10,7 @@ import { HANDOVER_ROUTES } from './handover/routes';
 import { HEALTH_ROUTES } from './health';
 import { HOSPITAL_STAY_ROUTES } from './hospital-stays/routes';
 import { ASSIGNMENT_ROUTES, PATIENT_ROUTES } from './patients/routes';
+import { PULL_ROUTES } from './pull/routes';
 import { QUESTIONNAIRE_ROUTES } from './questionnaires/routes';
 import { REMINDER_ROUTES } from './reminders/routes';
 import type { Route, Routes } from './route';
@@ -30,6 +31,7 @@ const TABLES: Routes[] = [
   HEALTH_ROUTES,
   HOSPITAL_STAY_ROUTES,
   PATIENT_ROUTES,
+  PULL_ROUTES,
   QUESTIONNAIRE_ROUTES,
   REMINDER_ROUTES,
   SESSION_ROUTES,

@@ -98,6 +98,7 @@ test('the public and patients have these calls and no others', () => {
     'GET /patients/:id/vitals',
     'GET /questionnaires/due',
     'GET /reminders',
+    'GET /sync',
     'GET /televisits',
     'GET /televisits/:id',
     'GET /today',

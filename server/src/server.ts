@@ -4,8 +4,10 @@ import type { DestinationStream } from 'pino';
 import { authenticate } from './accounts/guard';
 import { lastRestore } from './backup/restores';
 import { addDays, dateAt } from './calendar';
+import { openChangeLog } from './changes/log';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
+import { readArticles } from './content/articles';
 import { publishDisclaimer, readDisclaimer } from './content/disclaimer';
 import { openStore } from './db/open';
 import { registerHealth } from './health/routes';
@@ -14,6 +16,7 @@ import { serveBrowserApp } from './http/browser-app';
 import { createLogger } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import { limitRates } from './http/rate-limits';
+import { WATCHED_TABLES } from './pull/kinds';
 import { readQuestionnaires } from './questionnaires/content';
 import { publishQuestionnaires } from './questionnaires/publish';
 import { Hub } from './realtime/hub';
@@ -35,10 +38,22 @@ export async function createServer(config: Config, options: ServerOptions = {}):
   const log = createLogger(config, logDestination);
   const disclaimer = readDisclaimer(config.CONTENT_DIR);
   const questionnaires = readQuestionnaires(config.CONTENT_DIR);
+  const articles = readArticles(config.CONTENT_DIR);
   const store = await openStore(config, log);
   const restoreId = (await lastRestore(store.db))?.id ?? NEVER_RESTORED;
+  const changeLogId = await openChangeLog(store, WATCHED_TABLES, restoreId);
   const hub = new Hub(store.bus, log);
-  const services: Services = { config, clock, log, store, hub, disclaimer: disclaimer.content, restoreId };
+  const services: Services = {
+    config,
+    clock,
+    log,
+    store,
+    hub,
+    disclaimer: disclaimer.content,
+    articles,
+    restoreId,
+    changeLogId,
+  };
 
   const app = await createApp(services);
   // Close hooks run last to first, so the database outlives everything that uses it.

@@ -1,3 +1,4 @@
+import type { ListedArticle } from './content/articles';
 import type { DisclaimerContent } from './content/disclaimer';
 import type { Store } from './db/store';
 import type { HttpContext } from './http/context';
@@ -8,4 +9,6 @@ export interface Services extends HttpContext {
   store: Store;
   hub: Hub;
   disclaimer: DisclaimerContent;
+  articles: ListedArticle[];
+  changeLogId: string;
 }

@@ -12,6 +12,7 @@ import { registerHandover } from './handover/routes';
 import { registerHospitalStays } from './hospital-stays/routes';
 import type { App } from './http/app';
 import { registerPatients } from './patients/routes';
+import { registerPull } from './pull/routes';
 import { registerQuestionnaires } from './questionnaires/routes';
 import { registerReminders } from './reminders/routes';
 import type { Services } from './services';
@@ -40,5 +41,6 @@ export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerQuestionnaires,
   registerReminders,
   registerArticles,
+  registerPull,
   registerHandover,
 ];

@@ -27,7 +27,7 @@ export type Questionnaire = z.infer<typeof questionnaire>;
 const occasion = z.object({ questionnaire_id: id, version, due_date: date });
 export type Occasion = z.infer<typeof occasion>;
 
-const due = occasion.extend({ opens_at: instant, closes_at: instant.nullable() });
+export const due = occasion.extend({ opens_at: instant, closes_at: instant.nullable() });
 export type Due = z.infer<typeof due>;
 
 /** Every version that the rest of the answer names. */
@@ -56,7 +56,10 @@ const response = responseReply.extend({
   late: z.boolean(),
 });
 
-const historyItem = occasion.extend({ status: z.enum(['open', 'answered', 'missed']), response: response.nullable() });
+export const historyItem = occasion.extend({
+  status: z.enum(['open', 'answered', 'missed']),
+  response: response.nullable(),
+});
 export type HistoryItem = z.infer<typeof historyItem>;
 
 export const historyReply = pageOf(historyItem).extend({ questionnaires });
@@ -66,6 +69,9 @@ export function isSameDue(a: Omit<Occasion, 'version'>, b: Omit<Occasion, 'versi
   return a.questionnaire_id === b.questionnaire_id && a.due_date === b.due_date;
 }
 
-export function isVersionFor(occasion: Occasion, candidate: Pick<Questionnaire, 'id' | 'version'>): boolean {
+export function isVersionFor(
+  occasion: Omit<Occasion, 'due_date'>,
+  candidate: Pick<Questionnaire, 'id' | 'version'>,
+): boolean {
   return candidate.id === occasion.questionnaire_id && candidate.version === occasion.version;
 }

@@ -1,6 +1,7 @@
 import { type Kysely, sql } from 'kysely';
 
 import type { Db } from '../db/store';
+import { CHANGE_TABLES } from '../db/tables/changes';
 import type { Heading, Row } from './file';
 
 export type Values = Record<string, Row[number]>;
@@ -18,6 +19,6 @@ export async function listTables(db: AnyDb): Promise<Heading[]> {
     ? (await sql<{ name: string }>`select current_schema() as name`.execute(db)).rows[0]?.name
     : undefined;
   return tables
-    .filter(({ schema, isView }) => !isView && schema === ownSchema)
+    .filter(({ name, schema, isView }) => !isView && schema === ownSchema && !CHANGE_TABLES.includes(name))
     .map(({ name, columns }) => ({ table: name, columns: columns.map((column) => column.name) }));
 }

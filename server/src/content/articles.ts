@@ -1,6 +1,7 @@
-import { language } from '@telehf/domain/accounts/session';
-import { isSecureAddress } from '@telehf/domain/content/articles';
+import { type Language, language } from '@telehf/domain/accounts/session';
+import { type Article, isSecureAddress } from '@telehf/domain/content/articles';
 import { contentKey } from '@telehf/domain/questionnaires/questions';
+import { toInstant } from '@telehf/domain/time';
 import { requiredText } from '@telehf/domain/wire';
 import * as z from 'zod';
 
@@ -20,6 +21,14 @@ const listedArticle = z.strictObject({
 
 const articlesFile = z.strictObject({ articles: z.array(listedArticle).max(200).superRefine(uniqueBy('id')) });
 
-export function readArticles(folder: string): z.infer<typeof listedArticle>[] {
+export type ListedArticle = z.infer<typeof listedArticle>;
+
+export function readArticles(folder: string): ListedArticle[] {
   return readContentFile(folder, 'articles.yaml', articlesFile).content.articles;
+}
+
+export function articlesIn(articles: readonly ListedArticle[], wanted: Language, now: number): Article[] {
+  return articles
+    .filter((listed) => listed.language === wanted)
+    .map((listed) => ({ ...listed, fetched_at: toInstant(now) }));
 }

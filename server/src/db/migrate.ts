@@ -13,6 +13,7 @@ import * as restores from './migrations/0010-restores';
 import * as hospitalStays from './migrations/0011-hospital-stays';
 import * as timeSpans from './migrations/0012-time-spans';
 import * as plainSearchAndNames from './migrations/0013-plain-search-and-names';
+import * as changeLog from './migrations/0014-change-log';
 import * as followUp from './migrations/0015-follow-up';
 import * as covers from './migrations/0017-covers';
 import * as alertMailsAndTokenScopes from './migrations/0018-alert-mails-and-token-scopes';
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0011-hospital-stays': hospitalStays,
   '0012-time-spans': timeSpans,
   '0013-plain-search-and-names': plainSearchAndNames,
+  '0014-change-log': changeLog,
   '0015-follow-up': followUp,
   '0017-covers': covers,
   '0018-alert-mails-and-token-scopes': alertMailsAndTokenScopes,

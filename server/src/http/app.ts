@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
 import { RESTORE_ID_HEADER, SERVER_TIME_HEADER } from '@telehf/domain/wire';
@@ -121,6 +122,7 @@ export async function createApp(context: HttpContext): Promise<App> {
     const exposedHeaders = [SERVER_TIME_HEADER, RESTORE_ID_HEADER];
     await app.register(cors, { origin: config.DEV_APP_ORIGIN, methods, exposedHeaders });
   }
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await acceptSockets(app, context);
   drainOnClose(app);
   return app;

@@ -4,21 +4,31 @@ import * as z from 'zod';
 
 import { invalid } from './errors';
 
+export function encodeCursor(content: unknown): string {
+  return Buffer.from(JSON.stringify(content)).toString('base64url');
+}
+
+export function decodeCursor<Content>(cursor: string, content: z.ZodType<Content>): Content | undefined {
+  try {
+    return content.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    return undefined;
+  }
+}
+
 /** `rows` is the result of a query for `limit + 1`; the extra row only shows that there is a next page. */
 export function toPage<Row>(rows: Row[], limit: number, sortKey: (row: Row) => (string | number)[]): Page<Row> {
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
-  return { items, next: last ? Buffer.from(JSON.stringify(sortKey(last))).toString('base64url') : null };
+  return { items, next: last ? encodeCursor(sortKey(last)) : null };
 }
 
 /** The sort key of the last row of the previous page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
   if (!cursor) return undefined;
-  try {
-    return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw invalid('invalid', 'cursor: Not a cursor of this list', 'cursor');
-  }
+  const content = decodeCursor(cursor, key);
+  if (!content) throw invalid('invalid', 'cursor: Not a cursor of this list', 'cursor');
+  return content;
 }
 
 /** What a list is sorted by, with the schema that a cursor's value for it has to meet. The last one is unique. */

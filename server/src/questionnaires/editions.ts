@@ -45,7 +45,11 @@ function presentEdition({ questionnaire_id, definition }: Edition, language: Lan
 }
 
 /** The versions that these occasions name, each once. */
-export function versionsFor(occasions: readonly Occasion[], editions: Edition[], language: Language): Questionnaire[] {
+export function versionsFor(
+  occasions: readonly Omit<Occasion, 'due_date'>[],
+  editions: Edition[],
+  language: Language,
+): Questionnaire[] {
   const named = occasions.flatMap(
     (occasion) => editions.find(({ questionnaire_id: id, version }) => isVersionFor(occasion, { id, version })) ?? [],
   );

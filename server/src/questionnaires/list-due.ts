@@ -2,12 +2,12 @@ import type { ContentQuery } from '@telehf/domain/content/articles';
 import { type Due, type DueReply, isSameDue, isVersionFor } from '@telehf/domain/questionnaires/schemas';
 import { toInstant } from '@telehf/domain/time';
 
-import { addDays, dateAt, DUE_HORIZON_DAYS, startOfDate } from '../calendar';
+import { addDays, dateAt, DUE_HORIZON_DAYS, type Moment, startOfDate } from '../calendar';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import { pageOfShortList } from '../http/paging';
 import { type DatedDue, duesOf, hasClosed } from './dues';
-import { loadEditions, versionsFor } from './editions';
+import { type Edition, loadEditions, versionsFor } from './editions';
 
 async function unanswered(db: Db, patientId: string, dues: DatedDue[]): Promise<DatedDue[]> {
   if (dues.length === 0) return [];
@@ -30,18 +30,23 @@ function withInstants({ closes_on, ...occasion }: DatedDue, timeZone: string): D
 }
 
 /** What is open now, and what will open in the days for which the app has to be right without a connection. */
-export async function listDue(
+export async function loadUnclosedDues(
   db: Db,
   patient: PatientRow,
-  query: ContentQuery,
-  { now, timeZone }: { now: number; timeZone: string },
-): Promise<DueReply> {
+  editions: Edition[],
+  { now, timeZone }: Moment,
+): Promise<Due[]> {
   const today = dateAt(now, timeZone);
-  const editions = await loadEditions(db);
   const unclosed = duesOf(patient, editions, addDays(today, DUE_HORIZON_DAYS), timeZone).filter(
     (due) => !hasClosed(due, today),
   );
-  const dues = (await unanswered(db, patient.id, unclosed)).map((due) => withInstants(due, timeZone));
+  return (await unanswered(db, patient.id, unclosed)).map((due) => withInstants(due, timeZone));
+}
+
+export async function listDue(db: Db, patient: PatientRow, query: ContentQuery, moment: Moment): Promise<DueReply> {
+  const today = dateAt(moment.now, moment.timeZone);
+  const editions = await loadEditions(db);
+  const dues = await loadUnclosedDues(db, patient, editions, moment);
   const questionnaires = versionsFor(dues, editions, query.language);
 
   const open = dues

@@ -104,11 +104,12 @@ async function withStrikes(db: Db, entries: VitalEntry[]): Promise<VitalEntry[]>
 export async function listEntries(
   db: Db,
   patientId: string,
-  { since, before, ...page }: z.infer<typeof vitalsQuery>,
+  { since, before, ids, ...page }: z.infer<typeof vitalsQuery> & { ids?: readonly string[] },
   forStaff: boolean,
 ): Promise<Page<VitalEntry>> {
   let query = selectEntries(db).where('patient_id', '=', patientId);
   if (!forStaff) query = query.where('deleted', '=', 0);
+  if (ids) query = query.where('id', 'in', ids);
   if (since) query = query.where('measured_at', '>=', Date.parse(since));
   if (before) query = query.where('measured_at', '<', Date.parse(before));
   const { items, next } = await readPage(

@@ -1,16 +1,16 @@
 import { isStaff } from '@telehf/domain/accounts/roles';
 import { VITALS_ROUTES } from '@telehf/domain/vitals/routes';
 
-import { addDays, dateAt, DUE_HORIZON_DAYS, firstDueDate, type Moment, spanOfDays } from '../calendar';
+import type { Moment } from '../calendar';
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
 import { lockOwnPatient, lockPatient, ownPatientId, requirePatient } from '../patients/access';
-import { thresholdsOf } from '../patients/threshold-columns';
 import type { Services } from '../services';
 import { enterForPatient, lockEntry, strikeEntry, undoStrike } from './by-staff';
 import { changeEntry } from './change-entry';
 import { listEntries } from './list-entries';
 import { storeBatch } from './store-batch';
+import { describeToday } from './today';
 
 export function registerVitals(app: App, { store, clock, config }: Services): void {
   const timeZone = config.PROGRAMME_TIME_ZONE;
@@ -45,13 +45,7 @@ export function registerVitals(app: App, { store, clock, config }: Services): vo
     },
     async readToday({ actor }) {
       const patient = await requirePatient(store.db, ownPatientId(actor), actor);
-      const today = dateAt(clock.now(), timeZone);
-      const firstDue = firstDueDate(patient.first_sign_in_at ?? clock.now(), timeZone);
-      const dates = Array.from({ length: DUE_HORIZON_DAYS + 1 }, (_, days) => addDays(today, days));
-      return {
-        thresholds: thresholdsOf(patient),
-        vitals_dues: dates.filter((date) => date >= firstDue).map((date) => spanOfDays(date, 1, timeZone)),
-      };
+      return describeToday(patient, moment());
     },
   });
 }

@@ -2,6 +2,7 @@ import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { AttentionTables } from './attention';
 import type { AuditTables } from './audit';
+import type { ChangeTables } from './changes';
 import type { CoverTables } from './covers';
 import type { HospitalStayTables } from './hospital-stays';
 import type { PatientTables } from './patients';
@@ -24,6 +25,7 @@ export interface Tables
     QuestionnaireTables,
     ReminderTables,
     RestoreTables,
+    ChangeTables,
     AuditTables {
   health_probes: { id: string };
 }

@@ -1,0 +1,69 @@
+import { isAmong, type RecordChange } from '@telehf/domain/pull/merge';
+import { PULL_ROUTES } from '@telehf/domain/pull/routes';
+
+import { addDays, dateAt, momentOf } from '../calendar';
+import { readProgress } from '../changes/progress';
+import type { App } from '../http/app';
+import { implement } from '../http/implement';
+import { ownPatientId, requirePatient } from '../patients/access';
+import type { Services } from '../services';
+import { KINDS, type KindSource, type PullContext } from './kinds';
+import { type News, newsReader } from './news';
+import { editionNamer, readToken, writeToken } from './token';
+
+/** Sending everything again drops what has aged, which keeps a device's copy bounded. */
+const RELOAD_AFTER_DAYS = 28;
+
+type Replaced = RecordChange<object>['replaces'];
+
+function replacedBy({ follows = [], isById, isDaily }: KindSource<object>, news: News, isNewDay: boolean): Replaced {
+  if (isDaily && isNewDay) return 'all';
+  const written = news.changes.filter(({ record_table }) => follows.some(({ table }) => table === record_table));
+  return isById || written.length === 0 ? [...new Set(written.map((change) => change.record_id))] : 'all';
+}
+
+async function loadChange(
+  source: KindSource<object>,
+  replaces: Replaced,
+  context: PullContext,
+): Promise<RecordChange<object>> {
+  if (replaces === 'all') return { replaces, records: await source.load(context) };
+  return { replaces, records: (await source.load(context, replaces)).filter((record) => isAmong(record, replaces)) };
+}
+
+export function registerPull(app: App, services: Services): void {
+  const { store } = services;
+  const editionOf = editionNamer(services);
+  const readNews = newsReader(store);
+
+  implement(app, PULL_ROUTES, {
+    async pull({ actor, query: { token, language } }) {
+      const patientId = ownPatientId(actor);
+      const moment = momentOf(services);
+      const day = dateAt(moment.now, moment.timeZone);
+      const edition = editionOf(patientId, language);
+      const held = readToken(token);
+      const isUsable = held?.edition === edition && day < addDays(held.loaded, RELOAD_AFTER_DAYS);
+
+      // Progress is read before the records. A write in between is then sent twice, and never missed.
+      const news = isUsable ? await readNews(patientId, held.seen) : undefined;
+      const next =
+        held && news ? { ...held, seen: news.seen } : { edition, loaded: day, seen: await readProgress(store) };
+      const stale = Object.entries(KINDS)
+        .map(([kind, source]) => ({
+          kind,
+          source,
+          replaces: news ? replacedBy(source, news, held?.day !== day) : ('all' as const),
+        }))
+        .filter(({ replaces }) => replaces === 'all' || replaces.length > 0);
+
+      const changes: Record<string, RecordChange<object>> = {};
+      if (stale.length > 0) {
+        const patient = await requirePatient(store.db, patientId, actor);
+        const context = { ...moment, services, db: store.db, actor, patient, language };
+        for (const { kind, source, replaces } of stale) changes[kind] = await loadChange(source, replaces, context);
+      }
+      return { token: writeToken({ ...next, day }), changes };
+    },
+  });
+}
