@@ -4,7 +4,11 @@ import { key, mayReferTo, refersTo, required } from './constraints';
 
 const COUNTERS_AND_FLAGS = ['draft_revision', 'by_phone', 'tentative', 'was_cut_off'];
 const TIMES = ['moved_from', 'changed_at', 'first_connected_at', 'connected_since', 'disconnected_at', 'connected_ms'];
-const OPEN_INDEXES = { open_visits_by_patient: 'patient_id', open_visits_by_host: 'assistant_id' };
+const OPEN_INDEXES = {
+  open_visits_by_start: ['starts_at', 'id'],
+  open_visits_by_patient: ['patient_id', 'starts_at'],
+  open_visits_by_host: ['assistant_id', 'starts_at'],
+};
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   const visits = db.schema.alterTable('televisits');
@@ -16,11 +20,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   // Of a visit that has begun, nothing stored says whether the two were connected.
   await sql`update televisits set connected_ms = 0 where status = 'scheduled'`.execute(db);
 
-  for (const [name, column] of Object.entries(OPEN_INDEXES)) {
+  for (const [name, columns] of Object.entries(OPEN_INDEXES)) {
     await db.schema
       .createIndex(name)
       .on('televisits')
-      .columns([column, 'starts_at'])
+      .columns(columns)
       .where(sql<boolean>`status not in ('completed', 'no_show', 'aborted', 'cancelled')`)
       .execute();
   }
