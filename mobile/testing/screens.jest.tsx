@@ -1,16 +1,16 @@
 // The whole app as a phone runs it, against the real server. Only the libraries' native halves are stand-ins.
-import 'expo-router/build/testing-library/mocks';
 import './notification-centre';
 import '@/lib/zod-settings';
 
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
-import { ExpoRoot, router } from 'expo-router';
-import { store as routes } from 'expo-router/build/global-state/router-store';
-import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { StyleSheet, UIManager } from 'react-native';
+import { Linking, StyleSheet, UIManager } from 'react-native';
 
+import { currentAddress } from '@/app/linking';
+import { App } from '@/app/root';
+import { URLS } from '@/app/urls';
 import { light } from '@/constants/palette.json';
 import { i18n } from '@/lib/i18n';
+import { backTo, navigationRef } from '@/lib/navigation';
 import { liveSocket } from '@/lib/realtime/live-socket';
 import { currentCredentials, request, saveCredentials } from '@/store';
 import { changePassword, signOut } from '@/store/session';
@@ -32,6 +32,10 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('expo-linking', () => ({
+  getLinkingURL: () => null,
+  addEventListener: () => ({ remove() {} }),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
@@ -40,7 +44,6 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
 
 let mockDemo;
-const context = getMockContext('./app');
 const visited = new Set();
 const complaints = [];
 let unsupportedStyles;
@@ -49,6 +52,10 @@ const { t } = i18n;
 const firstOf = async (url, params) => (await request({ url, params })).data.items[0];
 const fill = (label, text) => fireEvent.changeText(screen.getByLabelText(label, { exact: false }), text);
 const withProp = (name, value) => screen.UNSAFE_root.findAll((node) => node.props[name] === value);
+
+const shownAddress = () => currentAddress().replace(/\?joined=.*/, '');
+/** As a phone hands a link to the running app. */
+const openLink = (address) => Linking.addEventListener.mock.lastCall[1]({ url: `telehf:/${address}` });
 
 /** Fails as soon as anything warns or crashes. */
 async function until(check) {
@@ -73,8 +80,7 @@ function strayTexts(node, parent) {
 /** Waits until the screen at that address shows its data. */
 async function arriveAt(address) {
   await until(() => {
-    const { pathname, params } = routes.getRouteInfo();
-    expect([params.tab ? `${pathname}?tab=${params.tab}` : pathname, mockDemo.busy]).toEqual([address, 0]);
+    expect([shownAddress(), mockDemo.busy]).toEqual([address, 0]);
     expect(screen.queryAllByLabelText(t('common.loading')).length).toBe(0);
   });
   // Charts draw once they know their width.
@@ -83,17 +89,17 @@ async function arriveAt(address) {
   expect(withProp('role', 'heading').length).toBeGreaterThan(0);
   expect(screen.queryAllByText(t('common.couldNotLoad')).length).toBe(0);
   expect(strayTexts(screen.toJSON())).toEqual([]);
-  visited.add(routes.getRouteInfo().segments.join('/'));
+  visited.add(navigationRef.getCurrentRoute().name);
 }
 
 /** Opens each, and goes back as Android's button does. */
 async function visit(...addresses) {
-  const start = routes.getRouteInfo().pathname;
+  const start = shownAddress();
   for (const address of addresses) {
-    router.navigate(address);
+    openLink(address);
     await arriveAt(address);
-    router.back();
-    await until(() => expect(routes.getRouteInfo().pathname).toBe(start));
+    navigationRef.goBack();
+    await until(() => expect(shownAddress()).toBe(start));
   }
 }
 
@@ -106,7 +112,7 @@ async function signInAs(userId, nextAddress, password = 'made-up-demo') {
 }
 
 async function joinCall(id) {
-  router.navigate(`/call/${id}`);
+  openLink(`/call/${id}`);
   await arriveAt(`/call/${id}`);
   await until(() => expect(screen.queryAllByText(t('visits.call.asking')).length).toBe(0));
   await press(t('visits.call.start'));
@@ -127,7 +133,7 @@ beforeAll(async () => {
   for (const level of ['warn', 'error'])
     jest.spyOn(console, level).mockImplementation((...said) => complaints.push(said));
   await mockDemo.ready;
-  render(<ExpoRoot context={context} location="/" />);
+  render(<App />);
 });
 afterEach(async () => {
   await signOut();
@@ -160,10 +166,10 @@ test('a patient records vitals, gets the advice, and opens every screen', async 
   const { questionnaire_id, due_date } = await firstOf(`/patients/${patient_id}/questionnaires`);
   await visit('/sync', `/entries/${entry.id}`, '/questionnaires', `/questionnaires/${questionnaire_id}/${due_date}`);
   await visit('/reminder/new', `/reminder/${(await firstOf('/reminders')).id}`, '/settings', '/settings/password');
-  router.navigate(`/articles/${(await firstOf('/articles')).id}`);
+  openLink(`/articles/${(await firstOf('/articles')).id}`);
   await until(() => expect(withProp('incognito', true).length).toBeGreaterThan(0));
-  visited.add(routes.getRouteInfo().segments.join('/'));
-  router.back();
+  visited.add(navigationRef.getCurrentRoute().name);
+  navigationRef.goBack();
   await arriveAt('/today');
   await visit('/information', '/reminders', '/visits', '/history');
 });
@@ -192,7 +198,7 @@ test('an assistant opens every screen, and goes from a call to its note', async 
   await arriveAt(`/call/${id}`);
   await press(t('visits.call.hangUp'));
   await arriveAt(`/staff/note/${id}`);
-  router.dismissTo('/staff/patients');
+  backTo('Patients');
   await arriveAt('/staff/patients');
   await visit('/staff/tasks', '/staff/agenda');
 });
@@ -218,10 +224,7 @@ test('an administrator opens every screen, and a new colleague goes through the 
 });
 
 test('no route was left out above', () => {
-  const files = context.keys().filter((file) => !/_layout|\+not-found|^\.\/index/.test(file));
-  expect(
-    files.map((file) => file.replace(/^\.\/|(\/index)?\.tsx$/g, '')).filter((route) => !visited.has(route)),
-  ).toEqual([]);
+  expect(Object.keys(URLS).filter((name) => !visited.has(name))).toEqual(['NotFound']);
 });
 
 test('every class on those screens means something on a phone', () => {
