@@ -3,17 +3,22 @@ import { ADMINISTRATION_ROUTES } from './administration/routes';
 import { ALERT_ROUTES } from './alerts/routes';
 import { ATTENTION_ROUTES } from './attention/routes';
 import { AUDIT_ROUTES } from './audit/routes';
+import { CLINICAL_SUMMARY_ROUTES } from './clinical-summary/routes';
 import { ARTICLE_ROUTES } from './content/routes';
 import { COVER_ROUTES } from './cover/routes';
 import { DASHBOARD_ROUTES } from './dashboard/routes';
 import { HANDOVER_ROUTES } from './handover/routes';
 import { HEALTH_ROUTES } from './health';
 import { HOSPITAL_STAY_ROUTES } from './hospital-stays/routes';
+import { NOTE_ROUTES } from './notes/routes';
 import { ASSIGNMENT_ROUTES, PATIENT_ROUTES } from './patients/routes';
 import { PULL_ROUTES } from './pull/routes';
 import { QUESTIONNAIRE_ROUTES } from './questionnaires/routes';
 import { REMINDER_ROUTES } from './reminders/routes';
 import type { Route, Routes } from './route';
+import { TASK_ROUTES } from './tasks/routes';
+import { TIMELINE_ROUTES } from './timeline/routes';
+import { TRIAGE_ROUTES } from './triage/routes';
 import { VISIT_ROUTES } from './visits/routes';
 import { VITALS_ROUTES } from './vitals/routes';
 import { THRESHOLD_ROUTES } from './vitals/threshold-routes';
@@ -26,16 +31,21 @@ const TABLES: Routes[] = [
   ATTENTION_ROUTES,
   AUDIT_ROUTES,
   COVER_ROUTES,
+  CLINICAL_SUMMARY_ROUTES,
   DASHBOARD_ROUTES,
   HANDOVER_ROUTES,
   HEALTH_ROUTES,
   HOSPITAL_STAY_ROUTES,
+  NOTE_ROUTES,
   PATIENT_ROUTES,
   PULL_ROUTES,
   QUESTIONNAIRE_ROUTES,
   REMINDER_ROUTES,
   SESSION_ROUTES,
+  TASK_ROUTES,
   THRESHOLD_ROUTES,
+  TIMELINE_ROUTES,
+  TRIAGE_ROUTES,
   VISIT_ROUTES,
   VITALS_ROUTES,
 ];

@@ -1,12 +1,20 @@
 import { TZDate } from '@date-fns/tz';
-import { DAY, toInstant } from '@telehf/domain/time';
+import { DAY, MINUTE, toInstant } from '@telehf/domain/time';
 import type { DayDue } from '@telehf/domain/vitals/schemas';
 import { format } from 'date-fns/format';
+import { LRUCache } from 'lru-cache';
 
 import type { Clock } from './clock';
 
 /** How many days of dues the app is handed, so that Today is right after nights offline. */
 export const DUE_HORIZON_DAYS = 14;
+
+const QUARTER_HOUR = 15 * MINUTE;
+/** Every reading asks for its day, and a zone's rules are slow to consult. Days begin on a quarter of an hour. */
+const dayNumbers = new LRUCache<string, number, { at: number; timeZone: string }>({
+  max: 5000,
+  memoMethod: (_key, _stale, { context }) => Date.parse(dateAt(context.at, context.timeZone)) / DAY,
+});
 
 export interface Moment {
   now: number;
@@ -20,6 +28,16 @@ export function momentOf({ clock, config }: { clock: Clock; config: { PROGRAMME_
 /** The programme day, as YYYY-MM-DD, on which an instant falls. */
 export function dateAt(epochMs: number, timeZone: string): string {
   return format(new TZDate(epochMs, timeZone), 'yyyy-MM-dd');
+}
+
+/** The programme day on which an instant falls, counted from 1970. */
+export function dayNumberAt(epochMs: number, timeZone: string): number {
+  const quarter = Math.floor(epochMs / QUARTER_HOUR);
+  return dayNumbers.memo(`${timeZone} ${quarter}`, { context: { at: quarter * QUARTER_HOUR, timeZone } });
+}
+
+export function dateOfDayNumber(dayNumber: number): string {
+  return toInstant(dayNumber * DAY).slice(0, 10);
 }
 
 export function addDays(date: string, days: number): string {

@@ -5,18 +5,21 @@ import { registerAlerts } from './alerts/routes';
 import { registerAssignment } from './assignment/routes';
 import { registerAttention } from './attention/routes';
 import { registerAudit } from './audit/routes';
+import { registerClinicalSummary } from './clinical-summary/routes';
 import { registerArticles } from './content/routes';
 import { registerCover } from './cover/routes';
 import { registerDashboard } from './dashboard/routes';
 import { registerHandover } from './handover/routes';
 import { registerHospitalStays } from './hospital-stays/routes';
 import type { App } from './http/app';
+import { registerNotes } from './notes/routes';
 import { registerPatients } from './patients/routes';
 import { registerPull } from './pull/routes';
 import { registerQuestionnaires } from './questionnaires/routes';
 import { registerReminders } from './reminders/routes';
 import type { Services } from './services';
 import { registerTasks } from './tasks/routes';
+import { registerTimeline } from './timeline/routes';
 import { registerTriage } from './triage/routes';
 import { registerVisits } from './visits/routes';
 import { registerVitals } from './vitals/routes';
@@ -37,6 +40,9 @@ export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerAttention,
   registerTriage,
   registerTasks,
+  registerNotes,
+  registerClinicalSummary,
+  registerTimeline,
   registerVisits,
   registerQuestionnaires,
   registerReminders,

@@ -1,7 +1,17 @@
 import { STAFF_ROLES } from '../accounts/roles';
 import { routes } from '../route';
-import { pageOf, pageQuery } from '../wire';
-import { alert, alertDetail, alertsQuery, alertSummary, commentBody, escalateBody, stepBody, task } from './schemas';
+import { pageOf } from '../wire';
+import {
+  alert,
+  alertDetail,
+  alertsQuery,
+  alertSummary,
+  commentBody,
+  escalateBody,
+  stepBody,
+  task,
+  tasksQuery,
+} from './schemas';
 
 const STAFF_LIST = { method: 'GET', roles: STAFF_ROLES, about: 'patients' } as const;
 const ACTION = { method: 'POST', roles: ['specialist'], about: 'one patient', reply: alert } as const;
@@ -12,11 +22,11 @@ export const ALERT_ROUTES = routes({
   acknowledge: { ...ACTION, path: '/alerts/:id/acknowledge', body: stepBody },
   escalate: { ...ACTION, path: '/alerts/:id/escalate', body: escalateBody },
   close: { ...ACTION, path: '/alerts/:id/close', body: stepBody },
-  listTasks: { ...STAFF_LIST, path: '/tasks', query: pageQuery, reply: pageOf(task) },
+  listTasks: { ...STAFF_LIST, path: '/tasks', query: tasksQuery, reply: pageOf(task) },
   completeTask: {
     method: 'POST',
     path: '/tasks/:id/complete',
-    roles: ['assistant'],
+    roles: ['specialist', 'assistant'],
     about: 'one patient',
     body: commentBody,
   },

@@ -64,6 +64,7 @@ const alertStep = z.object({
   comment: z.string().nullable(),
   assistant: person.nullable(),
   paused_until: date.nullable(),
+  recheck_on: date.nullable(),
 });
 export type AlertStep = z.infer<typeof alertStep>;
 
@@ -80,9 +81,11 @@ export const stepBody = commentBody.extend({
   paused_until: date
     .nullish()
     .describe('For missing data: the patient is in hospital, and expected there to this date'),
+  recheck_on: date.nullish().describe('When acknowledging: the day to look at the patient again'),
 });
 export const escalateBody = stepBody.extend({
   assistant_id: id.nullish().describe('Reassigns the patient in the same step'),
+  due_on: date.optional().describe('Of the task. Today, unless given'),
 });
 export type ActionBody = z.infer<typeof escalateBody>;
 
@@ -97,8 +100,21 @@ export const task = z.object({
   text: z.string(),
   created_by: person,
   created_at: instant,
+  assistant: person,
+  is_overdue: z.boolean(),
+  not_reached: z.object({ count: z.int(), last_at: instant }).nullable(),
+  closed_by: person.nullable(),
+  closed_at: instant.nullable(),
+  comment: z.string().nullable().describe('How it ended'),
 });
 export type Task = z.infer<typeof task>;
+
+export const tasksQuery = pageQuery.extend({
+  status: z.enum(['open', 'closed']).default('open'),
+  patient_id: id.optional(),
+  created_by: id.optional(),
+});
+export type TasksQuery = z.infer<typeof tasksQuery>;
 
 export type MonitoringMessage =
   | { type: 'alert.new'; alert: Alert }

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 
 import { alertSummary } from '../alerts/schemas';
+import { clinicalSummary } from '../clinical-summary/schemas';
 import { hospitalStay } from '../hospital-stays/schemas';
 import { patientLabel, person } from '../patients/people';
 import { REGIONS } from '../patients/regions';
+import { recheck } from '../triage/schemas';
 import { thresholds } from '../vitals/thresholds';
 import { vitalFields } from '../vitals/values';
 import { date, id, instant, pageQuery, text } from '../wire';
+import { WORSENING_REASONS, worseningSigns } from '../worsening/schemas';
 
 export const SPARKLINE_DAYS = 14;
 export const MAX_SEARCH_LENGTH = 200;
@@ -14,6 +17,11 @@ export const MAX_SEARCH_LENGTH = 200;
 /** The ranks that need somebody's attention, the most urgent first. */
 export const URGENCIES = ['high', 'low', 'escalated'] as const;
 export type Urgency = (typeof URGENCIES)[number];
+
+export const PATIENT_VIEWS = ['alerts', 'watching', 'worsening', 'not_reported', 'in_hospital', 'all'] as const;
+export type PatientView = (typeof PATIENT_VIEWS)[number];
+/** Counting a view stops here, so that it costs the same in a programme of any size. */
+export const MOST_COUNTED = 1000;
 
 /** An empty filter, as a form sends it, is no filter. */
 function filter<Schema extends z.ZodType>(schema: Schema): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> {
@@ -29,6 +37,7 @@ export type DashboardQuery = z.infer<typeof dashboardQuery>;
 
 export const patientsQuery = pageQuery.extend({
   ...dashboardQuery.shape,
+  view: filter(z.enum(PATIENT_VIEWS)),
   urgency: filter(z.enum(URGENCIES)),
 });
 export type PatientsQuery = z.infer<typeof patientsQuery>;
@@ -42,6 +51,10 @@ export const patientSummary = patientLabel.extend({
   recent_weights: z.array(z.object({ measured_at: instant, weight_kg: z.number() })).describe('Oldest first'),
   next_visit_at: instant.nullable(),
   hospital_stay: hospitalStay.nullable().describe('The latest without a discharge date, or else the next planned'),
+  rechecks: z.array(recheck).describe('The open ones, the earliest first'),
+  worsening: z.array(z.enum(WORSENING_REASONS)),
+  worsening_signs: worseningSigns.describe('The same reasons, with their figures'),
+  worsening_seen_until: instant.nullable().describe('Set while a specialist’s "seen" keeps the patient off that view'),
 });
 export type PatientSummary = z.infer<typeof patientSummary>;
 
@@ -52,6 +65,7 @@ export const patientDetail = patientSummary.extend({
   assistant: person,
   diagnosing_specialist: person,
   thresholds,
+  clinical_summary: clinicalSummary.nullable(),
   /** Up to the last entry. Null without an entry near the start of the period. */
   weight_change_kg: z.object({ days_7: z.number().nullable(), days_28: z.number().nullable() }),
 });
@@ -59,6 +73,8 @@ export type PatientDetail = z.infer<typeof patientDetail>;
 
 export const dashboard = z.object({
   counts: z.record(z.enum(URGENCIES), z.int()).describe('Patients in each rank, within the search and the filters'),
+  views: z.record(z.enum(PATIENT_VIEWS), z.int()).describe(`Likewise in each view, counted up to ${MOST_COUNTED}`),
+  rechecks_due: z.int().describe('The watched patients whose day has come'),
   latest_high: z.array(alertSummary.extend({ patient: patientLabel })).describe('Whatever the filters'),
 });
 export type Dashboard = z.infer<typeof dashboard>;

@@ -44,6 +44,7 @@ export async function enrolPatient(
       status: 'enrolled',
       enrolled_at: now,
       first_sign_in_at: null,
+      reported_on: '',
     })
     .execute();
   return { id, profile_id, user_id: code };

@@ -57,7 +57,15 @@ async function historyOf(db: Db, alert: AlertRow): Promise<AlertStep[]> {
     .orderBy('revision')
     .execute();
   return [
-    { status: 'open', at: toInstant(alert.created_at), by: null, comment: null, assistant: null, paused_until: null },
+    {
+      status: 'open',
+      at: toInstant(alert.created_at),
+      by: null,
+      comment: null,
+      assistant: null,
+      paused_until: null,
+      recheck_on: null,
+    },
     ...rows.map((row) => ({
       ...row,
       at: toInstant(row.taken_at),

@@ -8,7 +8,7 @@ import { quietUntil } from './silence';
 import { refreshStanding } from './standing';
 
 type Step = { status: AlertStatus } & Partial<
-  Pick<AlertStepRow, 'taken_by' | 'comment' | 'assistant_id' | 'paused_until'>
+  Pick<AlertStepRow, 'taken_by' | 'comment' | 'assistant_id' | 'paused_until' | 'recheck_on'>
 >;
 
 /** Moves an alert on and keeps the step. Closing it closes its task. */

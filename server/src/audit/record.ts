@@ -13,7 +13,16 @@ import { endTrail, notePatients, startTrail, type Trail, trailOf } from './trail
 
 /** A live screen loads again every few seconds. Within this time the same read by the same session counts once. */
 const REPEATED_READ = 5 * MINUTE;
-const PATIENTS_RECORDS = ['alerts', 'tasks', 'televisits', 'reminders', 'hospital_stays', 'vital_entries'] as const;
+const PATIENTS_RECORDS = [
+  'alerts',
+  'tasks',
+  'televisits',
+  'reminders',
+  'hospital_stays',
+  'vital_entries',
+  'notes',
+  'rechecks',
+] as const;
 
 function* patientIdsIn(json: unknown): Generator<string> {
   if (typeof json !== 'object' || json === null) return;

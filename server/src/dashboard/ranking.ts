@@ -1,12 +1,19 @@
 import { RANK } from '@telehf/domain/alerts/ranking';
-import type { Dashboard, DashboardQuery, PatientsQuery, Urgency } from '@telehf/domain/dashboard/schemas';
-import { type Page, text } from '@telehf/domain/wire';
-import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
-import * as z from 'zod';
+import {
+  type Dashboard,
+  type DashboardQuery,
+  MOST_COUNTED,
+  PATIENT_VIEWS,
+  type PatientsQuery,
+  type Urgency,
+} from '@telehf/domain/dashboard/schemas';
+import type { Page } from '@telehf/domain/wire';
+import { type Expression, expressionBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
 import { isOpenAndHigh } from '../alerts/open-high';
 import { summariseAlerts } from '../alerts/present';
 import { alertsVisibleTo } from '../alerts/queries';
+import type { Moment } from '../calendar';
 import type { Db } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { PatientRow } from '../db/tables/patients';
@@ -14,6 +21,7 @@ import type { Actor } from '../http/actor';
 import { readPage } from '../http/paging';
 import { visibleTo } from '../patients/access';
 import { matchesSearch } from '../patients/search';
+import { isRecheckDue, viewsAt } from './views';
 
 const RANK_OF: Record<Urgency, number> = { high: RANK.openHigh, low: RANK.openLow, escalated: RANK.escalated };
 const LATEST_HIGH_ALERTS = 5;
@@ -27,19 +35,40 @@ function selectMatching(db: Db, actor: Actor, { region, assistant_id, q }: Dashb
   return db.selectFrom('patients').where(where.and(conditions));
 }
 
-/** A page in the dashboard's order. Once their alerts are handled, former participants show only in a search. */
-export function rankPatients(db: Db, actor: Actor, query: PatientsQuery): Promise<Page<PatientRow>> {
-  let patients = selectMatching(db, actor, query);
-  if (!query.q) patients = patients.where(where.or([where('status', '!=', 'ended'), where('rank', '<', RANK.none)]));
+export function rankPatients(db: Db, actor: Actor, query: PatientsQuery, moment: Moment): Promise<Page<PatientRow>> {
+  const { holds, order } = viewsAt(db, moment, Boolean(query.q))[query.view ?? 'all'];
+  let patients = selectMatching(db, actor, query).where(holds);
   if (query.urgency) patients = patients.where('rank', '=', RANK_OF[query.urgency]);
-  return readPage(patients.selectAll(), query, [
-    ['rank', z.literal(Object.values(RANK))],
-    ['waiting_since', z.int()],
-    ['code', text(64)],
-  ]);
+  return readPage(patients.selectAll(), query, order);
 }
 
-export async function describeDashboard(db: Db, actor: Actor, query: DashboardQuery): Promise<Dashboard> {
+async function countViews(
+  db: Db,
+  patients: Matching,
+  query: DashboardQuery,
+  moment: Moment,
+): Promise<Pick<Dashboard, 'views' | 'rechecks_due'>> {
+  const views = viewsAt(db, moment, Boolean(query.q));
+  const count = (holds: Expression<SqlBool>) =>
+    db
+      .selectFrom(patients.select('code').where(holds).limit(MOST_COUNTED).as('counted'))
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .$asScalar();
+  const { rechecks_due, ...counts } = await db
+    .selectNoFrom([
+      count(isRecheckDue(moment)).as('rechecks_due'),
+      ...PATIENT_VIEWS.map((view) => count(views[view].holds).as(view)),
+    ])
+    .executeTakeFirstOrThrow();
+  return { views: counts, rechecks_due };
+}
+
+export async function describeDashboard(
+  db: Db,
+  actor: Actor,
+  query: DashboardQuery,
+  moment: Moment,
+): Promise<Dashboard> {
   const patients = selectMatching(db, actor, query);
   const ranks = await patients
     .select(({ fn }) => ['rank', fn.countAll<number>().as('count')])
@@ -57,6 +86,7 @@ export async function describeDashboard(db: Db, actor: Actor, query: DashboardQu
     .execute();
   const alerts = await summariseAlerts(db, rows);
   return {
+    ...(await countViews(db, patients, query, moment)),
     counts: { high: countOf('high'), low: countOf('low'), escalated: countOf('escalated') },
     latest_high: rows.flatMap(({ patient_id: id, code, display_name }, index) =>
       alerts[index] ? { ...alerts[index], patient: { id, code, display_name } } : [],

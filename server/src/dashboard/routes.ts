@@ -24,7 +24,7 @@ export function registerDashboard(app: App, services: Services): void {
   implement(app, DASHBOARD_ROUTES, {
     async listPatients({ actor, query }) {
       await takeTurn();
-      const { items, next } = await rankPatients(store.db, actor, query);
+      const { items, next } = await rankPatients(store.db, actor, query, momentOf(services));
       notePatients(
         actor,
         items.map((patient) => patient.id),
@@ -33,7 +33,7 @@ export function registerDashboard(app: App, services: Services): void {
     },
     async readDashboard({ actor, query }) {
       await takeTurn();
-      return describeDashboard(store.db, actor, query);
+      return describeDashboard(store.db, actor, query, momentOf(services));
     },
     readPatient: async ({ actor, params }) =>
       describePatient(store.db, await requirePatient(store.db, params.id, actor), momentOf(services)),

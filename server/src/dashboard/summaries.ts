@@ -4,8 +4,10 @@ import { DAY, toInstant, toOptionalInstant } from '@telehf/domain/time';
 import { toKilograms } from '@telehf/domain/vitals/weight';
 import { WEIGHT_CHANGE_TOLERANCE, weightChange } from '@telehf/domain/vitals/weight-change';
 
+import { loadPeople } from '../accounts/people';
 import { summariseAlerts } from '../alerts/present';
 import type { Moment } from '../calendar';
+import { currentSummary } from '../clinical-summary/summaries';
 import { countedEntries, countedWeighings, lastWeighing, type Weighing } from '../db/counted-entries';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
@@ -14,18 +16,14 @@ import { valuesOf } from '../db/vital-columns';
 import { currentStays } from '../hospital-stays/queries';
 import { notFound } from '../http/errors';
 import { thresholdsOf } from '../patients/threshold-columns';
+import { parseSigns } from '../patients/worsening';
+import { openRechecks } from '../triage/rechecks';
 import { nextVisitStarts } from '../visits/next-visits';
 
 function byPatient<Row extends { patient_id: string }>(rows: readonly Row[]): (patientId: string) => Row[] {
   const groups = new Map<string, Row[]>();
   for (const row of rows) groups.set(row.patient_id, [...(groups.get(row.patient_id) ?? []), row]);
   return (patientId) => groups.get(patientId) ?? [];
-}
-
-async function namesOf(db: Db, profileIds: string[]): Promise<(profileId: string) => string> {
-  const rows = await db.selectFrom('profiles').select(['id', 'display_name']).where('id', 'in', profileIds).execute();
-  const names = new Map(rows.map((row) => [row.id, row.display_name]));
-  return (profileId) => names.get(profileId) ?? '';
 }
 
 function weighingsSince(db: Db, patientIds: string[], since: number): Promise<Weighing[]> {
@@ -73,16 +71,19 @@ export async function summarisePatients(
   const nextVisits = await nextVisitStarts(db, ids, moment.now);
   const stays = await currentStays(db, ids, moment);
   const lastEntryOf = byPatient(await lastEntries(db, ids));
-  const nameOf = await namesOf(
+  const watchedIds = patients.flatMap(({ id, recheck_on }) => (recheck_on ? id : []));
+  const rechecksOf = byPatient(await openRechecks(db, watchedIds, moment));
+  const personOf = await loadPeople(
     db,
     patients.map((patient) => patient.profile_id),
   );
 
-  return patients.map(({ id, profile_id, code, region, status, assistant_id }) => {
+  return patients.map(({ id, profile_id, code, region, status, assistant_id, worsening_signs, worsening_from }) => {
+    const signs = parseSigns(worsening_signs);
     const [last] = lastEntryOf(id);
     return {
       ...{ id, code, region, status, assistant_id },
-      display_name: nameOf(profile_id),
+      display_name: personOf(profile_id).display_name,
       alerts: alertsOf(id),
       last_entry: last ? { ...valuesOf(last), measured_at: toInstant(last.measured_at) } : null,
       recent_weights: weighingsOf(id).map(({ measured_at, weight_tenths }) => ({
@@ -91,6 +92,10 @@ export async function summarisePatients(
       })),
       next_visit_at: toOptionalInstant(nextVisits.get(id) ?? null),
       hospital_stay: stays.get(id) ?? null,
+      rechecks: rechecksOf(id),
+      worsening: signs.map(({ reason }) => reason),
+      worsening_signs: signs,
+      worsening_seen_until: worsening_from !== null && worsening_from > moment.now ? toInstant(worsening_from) : null,
     };
   });
 }
@@ -106,13 +111,14 @@ export async function describePatient(db: Db, patient: PatientRow, moment: Momen
   const [summary] = await summarisePatients(db, [patient], moment);
   if (!summary) throw notFound('patient');
   const { phone, diagnosis_date, discharge_date, assistant_id, diagnosing_specialist_id } = patient;
-  const nameOf = await namesOf(db, [assistant_id, diagnosing_specialist_id]);
+  const personOf = await loadPeople(db, [assistant_id, diagnosing_specialist_id]);
   return {
     ...summary,
     ...{ phone, diagnosis_date, discharge_date },
-    assistant: { id: assistant_id, display_name: nameOf(assistant_id) },
-    diagnosing_specialist: { id: diagnosing_specialist_id, display_name: nameOf(diagnosing_specialist_id) },
+    assistant: personOf(assistant_id),
+    diagnosing_specialist: personOf(diagnosing_specialist_id),
     thresholds: thresholdsOf(patient),
+    clinical_summary: await currentSummary(db, patient.id),
     weight_change_kg: await weightChanges(db, patient.id),
   };
 }

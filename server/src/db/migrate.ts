@@ -15,6 +15,7 @@ import * as timeSpans from './migrations/0012-time-spans';
 import * as plainSearchAndNames from './migrations/0013-plain-search-and-names';
 import * as changeLog from './migrations/0014-change-log';
 import * as followUp from './migrations/0015-follow-up';
+import * as notesAndViews from './migrations/0016-notes-and-views';
 import * as covers from './migrations/0017-covers';
 import * as alertMailsAndTokenScopes from './migrations/0018-alert-mails-and-token-scopes';
 import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-readings';
@@ -38,6 +39,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0013-plain-search-and-names': plainSearchAndNames,
   '0014-change-log': changeLog,
   '0015-follow-up': followUp,
+  '0016-notes-and-views': notesAndViews,
   '0017-covers': covers,
   '0018-alert-mails-and-token-scopes': alertMailsAndTokenScopes,
   '0020-partial-and-struck-readings': partialAndStruckReadings,

@@ -37,6 +37,10 @@ export function invalid(code: string, message: string, field?: string): ApiError
   return new ApiError(422, code, message, field);
 }
 
+export function idTaken(): ApiError {
+  return invalid('id_taken', 'id: Already in use', 'id');
+}
+
 export function conflict(code: string, message: string): ApiError {
   return new ApiError(409, code, message);
 }

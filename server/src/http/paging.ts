@@ -32,7 +32,7 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
 }
 
 /** What a list is sorted by, with the schema that a cursor's value for it has to meet. The last one is unique. */
-type SortKey<Database, Table extends keyof Database> = readonly (readonly [
+export type SortKey<Database, Table extends keyof Database> = readonly (readonly [
   StringReference<Database, Table> | Expression<number>,
   z.ZodType<string | number>,
 ])[];

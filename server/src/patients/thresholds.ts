@@ -4,10 +4,12 @@ import { id, type Page, type PageQuery } from '@telehf/domain/wire';
 import { v7 as timeOrderedId } from 'uuid';
 import * as z from 'zod';
 
+import type { Moment } from '../calendar';
 import type { Db, Tx } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import { readPage } from '../http/paging';
 import { announceChange, type LockedPatient } from './access';
+import { rebuildRecentDays } from './recent-days';
 import { thresholdsOf, toThresholdColumns } from './threshold-columns';
 
 /** Keeps each limit that changed, and returns the limits as stored. */
@@ -15,12 +17,14 @@ export async function setThresholds(
   tx: Tx,
   patient: LockedPatient,
   limits: Thresholds,
-  stamp: { changed_by: string; changed_at: number },
+  changedBy: string,
+  moment: Moment,
 ): Promise<Thresholds> {
   const columns = toThresholdColumns(limits);
   const [before, after] = [thresholdsOf(patient), thresholdsOf(columns)];
   const changes = THRESHOLD_FIELDS.filter((field) => before[field] !== after[field]).map((field) => ({
-    ...stamp,
+    changed_by: changedBy,
+    changed_at: moment.now,
     id: timeOrderedId(),
     patient_id: patient.id,
     field,
@@ -30,6 +34,7 @@ export async function setThresholds(
   if (changes.length > 0) {
     await tx.db.updateTable('patients').set(columns).where('id', '=', patient.id).execute();
     await tx.db.insertInto('threshold_changes').values(changes).execute();
+    await rebuildRecentDays(tx, { ...patient, ...columns }, moment);
     announceChange(tx, patient);
     tx.notify(patient.profile_id, { type: 'thresholds.changed' });
   }

@@ -1,22 +1,48 @@
+import type { NewTaskBody } from '@telehf/domain/tasks/routes';
+
 import type { Moment } from '../calendar';
 import type { Tx } from '../db/store';
-import type { TaskRow } from '../db/tables/alerts';
 import type { Actor } from '../http/actor';
-import { conflict, notFound } from '../http/errors';
-import { type LockedPatient, lockPatient, visibleTo } from '../patients/access';
+import { type ApiError, conflict, idTaken } from '../http/errors';
+import { announceChange, type LockedPatient } from '../patients/access';
+import { lockOwnerOf } from '../patients/lock-owner';
 import { completeTask } from './complete';
+import { createTask } from './create';
+import { checkDueDate } from './due-date';
 
-async function lockTask(tx: Tx, id: string, actor: Actor): Promise<{ task: TaskRow; patient: LockedPatient }> {
-  const visible = tx.db
-    .selectFrom('tasks')
-    .innerJoin('patients', 'patients.id', 'tasks.patient_id')
-    .selectAll('tasks')
-    .where('tasks.id', '=', id)
-    .where(visibleTo(actor));
-  const { patient_id } = await visible.executeTakeFirstOrThrow(() => notFound('task'));
-  const patient = await lockPatient(tx, patient_id, actor);
-  // Read again under the lock: a colleague may have been first.
-  return { patient, task: await visible.executeTakeFirstOrThrow() };
+function taskClosed(): ApiError {
+  return conflict('task_closed', 'The task has already been closed');
+}
+
+/** Returns the task's id. A repeat may correct the first try while the task is open. */
+export async function addTask(
+  tx: Tx,
+  patient: LockedPatient,
+  { id, ...task }: NewTaskBody & { created_by: string },
+  moment: Moment,
+): Promise<string> {
+  if (task.due_on) checkDueDate(task.due_on, 'due_on', moment);
+  const stored = id && (await tx.db.selectFrom('tasks').selectAll().where('id', '=', id).executeTakeFirst());
+  if (!stored) return createTask(tx, patient, { ...task, id, kind: 'manual' }, moment);
+
+  if (stored.patient_id !== patient.id || stored.created_by !== task.created_by || stored.kind !== 'manual')
+    throw idTaken();
+  await tx.db.updateTable('tasks').set(task).where('id', '=', stored.id).where('closed_at', 'is', null).execute();
+  announceChange(tx, patient);
+  return stored.id;
+}
+
+export async function moveTask(tx: Tx, actor: Actor, taskId: string, due_on: string, moment: Moment): Promise<void> {
+  const patient = await lockOwnerOf(tx, 'tasks', taskId, actor);
+  checkDueDate(due_on, 'due_on', moment);
+  await tx.db
+    .updateTable('tasks')
+    .set({ due_on })
+    .where('id', '=', taskId)
+    .where('closed_at', 'is', null)
+    .returning('id')
+    .executeTakeFirstOrThrow(taskClosed);
+  announceChange(tx, patient);
 }
 
 export async function completeWithComment(
@@ -26,8 +52,13 @@ export async function completeWithComment(
   comment: string,
   moment: Moment,
 ): Promise<void> {
-  const { task, patient } = await lockTask(tx, taskId, actor);
-  const isRepeat = task.closed_by === actor.id && task.comment === comment;
-  if (!isRepeat && !(await completeTask(tx, patient, taskId, { closed_by: actor.id, comment }, moment)))
-    throw conflict('task_closed', 'The task has already been closed');
+  const patient = await lockOwnerOf(tx, 'tasks', taskId, actor);
+  const outcome = { closed_by: actor.id, comment };
+  if (await completeTask(tx, patient, taskId, outcome, moment)) return;
+  // Only a repeat of the request that closed it is answered as done.
+  await tx.db
+    .selectFrom('tasks')
+    .select('id')
+    .where((task) => task.and({ ...outcome, id: taskId }))
+    .executeTakeFirstOrThrow(taskClosed);
 }

@@ -1,48 +1,85 @@
-import type { Task } from '@telehf/domain/alerts/schemas';
-import { toInstant } from '@telehf/domain/time';
-import { date, id, type Page, type PageQuery } from '@telehf/domain/wire';
+import type { Task, TasksQuery } from '@telehf/domain/alerts/schemas';
+import { toInstant, toOptionalInstant } from '@telehf/domain/time';
+import { date, id, type Page } from '@telehf/domain/wire';
 import { sql } from 'kysely';
 import * as z from 'zod';
 
+import { loadPeople } from '../accounts/people';
 import { summariseAlerts } from '../alerts/present';
+import { dateAt, type Moment } from '../calendar';
 import type { Db } from '../db/store';
+import type { TaskRow } from '../db/tables/alerts';
 import type { Actor } from '../http/actor';
 import { readPage } from '../http/paging';
-import { visibleTo } from '../patients/access';
+import { requirePatient, visibleTo } from '../patients/access';
 
 const priority = sql<number>`case when alerts.severity = 'high' then 0 else 1 end`;
 
-/** The open tasks: those of high alerts first, then by due date. */
-export async function listTasks(db: Db, actor: Actor, page: PageQuery): Promise<Page<Task>> {
-  const query = db
+type ListedRow = TaskRow & { code: string; profile_id: string; assistant_id: string };
+
+/** Open tasks: those of high alerts first, then by due date. Closed ones: the latest first. */
+function readTasks(
+  db: Db,
+  actor: Actor,
+  { status, patient_id, created_by, ...page }: TasksQuery,
+): Promise<Page<ListedRow>> {
+  const tasks = db
     .selectFrom('tasks')
     .innerJoin('patients', 'patients.id', 'tasks.patient_id')
-    .innerJoin('profiles as patient', 'patient.id', 'patients.profile_id')
-    .innerJoin('profiles as author', 'author.id', 'tasks.created_by')
     .leftJoin('alerts', 'alerts.id', 'tasks.alert_id')
     .selectAll('tasks')
-    .select(['code', 'patient.display_name', 'author.display_name as author_name'])
+    .select(['code', 'profile_id', 'assistant_id'])
     .where(visibleTo(actor))
-    .where('closed_at', 'is', null);
-  const { items, next } = await readPage(query, page, [
-    [priority, z.literal([0, 1])],
-    ['due_on', date],
-    ['tasks.created_at', z.int()],
-    ['tasks.id', id],
-  ]);
+    .where((task) => task.and({ 'tasks.patient_id': patient_id, created_by }));
+  const byId = ['tasks.id', id] as const;
+  return status === 'closed'
+    ? readPage(tasks.where('closed_at', 'is not', null), page, [['closed_at', z.int()], byId], 'desc')
+    : readPage(tasks.where('closed_at', 'is', null), page, [
+        [priority, z.literal([0, 1])],
+        ['due_on', date],
+        ['tasks.created_at', z.int()],
+        byId,
+      ]);
+}
 
-  const alertIds = items.flatMap((row) => row.alert_id ?? []);
-  const alertRows =
-    alertIds.length > 0 ? await db.selectFrom('alerts').selectAll().where('id', 'in', alertIds).execute() : [];
-  const alerts = await summariseAlerts(db, alertRows);
-  return {
-    next,
-    items: items.map((row) => ({
+export async function listTasks(db: Db, actor: Actor, query: TasksQuery, moment: Moment): Promise<Page<Task>> {
+  if (query.patient_id) await requirePatient(db, query.patient_id, actor);
+  const { items, next } = await readTasks(db, actor, query);
+  if (items.length === 0) return { items: [], next };
+
+  const ids = items.map((row) => row.id);
+  const alertIds = db.selectFrom('tasks').select('alert_id').where('id', 'in', ids);
+  const alerts = await summariseAlerts(
+    db,
+    await db.selectFrom('alerts').selectAll().where('id', 'in', alertIds).execute(),
+  );
+  const attempts = await db
+    .selectFrom('notes')
+    .select(({ fn }) => ['task_id', fn.countAll<number>().as('count'), fn.max('created_at').as('last_at')])
+    .where('task_id', 'in', ids)
+    .where('kind', '=', 'not_reached')
+    .groupBy('task_id')
+    .execute();
+  const personOf = await loadPeople(
+    db,
+    items.flatMap((row) => [row.profile_id, row.assistant_id, row.created_by, row.closed_by]),
+  );
+  const today = dateAt(moment.now, moment.timeZone);
+
+  function present(row: ListedRow): Task {
+    const tried = attempts.find(({ task_id }) => task_id === row.id);
+    return {
       ...row,
-      patient: { id: row.patient_id, code: row.code, display_name: row.display_name },
+      patient: { ...personOf(row.profile_id), id: row.patient_id, code: row.code },
+      assistant: personOf(row.assistant_id),
       alert: alerts.find((alert) => alert.id === row.alert_id) ?? null,
-      created_by: { id: row.created_by, display_name: row.author_name },
+      is_overdue: row.closed_at === null && row.due_on < today,
+      not_reached: tried ? { count: tried.count, last_at: toInstant(tried.last_at) } : null,
+      created_by: personOf(row.created_by),
       created_at: toInstant(row.created_at),
-    })),
-  };
+      closed_by: row.closed_by ? personOf(row.closed_by) : null,
+      closed_at: toOptionalInstant(row.closed_at),
+    };
+  }
+  return { items: items.map(present), next };
 }

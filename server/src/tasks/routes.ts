@@ -1,10 +1,12 @@
 import { ALERT_ROUTES } from '@telehf/domain/alerts/routes';
+import { TASK_ROUTES } from '@telehf/domain/tasks/routes';
 
 import { momentOf } from '../calendar';
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
+import { lockPatient } from '../patients/access';
 import type { Services } from '../services';
-import { completeWithComment } from './change';
+import { addTask, completeWithComment, moveTask } from './change';
 import { listTasks } from './list';
 
 export function registerTasks(app: App, services: Services): void {
@@ -12,9 +14,16 @@ export function registerTasks(app: App, services: Services): void {
 
   implement(
     app,
-    { listTasks: ALERT_ROUTES.listTasks, completeTask: ALERT_ROUTES.completeTask },
+    { ...TASK_ROUTES, listTasks: ALERT_ROUTES.listTasks, completeTask: ALERT_ROUTES.completeTask },
     {
-      listTasks: ({ actor, query }) => listTasks(store.db, actor, query),
+      listTasks: ({ actor, query }) => listTasks(store.db, actor, query, momentOf(services)),
+      addTask: ({ actor, params, body }) =>
+        store.write(async (tx) => {
+          const patient = await lockPatient(tx, params.id, actor);
+          return { id: await addTask(tx, patient, { ...body, created_by: actor.id }, momentOf(services)) };
+        }),
+      moveTask: ({ actor, params, body }) =>
+        store.write((tx) => moveTask(tx, actor, params.id, body.due_on, momentOf(services))),
       completeTask: ({ actor, params, body }) =>
         store.write((tx) => completeWithComment(tx, actor, params.id, body.comment, momentOf(services))),
     },

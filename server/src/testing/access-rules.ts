@@ -1,5 +1,6 @@
 import { ROLES } from '@telehf/domain/accounts/roles';
 import type { Task } from '@telehf/domain/alerts/schemas';
+import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import type { Route } from '@telehf/domain/route';
 import { toInstant } from '@telehf/domain/time';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
@@ -48,6 +49,23 @@ async function aTask({ raise, act, patient, assistant }: Scene): Promise<Attempt
   await act(await raise(patient, { spo2: 85 }), 'escalate');
   const { body } = await assistant.call<Page<Task>>('GET', '/tasks');
   return { id: body.items[0]?.id, body: { comment: 'Done' } };
+}
+
+async function aTaskToMove(scene: Scene): Promise<Attempt> {
+  return { ...(await aTask(scene)), body: { due_on: '2027-03-20' } };
+}
+
+const NOTE = { kind: 'phone', text: 'Doing well' };
+
+async function aNote({ patient, assistant }: Scene): Promise<Attempt> {
+  const { body } = await assistant.call<{ id: string }>('POST', `/patients/${patient.patientId}/notes`, NOTE);
+  return { id: body.id, body: { text: 'And sleeping well' } };
+}
+
+async function aRecheck({ raise, act, patient, assistant }: Scene): Promise<Attempt> {
+  await act(await raise(patient, { spo2: 85 }), 'acknowledge', { recheck_on: '2027-03-20' });
+  const { body } = await assistant.call<PatientDetail>('GET', `/patients/${patient.patientId}`);
+  return { id: body.rechecks[0]?.id, body: { comment: 'Settled' } };
 }
 
 const STAY = { admitted_on: '2027-03-10', expected_until: '2027-03-20' };
@@ -172,6 +190,13 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   'POST /alerts/:id/close': anAlert,
   'GET /tasks': aTask,
   'POST /tasks/:id/complete': aTask,
+  'PATCH /tasks/:id': aTaskToMove,
+  'POST /patients/:id/tasks': sending({ text: 'Please phone' }),
+  'POST /rechecks/:id/complete': aRecheck,
+  'POST /patients/:id/worsening/seen': sending({}),
+  'POST /patients/:id/notes': sending(NOTE),
+  'POST /notes/:id/amend': aNote,
+  'PUT /patients/:id/clinical-summary': sending({ revision: 0, nyha_class: 2 }),
 
   'GET /televisits': aVisit,
   'GET /televisits/:id': aVisit,

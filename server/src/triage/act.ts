@@ -12,12 +12,14 @@ import type { Actor } from '../http/actor';
 import { conflict, invalid } from '../http/errors';
 import { lockPatient } from '../patients/access';
 import { createTask } from '../tasks/create';
+import { checkDueDate } from '../tasks/due-date';
+import { setRecheck } from './rechecks';
 
 export async function actOnAlert(
   tx: Tx,
   actor: Actor,
   alertId: string,
-  { action, comment, revision, assistant_id, paused_until }: ActionBody & { action: AlertAction },
+  { action, comment, revision, assistant_id, paused_until, recheck_on, due_on }: ActionBody & { action: AlertAction },
   moment: Moment,
 ): Promise<AlertRow> {
   const isEscalation = action === 'escalate';
@@ -35,16 +37,20 @@ export async function actOnAlert(
   if (paused_until && alert.kind !== 'missing_data') {
     throw invalid('invalid', 'paused_until: Only a missing-data alert can be paused', 'paused_until');
   }
+  if (recheck_on && action !== 'acknowledge')
+    throw invalid('invalid', 'recheck_on: Only acknowledging sets a recheck', 'recheck_on');
+  if (due_on) checkDueDate(due_on, 'due_on', moment);
 
+  const origin = { alert_id: alert.id, created_by: actor.id };
   if (paused_until) await pauseUntil({ tx, actor, patient, ...moment }, paused_until);
-  if (isEscalation) {
-    await createTask(tx, patient, { kind: 'alert', alert_id: alert.id, text: comment, created_by: actor.id }, moment);
-  }
+  if (recheck_on) await setRecheck(tx, patient, { ...origin, comment, due_on: recheck_on }, moment);
+  if (isEscalation) await createTask(tx, patient, { ...origin, kind: 'alert', text: comment, due_on }, moment);
   const step = {
     status: STATUS_AFTER[action],
     taken_by: actor.id,
     comment,
     paused_until,
+    recheck_on,
     assistant_id: isEscalation ? patient.assistant_id : null,
   };
   return takeStep(tx, patient, alert, step, moment);

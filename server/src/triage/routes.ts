@@ -1,12 +1,16 @@
 import type { AlertAction } from '@telehf/domain/alerts/actions';
 import { ALERT_ROUTES } from '@telehf/domain/alerts/routes';
+import { TRIAGE_ROUTES } from '@telehf/domain/triage/routes';
 
 import { presentAlert } from '../alerts/present';
 import { momentOf } from '../calendar';
 import type { App } from '../http/app';
 import { type Handler, implement } from '../http/implement';
+import { lockPatient } from '../patients/access';
+import { markSeen } from '../patients/worsening';
 import type { Services } from '../services';
 import { actOnAlert } from './act';
+import { completeRecheck } from './rechecks';
 
 export function registerTriage(app: App, services: Services): void {
   const { store } = services;
@@ -28,4 +32,12 @@ export function registerTriage(app: App, services: Services): void {
       close: act('close'),
     },
   );
+  implement(app, TRIAGE_ROUTES, {
+    completeRecheck: ({ actor, params, body }) =>
+      store.write((tx) => completeRecheck(tx, actor, params.id, body, momentOf(services))),
+    markWorseningSeen: ({ actor, params, body }) =>
+      store.write(async (tx) =>
+        markSeen(tx, await lockPatient(tx, params.id, actor), { ...body, by: actor.id }, services.clock.now()),
+      ),
+  });
 }

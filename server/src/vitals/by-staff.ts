@@ -11,6 +11,7 @@ import type { VitalEntryRow } from '../db/tables/vitals';
 import type { Actor } from '../http/actor';
 import { conflict, invalid, notFound } from '../http/errors';
 import { announceChange, type LockedPatient, lockPatient, visibleTo } from '../patients/access';
+import { rebuildRecentDays } from '../patients/recent-days';
 import { thresholdsOf } from '../patients/threshold-columns';
 import { loadRuleHistory } from './rule-history';
 import { storeBatch } from './store-batch';
@@ -54,12 +55,13 @@ export async function lockEntry(tx: Tx, id: string, actor: Actor): Promise<Locke
   return { patient, entry };
 }
 
-async function markStruck(tx: Tx, { patient, entry }: LockedEntry, isStruck: boolean): Promise<void> {
+async function markStruck(tx: Tx, { patient, entry }: LockedEntry, isStruck: boolean, moment: Moment): Promise<void> {
   await tx.db
     .updateTable('vital_entries')
     .set({ struck: flag(isStruck) })
     .where('id', '=', entry.id)
     .execute();
+  await rebuildRecentDays(tx, patient, moment);
   announceToBothSides(tx, patient);
 }
 
@@ -92,8 +94,9 @@ export async function strikeEntry(
   tx: Tx,
   locked: LockedEntry,
   { reason, by }: { reason: string; by: string },
-  now: number,
+  moment: Moment,
 ): Promise<void> {
+  const { now } = moment;
   const { patient, entry } = locked;
   if (entry.struck) return;
   await judgeAgain(tx, patient, { ...entry, weight_tenths: null }, now);
@@ -101,7 +104,7 @@ export async function strikeEntry(
     .insertInto('vital_strikes')
     .values({ id: timeOrderedId(), entry_id: entry.id, reason, struck_by: by, struck_at: now })
     .execute();
-  await markStruck(tx, locked, true);
+  await markStruck(tx, locked, true, moment);
 }
 
 /** The entry is judged like one that arrives late, since its alerts may have been put away as a typing error. */
@@ -115,6 +118,6 @@ export async function undoStrike(tx: Tx, locked: LockedEntry, by: string, moment
     .where('entry_id', '=', entry.id)
     .where('undone_at', 'is', null)
     .execute();
-  await markStruck(tx, locked, false);
+  await markStruck(tx, locked, false, moment);
   await closeMissingData(tx, patient, [entry], moment);
 }

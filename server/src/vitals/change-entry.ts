@@ -14,6 +14,7 @@ import type { VitalEntryRow, VitalVersionRow } from '../db/tables/vitals';
 import { toValueColumns, valuesOf } from '../db/vital-columns';
 import { invalid, notFound, parseInput } from '../http/errors';
 import { announceChange, type LockedPatient } from '../patients/access';
+import { rebuildRecentDays } from '../patients/recent-days';
 import { thresholdsOf } from '../patients/threshold-columns';
 import { isDeliveredLate } from './entry-times';
 import { loadRuleHistory } from './rule-history';
@@ -136,6 +137,7 @@ export async function changeEntry(
       .where('id', '=', id)
       .execute();
     await raiseAlerts(tx, patient, triggers, now);
+    await rebuildRecentDays(tx, patient, moment);
     if (entry.weight_tenths === null && values.weight_tenths !== null)
       await closeMissingData(tx, patient, [{ ...entry, ...values }], moment);
   }

@@ -35,7 +35,7 @@ export function registerVitals(app: App, { store, clock, config }: Services): vo
       ),
     strikeEntry: ({ actor, params, body }) =>
       store.write(async (tx) =>
-        strikeEntry(tx, await lockEntry(tx, params.id, actor), { ...body, by: actor.id }, clock.now()),
+        strikeEntry(tx, await lockEntry(tx, params.id, actor), { ...body, by: actor.id }, moment()),
       ),
     undoStrike: ({ actor, params }) =>
       store.write(async (tx) => undoStrike(tx, await lockEntry(tx, params.id, actor), actor.id, moment())),

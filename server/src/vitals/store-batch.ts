@@ -13,6 +13,7 @@ import type { Db, Tx } from '../db/store';
 import type { VitalEntryRow } from '../db/tables/vitals';
 import { toValueColumns } from '../db/vital-columns';
 import type { LockedPatient } from '../patients/access';
+import { addToRecentDays } from '../patients/recent-days';
 import { thresholdsOf } from '../patients/threshold-columns';
 import { isDeliveredLate, timeItems } from './entry-times';
 import { loadRuleHistory } from './rule-history';
@@ -105,6 +106,7 @@ export async function storeBatch(
   if (fresh.size > 0) {
     const rows = [...fresh.values()];
     await judgeAndInsert(tx, patient, rows, now);
+    await addToRecentDays(tx, patient, rows, delivery);
     await closeMissingData(tx, patient, rows, delivery);
     tx.notify(patient.assistant_id, { type: 'patient.changed', patient_id: patient.id });
   }

@@ -29,6 +29,7 @@ export interface AlertStepRow {
   comment: string | null;
   assistant_id: string | null;
   paused_until: string | null;
+  recheck_on: string | null;
 }
 
 export interface AlertTriggerRow {

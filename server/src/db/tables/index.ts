@@ -4,6 +4,7 @@ import type { AttentionTables } from './attention';
 import type { AuditTables } from './audit';
 import type { ChangeTables } from './changes';
 import type { CoverTables } from './covers';
+import type { FollowUpTables } from './follow-up';
 import type { HospitalStayTables } from './hospital-stays';
 import type { PatientTables } from './patients';
 import type { QuestionnaireTables } from './questionnaires';
@@ -19,6 +20,7 @@ export interface Tables
     HospitalStayTables,
     VitalTables,
     AlertTables,
+    FollowUpTables,
     AttentionTables,
     CoverTables,
     VisitTables,

@@ -30,6 +30,16 @@ export interface PatientRow extends ThresholdColumns {
   /** With `waiting_since`, kept in step with the alerts so that the dashboard reads one index. */
   rank: number;
   waiting_since: Millis;
+  /** The day of the earliest open recheck. */
+  recheck_on: string | null;
+  /** The last days with a reading, as JSON. Null until they have been worked out. */
+  recent_days: string | null;
+  /** The last of those days, or empty. */
+  reported_on: string;
+  /** As JSON. Null without any. */
+  worsening_signs: string | null;
+  /** From when those signs put the patient on the list. It lies ahead while a specialist's "seen" holds. */
+  worsening_from: Millis | null;
 }
 
 export interface ThresholdChangeRow {
