@@ -15,13 +15,13 @@ import { listHistory } from '../questionnaires/history';
 import { loadUnclosedDues } from '../questionnaires/list-due';
 import { listReminders } from '../reminders/list-reminders';
 import type { Services } from '../services';
-import { listVisits } from '../visits/list';
+import { visitsForPatientsApp } from '../visits/patients-own';
 import { listEntries } from '../vitals/list-entries';
 import { describeToday } from '../vitals/today';
 
 /** The longest chart, and a day to spare for time zones. Older entries are fetched on request. */
 const HELD_VITALS_SPAN = 91 * DAY;
-const MAX_HELD = { vitals: 2000, questionnaireHistory: 30, openVisits: 60, pastVisits: 30 };
+const MAX_HELD = { vitals: 2000, questionnaireHistory: 30 };
 
 export interface PullContext extends Moment {
   services: Services;
@@ -89,12 +89,7 @@ export const KINDS: { [Name in Kind]: KindSource<HeldRecord<Name>> } = {
   visits: {
     follows: [{ table: 'televisits' }],
     isById: true,
-    async load({ db, actor, now }) {
-      // One after the other, so that a visit which ends in between is in both lists and not in neither.
-      const open = await listVisits(db, actor, { only: 'open', order: 'asc', limit: MAX_HELD.openVisits }, now);
-      const past = await listVisits(db, actor, { only: 'over', order: 'desc', limit: MAX_HELD.pastVisits }, now);
-      return [...new Map([...open.items, ...past.items].map((visit) => [visit.id, visit])).values()];
-    },
+    load: ({ db, actor, now }) => visitsForPatientsApp(db, actor, now),
   },
   articles: { load: ({ services, language, now }) => articlesIn(services.articles, language, now) },
 };

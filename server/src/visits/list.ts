@@ -17,11 +17,8 @@ type Condition = Expression<SqlBool>;
 
 const where = expressionBuilder<Tables, 'televisits'>();
 
-/** Bounds a search for open visits, so that it skips the history whichever index the database takes. */
-const firstOpenStart = where.selectFrom('televisits').select('starts_at').where(isOpen).orderBy('starts_at').limit(1);
-
 const SELECTIONS: Record<NonNullable<VisitsQuery['only']>, (now: number) => Condition> = {
-  open: () => where.and([isOpen, where('televisits.starts_at', '>=', firstOpenStart)]),
+  open: () => isOpen,
   over: () => where.not(isOpen),
   past: () => where.and([where.not(isOpen), where('televisits.status', '!=', 'cancelled')]),
   unfinished: () => isUnfinished,

@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 
 import { test } from '../testing/fixture';
 import { joinOnSocket, scheduleVisit, visitStatus } from '../testing/visits';
+import { visitsForPatientsApp } from './patients-own';
 
 test('refuses a past start, a wrong length and an overlap, but not a visit straight after', async ({ programme }) => {
   const other = { patient_id: (await programme.addPatient()).patientId };
