@@ -1,13 +1,13 @@
 import type * as z from 'zod';
 
-import type { Role, TokenScope } from './accounts/roles';
+import type { CallerRole, TokenScope } from './accounts/roles';
 
 /** One call of the API. The server's route, its OpenAPI entry, the access test and the app's client all read this. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Its only parameter is `:id`. */
   path: string;
-  roles: readonly Role[] | 'public';
+  roles: readonly CallerRole[] | 'public';
   /**
    * `one patient`: those who may not see the patient are told that there is none. `patients`: they get an answer
    * without that patient. `caller`: there is no way to name anyone else.

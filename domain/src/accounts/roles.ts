@@ -2,9 +2,13 @@ export const STAFF_ROLES = ['assistant', 'specialist', 'admin'] as const;
 export const ROLES = ['patient', ...STAFF_ROLES] as const;
 export type Role = (typeof ROLES)[number];
 
-/** A token with a scope opens only the calls that name that scope. */
-export type TokenScope = 'alert_count';
+/** The eHealth platform, which holds a token for the feed and is nobody's account. */
+export const PLATFORM = 'platform';
+export type CallerRole = Role | typeof PLATFORM;
 
-export function isStaff(role: Role): boolean {
+/** A token with a scope opens only the calls that name that scope. */
+export type TokenScope = 'alert_count' | 'feed';
+
+export function isStaff(role: CallerRole): boolean {
   return role !== 'patient';
 }

@@ -1,11 +1,36 @@
 import * as z from 'zod';
 
-import { STAFF_ROLES } from '../accounts/roles';
+import { PLATFORM, STAFF_ROLES } from '../accounts/roles';
 import { routes } from '../route';
 import { vitalsQuery } from '../vitals/schemas';
-import { MAX_PAGE_SIZE, pageQuery } from '../wire';
+import { MAX_PAGE_SIZE, pageQuery, text } from '../wire';
+
+const feedQuery = z.object({
+  cursor: text(8000).optional().describe('From the last answer. Without one, the feed starts with the first record'),
+  limit: pageQuery.shape.limit.describe('How many readings and responses. A reading is up to four resources'),
+});
+export type FeedQuery = z.infer<typeof feedQuery>;
+
+const feedReply = z.object({
+  items: z
+    .array(z.looseObject({ resourceType: z.string() }))
+    .describe('FHIR R4 Observations and QuestionnaireResponses. Each replaces an earlier one with its id'),
+  cursor: z.string(),
+  restarted: z.boolean().describe('The server was restored since the cursor, so the feed has begun again'),
+});
+export type FeedReply = z.infer<typeof feedReply>;
 
 export const HANDOVER_ROUTES = routes({
+  readFeed: {
+    method: 'GET',
+    path: '/feed',
+    roles: [PLATFORM],
+    scopes: ['feed'],
+    about: 'patients',
+    summary: 'Every patient’s readings and responses that have changed since the cursor, oldest first',
+    query: feedQuery,
+    reply: feedReply,
+  },
   readFhirBundle: {
     method: 'GET',
     path: '/patients/:id/fhir',

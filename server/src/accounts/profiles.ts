@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Role } from '@telehf/domain/accounts/roles';
+import { PLATFORM, type Role } from '@telehf/domain/accounts/roles';
 import { searchText } from '@telehf/domain/patients/search';
 
 import { fold } from '../db/columns';
@@ -41,16 +41,20 @@ export async function createProfile({ db }: Tx, profile: NewProfile, now: number
   return created.id;
 }
 
-export function requireProfile(db: Db, id: string): Promise<ProfileRow> {
+type AccountRow = ProfileRow & { role: Role };
+
+export function requireProfile(db: Db, id: string): Promise<AccountRow> {
   return lockProfile({ db, locksRows: false }, id);
 }
 
 /** Lock a profile before any patient, never after. */
-export function lockProfile({ db, locksRows }: Pick<Tx, 'db' | 'locksRows'>, id: string): Promise<ProfileRow> {
+export function lockProfile({ db, locksRows }: Pick<Tx, 'db' | 'locksRows'>, id: string): Promise<AccountRow> {
   return db
     .selectFrom('profiles')
     .selectAll()
     .where('id', '=', id)
+    .where('role', '!=', PLATFORM)
+    .$narrowType<{ role: Role }>()
     .$if(locksRows, (query) => query.forNoKeyUpdate())
     .executeTakeFirstOrThrow(() => notFound('account'));
 }

@@ -1,4 +1,4 @@
-import type { TokenScope } from '@telehf/domain/accounts/roles';
+import type { Role, TokenScope } from '@telehf/domain/accounts/roles';
 import { type Account, SESSION_LIFETIME } from '@telehf/domain/accounts/session';
 import { toInstant } from '@telehf/domain/time';
 
@@ -33,7 +33,7 @@ export async function startSession(
   { db }: Tx,
   profileId: string,
   now: number,
-  { scope }: { scope?: TokenScope } = {},
+  { scope, lifetime = SESSION_LIFETIME }: { scope?: TokenScope; lifetime?: number } = {},
 ): Promise<string> {
   const token = newToken();
   await db
@@ -41,7 +41,7 @@ export async function startSession(
     .values({
       token_hash: sha256(token),
       profile_id: profileId,
-      expires_at: now + SESSION_LIFETIME,
+      expires_at: now + lifetime,
       last_request_at: now,
       scope,
     })
@@ -76,6 +76,7 @@ export async function describeAccount({ store, config, disclaimer }: Services, t
     .selectAll('profiles')
     .select(['expires_at', 'patients.id as patient_id'])
     .where('token_hash', '=', tokenHash)
+    .$narrowType<{ role: Role }>()
     .executeTakeFirstOrThrow(() => new ApiError(401, 'expired', 'Please sign in'));
   return {
     id: row.id,

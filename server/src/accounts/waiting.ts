@@ -13,7 +13,9 @@ export const isWaiting = where('profiles.id', 'in', where.selectFrom('waiting_ac
 
 export async function makeStaffWait(db: Db): Promise<void> {
   const staff = db.selectFrom('profiles').select('id').where('role', 'in', STAFF_ROLES);
-  await db.deleteFrom('sessions').where('profile_id', 'in', staff).execute();
+  // Tokens for the feed go too: one may have been revoked since.
+  const allButPatients = db.selectFrom('profiles').select('id').where('role', '!=', 'patient');
+  await db.deleteFrom('sessions').where('profile_id', 'in', allButPatients).execute();
   await db.deleteFrom('waiting_accounts').execute();
   await db
     .insertInto('waiting_accounts')

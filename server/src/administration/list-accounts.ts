@@ -1,3 +1,4 @@
+import { PLATFORM, type Role } from '@telehf/domain/accounts/roles';
 import type { AccountsQuery, ListedAccount } from '@telehf/domain/administration/schemas';
 import { toInstant } from '@telehf/domain/time';
 import { type Page, text } from '@telehf/domain/wire';
@@ -12,16 +13,18 @@ import { matchesSearch } from '../patients/search';
 
 type AccountRow = Pick<
   ProfileRow,
-  'id' | 'user_id' | 'display_name' | 'role' | 'active' | 'must_change_password' | 'created_at'
+  'id' | 'user_id' | 'display_name' | 'active' | 'must_change_password' | 'created_at'
 > &
-  Pick<ListedAccount, 'patient_id' | 'phone'> & { awaits_confirmation: SqlBool };
+  Pick<ListedAccount, 'role' | 'patient_id' | 'phone'> & { awaits_confirmation: SqlBool };
 
 function selectAccounts(db: Db): SelectQueryBuilder<Tables, 'profiles', AccountRow> {
   return db
     .selectFrom('profiles')
     .leftJoin('patients', 'patients.profile_id', 'profiles.id')
     .select(['profiles.id', 'user_id', 'display_name', 'role', 'active', 'must_change_password'])
-    .select(['profiles.created_at', 'patients.id as patient_id', 'phone', isWaiting.as('awaits_confirmation')]);
+    .select(['profiles.created_at', 'patients.id as patient_id', 'phone', isWaiting.as('awaits_confirmation')])
+    .where('role', '!=', PLATFORM)
+    .$narrowType<{ role: Role }>();
 }
 
 function presentAccount(row: AccountRow): ListedAccount {

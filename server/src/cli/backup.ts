@@ -18,6 +18,7 @@ const AFTER_A_LOSS = `No member of staff can sign in, or see an alert, until an 
   2. telehf serve
   3. Sign in with the one-time password. Accounts lists who is waiting, and what else has to be checked.
 
+Tokens for the feed have ended: run "telehf create-token" for each that is still needed.
 Patients’ phones send their last 30 days again by themselves.`;
 
 async function withDatabase<Result>(config: Config, work: (store: Store) => Promise<Result>): Promise<Result> {

@@ -59,3 +59,10 @@ test('restore refuses beside a server, says what to do next, and takes --unchang
   expect((await logIn(await serverOn(lost))).status).toBe(403);
   expect((await logIn(await serverOn(moved))).status).toBe(200);
 });
+
+test('a token for the feed is created beside a running server', async () => {
+  const settings = await newDatabase();
+  const { app } = await serverOn(settings);
+  const { token } = JSON.parse((await telehf(settings, 'create-token', ' eHealth ', '--json')).stdout);
+  expect((await callAs(app, token)('GET', '/feed')).status).toBe(200);
+});

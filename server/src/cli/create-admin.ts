@@ -2,23 +2,17 @@ import { staffBody } from '@telehf/domain/administration/schemas';
 
 import { createOrResetAdmin } from '../administration/issue-access';
 import { systemClock } from '../clock';
-import { readConfig } from '../config';
-import { openStore } from '../db/open';
 import { parseInput } from '../http/errors';
-import { createLogger } from '../http/logging';
+import { withStore } from './with-store';
 
 export async function createAdmin(typedUserId: string, options: { json?: boolean }): Promise<void> {
   const userId = parseInput(staffBody.pick({ user_id: true }), { user_id: typedUserId }).user_id;
-  const config = readConfig(process.env);
-  const store = await openStore(config, createLogger(config, process.stderr));
-  try {
-    const { user_id, one_time_password } = await createOrResetAdmin(store, userId, systemClock.now());
-    console.log(
-      options.json
-        ? JSON.stringify({ user_id, one_time_password })
-        : `User ID:            ${user_id}\nOne-time password:  ${one_time_password}`,
-    );
-  } finally {
-    await store.close();
-  }
+  const { user_id, one_time_password } = await withStore((store) =>
+    createOrResetAdmin(store, userId, systemClock.now()),
+  );
+  console.log(
+    options.json
+      ? JSON.stringify({ user_id, one_time_password })
+      : `User ID:            ${user_id}\nOne-time password:  ${one_time_password}`,
+  );
 }

@@ -6,6 +6,7 @@ import { backup, restore } from './backup';
 import { createAdmin } from './create-admin';
 import { demo } from './demo';
 import { serve } from './serve';
+import { createToken, listTokens, revokeToken } from './tokens';
 
 const telehf = new Command('telehf')
   .description('The TeleHF server. Its settings are environment variables.')
@@ -18,6 +19,17 @@ telehf
   .description('create an administrator, or reset one’s password')
   .option('--json', 'print the result as JSON')
   .action(createAdmin);
+telehf
+  .command('create-token <name>')
+  .description('create a token that reads the feed, for the eHealth platform')
+  .option('--json', 'print the result as JSON')
+  .action(createToken);
+telehf
+  .command('list-tokens')
+  .description('list the names of the feed’s tokens')
+  .option('--json', 'print the result as JSON')
+  .action(listTokens);
+telehf.command('revoke-token <name>').description('end a token for the feed').action(revokeToken);
 telehf.command('backup <file>').description('write a backup, also while the server runs').action(backup);
 telehf
   .command('restore <file>')

@@ -52,7 +52,16 @@ function result(value: number | null, code: string, unit = code): Result {
 }
 
 /** The names go into the ids. Wellbeing is not a vital sign, and has no code. */
-function measuresOf({ weight_kg, systolic, diastolic, pulse, spo2 }: VitalEntry): Record<string, Measure> {
+function measuresOf({
+  weight_kg,
+  systolic,
+  diastolic,
+  pulse,
+  spo2,
+  versions = [],
+}: VitalEntry): Record<string, Measure> {
+  // A receiver that holds a value has to hear that an edit removed it.
+  const hasHadSpo2 = spo2 !== null || versions.some((version) => version.applied && version.spo2 !== null);
   return {
     bodyweight: { code: loinc('Body weight', '29463-7'), ...result(weight_kg, 'kg') },
     bp: {
@@ -64,7 +73,7 @@ function measuresOf({ weight_kg, systolic, diastolic, pulse, spo2 }: VitalEntry)
       ],
     },
     heartrate: { code: loinc('Heart rate', '8867-4'), ...result(pulse, '/min', 'beats/minute') },
-    ...(spo2 !== null && {
+    ...(hasHadSpo2 && {
       oxygensat: { code: loinc('Oxygen saturation', '2708-6', '59408-5'), ...result(spo2, '%') },
     }),
   };
@@ -100,7 +109,7 @@ function notesOn({ clock_adjusted, entered_by, synced_at, strikes }: VitalEntry)
   return notes;
 }
 
-function observationsOf(entry: VitalEntry): Observation[] {
+export function observationsOf(entry: VitalEntry): Observation[] {
   const patient = { reference: `Patient/${entry.patient_id}` };
   const note = notesOn(entry);
   return Object.entries(measuresOf(entry)).map(([name, measure]) => ({

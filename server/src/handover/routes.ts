@@ -7,9 +7,13 @@ import { requirePatient } from '../patients/access';
 import type { Services } from '../services';
 import { listEntries } from '../vitals/list-entries';
 import { toBundle } from './bundle';
+import { readFeed } from './feed';
 
-export function registerHandover(app: App, { store, clock }: Services): void {
+export function registerHandover(app: App, services: Services): void {
+  const { store, clock } = services;
+
   implement(app, HANDOVER_ROUTES, {
+    readFeed: ({ actor, query }) => readFeed(services, actor, query),
     async readFhirBundle(request) {
       const self = URL.parse(request.url, `${request.protocol}://${request.host}`);
       if (!self) throw invalid('malformed', 'The Host header names no host');

@@ -1,10 +1,10 @@
-import type { Role, TokenScope } from '@telehf/domain/accounts/roles';
+import type { CallerRole, TokenScope } from '@telehf/domain/accounts/roles';
 
 /** The signed-in user behind a request or a socket. */
 export interface Actor {
   /** The profile's id. */
   id: string;
-  role: Role;
+  role: CallerRole;
   patientId: string | null;
   /** The absent assistants whose patients this user has for now. */
   standsInFor: readonly string[];
@@ -21,7 +21,7 @@ declare module 'fastify' {
 
   interface FastifyContextConfig {
     /** Who may call the route. A route that names nobody stops the start. */
-    roles?: readonly Role[] | 'public';
+    roles?: readonly CallerRole[] | 'public';
     /** `setup` works before the password change and the disclaimer; `queue` ignores a newer disclaimer. */
     openDuring?: 'setup' | 'queue';
     scopes?: readonly TokenScope[];

@@ -1,4 +1,4 @@
-import type { Role } from '@telehf/domain/accounts/roles';
+import type { CallerRole } from '@telehf/domain/accounts/roles';
 import { SESSION_ENDED_CLOSE_CODE } from '@telehf/domain/socket';
 import type { FastifyBaseLogger } from 'fastify';
 import * as z from 'zod';
@@ -9,7 +9,7 @@ import { LIMITS } from '../http/limits';
 import type { Connection } from './connection';
 
 interface Handler {
-  roles: readonly Role[];
+  roles: readonly CallerRole[];
   schema: z.ZodType;
   handle(connection: Connection, message: unknown): void | Promise<void>;
 }
@@ -53,7 +53,7 @@ export class Hub {
   /** A handler that throws an `ApiError` answers its sender, and nobody else, with an `error` message. */
   on<Message>(
     type: string,
-    { roles, schema }: { roles: readonly Role[]; schema: z.ZodType<Message> },
+    { roles, schema }: { roles: readonly CallerRole[]; schema: z.ZodType<Message> },
     handle: (connection: Connection, message: Message) => void | Promise<void>,
   ): void {
     this.handlers.set(type, {

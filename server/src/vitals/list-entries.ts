@@ -100,6 +100,15 @@ async function withStrikes(db: Db, entries: VitalEntry[]): Promise<VitalEntry[]>
   });
 }
 
+async function withHistory(db: Db, entries: VitalEntry[]): Promise<VitalEntry[]> {
+  return withStrikes(db, await withVersions(db, entries));
+}
+
+/** Of any patients. */
+export async function readEntriesForStaff(db: Db, ids: readonly string[]): Promise<VitalEntry[]> {
+  return withHistory(db, (await selectEntries(db).where('id', 'in', ids).execute()).map(presentEntry));
+}
+
 /** A patient's entries, newest first. Staff also get the deleted ones, every version, and why any was struck. */
 export async function listEntries(
   db: Db,
@@ -122,5 +131,5 @@ export async function listEntries(
     'desc',
   );
   const entries = items.map(presentEntry);
-  return { items: forStaff ? await withStrikes(db, await withVersions(db, entries)) : entries, next };
+  return { items: forStaff ? await withHistory(db, entries) : entries, next };
 }

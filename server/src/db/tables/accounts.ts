@@ -1,4 +1,4 @@
-import type { Role, TokenScope } from '@telehf/domain/accounts/roles';
+import type { CallerRole, TokenScope } from '@telehf/domain/accounts/roles';
 
 import type { Flag, Millis } from '../columns';
 
@@ -7,7 +7,7 @@ export interface ProfileRow {
   user_id: string;
   /** The folded user ID, which sign-in looks up. */
   user_key: string;
-  role: Role;
+  role: CallerRole;
   display_name: string;
   search_text: string;
   password_hash: string;
