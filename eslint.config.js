@@ -14,7 +14,7 @@ const SERVER_ORDER = [
   'demo',
   'server.ts',
   'subjects.ts',
-  'administration attention backup cover dashboard handover health',
+  'administration attention backup cover dashboard handover health pull',
   'questionnaires reminders vitals',
   'triage',
   'assignment',
@@ -25,35 +25,67 @@ const SERVER_ORDER = [
   'patients',
   'accounts audit',
   'services.ts',
-  'content realtime',
+  'changes content realtime',
   'db http',
   'events',
 ];
 
 const DOMAIN_ORDER = [
   'all-routes.ts socket.ts',
-  'administration attention audit cover dashboard handover',
+  'administration attention audit cover dashboard handover pull',
   'alerts questionnaires reminders visits',
   'content hospital-stays tasks vitals',
   'patients sync',
   'accounts',
 ];
 
-function keepInOrder(root, order) {
-  const levels = order.map((line) => line.split(' '));
-  const folders = readdirSync(new URL(root, import.meta.url)).filter((name) => !name.includes('.'));
-  const unplaced = folders.filter((name) => !levels.flat().includes(name));
-  if (unplaced.length > 0) throw new Error(`Give ${unplaced.join(', ')} a place in the order of ${root}`);
+/** `*` stands for every folder that is not named, so a new subject needs a line only once another imports it. */
+const APP_ORDERS = {
+  mobile: ['*', 'app', 'components', 'store', 'lib', 'locales', 'assets constants'],
+  'mobile/components': [
+    '*',
+    'auth staff',
+    'hospital-stays reminders visits vitals',
+    'charts questionnaires',
+    'advice sync',
+    'measurements',
+    'ui',
+  ],
+  'mobile/store': [
+    'create-store.ts lifecycle',
+    '*',
+    'reminders vitals',
+    'drafts sync',
+    'api',
+    'session',
+    'connection device',
+    'core',
+  ],
+  'mobile/lib': ['*', 'vitals', 'realtime sync', 'api navigation platform'],
+};
 
-  const zones = levels.flatMap((level, index) =>
-    level.flatMap((name) => {
-      const from = levels.slice(0, index + 1).flatMap((others) => others.filter((other) => other !== name));
-      return from.length > 0 ? { target: name, from, message: 'See the order of folders in eslint.config.js.' } : [];
+function zonesOf(root, order) {
+  const named = order.flatMap((line) => line.split(' '));
+  const unnamed = readdirSync(new URL(root, import.meta.url)).filter(
+    (name) => !name.includes('.') && name !== 'node_modules' && !named.includes(name),
+  );
+  if (unnamed.length > 0 && !named.includes('*'))
+    throw new Error(`Give ${unnamed.join(', ')} a place in the order of ${root}`);
+
+  const levels = order.map((line) => (line === '*' ? unnamed : line.split(' ')).map((name) => `${root}/${name}`));
+  return levels.flatMap((level, index) =>
+    level.flatMap((target) => {
+      const from = levels.slice(0, index + 1).flatMap((others) => others.filter((other) => other !== target));
+      return from.length > 0 ? { target, from, message: 'See the order of folders in eslint.config.js.' } : [];
     }),
   );
-  const basePath = fileURLToPath(new URL(root, import.meta.url));
+}
+
+function keepInOrder(orders) {
+  const zones = Object.entries(orders).flatMap(([root, order]) => zonesOf(root, order));
+  const basePath = fileURLToPath(new URL('.', import.meta.url));
   return {
-    files: [`${root}/**`],
+    files: Object.keys(orders).map((root) => `${root}/**/*.{ts,tsx}`),
     ignores: TESTS,
     rules: { 'import/no-restricted-paths': ['error', { basePath, zones }] },
   };
@@ -108,8 +140,9 @@ export default defineConfig(
   { files: ['{domain,server,mobile}/**/*.{ts,tsx}'], ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
-  keepInOrder('domain/src', DOMAIN_ORDER),
-  keepInOrder('server/src', SERVER_ORDER),
+  keepInOrder({ 'domain/src': DOMAIN_ORDER }),
+  keepInOrder({ 'server/src': SERVER_ORDER }),
+  keepInOrder(APP_ORDERS),
   forbidImports(['domain/**'], ['node:*', '**/server/**', '**/mobile/**', '@telehf/*'], 'The domain is pure rules.'),
   forbidImports(
     ['server/**'],
@@ -120,10 +153,5 @@ export default defineConfig(
     ['mobile/**/*.{ts,tsx}'],
     ['**/server/**', '@telehf/server'],
     'The app shares code with the server only through the domain.',
-  ),
-  forbidImports(
-    ['mobile/{lib,store}/**'],
-    ['**/server/**', '@telehf/server', '@/components/*', '@/app/*'],
-    'Logic knows neither screens nor the server’s code.',
   ),
 );

@@ -6,7 +6,7 @@ import { NewPasswordScreen } from '@/components/auth/new-password-screen';
 import { SignInScreen } from '@/components/auth/sign-in-screen';
 import { rememberAddress } from '@/lib/navigation/return-address';
 import { onLink } from '@/lib/platform/links';
-import type { Stage } from '@/store/selectors';
+import type { Stage } from '@/store/session';
 
 import { NO_HEADER, Stack } from './stack';
 

@@ -18,8 +18,8 @@ import { VisitsScreen } from '@/components/visits/visits-screen';
 import { EditEntryScreen } from '@/components/vitals/edit-entry-screen';
 import { HistoryScreen } from '@/components/vitals/history-screen';
 import { RecordScreen } from '@/components/vitals/record-screen';
-import { useAppSelector } from '@/store/hooks';
-import { selectToken } from '@/store/selectors';
+import { useAppSelector } from '@/store/core';
+import { selectToken } from '@/store/session';
 
 import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
 

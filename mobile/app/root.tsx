@@ -9,9 +9,9 @@ import { navigationRef } from '@/lib/navigation';
 import { forgetUsersAddress, rememberAddress, returnAddress } from '@/lib/navigation/return-address';
 import { launchAddress } from '@/lib/platform/links';
 import { noteScreenChange } from '@/lib/platform/page';
-import { store } from '@/store';
-import { useAppSelector } from '@/store/hooks';
-import { selectAccount, selectStage } from '@/store/selectors';
+import { useAppSelector } from '@/store/core';
+import type { AppStore } from '@/store/create-store';
+import { selectAccount, selectStage } from '@/store/session';
 
 import { AuthNavigator } from './auth';
 import { currentAddress, FIRST_SCREEN, linking, stateAt } from './linking';
@@ -72,7 +72,7 @@ function RootNavigator(): ReactElement {
   );
 }
 
-export function App(): ReactElement {
+export function App({ store }: { store: AppStore }): ReactElement {
   return (
     <CrashBoundary>
       <Provider store={store}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { addTexts } from '@/lib/i18n';
 import { STAFF_TEXTS } from '@/locales/staff-index';
-import { useAccount } from '@/store/hooks';
+import { useAccount } from '@/store/session';
 
 import { AdminNavigator } from './admin';
 import { StaffNavigator } from './staff';

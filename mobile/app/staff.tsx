@@ -3,7 +3,7 @@ import { MAX_PAGE_SIZE } from '@telehf/domain/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CallScreen } from '@/components/call/call-screen';
+import { AssistantCallScreen } from '@/components/call/assistant-call-screen';
 import { AlertScreen } from '@/components/staff/alert-review';
 import { PatientScreen } from '@/components/staff/patient-screen';
 import { PatientsScreen } from '@/components/staff/patients-screen';
@@ -15,9 +15,9 @@ import { tab, TabBar } from '@/components/ui/tab-bar';
 import { AgendaScreen } from '@/components/visits/agenda-screen';
 import { NoteScreen } from '@/components/visits/note-screen';
 import { ScheduleScreen } from '@/components/visits/schedule-screen';
-import { useTasksQuery } from '@/store/endpoints/alerts';
-import { useVisitsInfiniteQuery } from '@/store/endpoints/visits';
-import { useAccount } from '@/store/hooks';
+import { useTasksQuery } from '@/store/alerts/endpoints';
+import { useAccount } from '@/store/session';
+import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
 
 import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
 
@@ -25,8 +25,11 @@ function StaffTabs(): ReactElement {
   const { t } = useTranslation();
   const isAssistant = useAccount().role === 'assistant';
   const tabBarPosition = useIsDesk() ? 'left' : 'bottom';
-  const tasks = useTasksQuery(undefined, { skip: !isAssistant }).data?.items.length;
-  const visits = useVisitsInfiniteQuery({ only: 'overdue', limit: MAX_PAGE_SIZE }, { pollingInterval: MINUTE });
+  const tasks = useTasksQuery({}, { skip: !isAssistant }).data?.items.length;
+  const visits = useVisitsInfiniteQuery(
+    { query: { only: 'overdue', limit: MAX_PAGE_SIZE } },
+    { pollingInterval: MINUTE },
+  );
   const overdue = visits.data?.pages[0]?.items.length;
   return (
     <Tabs.Navigator screenOptions={{ ...NO_HEADER, tabBarPosition }} tabBar={(props) => <TabBar {...props} />}>
@@ -73,7 +76,9 @@ export function StaffNavigator(): ReactElement {
       <Stack.Screen name="Schedule" component={ScheduleScreen} />
       <Stack.Screen name="Note" component={NoteScreen} />
       {role === 'specialist' && <Stack.Screen name="Thresholds" component={ThresholdsScreen} />}
-      {role === 'assistant' && <Stack.Screen name="Call" component={CallScreen} options={{ gestureEnabled: false }} />}
+      {role === 'assistant' && (
+        <Stack.Screen name="Call" component={AssistantCallScreen} options={{ gestureEnabled: false }} />
+      )}
     </SignedInStack>
   );
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { VITALS_ROUTES } from '@telehf/domain/vitals/routes';
+
 import type { Change, QueueItem } from '@/lib/sync/item';
 import { renewCache } from '@/lib/sync/renew-cache';
 import { sendQueue } from '@/lib/sync/sender';
@@ -62,7 +64,7 @@ export class PatientPhone extends SimulatedPhone {
 
   pull(): Promise<void> {
     return renewCache(this.queue, this.send, async (send) =>
-      (await send({ url: '/today' })).error ? [] : ['vitals', 'responses', 'reminders'],
+      (await send(VITALS_ROUTES.readToday, {})).error ? [] : ['vitals', 'responses', 'reminders'],
     );
   }
 

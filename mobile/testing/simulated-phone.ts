@@ -3,13 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { clockShift } from '@telehf/domain/sync/phone-clock';
 import { toInstant } from '@telehf/domain/time';
 import { SERVER_TIME_HEADER } from '@telehf/domain/wire';
-import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import axios from 'axios';
+import type { AxiosAdapter, AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 
-import { createApiClient } from '@/lib/api/client';
-import type { Send } from '@/lib/sync/delivery';
-import { createLocalLocks } from '@/lib/sync/locks';
+import { createApiClient, type Send } from '@/lib/api/client';
+import { createLocalLocks } from '@/lib/platform/locks';
 import { type Device, type KnownTime, Queue } from '@/lib/sync/queue';
 
 import type { Programme, TestPatient } from '../../server/src/testing/programme';
@@ -60,7 +59,7 @@ export class SimulatedPhone {
       void (this.known = { lastContact: serverTime, clockShift: clockShift(this.now(), serverTime) });
     const adapter: AxiosAdapter = async (config) => ({ ...(await this.transmit(config)), statusText: '', config });
     const client = createApiClient({ baseUrl: '', onContact, adapter });
-    this.send = (request) => client.send(request, patient.token);
+    this.send = (route, input, options) => client(route, input, { ...options, token: patient.token });
   }
 
   now(): number {

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useOpenWork } from '@/store/use-open-work';
+import { useOpenWork } from '@/store/session/use-open-work';
 
 function Credential({ label, value }: { label: string; value: string }): ReactElement {
   return (

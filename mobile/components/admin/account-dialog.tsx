@@ -10,12 +10,12 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { failureText, Loading } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
-import type { Failure } from '@/lib/api/client';
+import { type Failure, toFailure } from '@/lib/api/client';
 import { formatDate } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { navigate } from '@/lib/navigation';
-import { deactivateAccount, resetPassword } from '@/store/administration';
-import { useAccount } from '@/store/hooks';
+import { useDeactivateAccountMutation, useResetPasswordMutation } from '@/store/administration/endpoints';
+import { useAccount } from '@/store/session';
 
 import { AccessData } from './access-data';
 import { ContactForm } from './contact-form';
@@ -77,6 +77,8 @@ function Menu({
 /** One dialog for every step, since iOS may not present a dialog while it is dismissing another. */
 export function AccountDialog({ account, onClose }: AccountDialogProps): ReactElement {
   const { t } = useTranslation();
+  const [resetPassword] = useResetPasswordMutation();
+  const [deactivateAccount] = useDeactivateAccountMutation();
   const { id, display_name: name } = account;
   const [step, setStep] = useState<Step>('menu');
   const [failure, setFailure] = useState<Failure>();
@@ -88,8 +90,8 @@ export function AccountDialog({ account, onClose }: AccountDialogProps): ReactEl
 
   async function run(action: Action): Promise<void> {
     setStep('working');
-    const { data, error } = action === 'reset' ? await resetPassword(id) : await deactivateAccount(id);
-    setFailure(error);
+    const { data, error } = await (action === 'reset' ? resetPassword({ id }) : deactivateAccount({ id }));
+    setFailure(error && toFailure(error));
     if (error) return toMenu();
     if ('one_time_password' in data) return setStep(data);
     toast(t('admin.deactivated', { name }));

@@ -3,14 +3,14 @@ import type { ListedAccount } from '@telehf/domain/administration/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Paged } from '@/components/staff/paged';
 import { Choice } from '@/components/ui/choice';
 import { Field } from '@/components/ui/field';
 import type { IconName } from '@/components/ui/icon';
+import { Paged } from '@/components/ui/paged';
 import { Pill } from '@/components/ui/pill';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { EmptyState } from '@/components/ui/states';
-import { useAccountsInfiniteQuery } from '@/store/endpoints/accounts';
+import { useAccountsInfiniteQuery } from '@/store/administration/endpoints';
 
 import { AccountDialog } from './account-dialog';
 import { VERBATIM } from './new-account-form';
@@ -48,7 +48,7 @@ export function AccountList(): ReactElement {
   const [typed, setTyped] = useState('');
   const [role, setRole] = useState<Role>();
   const [chosen, setChosen] = useState<ListedAccount>();
-  const query = useAccountsInfiniteQuery({ q: typed.trim(), role });
+  const query = useAccountsInfiniteQuery({ query: { q: typed.trim(), role } });
   // The last result stays while the next one loads, but never stands in for one that failed.
   const data = query.error ? query.currentData : query.data;
   const roles = [undefined, ...ROLES].map((value) => ({

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { navigate } from '@/lib/navigation';
-import { refreshAccounts } from '@/store/administration';
+import { useReload } from '@/store/core';
 
 import { AccountList } from './account-list';
 import { missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
@@ -13,11 +13,12 @@ import { AfterRestore } from './restore-review';
 
 export function AccountsScreen(): ReactElement {
   const { t } = useTranslation();
+  const reload = useReload('Accounts');
   const staff = useClinicalStaff().data;
   const lacksStaff = staff && missingRoles(staff).length > 0;
 
   return (
-    <Screen title={t('admin.accounts')} action={<SettingsButton />} needsConnection onRefresh={refreshAccounts}>
+    <Screen title={t('admin.accounts')} action={<SettingsButton />} needsConnection onRefresh={reload}>
       <AfterRestore />
       {staff && <MissingStaff staff={staff} />}
       <Actions>

@@ -6,8 +6,9 @@ import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/field';
 import { ErrorNotice } from '@/components/ui/notice';
 import { toast } from '@/components/ui/toast';
+import { toFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
-import { replaceContact } from '@/store/administration';
+import { useReplaceContactMutation } from '@/store/administration/endpoints';
 
 interface ContactFormProps {
   account: ListedAccount;
@@ -17,12 +18,13 @@ interface ContactFormProps {
 
 export function ContactForm({ account, onSaved, onCancel }: ContactFormProps): ReactElement {
   const { t } = useTranslation();
+  const [replaceContact] = useReplaceContactMutation();
   const form = useSchemaForm(contactBody, { display_name: account.display_name, phone: account.phone ?? '' });
   const { control, formState } = form;
 
-  const submit = form.handleSubmit(async (contact) => {
-    const { error } = await replaceContact(account.id, contact);
-    if (error) return showFailure(form, error);
+  const submit = form.handleSubmit(async (body) => {
+    const { error } = await replaceContact({ id: account.id, body });
+    if (error) return showFailure(form, toFailure(error));
     toast(t('admin.contact.saved'));
     onSaved();
   });

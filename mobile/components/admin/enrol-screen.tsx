@@ -12,8 +12,8 @@ import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { Loaded } from '@/components/ui/states';
 import { useSchemaForm } from '@/lib/forms';
-import { enrolPatient } from '@/store/administration';
-import { useAccount } from '@/store/hooks';
+import { useEnrolPatientMutation } from '@/store/administration/endpoints';
+import { useAccount } from '@/store/session';
 
 import { type ClinicalStaff, missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
 import { NewAccountForm, VERBATIM } from './new-account-form';
@@ -26,6 +26,7 @@ function toOptions(members: StaffMember[]): { value: string; label: string }[] {
 
 function EnrolmentForm({ staff }: { staff: ClinicalStaff }): ReactElement {
   const { t } = useTranslation();
+  const [enrolPatient] = useEnrolPatientMutation();
   const names = useAccount().programme.regions;
   const form = useSchemaForm(enrolmentBody, EMPTY);
   const { control } = form;

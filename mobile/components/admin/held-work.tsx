@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { DetailLine } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { Loaded } from '@/components/ui/states';
-import { useHeldWorkQuery } from '@/store/endpoints/accounts';
+import { useHeldWorkQuery } from '@/store/administration/endpoints';
 
 const ICONS: Record<HeldItems['kind'], IconName> = { patients: 'users', visits: 'file-text', tasks: 'clipboard' };
 
 /** What has to be handed over before this member of staff can be deactivated. */
 export function HeldWork({ profileId }: { profileId: string }): ReactElement {
   const { t } = useTranslation();
-  const work = useHeldWorkQuery(profileId);
+  const work = useHeldWorkQuery({ id: profileId });
   return (
     <Loaded query={work}>
       {({ held }) =>

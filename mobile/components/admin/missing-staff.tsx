@@ -6,15 +6,15 @@ import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
 import { navigate } from '@/lib/navigation';
-import { useStaffQuery } from '@/store/endpoints/patients';
+import { useStaff } from '@/store/patients/endpoints';
 
 const CLINICAL_ROLES = ['specialist', 'assistant'] as const;
 
 export type ClinicalStaff = Record<StaffMember['role'], StaffMember[]>;
 
 export function useClinicalStaff(): { data: ClinicalStaff | undefined; error: unknown; refetch(): unknown } {
-  const specialists = useStaffQuery('specialist');
-  const assistants = useStaffQuery('assistant');
+  const specialists = useStaff('specialist');
+  const assistants = useStaff('assistant');
   return {
     data: specialists.data && assistants.data && { specialist: specialists.data, assistant: assistants.data },
     error: specialists.error ?? assistants.error,

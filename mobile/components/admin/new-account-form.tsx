@@ -8,10 +8,10 @@ import { Dialog } from '@/components/ui/dialog';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
 import { ErrorNotice, NotSavedYet } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import type { Outcome } from '@/lib/api/client';
+import { toFailure } from '@/lib/api/client';
 import { showFailure } from '@/lib/forms';
 import { goBack } from '@/lib/navigation';
-import { useKeptThroughLock } from '@/lib/staff/drafts';
+import { useKeptThroughLock } from '@/store/drafts/hooks';
 
 import { AccessData } from './access-data';
 
@@ -22,7 +22,7 @@ interface NewAccountFormProps<Typed extends FieldValues, Parsed> {
   title: string;
   action: string;
   form: UseFormReturn<Typed, unknown, Parsed>;
-  create(parsed: Parsed): Promise<Outcome<IssuedAccess>>;
+  create(input: { body: Parsed }): Promise<{ data?: IssuedAccess; error?: unknown }>;
   children: ReactNode;
 }
 
@@ -40,9 +40,9 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
   const [access, setAccess] = useState<IssuedAccess>();
   useKeptThroughLock(form, title);
 
-  const submit = form.handleSubmit(async (parsed) => {
-    const { data, error } = await create(parsed);
-    if (error) showFailure(form, error);
+  const submit = form.handleSubmit(async (body) => {
+    const { data, error } = await create({ body });
+    if (error) showFailure(form, toFailure(error));
     else setAccess(data);
   });
 

@@ -7,7 +7,7 @@ import { FormField } from '@/components/ui/field';
 import { PickedField } from '@/components/ui/picked-field';
 import { useSchemaForm } from '@/lib/forms';
 import { useParams } from '@/lib/navigation';
-import { createStaff } from '@/store/administration';
+import { useCreateStaffMutation } from '@/store/administration/endpoints';
 
 import { NewAccountForm, VERBATIM } from './new-account-form';
 
@@ -16,6 +16,7 @@ const staffRole = staffBody.shape.role;
 /** With `?role=`, that role is chosen already. */
 export function NewStaffScreen(): ReactElement {
   const { t } = useTranslation();
+  const [createStaff] = useCreateStaffMutation();
   const role = staffRole.safeParse(useParams<'NewStaff'>().role).data;
   const form = useSchemaForm(staffBody, { user_id: '', display_name: '', role });
   const { control } = form;

@@ -10,7 +10,7 @@ import { failureText, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { formatDate, formatTime } from '@/lib/format';
-import { useFinishRestoreReviewMutation, useRestoreReviewQuery } from '@/store/endpoints/accounts';
+import { useFinishRestoreReviewMutation, useRestoreReviewQuery } from '@/store/administration/endpoints';
 
 import { AccountDialog } from './account-dialog';
 import { WaitingAccounts } from './waiting-accounts';
@@ -44,7 +44,7 @@ function ReviewCard({ review, onOpen }: { review: RestoreReview; onOpen(account:
   const isAnyoneWaiting = review.waiting.length > 0;
 
   async function finish(): Promise<void> {
-    if (!(await finishReview()).error) toast(t('restore.finished'));
+    if (!(await finishReview({})).error) toast(t('restore.finished'));
   }
 
   return (
@@ -73,7 +73,7 @@ function ReviewCard({ review, onOpen }: { review: RestoreReview; onOpen(account:
 
 /** Heads the accounts from a restore until an administrator has checked everything, which takes the actions below it. */
 export function AfterRestore(): ReactElement | null {
-  const query = useRestoreReviewQuery();
+  const query = useRestoreReviewQuery({});
   // Kept here, so that a new one-time password stays in view if a colleague finishes the review meanwhile.
   const [opened, setOpened] = useState<ListedAccount>();
   if (query.isLoading) return null;

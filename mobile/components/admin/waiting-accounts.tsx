@@ -9,7 +9,7 @@ import { Chip } from '@/components/ui/choice';
 import { ErrorNotice } from '@/components/ui/notice';
 import { failureText } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useConfirmAccountsMutation } from '@/store/endpoints/accounts';
+import { useConfirmAccountsMutation } from '@/store/administration/endpoints';
 
 interface WaitingAccountsProps {
   accounts: ListedAccount[];
@@ -61,7 +61,7 @@ export function WaitingAccounts({ accounts, onOpen }: WaitingAccountsProps): Rea
           label={t('restore.confirm', { count: ticked.length })}
           disabled={ticked.length === 0}
           isBusy={isLoading}
-          onPress={() => confirm(ticked)}
+          onPress={() => confirm({ body: { account_ids: ticked } })}
         />
       </Actions>
     </>

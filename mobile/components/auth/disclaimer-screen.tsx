@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Advice } from '@/components/patient/advice';
+import { Advice } from '@/components/advice/advice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorNotice } from '@/components/ui/notice';
@@ -9,21 +9,24 @@ import { Screen } from '@/components/ui/screen';
 import { failureText, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { Failure } from '@/lib/api/client';
-import { useDisclaimerQuery } from '@/store/endpoints/disclaimer';
-import { acceptDisclaimer } from '@/store/session';
+import { acceptDisclaimer } from '@/store/account';
+import { useDisclaimerQuery } from '@/store/account/endpoints';
+import { useAppDispatch, useAppSelector } from '@/store/core';
+import { selectLanguage } from '@/store/session';
 
 import { SignOut } from './sign-out';
 
 export function DisclaimerScreen(): ReactElement {
-  const { t, i18n } = useTranslation();
-  const query = useDisclaimerQuery(i18n.language);
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const query = useDisclaimerQuery({ query: { language: useAppSelector(selectLanguage) } });
   const [failure, setFailure] = useState<Failure>();
   const [isSending, setSending] = useState(false);
   const version = query.data?.version;
 
   async function accept(shownVersion: number): Promise<void> {
     setSending(true);
-    const refusal = await acceptDisclaimer(shownVersion);
+    const refusal = await dispatch(acceptDisclaimer(shownVersion));
     setSending(false);
     setFailure(refusal);
     if (refusal) void query.refetch();

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { errorText } from '@/lib/i18n';
 import { isUnsent } from '@/lib/sync/item';
-import { useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/core';
 
 import { SignOut } from './sign-out';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choice } from '@/components/ui/choice';
-import { useAppSelector } from '@/store/hooks';
-import { selectLanguage } from '@/store/selectors';
-import { chooseLanguage } from '@/store/session';
+import { chooseLanguage } from '@/store/account';
+import { useAction, useAppSelector } from '@/store/core';
+import { selectLanguage } from '@/store/session';
 
 const OWN_NAMES = [
   { value: 'en', label: 'English' },
@@ -13,13 +13,14 @@ const OWN_NAMES = [
 
 export function LanguageChoice({ isLabelHidden }: { isLabelHidden?: boolean }): ReactElement {
   const { t } = useTranslation();
+  const choose = useAction(chooseLanguage);
   return (
     <Choice
       label={t('auth.language')}
       isLabelHidden={isLabelHidden}
       options={OWN_NAMES}
       value={useAppSelector(selectLanguage)}
-      onChange={chooseLanguage}
+      onChange={choose}
     />
   );
 }

@@ -8,7 +8,8 @@ import { Button } from '@/components/ui/button';
 import { useFieldOrder } from '@/components/ui/field-order';
 import { ErrorNotice } from '@/components/ui/notice';
 import { showFailure, useSchemaForm } from '@/lib/forms';
-import { changePassword } from '@/store/session';
+import { changePassword } from '@/store/account';
+import { useAppDispatch } from '@/store/core';
 
 import { PasswordField } from './password-field';
 
@@ -25,11 +26,12 @@ interface PasswordFormProps {
 
 export function PasswordForm({ knownPassword, currentLabel, onChanged }: PasswordFormProps): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const form = useSchemaForm(passwordForm, { current_password: knownPassword ?? '', new_password: '', repeated: '' });
   const { control, formState } = form;
 
   const submit = form.handleSubmit(async ({ current_password, new_password }) => {
-    const failure = await changePassword({ current_password, new_password });
+    const failure = await dispatch(changePassword({ current_password, new_password }));
     if (failure) showFailure(form, failure);
     else onChanged?.();
   });

@@ -11,9 +11,9 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { showFailure, useSchemaForm } from '@/lib/forms';
-import { useAppSelector } from '@/store/hooks';
-import { selectAccount, selectStage } from '@/store/selectors';
-import { signIn } from '@/store/session';
+import { signIn } from '@/store/account';
+import { useAppDispatch, useAppSelector } from '@/store/core';
+import { selectAccount, selectStage } from '@/store/session';
 
 import { LanguageChoice } from './language-choice';
 import { PasswordField } from './password-field';
@@ -22,6 +22,7 @@ import { SignOut } from './sign-out';
 /** Also the lock screen, which asks the same user for their password alone. */
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const known = useAppSelector(selectAccount);
   const stage = useAppSelector(selectStage);
   const isLocked = stage === 'locked';
@@ -29,7 +30,7 @@ export function SignInScreen(): ReactElement {
   const { control, formState } = form;
 
   const submit = form.handleSubmit(async (body) => {
-    const failure = await signIn(body);
+    const failure = await dispatch(signIn(body));
     if (failure) showFailure(form, failure);
   });
   const inOrder = useFieldOrder(['user_id', 'password'], submit);

@@ -5,13 +5,14 @@ import { Confirm } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { isUnsent } from '@/lib/sync/item';
-import { useAppSelector } from '@/store/hooks';
-import { selectStage } from '@/store/selectors';
-import { signOut } from '@/store/session';
+import { signOut } from '@/store/account';
+import { useAppDispatch, useAppSelector } from '@/store/core';
+import { selectStage } from '@/store/session';
 
 /** Asks first if entries are still waiting to be sent. */
 export function SignOut(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const unsent = useAppSelector((state) =>
     selectStage(state) === 'ended' ? 0 : state.sync.items.filter(isUnsent).length,
   );
@@ -19,7 +20,7 @@ export function SignOut(): ReactElement {
 
   function leave(): void {
     setStep(undefined);
-    signOut().catch(() => setStep('failed'));
+    dispatch(signOut()).catch(() => setStep('failed'));
   }
 
   return (

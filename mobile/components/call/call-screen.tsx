@@ -11,9 +11,11 @@ import type { Ending } from '@/lib/call/engine';
 import { formatDayAndTime } from '@/lib/format';
 import { HOME, replace, useParams, useSetParams } from '@/lib/navigation';
 import { callMode, counterpartOf, joinRefusal, partyOf } from '@/lib/visits/joining';
-import { visitsSource } from '@/lib/visits/sources';
-import { useVisitQuery } from '@/store/endpoints/visits';
-import { useAccount, useNow, useSource } from '@/store/hooks';
+import { useNow } from '@/store/device';
+import { useAccount } from '@/store/session';
+import { useSource } from '@/store/sync';
+import { visitsSource } from '@/store/sync/sources';
+import { useVisitQuery } from '@/store/visits/endpoints';
 
 import { Lobby, NoMicrophone } from './lobby';
 import { OutOfCall } from './out-of-call';
@@ -78,7 +80,7 @@ export function CallScreen(): ReactElement {
   const { id } = useParams<'Call'>();
   const { role } = useAccount();
   const party = partyOf(role);
-  const query = useVisitQuery(id);
+  const query = useVisitQuery({ id });
   // A patient on a slow network need not wait for what their device already holds.
   const cached = useSource(visitsSource).data?.find((candidate) => candidate.id === id);
   const visit = query.currentData ?? cached;

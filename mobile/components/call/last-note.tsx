@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardHeader } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatDay } from '@/lib/format';
-import { useVisitsInfiniteQuery } from '@/store/endpoints/visits';
-import { useNow } from '@/store/hooks';
+import { useNow } from '@/store/device';
+import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
 
 /** How many notes to look through, since one that only records a no-show is often empty. */
 const LOOKED_BACK = 5;
@@ -13,7 +13,9 @@ const LOOKED_BACK = 5;
 export function LastNote({ patientId }: { patientId: string }): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
-  const { data } = useVisitsInfiniteQuery({ patient_id: patientId, only: 'noted', order: 'desc', limit: LOOKED_BACK });
+  const { data } = useVisitsInfiniteQuery({
+    query: { patient_id: patientId, only: 'noted', order: 'desc', limit: LOOKED_BACK },
+  });
   const visit = data?.pages[0]?.items.find(({ note }) => note);
   if (!visit) return null;
   return (

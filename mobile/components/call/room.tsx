@@ -1,6 +1,6 @@
 import type { Visit } from '@telehf/domain/visits/schemas';
 import type { Party } from '@telehf/domain/visits/states';
-import { type ReactElement, useEffect, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 
@@ -11,14 +11,16 @@ import { Touchable } from '@/components/ui/touchable';
 import type { Ending } from '@/lib/call/engine';
 import { useCall } from '@/lib/call/use-call';
 import { counterpartOf } from '@/lib/visits/joining';
-import { useAppSelector } from '@/store/hooks';
-import { useOpenWork } from '@/store/use-open-work';
+import { useAppSelector } from '@/store/core';
+import { useOpenWork } from '@/store/session/use-open-work';
 
 import { Controls } from './controls';
 import { useIsLow } from './layout';
 import { CallFrame, Column, Message } from './parts';
-import { PatientPanel } from './patient-panel';
 import { Stage } from './stage';
+
+/** The staff's navigator supplies the panel, which keeps it out of a patient's download. */
+export const CallPanelContext = createContext<(visit: Visit, isDesk: boolean) => ReactNode>(() => null);
 
 interface RoomProps {
   visit: Visit;
@@ -30,10 +32,11 @@ interface RoomProps {
 /** The call itself, one screen for both roles. */
 export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactElement {
   const { t } = useTranslation();
+  const renderPanel = useContext(CallPanelContext);
   const call = useCall(visit.id, party, withCamera);
   const isDesk = useIsDesk();
   const isLow = useIsLow();
-  const isLive = useAppSelector((state) => state.connection.isLive);
+  const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
   const [isPanelOpen, setPanelOpen] = useState(false);
   const ending = call?.view.ending;
   useOpenWork();
@@ -49,7 +52,7 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
 
   const isAssistant = party === 'assistant';
   const phase = call?.view.phase ?? 'joining';
-  const status = t(isLive ? `visits.call.phase.${phase}` : 'visits.call.offline');
+  const status = t(isSocketOpen ? `visits.call.phase.${phase}` : 'visits.call.offline');
   const panelInk = isPanelOpen ? 'call-page' : 'call-ink';
   const panelButton = isAssistant && !isDesk && (
     <Touchable
@@ -83,7 +86,7 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
             <View
               className={`overflow-hidden rounded-[20px] bg-page ${isDesk ? 'mb-3 mr-3 w-[440px]' : isLow ? 'flex-[1.4]' : 'mx-3 mt-3 flex-[3]'}`}
             >
-              <PatientPanel visit={visit} isDesk={isDesk} />
+              {renderPanel(visit, isDesk)}
             </View>
           )}
           {!isDesk && <Controls {...call} />}

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { CallView } from '@/lib/call/engine';
 import { type Situation, situationOf } from '@/lib/call/situation';
 import { counterpartOf, lastJoinTime } from '@/lib/visits/joining';
-import { useNow } from '@/store/hooks';
+import { useNow } from '@/store/device';
 
 import { CAPPED, useIsTight } from './layout';
 import { OwnPicture } from './own-picture';

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MeasuredValue } from '@/components/measurements/measured-value';
 import { DetailLine } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { MeasuredValue } from '@/components/vitals/measured-value';
 import { axisTicks, periodOf } from '@/lib/charts/geometry';
 import { formatDayAndTime, formatWeight } from '@/lib/format';
 import { type MeasureName, MEASURES, measureWithUnit } from '@/lib/vitals/measures';

@@ -8,18 +8,18 @@ import { Confirm, Dialog } from '@/components/ui/dialog';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
-import { isFailure } from '@/lib/api/client';
+import { toFailure } from '@/lib/api/client';
 import { toLocalDate } from '@/lib/format';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { patientTitle } from '@/lib/staff/alert-texts';
-import { useKeptThroughLock } from '@/lib/staff/drafts';
+import { useNow } from '@/store/device';
+import { useKeptThroughLock } from '@/store/drafts/hooks';
 import {
   useChangeHospitalStayMutation,
   useEnterHospitalStayMutation,
   useHospitalStaysInfiniteQuery,
   useRemoveHospitalStayMutation,
-} from '@/store/endpoints/hospital-stays';
-import { useNow } from '@/store/hooks';
+} from '@/store/hospital-stays/endpoints';
 
 import { StayFields } from './stay-fields';
 import { causeOf, stayForm, typedStay } from './stay-form';
@@ -41,7 +41,6 @@ interface StayDialogProps extends StayEdit {
 
 export function StayDialog({ patient, id, stay, isDischarge, onSeen, onClose }: StayDialogProps): ReactElement {
   const { t } = useTranslation();
-  const patientId = patient.id;
   const typed = typedStay(stay, toLocalDate(useNow()));
   const form = useSchemaForm(stayForm, { ...typed, ...(isDischarge && { is_discharged: true }) });
   useKeptThroughLock(form, `hospital stay ${id}`);
@@ -50,21 +49,21 @@ export function StayDialog({ patient, id, stay, isDischarge, onSeen, onClose }: 
   const [remove] = useRemoveHospitalStayMutation();
   const [isRemoving, setRemoving] = useState(false);
   const { errors, isSubmitting } = form.formState;
-  const newer = useHospitalStaysInfiniteQuery(patientId)
+  const newer = useHospitalStaysInfiniteQuery({ id: patient.id })
     .data?.pages.flatMap((page) => page.items)
     .find((stored) => stored.id === id && stored.revision > (stay?.revision ?? 1));
 
   function finish({ error }: { error?: unknown }, done: string): void {
     setRemoving(false);
-    if (error) return showFailure(form, isFailure(error) ? error : { error: 'server_error' });
+    if (error) return showFailure(form, toFailure(error));
     toast(done);
     onClose();
   }
 
   function send(facts: HospitalStayFacts): Promise<{ error?: unknown }> {
-    if (!stay) return enter({ patientId, body: { ...facts, id } });
+    if (!stay) return enter({ id: patient.id, body: { ...facts, id } });
     const ending = facts.discharged_on ? { expected_until: stay.expected_until } : { still_in_hospital: true };
-    return change({ patientId, id, body: { ...facts, ...ending, revision: stay.revision } });
+    return change({ id, body: { ...facts, ...ending, revision: stay.revision } });
   }
 
   if (isRemoving) {
@@ -74,7 +73,7 @@ export function StayDialog({ patient, id, stay, isDischarge, onSeen, onClose }: 
         title={t('hospitalStays.removeTitle')}
         message={t('hospitalStays.removeHint')}
         confirm={t('hospitalStays.remove')}
-        onConfirm={async () => finish(await remove({ patientId, id }), t('hospitalStays.removed'))}
+        onConfirm={async () => finish(await remove({ id }), t('hospitalStays.removed'))}
         onCancel={() => setRemoving(false)}
       />
     );

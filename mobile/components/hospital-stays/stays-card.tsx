@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Paged } from '@/components/staff/paged';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Paged } from '@/components/ui/paged';
 import { Text } from '@/components/ui/text';
 import { formatDayAndTime } from '@/lib/format';
-import { useHospitalStaysInfiniteQuery } from '@/store/endpoints/hospital-stays';
-import { useNow } from '@/store/hooks';
-import { KEPT_FRESH } from '@/store/live-patients';
+import { useNow } from '@/store/device';
+import { useHospitalStaysInfiniteQuery } from '@/store/hospital-stays/endpoints';
+import { KEPT_FRESH } from '@/store/patients/live';
 
 import { StaySummary } from './stay-summary';
 import { useStayDialog } from './use-stay-dialog';
@@ -35,7 +35,7 @@ function Authors({ stay }: { stay: HospitalStay }): ReactElement {
 /** On the record: every stay, the latest first. */
 export function HospitalStaysCard({ patient }: { patient: PatientLabel }): ReactElement {
   const { t } = useTranslation();
-  const query = useHospitalStaysInfiniteQuery(patient.id, KEPT_FRESH);
+  const query = useHospitalStaysInfiniteQuery({ id: patient.id }, KEPT_FRESH);
   const { open, dialog } = useStayDialog(patient, 'record');
   return (
     <Card className="!py-3">

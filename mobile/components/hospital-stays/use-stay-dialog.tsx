@@ -3,8 +3,8 @@ import type { PatientLabel } from '@telehf/domain/patients/people';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 
-import { useStateThroughLock } from '@/lib/staff/drafts';
-import { useAccount } from '@/store/hooks';
+import { useStateThroughLock } from '@/store/drafts/hooks';
+import { useAccount } from '@/store/session';
 
 import { StayDialog, type StayEdit } from './stay-dialog';
 

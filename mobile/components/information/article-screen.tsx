@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { UNREACHABLE } from '@/lib/api/client';
-import { articlesSource } from '@/lib/articles/sources';
 import { useParams } from '@/lib/navigation';
-import { useIsOnline, useSource } from '@/store/hooks';
-import { sync } from '@/store/sync';
+import { useIsOnline } from '@/store/connection';
+import { useSource } from '@/store/sync';
+import { articlesSource } from '@/store/sync/sources';
 
 import { ArticleView } from './article-view';
 
@@ -16,7 +16,7 @@ import { ArticleView } from './article-view';
 export function ArticleScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useParams<'Article'>();
-  const { data, error } = useSource(articlesSource);
+  const { data, error, refetch } = useSource(articlesSource);
   const article = data?.find((listed) => listed.id === id && isSecureAddress(listed.url));
 
   // Held once shown, so that a lost connection does not take away a page that is being read.
@@ -34,7 +34,7 @@ export function ArticleScreen(): ReactElement {
   }
   return (
     <Screen title={title} back="Information">
-      <Loaded query={{ ...(article ? { error: UNREACHABLE } : { data, error }), refetch: sync }}>
+      <Loaded query={{ ...(article ? { error: UNREACHABLE } : { data, error }), refetch }}>
         {() => <EmptyState icon="book-open" title={t('information.gone')} hint={t('information.goneHint')} />}
       </Loaded>
     </Screen>

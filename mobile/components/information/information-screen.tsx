@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
-import { Advice } from '@/components/patient/advice';
+import { Advice } from '@/components/advice/advice';
 import { CardHeader, PressableCard } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { articlesSource } from '@/lib/articles/sources';
 import { formatDate } from '@/lib/format';
 import { navigate } from '@/lib/navigation';
-import { useIsOnline, useSource } from '@/store/hooks';
-import { sync } from '@/store/sync';
+import { useIsOnline } from '@/store/connection';
+import { useSource } from '@/store/sync';
+import { articlesSource } from '@/store/sync/sources';
 
 function ArticleCard({ article: { id, title, summary, url } }: { article: Article }): ReactElement {
   const isOnline = useIsOnline();
@@ -56,9 +56,9 @@ export function InformationScreen(): ReactElement {
   const { t } = useTranslation();
   const source = useSource(articlesSource);
   return (
-    <Screen title={t('information.title')} action={<SettingsButton />} onRefresh={sync}>
+    <Screen title={t('information.title')} action={<SettingsButton />} onRefresh={source.refetch}>
       <Advice />
-      <Loaded query={{ ...source, refetch: sync }}>{(articles) => <ArticleList articles={articles} />}</Loaded>
+      <Loaded query={source}>{(articles) => <ArticleList articles={articles} />}</Loaded>
     </Screen>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Advice } from '@/components/advice/advice';
 import { useQuestionnaireCards } from '@/components/questionnaires/today-cards';
 import { NotificationWarning } from '@/components/reminders/notification-warning';
 import { useReminderCards } from '@/components/reminders/today-cards';
+import { SessionNotice } from '@/components/sync/session-notice';
 import { SyncChip } from '@/components/sync/sync-chip';
 import { Button } from '@/components/ui/button';
+import { DueCard } from '@/components/ui/due-card';
 import { Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
@@ -16,14 +19,11 @@ import { EntryCard } from '@/components/vitals/entry-card';
 import { useVitalsCards } from '@/components/vitals/today-cards';
 import { formatLongDate, formatTime, toLocalDate } from '@/lib/format';
 import { navigate } from '@/lib/navigation';
-import { todaySource } from '@/lib/vitals/sources';
-import { useAppSelector, useNow, useSource } from '@/store/hooks';
-import { sync } from '@/store/sync';
+import { useAppSelector } from '@/store/core';
+import { useNow } from '@/store/device';
+import { useSource } from '@/store/sync';
+import { todaySource } from '@/store/sync/sources';
 import { selectHistory } from '@/store/vitals';
-
-import { Advice } from './advice';
-import { DueCard } from './due-card';
-import { SessionNotice } from './session-notice';
 
 function partOfDay(now: number): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date(now).getHours();
@@ -54,7 +54,7 @@ export function TodayScreen(): ReactElement {
       title={t(`today.greeting.${partOfDay(now)}`)}
       subtitle={formatLongDate(now)}
       action={<SettingsButton />}
-      onRefresh={sync}
+      onRefresh={dues.refetch}
       footer={
         <Button
           kind={recorded ? 'secondary' : 'primary'}
@@ -80,7 +80,7 @@ export function TodayScreen(): ReactElement {
       {cards.length > 0 ? (
         cards
       ) : (
-        <Loaded query={{ ...dues, refetch: sync }}>
+        <Loaded query={dues}>
           {() => <EmptyState icon="check" title={t('today.nothingDue')} hint={t('today.nothingDueHint')} />}
         </Loaded>
       )}

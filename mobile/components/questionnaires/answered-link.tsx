@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, RowGroup } from '@/components/ui/rows';
 import { navigate } from '@/lib/navigation';
-import { useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/core';
 import { selectResponses } from '@/store/questionnaires';
 
 /** The way from History to the answered questionnaires, once there are any. */

@@ -5,10 +5,11 @@ import { LinkCard } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { navigate } from '@/lib/navigation';
-import { questionnairesSource } from '@/lib/questionnaires/sources';
-import { useAppSelector, useNow, useSource } from '@/store/hooks';
+import { useAppSelector } from '@/store/core';
+import { useNow } from '@/store/device';
 import { selectResponses } from '@/store/questionnaires';
-import { sync } from '@/store/sync';
+import { useSource } from '@/store/sync';
+import { questionnairesSource } from '@/store/sync/sources';
 
 import { ResponseHeader } from './response-header';
 import { screenOf } from './today-cards';
@@ -29,8 +30,8 @@ export function AnsweredScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('questionnaires.answered')} back="History" onRefresh={sync}>
-      <Loaded query={{ ...source, refetch: sync }}>{() => (cards.length > 0 ? cards : empty)}</Loaded>
+    <Screen title={t('questionnaires.answered')} back="History" onRefresh={source.refetch}>
+      <Loaded query={source}>{() => (cards.length > 0 ? cards : empty)}</Loaded>
     </Screen>
   );
 }

@@ -12,10 +12,9 @@ import { readAnswer } from '@/lib/questionnaires/draft';
 import type { OpenDue } from '@/lib/questionnaires/overlay';
 import { NotSaved } from '@/lib/sync/save';
 import { useRecordId } from '@/lib/sync/use-record-id';
-import { useAppSelector } from '@/store/hooks';
-import { keepProgress, selectProgress, submitResponse } from '@/store/questionnaires';
-import type { Progress } from '@/store/slices/questionnaire-drafts';
-import { useOpenWork } from '@/store/use-open-work';
+import { useAppDispatch, useAppSelector } from '@/store/core';
+import { keepProgress, type Progress, selectProgress, submitResponse } from '@/store/questionnaires';
+import { useOpenWork } from '@/store/session/use-open-work';
 
 import { QuestionHeading } from './question-heading';
 import { QuestionInput } from './question-input';
@@ -25,6 +24,7 @@ const NOT_BEGUN: Progress = { page: 0, given: {} };
 /** One question a page. The answers stay on the device until the last is submitted. */
 export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(): void }): ReactElement | null {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { title, note, questions } = due.questionnaire;
   const { page, given } = useAppSelector((state) => selectProgress(state, due)) ?? NOT_BEGUN;
   const [problem, setProblem] = useState<string>();
@@ -40,14 +40,14 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
 
   function turnTo(other: number, itsProblem?: string): void {
     setProblem(itsProblem);
-    if (other !== page) keepProgress(due, { page: other, given });
+    if (other !== page) dispatch(keepProgress(due, { page: other, given }));
   }
 
   async function submit(all: Answers): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
     try {
-      await submitResponse(idFor(all), due, all);
+      await dispatch(submitResponse(idFor(all), due, all));
     } catch (error) {
       isSaving.current = false;
       feel('refused');
@@ -93,7 +93,7 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
         error={problem}
         onChange={(answer) => {
           setProblem(undefined);
-          keepProgress(due, { page, given: { ...given, [question.key]: answer } });
+          dispatch(keepProgress(due, { page, given: { ...given, [question.key]: answer } }));
         }}
         onEnter={proceed}
       />

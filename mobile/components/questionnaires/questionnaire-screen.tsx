@@ -2,7 +2,7 @@ import { isSameDue } from '@telehf/domain/questionnaires/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Advice } from '@/components/patient/advice';
+import { Advice } from '@/components/advice/advice';
 import { Button } from '@/components/ui/button';
 import { Card, DetailLine } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
@@ -10,10 +10,11 @@ import { EmptyState, Loaded } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
 import { backTo, useParams } from '@/lib/navigation';
 import { openDues, type OwnResponse } from '@/lib/questionnaires/overlay';
-import { questionnairesSource } from '@/lib/questionnaires/sources';
-import { useAppSelector, useNow, useSource } from '@/store/hooks';
+import { useAppSelector } from '@/store/core';
+import { useNow } from '@/store/device';
 import { selectResponses } from '@/store/questionnaires';
-import { sync } from '@/store/sync';
+import { useSource } from '@/store/sync';
+import { questionnairesSource } from '@/store/sync/sources';
 
 import { AnswerList } from './answer-list';
 import { QuestionPages } from './question-pages';
@@ -57,7 +58,7 @@ export function QuestionnaireScreen(): ReactElement {
   if (held) return <QuestionPages due={held} onSubmitted={finish} />;
   return (
     <Screen title={t('questionnaires.one')} back="Today">
-      <Loaded query={{ ...source, refetch: sync }}>
+      <Loaded query={source}>
         {() => (
           <EmptyState icon="clipboard" title={t('questionnaires.notOpen')} hint={t('questionnaires.notOpenHint')}>
             <Button kind="secondary" label={t('common.toStart')} onPress={() => backTo('Today')} />

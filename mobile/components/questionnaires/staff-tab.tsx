@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { withQuestionnaire } from '@/lib/questionnaires/overlay';
-import { useQuestionnaireHistoryInfiniteQuery } from '@/store/endpoints/questionnaires';
-import { useNow } from '@/store/hooks';
+import { useAppSelector } from '@/store/core';
+import { useNow } from '@/store/device';
+import { useQuestionnaireHistoryInfiniteQuery } from '@/store/questionnaires/endpoints';
+import { selectLanguage } from '@/store/session';
 
 import { HistoryCard } from './history-card';
 
 export function QuestionnairesTab({ patientId }: { patientId: string }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const now = useNow();
   const { currentData, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
-    useQuestionnaireHistoryInfiniteQuery({ patientId, language: i18n.language });
+    useQuestionnaireHistoryInfiniteQuery({ id: patientId, query: { language: useAppSelector(selectLanguage) } });
 
   const history = currentData?.pages.flatMap((page) => withQuestionnaire(page.items, page.questionnaires));
   const latest = history?.find((item) => item.response);

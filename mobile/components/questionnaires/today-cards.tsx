@@ -2,13 +2,14 @@ import type { Occasion } from '@telehf/domain/questionnaires/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DueCard } from '@/components/patient/due-card';
+import { DueCard } from '@/components/ui/due-card';
 import { formatLongDate } from '@/lib/format';
-import { type Target } from '@/lib/navigation';
+import type { Target } from '@/lib/navigation';
 import { type OpenDue, openDues } from '@/lib/questionnaires/overlay';
-import { questionnairesSource } from '@/lib/questionnaires/sources';
-import { useAppSelector, useSource } from '@/store/hooks';
+import { useAppSelector } from '@/store/core';
 import { selectProgress, selectResponses } from '@/store/questionnaires';
+import { useSource } from '@/store/sync';
+import { questionnairesSource } from '@/store/sync/sources';
 
 export function screenOf({ questionnaire_id: id, due_date: date }: Occasion): Target {
   return ['Questionnaire', { id, date }];

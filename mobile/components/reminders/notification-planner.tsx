@@ -10,33 +10,35 @@ import { useOpenAddress, useOpenCall } from '@/lib/navigation';
 import { onDueInPage, onNotificationTap } from '@/lib/notifications/scheduler';
 import type { Message } from '@/lib/notifications/types';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
-import { useAppSelector } from '@/store/hooks';
+import { useAction, useAppDispatch, useAppSelector } from '@/store/core';
 import { renewNotifications, selectWanted } from '@/store/notifications';
 import { refreshReminders } from '@/store/sync';
 
 function useRenewal(): void {
+  const renew = useAction(renewNotifications);
   const wanted = useAppSelector((state) => JSON.stringify(selectWanted(state)));
-  useEffect(() => void renewNotifications(), [wanted]);
+  useEffect(() => void renew(), [renew, wanted]);
   useEffect(() => {
-    const timer = setInterval(renewNotifications, HOUR);
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && renewNotifications());
+    const timer = setInterval(renew, HOUR);
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && renew());
     return () => {
       clearInterval(timer);
       foreground.remove();
       // The patient has signed out, or their participation has ended.
-      void renewNotifications();
+      void renew();
     };
-  }, []);
+  }, [renew]);
 }
 
 /** Keeps a patient's notifications scheduled, follows a tap on one, and in a browser shows those that fall due. */
 export function NotificationPlanner(): ReactElement | null {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const isInCall = useOpenCall() !== undefined;
   const openAddress = useOpenAddress();
   const [due, setDue] = useState<Message[]>([]);
   useRenewal();
-  useServerMessages(({ type }) => type === 'patient.changed' && refreshReminders());
+  useServerMessages(({ type }) => type === 'patient.changed' && dispatch(refreshReminders()));
 
   function open(path: string): void {
     setDue((messages) => messages.filter((message) => message.path !== path));

@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { openSystemSettings } from '@/lib/notifications/permission';
-import {
-  allowNotifications,
-  renewNotifications,
-  useNotificationStatus,
-  visitAlarmSetting,
-} from '@/store/notifications';
+import { useAppDispatch, useAppSelector } from '@/store/core';
+import { allowNotifications, renewNotifications, visitAlarmSetting } from '@/store/notifications';
 
 /** Says what keeps the patient's notifications from coming on time, and leads to the cure. */
 export function NotificationWarning(): ReactElement | null {
   const { t } = useTranslation();
-  const { permission, hasPlanned, hasFailed, isAlarmSettingUnseen } = useNotificationStatus();
+  const dispatch = useAppDispatch();
+  const { permission, hasPlanned, hasFailed, isAlarmSettingUnseen } = useAppSelector((state) => state.notifications);
 
   const warning = (text: string, label: string, cure?: () => unknown): ReactElement => (
     <Notice tone="warning" icon="bell-off" text={text}>
@@ -28,9 +25,9 @@ export function NotificationWarning(): ReactElement | null {
   }
   if (!hasPlanned) return null;
   if (permission === 'unasked')
-    return warning(t('reminders.warning.unasked'), t('reminders.warning.allow'), allowNotifications);
-  if (hasFailed) return warning(t('reminders.warning.failed'), t('common.retry'), renewNotifications);
+    return warning(t('reminders.warning.unasked'), t('reminders.warning.allow'), () => dispatch(allowNotifications()));
+  if (hasFailed) return warning(t('reminders.warning.failed'), t('common.retry'), () => dispatch(renewNotifications()));
   return isAlarmSettingUnseen
-    ? warning(t('reminders.warning.alarms'), t('reminders.warning.openAlarms'), visitAlarmSetting)
+    ? warning(t('reminders.warning.alarms'), t('reminders.warning.openAlarms'), () => dispatch(visitAlarmSetting()))
     : null;
 }

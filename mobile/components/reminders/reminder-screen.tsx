@@ -15,7 +15,7 @@ import { showFailure } from '@/lib/forms';
 import { errorText } from '@/lib/i18n';
 import { goBack, useParams } from '@/lib/navigation';
 import type { ListedReminder } from '@/lib/reminders/overlay';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/core';
 import { allowNotifications } from '@/store/notifications';
 import { saveReminder, selectReminders } from '@/store/reminders';
 
@@ -23,6 +23,7 @@ import { ReminderFields, useReminderForm } from './reminder-fields';
 
 function ReminderForm({ title, edited }: { title: string; edited?: ListedReminder }): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const form = useReminderForm(edited);
   const { isDirty, isSubmitting, errors } = form.formState;
   const { question, allowLeaving } = useLeaveGuard(isDirty);
@@ -32,7 +33,7 @@ function ReminderForm({ title, edited }: { title: string; edited?: ListedReminde
 
   const submit = form.handleSubmit(async (values) => {
     try {
-      await saveReminder(edited ? 'update' : 'insert', id, values);
+      await dispatch(saveReminder(edited ? 'update' : 'insert', id, values));
     } catch {
       return showFailure(form, { error: 'not_saved' });
     }
@@ -44,7 +45,7 @@ function ReminderForm({ title, edited }: { title: string; edited?: ListedReminde
 
   function acceptCaution(): void {
     setCautioning(false);
-    void allowNotifications();
+    void dispatch(allowNotifications());
     goBack('Reminders');
   }
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Advice } from '@/components/patient/advice';
+import { Advice } from '@/components/advice/advice';
 import { Button } from '@/components/ui/button';
 import { Actions, Card, DetailLine } from '@/components/ui/card';
 import { Chip } from '@/components/ui/choice';
@@ -14,10 +14,11 @@ import { formatTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { navigate } from '@/lib/navigation';
 import type { ListedReminder } from '@/lib/reminders/overlay';
-import { remindersSource } from '@/lib/reminders/sources';
-import { useAppSelector, useNow, useSource } from '@/store/hooks';
+import { type Thunk, useAppDispatch, useAppSelector } from '@/store/core';
+import { useNow } from '@/store/device';
 import { deleteReminder, markReminder, selectReminders } from '@/store/reminders';
-import { sync } from '@/store/sync';
+import { useSource } from '@/store/sync';
+import { remindersSource } from '@/store/sync/sources';
 
 import { DeleteReminder } from './delete-reminder';
 import { NotificationWarning } from './notification-warning';
@@ -34,15 +35,16 @@ function ReminderCard({
   time: string;
 }): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [hasFailed, setFailed] = useState(false);
   const [nextTime] = openTimes(reminder, date);
   // The tick goes again when a later dose falls due.
   const isDone = date in reminder.done_until && !(nextTime && nextTime <= time);
   const tick = isDone && nextTime ? t('reminders.doneUntil', { time: nextTime }) : t('reminders.doneToday');
 
-  function attempt(change: Promise<void>): void {
+  function attempt(change: Thunk<Promise<unknown>>): void {
     setFailed(false);
-    change.catch(() => setFailed(true));
+    dispatch(change).catch(() => setFailed(true));
   }
 
   return (
@@ -87,11 +89,11 @@ export function RemindersScreen(): ReactElement {
     <Screen
       title={t('reminders.title')}
       action={<SettingsButton />}
-      onRefresh={sync}
+      onRefresh={source.refetch}
       footer={<Button icon="plus" label={t('reminders.add')} onPress={() => navigate('NewReminder')} />}
     >
       <Advice />
-      <Loaded query={{ ...source, data: reminders.length > 0 ? reminders : source.data, refetch: sync }}>
+      <Loaded query={{ ...source, data: reminders.length > 0 ? reminders : source.data }}>
         {() =>
           reminders.length > 0 ? (
             reminders.map((reminder) => <ReminderCard key={reminder.id} reminder={reminder} {...clock} />)

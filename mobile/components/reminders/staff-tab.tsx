@@ -10,13 +10,11 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { EmptyState, failureText, Loaded } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
 import { formatDay, toLocalDate } from '@/lib/format';
-import {
-  useAddReminderMutation,
-  usePatientRemindersQuery,
-  useRemoveReminderMutation,
-} from '@/store/endpoints/reminders';
-import { useKeptThroughLock, useStateThroughLock } from '@/lib/staff/drafts';
-import { useAccount, useNow } from '@/store/hooks';
+import { inOrderOfDay } from '@/lib/reminders/overlay';
+import { useNow } from '@/store/device';
+import { useKeptThroughLock, useStateThroughLock } from '@/store/drafts/hooks';
+import { useAddReminderMutation, useRemindersQuery, useRemoveReminderMutation } from '@/store/reminders/endpoints';
+import { useAccount } from '@/store/session';
 
 import { DeleteReminder } from './delete-reminder';
 import { ReminderFields, useReminderForm } from './reminder-fields';
@@ -34,7 +32,7 @@ function AddDialog({ patientId, onClose }: { patientId: string; onClose(): void 
   const cancel = (): void => (isDirty ? setAsking(true) : onClose());
 
   const submit = form.handleSubmit(async (values) => {
-    if ((await addReminder({ ...values, id, patient_id: patientId })).error) return;
+    if ((await addReminder({ body: { ...values, id, patient_id: patientId } })).error) return;
     toast(t('reminders.saved'));
     onClose();
   });
@@ -85,7 +83,7 @@ function StaffCard({
         </DetailLine>
       </ReminderSummary>
       {canChange && reminder.from_staff && (
-        <DeleteReminder className="self-start" title={reminder.title} onDelete={() => void remove(reminder.id)} />
+        <DeleteReminder className="self-start" title={reminder.title} onDelete={() => remove({ id: reminder.id })} />
       )}
       <ErrorNotice text={failureText(error)} />
     </Card>
@@ -96,14 +94,14 @@ export function RemindersTab({ patientId }: { patientId: string }): ReactElement
   const { t } = useTranslation();
   const now = useNow();
   const canChange = useAccount().role === 'assistant';
-  const { currentData, error, refetch } = usePatientRemindersQuery(patientId);
+  const { currentData, error, refetch } = useRemindersQuery({ query: { patient_id: patientId } });
   const [isAdding, setAdding] = useStateThroughLock(`adding reminder ${patientId}`, false);
   return (
     <>
       {canChange && (
         <Button className="self-start" icon="plus" label={t('reminders.add')} onPress={() => setAdding(true)} />
       )}
-      <Loaded query={{ data: currentData, error, refetch }}>
+      <Loaded query={{ data: currentData && inOrderOfDay(currentData.items), error, refetch }}>
         {(reminders) =>
           reminders.length > 0 ? (
             reminders.map((reminder) => <StaffCard key={reminder.id} {...{ reminder, now, canChange }} />)

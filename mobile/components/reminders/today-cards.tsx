@@ -2,8 +2,8 @@ import { openTimes } from '@telehf/domain/reminders/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DueCard } from '@/components/patient/due-card';
-import { useAppSelector } from '@/store/hooks';
+import { DueCard } from '@/components/ui/due-card';
+import { useAppSelector } from '@/store/core';
 import { selectReminders } from '@/store/reminders';
 
 import { KIND_ICONS } from './reminder-summary';

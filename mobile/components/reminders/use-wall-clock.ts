@@ -1,5 +1,5 @@
 import { formatTime, toLocalDate } from '@/lib/format';
-import { useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/core';
 
 /** What the device's own clock shows at the server's `now`, since that is the clock that reminders follow. */
 export function useWallClock(now: number): { date: string; time: string } {

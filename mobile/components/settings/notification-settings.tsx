@@ -5,7 +5,8 @@ import { type Look, Pill } from '@/components/ui/pill';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { hasAlarmSetting, openSystemSettings } from '@/lib/notifications/permission';
 import type { Permission } from '@/lib/notifications/types';
-import { allowNotifications, checkPermission, useNotificationStatus, visitAlarmSetting } from '@/store/notifications';
+import { useAppDispatch, useAppSelector } from '@/store/core';
+import { allowNotifications, checkPermission, visitAlarmSetting } from '@/store/notifications';
 
 const LOOKS: Record<Permission, Look> = {
   allowed: { tone: 'success', icon: 'check-circle' },
@@ -16,14 +17,15 @@ const LOOKS: Record<Permission, Look> = {
 
 export function NotificationSettings({ isPatient }: { isPatient: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { permission } = useNotificationStatus();
+  const dispatch = useAppDispatch();
+  const { permission } = useAppSelector((state) => state.notifications);
   // If it cannot be read, the row shows no status.
-  useEffect(() => void checkPermission().catch(() => undefined), []);
+  useEffect(() => void dispatch(checkPermission()).catch(() => undefined), [dispatch]);
 
   const patientHint = openSystemSettings
     ? t('settings.notificationsHint')
     : t(permission === 'denied' ? 'reminders.warning.deniedInBrowser' : 'reminders.inBrowser');
-  const change = permission === 'unasked' ? allowNotifications : openSystemSettings;
+  const change = permission === 'unasked' ? () => dispatch(allowNotifications()) : openSystemSettings;
   return (
     <RowGroup>
       <Row
@@ -38,7 +40,7 @@ export function NotificationSettings({ isPatient }: { isPatient: boolean }): Rea
           icon="clock"
           label={t('settings.alarms')}
           detail={t('reminders.warning.alarms')}
-          onPress={visitAlarmSetting}
+          onPress={() => dispatch(visitAlarmSetting())}
         />
       )}
     </RowGroup>

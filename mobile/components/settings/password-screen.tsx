@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PasswordForm } from '@/components/auth/password-form';
-import { SessionNotice } from '@/components/patient/session-notice';
+import { SessionNotice } from '@/components/sync/session-notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';

@@ -10,7 +10,7 @@ import { Row, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { HOME, navigate } from '@/lib/navigation';
-import { useAccount } from '@/store/hooks';
+import { useAccount } from '@/store/session';
 
 import { NotificationSettings } from './notification-settings';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePageTitle } from '@/components/ui/screen';
 import { backTo, HOME } from '@/lib/navigation';
-import { useAccount } from '@/store/hooks';
+import { useAccount } from '@/store/session';
 
 import { Trouble } from './trouble';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { i18n } from '@/lib/i18n';
-import { useAppSelector } from '@/store/hooks';
-import { selectLanguage } from '@/store/selectors';
-import { restoreSession, startSignedOut } from '@/store/session';
-import { useConnection } from '@/store/use-connection';
+import { restoreSession, startSignedOut } from '@/store/account';
+import { useAppDispatch, useAppSelector } from '@/store/core';
+import { useConnection } from '@/store/lifecycle/use-connection';
+import { selectLanguage } from '@/store/session';
 
 import { Trouble } from './trouble';
 
@@ -16,6 +16,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Shows its children once the stored session has been read. */
 export function SessionGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation(undefined, { i18n });
+  const dispatch = useAppDispatch();
   const storage = useAppSelector((state) => state.session.storage);
   const language = useAppSelector(selectLanguage);
 
@@ -32,9 +33,9 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
       title={t('auth.unreadable')}
       hint={t('auth.unreadableHint')}
       action={t('common.retry')}
-      onPress={restoreSession}
+      onPress={() => dispatch(restoreSession())}
     >
-      <Button kind="secondary" label={t('auth.signInAgain')} onPress={startSignedOut} />
+      <Button kind="secondary" label={t('auth.signInAgain')} onPress={() => dispatch(startSignedOut())} />
     </Trouble>
   );
 }

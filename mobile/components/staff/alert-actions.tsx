@@ -15,8 +15,8 @@ import { toast } from '@/components/ui/toast';
 import { type Failure, isFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { feel } from '@/lib/platform/haptics';
-import { useCommentDraft, useKeptThroughLock, useStateThroughLock } from '@/lib/staff/drafts';
-import { useActOnAlertMutation } from '@/store/endpoints/alerts';
+import { useAcknowledgeMutation, useCloseMutation, useEscalateMutation } from '@/store/alerts/endpoints';
+import { useKeptText, useKeptThroughLock, useStateThroughLock } from '@/store/drafts/hooks';
 
 import { useAssistantOptions } from './assistant-options';
 
@@ -50,10 +50,12 @@ interface AlertActionsProps {
 export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
-  const [draft, setDraft] = useCommentDraft(alert.id);
+  const [draft, setDraft] = useKeptText('comments', alert.id);
   const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null });
   useKeptThroughLock(form, `review ${alert.id}`);
-  const [send] = useActOnAlertMutation();
+  const [acknowledge] = useAcknowledgeMutation();
+  const [escalate] = useEscalateMutation();
+  const [close] = useCloseMutation();
   const [pending, setPending] = useState<AlertAction>();
   const isSending = useRef(false);
   const [isChoosingAssistant, setChoosingAssistant] = useStateThroughLock(`choosing ${alert.id}`, false);
@@ -78,7 +80,8 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
       isSending.current = true;
       setPending(action);
       const options = action === 'escalate' && { assistant_id };
-      const { data, error } = await send({ alert, action, body: { comment, revision: seenRevision, ...options } });
+      const body = { comment, revision: seenRevision, ...options };
+      const { data, error } = await { acknowledge, escalate, close }[action]({ id: alert.id, body });
       if (data) {
         setDraft('');
         setSeenRevision(data.revision);

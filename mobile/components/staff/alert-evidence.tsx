@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CurrentStay } from '@/components/hospital-stays/current-stay';
+import { ValueGrid } from '@/components/measurements/value-grid';
 import { Card, CardHeader, DetailLine } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { ValueGrid } from '@/components/vitals/value-grid';
 import { formatDate, formatDayAndTime } from '@/lib/format';
 import { MEASURE_OF } from '@/lib/staff/alert-texts';
 

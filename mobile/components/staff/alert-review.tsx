@@ -13,10 +13,11 @@ import { Text } from '@/components/ui/text';
 import { goBack, navigate, useParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
 import { openAlertScreen } from '@/lib/staff/open-alert';
-import { useAlertQuery } from '@/store/endpoints/alerts';
-import { usePatientQuery } from '@/store/endpoints/patients';
-import { useAccount, useNow } from '@/store/hooks';
-import { KEPT_FRESH } from '@/store/live-patients';
+import { useAlertQuery } from '@/store/alerts/endpoints';
+import { useNow } from '@/store/device';
+import { usePatientQuery } from '@/store/patients/endpoints';
+import { KEPT_FRESH } from '@/store/patients/live';
+import { useAccount } from '@/store/session';
 
 import { AlertActions } from './alert-actions';
 import { AlertEvidence } from './alert-evidence';
@@ -29,8 +30,8 @@ interface Review {
 }
 
 function useReview(alertId: string): Review {
-  const alert = useAlertQuery(alertId);
-  const patient = usePatientQuery(alert.currentData?.patient_id ?? skipToken, KEPT_FRESH);
+  const alert = useAlertQuery({ id: alertId });
+  const patient = usePatientQuery(alert.currentData ? { id: alert.currentData.patient_id } : skipToken, KEPT_FRESH);
   return {
     data: alert.currentData && patient.currentData && { alert: alert.currentData, patient: patient.currentData },
     error: alert.error ?? patient.error,

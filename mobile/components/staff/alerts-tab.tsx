@@ -2,19 +2,19 @@ import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Paged } from '@/components/ui/paged';
 import { EmptyState } from '@/components/ui/states';
 import { openAlertScreen } from '@/lib/staff/open-alert';
-import { useAlertsOfInfiniteQuery } from '@/store/endpoints/alerts';
-import { useNow } from '@/store/hooks';
+import { useAlertsInfiniteQuery } from '@/store/alerts/endpoints';
+import { useNow } from '@/store/device';
 
 import { AlertCard } from './alert-card';
-import { Paged } from './paged';
 
 /** The alerts that are waiting, however old, and then the handled ones, newest first. */
 export function AlertsTab({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const query = useAlertsOfInfiniteQuery(patient.id);
+  const query = useAlertsInfiniteQuery({ query: { patient_id: patient.id } });
   const waiting = new Set(patient.alerts.map((alert) => alert.id));
   return (
     <Paged

@@ -9,8 +9,8 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { failureText } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
-import { useStateThroughLock } from '@/lib/staff/drafts';
-import { useAssignMutation } from '@/store/endpoints/patients';
+import { useStateThroughLock } from '@/store/drafts/hooks';
+import { useAssignMutation } from '@/store/patients/endpoints';
 
 import { useAssistantOptions } from './assistant-options';
 
@@ -21,7 +21,7 @@ export function AssignDialog({ patient, onClose }: { patient: PatientDetail; onC
   const [assign, { error, isLoading }] = useAssignMutation();
 
   async function save(): Promise<void> {
-    if ((await assign({ id: patient.id, assistant_id: chosen })).error) return;
+    if ((await assign({ id: patient.id, body: { assistant_id: chosen } })).error) return;
     toast(t('staff.patient.assigned'));
     onClose();
   }

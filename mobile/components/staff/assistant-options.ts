@@ -1,9 +1,9 @@
 import type { Option } from '@/components/ui/choice';
 import { failureText } from '@/components/ui/states';
-import { useStaffQuery } from '@/store/endpoints/patients';
+import { useStaff } from '@/store/patients/endpoints';
 
 export function useAssistantOptions(): { options: Option<string>[]; error: string | undefined } {
-  const { data = [], error } = useStaffQuery('assistant');
+  const { data = [], error } = useStaff('assistant');
   return {
     options: data.map(({ id, display_name }) => ({ value: id, label: display_name })),
     error: failureText(error),

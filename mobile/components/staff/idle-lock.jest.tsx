@@ -3,14 +3,16 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Text } from 'react-native';
 
 import { useOpenCall } from '@/lib/navigation';
-import { lockSession, refreshAccount } from '@/store/session';
+import { lockSession, refreshAccount } from '@/store/account';
 
 import { IdleLock } from './idle-lock';
 
 jest.mock('@/lib/navigation', () => ({ useOpenCall: jest.fn() }));
-jest.mock('@/store/hooks', () => ({ useAccount: () => ({ session_expires_at: '2027-04-09T09:00:00Z' }) }));
-jest.mock('@/store/session', () => ({ lockSession: jest.fn(), refreshAccount: jest.fn() }));
+jest.mock('@/store/core', () => ({ useAppDispatch: () => mockDispatch }));
+jest.mock('@/store/session', () => ({ useAccount: () => ({ session_expires_at: '2027-04-09T09:00:00Z' }) }));
+jest.mock('@/store/account', () => ({ lockSession: jest.fn(), refreshAccount: jest.fn() }));
 
+const mockDispatch = jest.fn();
 const pass = (duration: number) => act(() => jest.advanceTimersByTime(duration));
 
 function open(call?: ReturnType<typeof useOpenCall>) {

@@ -6,13 +6,15 @@ import { useOpenCall } from '@/lib/navigation';
 import { onUserInput, recallLastInput, rememberLastInput } from '@/lib/platform/user-input';
 import { watchIdleness } from '@/lib/staff/idle-watch';
 import { callMode } from '@/lib/visits/joining';
-import { useAccount } from '@/store/hooks';
-import { lockSession, refreshAccount } from '@/store/session';
+import { lockSession, refreshAccount } from '@/store/account';
+import { useAppDispatch } from '@/store/core';
+import { useAccount } from '@/store/session';
 
 const CHECK_INTERVAL = 5 * SECOND;
 
 /** Locks the app once its user has given no input, and been in no call, for 15 minutes. */
 export function IdleLock({ children }: { children: ReactNode }): ReactElement {
+  const dispatch = useAppDispatch();
   // Different for every sign-in, and no secret.
   const session = useAccount().session_expires_at;
   const isInCall = callMode(useOpenCall()?.joined) !== undefined;
@@ -20,12 +22,12 @@ export function IdleLock({ children }: { children: ReactNode }): ReactElement {
     () =>
       watchIdleness({
         lastInputAt: recallLastInput(session) ?? Date.now(),
-        lock: lockSession,
-        keepAlive: refreshAccount,
+        lock: () => dispatch(lockSession()),
+        keepAlive: () => dispatch(refreshAccount()),
         remember: (at) => rememberLastInput(session, at),
         recall: () => recallLastInput(session),
       }),
-    [session],
+    [dispatch, session],
   );
 
   useEffect(() => {

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { HeldArea, HeldRows } from '@/components/ui/held-area';
 import { failureText } from '@/components/ui/states';
 import { Text, useLineHeight } from '@/components/ui/text';
+import { useHeldOrder } from '@/components/ui/use-held-order';
+import { useHold } from '@/components/ui/use-hold';
 import { formatDayAndTime } from '@/lib/format';
-import { useHeldOrder } from '@/lib/staff/use-held-order';
-import { useHold } from '@/lib/staff/use-hold';
 
 import { AlertLink } from './alert-link';
-import { HeldArea, HeldRows } from './held-area';
 
 /** A card's padding, and a desk's scroll bar, which comes and goes with the number of cards. */
 const ROOM_AROUND_TEXT = 8 + 16;

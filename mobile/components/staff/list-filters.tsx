@@ -7,13 +7,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
 import { Field } from '@/components/ui/field';
+import { HeldHeight } from '@/components/ui/held-area';
 import { Select } from '@/components/ui/select';
 import { useIsCramped } from '@/components/ui/text-scale';
-import type { PatientList } from '@/lib/staff/use-patient-list';
-import { useAccount } from '@/store/hooks';
+import { useAccount } from '@/store/session';
 
 import { useAssistantOptions } from './assistant-options';
-import { HeldHeight } from './held-area';
+import type { PatientList } from './use-patient-list';
 
 function ScopeFilters({ list: { filters, filter } }: { list: PatientList }): ReactElement {
   const { t } = useTranslation();

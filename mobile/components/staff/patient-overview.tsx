@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { Card, DetailLine } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/states';
 import { isFailure } from '@/lib/api/client';
-import { usePatientQuery } from '@/store/endpoints/patients';
-import { useNow } from '@/store/hooks';
-import { useLivePatients } from '@/store/live-patients';
+import { useNow } from '@/store/device';
+import { usePatientQuery } from '@/store/patients/endpoints';
 
 import { AlertCard } from './alert-card';
 import { Figures, PatientTrends } from './patient-trends';
@@ -19,9 +18,8 @@ import { Figures, PatientTrends } from './patient-trends';
 export function PatientOverview({ patientId, children }: { patientId: string; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const query = usePatientQuery(patientId);
+  const query = usePatientQuery({ id: patientId });
   const isGone = isFailure(query.error) && query.error.status === 404;
-  useLivePatients();
   return (
     <View className="gap-3">
       <Loaded query={query}>

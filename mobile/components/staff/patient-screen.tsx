@@ -16,11 +16,13 @@ import { isFailure } from '@/lib/api/client';
 import { formatDate, toLocalDate } from '@/lib/format';
 import { navigate, useParams, useSetParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
-import { useStateThroughLock } from '@/lib/staff/drafts';
 import { openAlertScreen } from '@/lib/staff/open-alert';
-import { usePatientQuery } from '@/store/endpoints/patients';
-import { useAccount, useNow } from '@/store/hooks';
-import { KEPT_FRESH, reloadPatients } from '@/store/live-patients';
+import { useReload } from '@/store/core';
+import { useNow } from '@/store/device';
+import { useStateThroughLock } from '@/store/drafts/hooks';
+import { usePatientQuery } from '@/store/patients/endpoints';
+import { KEPT_FRESH } from '@/store/patients/live';
+import { useAccount } from '@/store/session';
 
 import { AlertLinks } from './alert-link';
 import { AlertsTab } from './alerts-tab';
@@ -85,11 +87,12 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
 
 export function PatientScreen(): ReactElement {
   const { t } = useTranslation();
+  const reloadPatients = useReload('Patients');
   const now = useNow();
   const address = useParams<'Patient'>();
   const setParams = useSetParams<'Patient'>();
   const tab = TABS.find((name) => name === address.tab) ?? 'vitals';
-  const { currentData, error, refetch } = usePatientQuery(address.id, KEPT_FRESH);
+  const { currentData, error, refetch } = usePatientQuery({ id: address.id }, KEPT_FRESH);
   const isGone = isFailure(error) && error.status === 404;
   return (
     <Screen

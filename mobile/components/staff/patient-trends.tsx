@@ -1,6 +1,7 @@
 import type { AlertTrigger } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
-import type { ReactElement } from 'react';
+import { DAY, toInstant } from '@telehf/domain/time';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,9 +9,12 @@ import { Trends } from '@/components/charts/trends';
 import { Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { signedWeight } from '@/lib/staff/alert-texts';
+import { toHistoryEntry } from '@/lib/vitals/history';
 import { type MeasureName, measureText } from '@/lib/vitals/measures';
-import { useTrendQuery } from '@/store/endpoints/patients';
-import { KEPT_FRESH } from '@/store/live-patients';
+import { KEPT_FRESH } from '@/store/patients/live';
+import { useTrendQuery } from '@/store/vitals/endpoints';
+
+const TREND_DAYS = 90;
 
 /** The slow changes that the 72-hour weight rule does not see. */
 export function Figures({ patient: { weight_change_kg, last_entry } }: { patient: PatientDetail }): ReactElement {
@@ -52,10 +56,14 @@ interface PatientTrendsProps {
 }
 
 export function PatientTrends({ patient, triggers = [], ...chart }: PatientTrendsProps): ReactElement {
-  const trend = useTrendQuery(patient.id, KEPT_FRESH);
+  // In whole days, so that the query stays the same while the clock runs.
+  const since = toInstant((Math.floor(chart.now / DAY) - TREND_DAYS) * DAY);
+  const trend = useTrendQuery({ id: patient.id, query: { since } }, KEPT_FRESH);
+  const items = trend.currentData?.items;
+  const data = useMemo(() => items?.filter((entry) => !entry.deleted).map(toHistoryEntry), [items]);
   const markedIds = triggers.flatMap((trigger) => trigger.source_id ?? []);
   return (
-    <Loaded query={{ ...trend, data: trend.currentData }}>
+    <Loaded query={{ ...trend, data }}>
       {(entries) => <Trends {...{ ...chart, entries, markedIds }} thresholds={patient.thresholds} />}
     </Loaded>
   );

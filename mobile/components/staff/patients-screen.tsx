@@ -6,23 +6,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { HeldHeight } from '@/components/ui/held-area';
 import { Screen, SettingsButton, useIsDesk } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
+import { useHold } from '@/components/ui/use-hold';
 import { HOME, navigate } from '@/lib/navigation';
 import { nextAlert } from '@/lib/staff/next-alert';
 import { openAlertScreen } from '@/lib/staff/open-alert';
-import { useHold } from '@/lib/staff/use-hold';
-import { type PatientList, usePatientList } from '@/lib/staff/use-patient-list';
-import { useDashboardQuery } from '@/store/endpoints/patients';
-import { useAccount, useAppSelector, useNow } from '@/store/hooks';
-import { KEPT_FRESH } from '@/store/live-patients';
+import { useAppSelector } from '@/store/core';
+import { useNow } from '@/store/device';
+import { useDashboardQuery } from '@/store/patients/endpoints';
+import { KEPT_FRESH } from '@/store/patients/live';
+import { useAccount } from '@/store/session';
 
 import { ReviewPane } from './alert-review';
 import { Freshness } from './freshness';
-import { HeldHeight } from './held-area';
 import { LatestHigh } from './latest-high';
 import { ListFilters } from './list-filters';
 import { RankedList } from './ranked-list';
+import { type PatientList, usePatientList } from './use-patient-list';
 
 function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboard['counts'] }): ReactElement {
   const { t } = useTranslation();
@@ -67,8 +69,8 @@ export function PatientsScreen(): ReactElement {
     data: lastDashboard,
     error,
     refetch,
-  } = useDashboardQuery({ region, assistant_id, q: list.q }, KEPT_FRESH);
-  const isConnected = useAppSelector(({ connection }) => connection.isLive && connection.isOnline);
+  } = useDashboardQuery({ query: { region, assistant_id, q: list.q } }, KEPT_FRESH);
+  const isConnected = useAppSelector(({ connection }) => connection.isSocketOpen && connection.isOnline);
   const isLive = isConnected && !error && !list.query.error;
   const [actions, setActions] = useState(0);
   const hold = useHold(`${list.key} ${actions}`);

@@ -5,16 +5,16 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
+import { HeldArea, HeldRows, ShowChanges } from '@/components/ui/held-area';
 import { useIsDesk } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
-import { useHeldOrder } from '@/lib/staff/use-held-order';
-import type { Hold } from '@/lib/staff/use-hold';
-import type { PatientList } from '@/lib/staff/use-patient-list';
-import { useAccount } from '@/store/hooks';
-import { reloadPatients } from '@/store/live-patients';
+import { useHeldOrder } from '@/components/ui/use-held-order';
+import type { Hold } from '@/components/ui/use-hold';
+import { useReload } from '@/store/core';
+import { useAccount } from '@/store/session';
 
-import { HeldArea, HeldRows, ShowChanges } from './held-area';
 import { PatientRow } from './patient-row';
+import type { PatientList } from './use-patient-list';
 
 function Pager({ list, onTurn }: { list: PatientList; onTurn(): void }): ReactElement {
   const { t } = useTranslation();
@@ -74,6 +74,7 @@ interface RankedListProps {
 /** No row moves under a pointer or a finger, or on a phone while the list is scrolled. */
 export function RankedList({ list, now, hold, header, selectedRow, onOpen }: RankedListProps): ReactElement {
   const { t } = useTranslation();
+  const reloadPatients = useReload('Patients');
   const isDesk = useIsDesk();
   const showsVisit = useAccount().role === 'assistant';
   const scroller = useRef<ScrollView>(null);

@@ -11,7 +11,9 @@ import { Loaded } from '@/components/ui/states';
 import { formatDayAndTime } from '@/lib/format';
 import { withQuestionnaire } from '@/lib/questionnaires/overlay';
 import { triggerText } from '@/lib/staff/alert-texts';
-import { useQuestionnaireHistoryInfiniteQuery } from '@/store/endpoints/questionnaires';
+import { useAppSelector } from '@/store/core';
+import { useQuestionnaireHistoryInfiniteQuery } from '@/store/questionnaires/endpoints';
+import { selectLanguage } from '@/store/session';
 
 function ResponseCard({
   trigger,
@@ -42,8 +44,8 @@ function ResponseCard({
 
 /** The answers of every response behind an alert, the gravest first: a score alone does not say "chest pain". */
 export function ScoredAnswers({ alert, now }: { alert: AlertDetail; now: number }): ReactElement {
-  const { language } = useTranslation().i18n;
-  const query = useQuestionnaireHistoryInfiniteQuery({ patientId: alert.patient_id, language });
+  const language = useAppSelector(selectLanguage);
+  const query = useQuestionnaireHistoryInfiniteQuery({ id: alert.patient_id, query: { language } });
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
   const loaded = new Set(currentData?.pages.flatMap(({ items }) => items.map(({ response }) => response?.id)));
   const lacksOne = alert.triggers.some(({ source_id }) => source_id && !loaded.has(source_id));

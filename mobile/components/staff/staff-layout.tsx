@@ -6,8 +6,8 @@ import { toast } from '@/components/ui/toast';
 import { VisitWatcher } from '@/components/visits/visit-watcher';
 import { i18n } from '@/lib/i18n';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
-import { useAccount } from '@/store/hooks';
-import { useLivePatients } from '@/store/live-patients';
+import { useLivePatients } from '@/store/patients/live';
+import { useAccount } from '@/store/session';
 
 import { IdleLock } from './idle-lock';
 

@@ -9,6 +9,7 @@ import { Card, CardHeader, DetailLine } from '@/components/ui/card';
 import { FormField } from '@/components/ui/field';
 import { useLeaveGuard } from '@/components/ui/leave-guard';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { Paged } from '@/components/ui/paged';
 import { Screen } from '@/components/ui/screen';
 import { Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -18,16 +19,14 @@ import { formatDayAndTime, formatNumber } from '@/lib/format';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { useParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
-import { useKeptThroughLock } from '@/lib/staff/drafts';
 import { MEASURES } from '@/lib/vitals/measures';
+import { useNow } from '@/store/device';
+import { useKeptThroughLock } from '@/store/drafts/hooks';
 import {
   usePatientQuery,
   useSetThresholdsMutation,
   useThresholdChangesInfiniteQuery,
-} from '@/store/endpoints/patients';
-import { useNow } from '@/store/hooks';
-
-import { Paged } from './paged';
+} from '@/store/patients/endpoints';
 
 type Limit = keyof Thresholds;
 
@@ -63,8 +62,8 @@ function ThresholdsForm({ patient: { id, thresholds } }: { patient: PatientDetai
   useEffect(() => reset(asTyped(thresholds), { keepDirtyValues: true, keepErrors: true }), [thresholds, reset]);
   useKeptThroughLock(form, `thresholds ${id}`);
 
-  const submit = form.handleSubmit(async (limits) => {
-    const { data, error } = await save({ id, limits });
+  const submit = form.handleSubmit(async (body) => {
+    const { data, error } = await save({ id, body });
     if (isFailure(error)) showFailure(form, error);
     if (!data) return;
     reset(asTyped(data));
@@ -102,7 +101,7 @@ function ThresholdsForm({ patient: { id, thresholds } }: { patient: PatientDetai
 function Changes({ patientId }: { patientId: string }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const query = useThresholdChangesInfiniteQuery(patientId);
+  const query = useThresholdChangesInfiniteQuery({ id: patientId });
   return (
     <Paged query={query} empty={<DetailLine icon="info">{t('staff.thresholds.noChanges')}</DetailLine>}>
       {(changes) => (
@@ -127,7 +126,7 @@ function Changes({ patientId }: { patientId: string }): ReactElement {
 export function ThresholdsScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useParams<'Thresholds'>();
-  const { currentData, error, refetch } = usePatientQuery(id);
+  const { currentData, error, refetch } = usePatientQuery({ id });
   return (
     <Screen
       title={t('staff.thresholds.title')}

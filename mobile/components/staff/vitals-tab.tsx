@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ValueGrid } from '@/components/measurements/value-grid';
 import { Card, CardHeader, DetailLine } from '@/components/ui/card';
+import { Paged } from '@/components/ui/paged';
 import { type Look, Pill } from '@/components/ui/pill';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { ValueGrid } from '@/components/vitals/value-grid';
 import { formatDayAndTime } from '@/lib/format';
 import { MEASURE_OF, valuesText } from '@/lib/staff/alert-texts';
-import { useEntriesInfiniteQuery } from '@/store/endpoints/patients';
-import { useNow } from '@/store/hooks';
-import { KEPT_FRESH } from '@/store/live-patients';
+import { useNow } from '@/store/device';
+import { KEPT_FRESH } from '@/store/patients/live';
+import { useEntriesInfiniteQuery } from '@/store/vitals/endpoints';
 
-import { Paged } from './paged';
 import { Figures, PatientTrends } from './patient-trends';
 
 const MARKERS = [
@@ -70,7 +70,7 @@ function MarkedEntry({ entry, now }: { entry: VitalEntry; now: number }): ReactE
 export function VitalsTab({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const query = useEntriesInfiniteQuery(patient.id, KEPT_FRESH);
+  const query = useEntriesInfiniteQuery({ id: patient.id, query: { limit: 20 } }, KEPT_FRESH);
   return (
     <Paged
       query={query}

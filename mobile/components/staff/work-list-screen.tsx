@@ -7,35 +7,35 @@ import { Button } from '@/components/ui/button';
 import { Actions, Card, CardHeader, DetailLine } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/field';
+import { HeldArea, HeldRows, ShowChanges } from '@/components/ui/held-area';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Pill } from '@/components/ui/pill';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
-import { isFailure } from '@/lib/api/client';
+import { useHeldOrder } from '@/components/ui/use-held-order';
+import { useHold } from '@/components/ui/use-hold';
+import { toFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { navigate } from '@/lib/navigation';
 import { feel } from '@/lib/platform/haptics';
 import { patientTitle, reasonText, waitingText } from '@/lib/staff/alert-texts';
-import { useCommentDraft, useStateThroughLock } from '@/lib/staff/drafts';
-import { useHeldOrder } from '@/lib/staff/use-held-order';
-import { useHold } from '@/lib/staff/use-hold';
-import { useCompleteTaskMutation, useTasksQuery } from '@/store/endpoints/alerts';
-import { useNow } from '@/store/hooks';
+import { useCompleteTaskMutation, useTasksQuery } from '@/store/alerts/endpoints';
+import { useNow } from '@/store/device';
+import { useKeptText, useStateThroughLock } from '@/store/drafts/hooks';
 
-import { HeldArea, HeldRows, ShowChanges } from './held-area';
 import { StatusPill } from './status-pills';
 
 function CompleteDialog({ task, onClose }: { task: Task; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useCommentDraft(task.id);
+  const [draft, setDraft] = useKeptText('comments', task.id);
   const form = useSchemaForm(commentBody, { comment: draft });
   const [complete] = useCompleteTaskMutation();
 
-  const submit = form.handleSubmit(async ({ comment }) => {
-    const { error } = await complete({ task, comment });
-    if (error) return void (isFailure(error) && showFailure(form, error));
+  const submit = form.handleSubmit(async (body) => {
+    const { error } = await complete({ id: task.id, body });
+    if (error) return showFailure(form, toFailure(error));
     setDraft('');
     feel('saved');
     toast(t('staff.tasks.completed'));
@@ -109,7 +109,7 @@ function TaskCard({ task, now, onComplete }: { task: Task; now: number; onComple
 export function WorkListScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const query = useTasksQuery();
+  const query = useTasksQuery({});
   // Kept apart from the list, so that a task closed by somebody else does not take the typed text with it.
   const [completing, setCompleting] = useStateThroughLock<Task | undefined>('completing', undefined);
   const hold = useHold();

@@ -2,12 +2,12 @@ import { vitalFields } from '@telehf/domain/vitals/values';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ValueGrid } from '@/components/measurements/value-grid';
 import { CardHeader } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { ValueGrid } from '@/components/vitals/value-grid';
 import { formatDayAndTime } from '@/lib/format';
 import type { QueueItem } from '@/lib/sync/item';
-import { useNow } from '@/store/hooks';
+import { useNow } from '@/store/device';
 
 /** What a queue item is and holds, so that a patient could read it out over the phone. */
 export function ItemSummary({ item, status }: { item: QueueItem; status: ReactNode }): ReactElement {

@@ -7,7 +7,8 @@ import { useAnnouncement } from '@/components/ui/notice';
 import { type Look, Pill } from '@/components/ui/pill';
 import { Touchable } from '@/components/ui/touchable';
 import { navigate } from '@/lib/navigation';
-import { useAppSelector, useIsOnline } from '@/store/hooks';
+import { useIsOnline } from '@/store/connection';
+import { useAppSelector } from '@/store/core';
 
 import { UNSENT_LOOKS } from './unsent-looks';
 

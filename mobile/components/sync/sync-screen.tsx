@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SessionNotice } from '@/components/patient/session-notice';
 import { Button } from '@/components/ui/button';
 import { Actions, Card, DetailLine } from '@/components/ui/card';
 import { Confirm } from '@/components/ui/dialog';
@@ -16,11 +15,12 @@ import { navigate } from '@/lib/navigation';
 import { isBatchable } from '@/lib/sync/delivery';
 import { isResent, isUnsent, type QueueItem } from '@/lib/sync/item';
 import type { Queue } from '@/lib/sync/queue';
-import { useAppSelector } from '@/store/hooks';
-import { selectToken } from '@/store/selectors';
+import { useAction, useAppDispatch, useAppSelector } from '@/store/core';
+import { selectToken } from '@/store/session';
 import { changeQueue, sync } from '@/store/sync';
 
 import { ItemSummary } from './item-summary';
+import { SessionNotice } from './session-notice';
 import { UNSENT_LOOKS } from './unsent-looks';
 import { WaitingNotice } from './waiting-notice';
 
@@ -32,11 +32,15 @@ function waitsForOtherDevice({ state, last_error }: QueueItem): boolean {
 /** An item that will not leave without the patient. */
 function StuckCard({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [step, setStep] = useState<'asking' | 'failed'>();
 
   function change(work: (queue: Queue) => Promise<void>): void {
     setStep(undefined);
-    changeQueue(work).then(sync, () => setStep('failed'));
+    dispatch(changeQueue(work)).then(
+      () => dispatch(sync()),
+      () => setStep('failed'),
+    );
   }
 
   return (
@@ -104,6 +108,7 @@ function PendingCard({ item, isHeldUp }: { item: QueueItem; isHeldUp: boolean })
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
+  const sendNow = useAction(sync);
   const { items, hasDiskFault, isSending } = useAppSelector((state) => state.sync);
   const unsent = items.filter(isUnsent);
   const pending = unsent.filter((item) => item.state === 'pending');
@@ -119,8 +124,8 @@ export function SyncScreen(): ReactElement {
     <Screen
       title={t('sync.title')}
       back="Today"
-      onRefresh={sync}
-      footer={canSend && <Button icon="upload-cloud" label={t('sync.sendNow')} isBusy={isSending} onPress={sync} />}
+      onRefresh={sendNow}
+      footer={canSend && <Button icon="upload-cloud" label={t('sync.sendNow')} isBusy={isSending} onPress={sendNow} />}
     >
       <SessionNotice />
       {hasDiskFault && (

@@ -3,7 +3,7 @@ import { type Control, type FieldValues, type Path, useController } from 'react-
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useColours } from '@/constants/theme';
-import { useOpenWork } from '@/store/use-open-work';
+import { useOpenWork } from '@/store/session/use-open-work';
 
 import { boxClass, FieldFrame, type Labelled } from './field-frame';
 import { Icon, type IconName } from './icon';

@@ -7,7 +7,7 @@ import { Dialog } from './dialog';
 import { ErrorNotice } from './notice';
 import { Text } from './text';
 
-jest.mock('@/store/hooks', () => ({ useIsOnline: () => true }));
+jest.mock('@/store/connection', () => ({ useIsOnline: () => true }));
 
 const setFontScale = (fontScale) =>
   act(() => Dimensions.set({ window: { width: 360, height: 720, scale: 2, fontScale } }));

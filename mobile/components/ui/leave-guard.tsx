@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { guardUnsaved } from '@/lib/platform/page';
-import { useOpenWork } from '@/store/use-open-work';
+import { useOpenWork } from '@/store/session/use-open-work';
 
 import { Confirm } from './dialog';
 

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { type Tone, TONES } from '@/constants/tones';
 import { errorText } from '@/lib/i18n';
-import { useIsOnline } from '@/store/hooks';
+import { useIsOnline } from '@/store/connection';
 
 import { Icon, type IconName } from './icon';
 import { useReveal } from './reveal';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
-import { useAccount } from '@/store/hooks';
+import { useAccount } from '@/store/session';
 
 import { Button } from './button';
 import { Text } from './text';

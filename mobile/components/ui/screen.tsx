@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Destination, goBack, navigate } from '@/lib/navigation';
 import { describePage } from '@/lib/platform/page';
-import { useIsOnline } from '@/store/hooks';
+import { useIsOnline } from '@/store/connection';
 
 import { IconButton } from './button';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';

@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HeldArea, ShowChanges } from '@/components/staff/held-area';
 import { Button, IconButton } from '@/components/ui/button';
+import { HeldArea, ShowChanges } from '@/components/ui/held-area';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useHold } from '@/components/ui/use-hold';
 import { formatDay, formatLongDate } from '@/lib/format';
-import { useStateThroughLock } from '@/lib/staff/drafts';
-import { useHold } from '@/lib/staff/use-hold';
 import { dayOf } from '@/lib/visits/diary';
-import { reloadVisits } from '@/store/endpoints/visits';
-import { useAccount, useNow } from '@/store/hooks';
+import { useReload } from '@/store/core';
+import { useNow } from '@/store/device';
+import { useStateThroughLock } from '@/store/drafts/hooks';
+import { useAccount } from '@/store/session';
 
 import { StaffVisitList } from './staff-visit-list';
 
@@ -57,6 +58,7 @@ function AssistantsDay(): ReactElement {
 /** An assistant's visits by day. Specialists get the visits whose note is overdue. */
 export function AgendaScreen(): ReactElement {
   const { t } = useTranslation();
+  const reloadVisits = useReload('Visits');
   const isAssistant = useAccount().role === 'assistant';
   const hold = useHold();
   return (

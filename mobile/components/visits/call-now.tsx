@@ -10,8 +10,9 @@ import { failureText } from '@/components/ui/states';
 import { isFailure } from '@/lib/api/client';
 import { endOf } from '@/lib/visits/diary';
 import { openCall } from '@/lib/visits/joining';
-import { serverNow } from '@/store';
-import { useCallNowMutation } from '@/store/endpoints/visits';
+import { useAction } from '@/store/core';
+import { readServerTime } from '@/store/device';
+import { useCallNowMutation } from '@/store/visits/endpoints';
 
 import { StaffVisitList } from './staff-visit-list';
 
@@ -32,11 +33,12 @@ function InTheWay({ at }: { at: number }): ReactElement {
 
 /** Opens a call with the patient at once, in a visit that the server finds or makes. */
 export function CallNow({ patientId, label }: { patientId: string; label: string }): ReactElement {
+  const serverNow = useAction(readServerTime);
   const [callNow, { error, isLoading }] = useCallNowMutation();
   const [triedAt, setTriedAt] = useState(0);
 
   async function call(): Promise<void> {
-    const { data } = await callNow({ patient_id: patientId });
+    const { data } = await callNow({ body: { patient_id: patientId } });
     if (data) openCall(data.id);
     else setTriedAt(serverNow());
   }

@@ -9,14 +9,14 @@ import { failureText } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { formatDayAndTime } from '@/lib/format';
-import { useCancelVisitMutation } from '@/store/endpoints/visits';
+import { useCancelVisitMutation } from '@/store/visits/endpoints';
 
 export function CancelDialog({ visit, now, onClose }: { visit: Visit; now: number; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [cancelVisit, { error, isLoading }] = useCancelVisitMutation();
 
   async function cancel(following: boolean): Promise<void> {
-    if ((await cancelVisit({ id: visit.id, following })).error) return;
+    if ((await cancelVisit({ id: visit.id, body: { following } })).error) return;
     toast(t('visits.cancel.done'));
     onClose();
   }

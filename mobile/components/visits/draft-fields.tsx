@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/choice';
 import { Field } from '@/components/ui/field';
 import { errorText } from '@/lib/i18n';
-import { useNoteDraft } from '@/store/note-drafts';
+import { useNoteDraft } from '@/store/visits/note-drafts';
 
 export function DraftFields({ visit, lines }: { visit: Visit; lines: number }): ReactElement {
   const { t } = useTranslation();

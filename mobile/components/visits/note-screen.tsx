@@ -13,10 +13,11 @@ import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { goBack, useParams } from '@/lib/navigation';
 import { joinRefusal, lastJoinTime, openCall } from '@/lib/visits/joining';
-import { useSaveNoteMutation, useVisitQuery } from '@/store/endpoints/visits';
-import { useAccount, useNow } from '@/store/hooks';
-import { useNoteDraft } from '@/store/note-drafts';
-import { useOpenWork } from '@/store/use-open-work';
+import { useNow } from '@/store/device';
+import { useAccount } from '@/store/session';
+import { useOpenWork } from '@/store/session/use-open-work';
+import { useSaveNoteMutation, useVisitQuery } from '@/store/visits/endpoints';
+import { useNoteDraft } from '@/store/visits/note-drafts';
 
 import { CallNow } from './call-now';
 import { DraftFields } from './draft-fields';
@@ -49,7 +50,7 @@ function NoteForm({ visit, now }: { visit: Visit; now: number }): ReactElement {
 
   async function save(): Promise<void> {
     setTried(true);
-    if (refusal || (await saveNote({ ...drafting.draft, status, id: visit.id })).error) return;
+    if (refusal || (await saveNote({ id: visit.id, body: { ...drafting.draft, status } })).error) return;
     drafting.forget();
     toast(t('visits.note.done'));
     goBack(BACK);
@@ -96,7 +97,7 @@ function NoteForm({ visit, now }: { visit: Visit; now: number }): ReactElement {
 
 export function NoteScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useVisitQuery(useParams<'Note'>().id);
+  const query = useVisitQuery({ id: useParams<'Note'>().id });
   const now = useNow();
   const { id: accountId } = useAccount();
   useOpenWork();

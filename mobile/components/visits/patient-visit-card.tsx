@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { toLocalDate } from '@/lib/format';
 import { firstJoinTime, isUpcoming, isWaitedFor, joinRefusal, openCall } from '@/lib/visits/joining';
-import { useIsOnline } from '@/store/hooks';
+import { useIsOnline } from '@/store/connection';
 
 import { VisitCard } from './visit-card';
 

@@ -15,15 +15,15 @@ import { ErrorNotice, NotSavedYet } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { failureText } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
-import { isFailure } from '@/lib/api/client';
+import { toFailure } from '@/lib/api/client';
 import { formatDate, formatTime, fromLocal, toLocalDate } from '@/lib/format';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { type Destination, goBack, useParams } from '@/lib/navigation';
-import { useKeptThroughLock } from '@/lib/staff/drafts';
 import { scheduleForm } from '@/lib/visits/schedule-form';
-import { serverNow } from '@/store';
-import { usePatientQuery } from '@/store/endpoints/patients';
-import { useScheduleMutation } from '@/store/endpoints/visits';
+import { useNow } from '@/store/device';
+import { useKeptThroughLock } from '@/store/drafts/hooks';
+import { usePatientQuery } from '@/store/patients/endpoints';
+import { useScheduleMutation } from '@/store/visits/endpoints';
 
 import { CallNow } from './call-now';
 import { TakenSlots } from './taken-slots';
@@ -33,9 +33,9 @@ const SERIES_LENGTHS = [1, 4, 8, 12, MAX_WEEKS];
 export function ScheduleScreen(): ReactElement {
   const { t } = useTranslation();
   const { patientId } = useParams<'Schedule'>();
-  const patient = usePatientQuery(patientId);
+  const patient = usePatientQuery({ id: patientId });
   const [schedule] = useScheduleMutation();
-  const tomorrow = Math.ceil((serverNow() + DAY) / HOUR) * HOUR;
+  const tomorrow = Math.ceil((useNow() + DAY) / HOUR) * HOUR;
   const form = useSchemaForm(scheduleForm, {
     date: toLocalDate(tomorrow),
     time: formatTime(tomorrow),
@@ -49,13 +49,13 @@ export function ScheduleScreen(): ReactElement {
   const back: Destination = ['Patient', { id: patientId, tab: 'visits' }];
 
   const submit = form.handleSubmit(async (visit) => {
-    const { error } = await schedule({ ...visit, patient_id: patientId });
+    const { error } = await schedule({ body: { ...visit, patient_id: patientId } });
     if (!error) {
       allowLeaving();
       toast(t('visits.schedule.done'));
       return goBack(back);
     }
-    const failure = isFailure(error) ? error : { error: 'server_error', field: undefined };
+    const failure = toFailure(error);
     const [field, week] = failure.field?.split('.') ?? [];
     if (!week) return showFailure(form, { ...failure, field: field === 'starts_at' ? 'time' : field });
     const date = formatDate(addWeeks(visit.starts_at, Number(week)).getTime());

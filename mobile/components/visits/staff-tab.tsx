@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
 import { navigate } from '@/lib/navigation';
-import { useAccount } from '@/store/hooks';
+import { useAccount } from '@/store/session';
 
 import { CallNow } from './call-now';
 import { StaffVisitList } from './staff-visit-list';

@@ -4,17 +4,19 @@ import { awaitsNote } from '@telehf/domain/visits/states';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeldRows, useSurroundingHold } from '@/components/staff/held-area';
-import { Paged } from '@/components/staff/paged';
 import type { ButtonProps } from '@/components/ui/button';
+import { HeldRows, useSurroundingHold } from '@/components/ui/held-area';
 import { Notice } from '@/components/ui/notice';
+import { Paged } from '@/components/ui/paged';
 import { Text } from '@/components/ui/text';
+import { useHeldOrder } from '@/components/ui/use-held-order';
 import { navigate } from '@/lib/navigation';
-import { useHeldOrder } from '@/lib/staff/use-held-order';
 import { clashes } from '@/lib/visits/diary';
 import { isWaitedFor, joinRefusal, openCall } from '@/lib/visits/joining';
-import { useVisitsInfiniteQuery } from '@/store/endpoints/visits';
-import { useAccount, useIsOnline, useNow } from '@/store/hooks';
+import { useIsOnline } from '@/store/connection';
+import { useNow } from '@/store/device';
+import { useAccount } from '@/store/session';
+import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
 
 import { CancelDialog } from './cancel-dialog';
 import { VisitCard } from './visit-card';
@@ -45,7 +47,7 @@ export function StaffVisitList({
   const isOnline = useIsOnline();
   const now = useNow(5 * SECOND);
   // A note falls overdue with time alone, which no message tells of.
-  const result = useVisitsInfiniteQuery(query, { pollingInterval: MINUTE });
+  const result = useVisitsInfiniteQuery({ query }, { pollingInterval: MINUTE });
   const [cancelling, setCancelling] = useState<Visit>();
   const pages = result.currentData?.pages;
   const visits = pages?.flatMap((page) => (keep ? page.items.filter(keep) : page.items));

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { DetailLine } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { dayOf, slotText } from '@/lib/visits/diary';
-import { useVisitsInfiniteQuery } from '@/store/endpoints/visits';
+import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
 
 /** Helps to pick a free time. Without it the form still works, since the server refuses an overlap. */
 export function TakenSlots({ day }: { day: number }): ReactElement {
   const { t } = useTranslation();
-  const { currentData, isError } = useVisitsInfiniteQuery({ ...dayOf(day), only: 'open' });
+  const { currentData, isError } = useVisitsInfiniteQuery({ query: { ...dayOf(day), only: 'open' } });
   const visits = currentData?.pages[0]?.items;
   return (
     <View className="gap-1 rounded-[12px] bg-subtle p-3">

@@ -2,12 +2,12 @@ import type { Visit } from '@telehf/domain/visits/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DueCard } from '@/components/patient/due-card';
+import { DueCard } from '@/components/ui/due-card';
 import { Text } from '@/components/ui/text';
 import { formatDayAndTime, toLocalDate } from '@/lib/format';
 import { isUpcoming, joinRefusal } from '@/lib/visits/joining';
-import { visitsSource } from '@/lib/visits/sources';
-import { useSource } from '@/store/hooks';
+import { useSource } from '@/store/sync';
+import { visitsSource } from '@/store/sync/sources';
 
 import { PatientVisitCard } from './patient-visit-card';
 

@@ -10,7 +10,7 @@ import { type Look, Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { formatDayAndTime, formatTime } from '@/lib/format';
 import { isUpcoming } from '@/lib/visits/joining';
-import { useAccount } from '@/store/hooks';
+import { useAccount } from '@/store/session';
 
 type Standing = VisitStatus | 'past' | 'unnoted' | 'overdue';
 

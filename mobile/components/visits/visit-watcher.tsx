@@ -4,23 +4,27 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useOpenCall } from '@/lib/navigation';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
 import { callMode, counterpartOf, isWaitedFor, joinRefusal, openCall, partyOf } from '@/lib/visits/joining';
-import { visitsSource } from '@/lib/visits/sources';
-import { reloadVisits, useVisitsInfiniteQuery } from '@/store/endpoints/visits';
-import { useAccount, useAppSelector, useNow, useSource } from '@/store/hooks';
-import { refreshSources } from '@/store/sync';
+import { useAction, useAppSelector, useReload } from '@/store/core';
+import { useNow } from '@/store/device';
+import { useAccount } from '@/store/session';
+import { refreshSources, useSource } from '@/store/sync';
+import { visitsSource } from '@/store/sync/sources';
+import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
 
 import { WaitingBanner } from './waiting-banner';
 
 /** Keeps the visits on every screen current, and says when someone is waiting in one. */
 export function VisitWatcher(): ReactElement | null {
+  const reloadVisits = useReload('Visits');
+  const refresh = useAction(refreshSources);
   const party = partyOf(useAccount().role);
   const call = useOpenCall();
   const openVisitId = call?.id;
   const isInCall = callMode(call?.joined) !== undefined;
   const now = useNow();
-  const isLive = useAppSelector((state) => state.connection.isLive);
+  const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
   const cached = useSource(visitsSource).data;
-  const live = useVisitsInfiniteQuery({ status: 'live', order: 'desc' }, { skip: party === 'patient' });
+  const live = useVisitsInfiniteQuery({ query: { status: 'live', order: 'desc' } }, { skip: party === 'patient' });
   const [dismissed, setDismissed] = useState<string[]>([]);
   const [putOff, setPutOff] = useState<string[]>([]);
 
@@ -31,11 +35,11 @@ export function VisitWatcher(): ReactElement | null {
         setDismissed((ids) => ids.filter((id) => id !== message.visit_id));
       reloadVisits();
       // A call needs the whole of a poor connection, so the cached data waits until it is over.
-      if (party === 'patient' && !(isInCall && openVisitId === message.visit_id)) void refreshSources();
+      if (party === 'patient' && !(isInCall && openVisitId === message.visit_id)) void refresh();
     },
-    [party, isInCall, openVisitId],
+    [party, isInCall, openVisitId, refresh, reloadVisits],
   );
-  useEffect(() => (isInCall ? () => void refreshSources() : undefined), [isInCall]);
+  useEffect(() => (isInCall ? () => void refresh() : undefined), [isInCall, refresh]);
   useServerMessages(follow, reloadVisits);
 
   // Whoever has just hung up knows that the other side is still there.
@@ -49,7 +53,7 @@ export function VisitWatcher(): ReactElement | null {
     (candidate) =>
       !hidden.includes(candidate.id) && isWaitedFor(candidate, party) && !joinRefusal(candidate, party, now),
   );
-  if (!visit || !isLive) return null;
+  if (!visit || !isSocketOpen) return null;
   // An assistant first finishes with the patient whom they are talking to.
   const canJoin = party === 'patient' || !isInCall;
   return (

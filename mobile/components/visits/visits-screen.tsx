@@ -3,15 +3,16 @@ import type { Visit } from '@telehf/domain/visits/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Advice } from '@/components/patient/advice';
+import { Advice } from '@/components/advice/advice';
 import { Button } from '@/components/ui/button';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { isUpcoming, joinRefusal } from '@/lib/visits/joining';
-import { visitsSource } from '@/lib/visits/sources';
-import { useNow, useSource } from '@/store/hooks';
-import { refreshSources } from '@/store/sync';
+import { useAction } from '@/store/core';
+import { useNow } from '@/store/device';
+import { refreshSources, useSource } from '@/store/sync';
+import { visitsSource } from '@/store/sync/sources';
 
 import { PatientVisitCard } from './patient-visit-card';
 
@@ -20,6 +21,7 @@ const SHOWN_AHEAD = 4;
 
 export function VisitsScreen(): ReactElement {
   const { t } = useTranslation();
+  const refetch = useAction(refreshSources);
   const now = useNow(5 * SECOND);
   const source = useSource(visitsSource);
   // A cancelled visit stays among the coming ones, where the patient will look for it.
@@ -39,9 +41,9 @@ export function VisitsScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('visits.title')} action={<SettingsButton />} needsConnection onRefresh={refreshSources}>
+    <Screen title={t('visits.title')} action={<SettingsButton />} needsConnection onRefresh={refetch}>
       <Advice />
-      <Loaded query={{ ...source, refetch: refreshSources }}>
+      <Loaded query={{ ...source, refetch }}>
         {(visits) => {
           const ahead = visits.filter(isAhead);
           const shownAhead = ahead.filter((visit, index) => isExpanded || index < SHOWN_AHEAD || visit === next);

@@ -8,19 +8,20 @@ import { EmptyState } from '@/components/ui/states';
 import { formatDayAndTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { goBack, useParams } from '@/lib/navigation';
-import { serverNow } from '@/store';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/core';
+import { readServerTime } from '@/store/device';
 import { editVitals, selectHistory } from '@/store/vitals';
 
 import { VitalsForm } from './vitals-form';
 
 export function EditEntryScreen(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { id } = useParams<'Entry'>();
   const history = useAppSelector(selectHistory);
   const current = history.find((candidate) => candidate.id === id);
   // Held, so that neither the end of the 24 hours nor another phone's deletion takes the form from under the patient.
-  const [openedAt] = useState(serverNow);
+  const [openedAt] = useState(() => dispatch(readServerTime()));
   const [opened, setOpened] = useState(current);
   if (current && !opened) setOpened(current);
   const entry = current ?? opened;
@@ -43,8 +44,8 @@ export function EditEntryScreen(): ReactElement {
           {t('vitals.measuredAt', { time: formatDayAndTime(entry.measuredAt, openedAt) })}
         </DetailLine>
       }
-      check={() => (isEditable(entry.measuredAt, serverNow()) ? undefined : 'edit_window_closed')}
-      save={(values) => editVitals(entry, values)}
+      check={() => (isEditable(entry.measuredAt, dispatch(readServerTime())) ? undefined : 'edit_window_closed')}
+      save={(values) => dispatch(editVitals(entry, values))}
       onSaved={() => goBack('History')}
     />
   );

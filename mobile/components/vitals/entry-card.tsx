@@ -2,6 +2,7 @@ import { isEditable } from '@telehf/domain/vitals/values';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ValueGrid } from '@/components/measurements/value-grid';
 import { UNSENT_LOOKS } from '@/components/sync/unsent-looks';
 import { Button } from '@/components/ui/button';
 import { Actions, Card, CardHeader } from '@/components/ui/card';
@@ -14,10 +15,9 @@ import { errorText } from '@/lib/i18n';
 import { navigate } from '@/lib/navigation';
 import { NotSaved } from '@/lib/sync/save';
 import type { HistoryEntry } from '@/lib/vitals/history';
-import { serverNow } from '@/store';
+import { useAppDispatch } from '@/store/core';
+import { readServerTime } from '@/store/device';
 import { deleteVitals } from '@/store/vitals';
-
-import { ValueGrid } from './value-grid';
 
 interface EntryProps {
   entry: HistoryEntry;
@@ -27,16 +27,17 @@ interface EntryProps {
 /** A question that is open when the 24 hours end stays, and its answer is told why it came too late. */
 function EntryActions({ entry, now }: EntryProps): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
   const [problem, setProblem] = useState<string>();
   const time = formatDayAndTime(entry.measuredAt, now);
 
   function remove(): void {
-    const isInTime = isEditable(entry.measuredAt, serverNow());
+    const isInTime = isEditable(entry.measuredAt, dispatch(readServerTime()));
     setAsking(false);
     setProblem(isInTime ? undefined : 'edit_window_closed');
     if (!isInTime) return;
-    deleteVitals(entry).then(
+    dispatch(deleteVitals(entry)).then(
       (saved) => toast(t(saved === 'saved' ? 'vitals.deleted' : 'vitals.deletionWaits')),
       (error) => setProblem(NotSaved.from(error).reason),
     );

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Advice } from '@/components/advice/advice';
 import { Trends } from '@/components/charts/trends';
-import { Advice } from '@/components/patient/advice';
 import { AnsweredLink } from '@/components/questionnaires/answered-link';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
@@ -11,11 +11,13 @@ import { EmptyState, failureText, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { navigate } from '@/lib/navigation';
 import { toHistoryEntry } from '@/lib/vitals/history';
-import { vitalsSource } from '@/lib/vitals/sources';
-import { useOlderVitalsInfiniteQuery } from '@/store/endpoints/vitals';
-import { useAccount, useAppSelector, useNow, useSource } from '@/store/hooks';
-import { sync } from '@/store/sync';
+import { useAppSelector } from '@/store/core';
+import { useNow } from '@/store/device';
+import { useAccount } from '@/store/session';
+import { useSource } from '@/store/sync';
+import { vitalsSource } from '@/store/sync/sources';
 import { selectHistory, selectLimits } from '@/store/vitals';
+import { useEntriesInfiniteQuery } from '@/store/vitals/endpoints';
 
 import { EntryCard } from './entry-card';
 
@@ -24,12 +26,9 @@ const ENTRIES_PER_STEP = 10;
 /** What lies before the cached days, fetched a page at a time. */
 function OlderEntries({ before, now }: { before: string; now: number }): ReactElement {
   const { t } = useTranslation();
-  const patientId = useAccount().patient_id ?? '';
-  const [firstBefore] = useState(before);
-  const { data, error, hasNextPage, isFetching, fetchNextPage } = useOlderVitalsInfiniteQuery({
-    patientId,
-    before: firstBefore,
-  });
+  const id = useAccount().patient_id ?? '';
+  const [query] = useState({ before });
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = useEntriesInfiniteQuery({ id, query });
   return (
     <>
       {data?.pages
@@ -48,7 +47,7 @@ function OlderEntries({ before, now }: { before: string; now: number }): ReactEl
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const { data: cached, error } = useSource(vitalsSource);
+  const { data: cached, error, refetch } = useSource(vitalsSource);
   const history = useAppSelector(selectHistory);
   const thresholds = useAppSelector(selectLimits);
   const [shown, setShown] = useState(ENTRIES_PER_STEP);
@@ -71,9 +70,9 @@ export function HistoryScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('vitals.history')} action={<SettingsButton />} onRefresh={sync}>
+    <Screen title={t('vitals.history')} action={<SettingsButton />} onRefresh={refetch}>
       <Advice />
-      {history.length > 0 ? entries : <Loaded query={{ data: cached, error, refetch: sync }}>{() => empty}</Loaded>}
+      {history.length > 0 ? entries : <Loaded query={{ data: cached, error, refetch }}>{() => empty}</Loaded>}
       {history.length === 0 && <AnsweredLink />}
       {shown < history.length ? (
         <Button kind="secondary" label={t('common.showMore')} onPress={() => setShown(shown + 2 * ENTRIES_PER_STEP)} />

@@ -11,9 +11,9 @@ import { backTo, useParams } from '@/lib/navigation';
 import type { Saved } from '@/lib/sync/save';
 import { useRecordId } from '@/lib/sync/use-record-id';
 import { timeProblem } from '@/lib/vitals/measured-time';
-import { useAppSelector } from '@/store/hooks';
+import { useAction, useAppDispatch, useAppSelector } from '@/store/core';
 import { changeQueue } from '@/store/sync';
-import { correctedNow, recordVitals, selectHistory } from '@/store/vitals';
+import { readCorrectedTime, recordVitals, selectHistory } from '@/store/vitals';
 
 import { VitalsForm } from './vitals-form';
 
@@ -29,6 +29,8 @@ function toWallTime(epochMs: number): WallTime {
 /** With `?correct=<queue item>`, it starts from an entry that the server refused, and replaces it. */
 export function RecordScreen(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const correctedNow = useAction(readCorrectedTime);
   const { correct } = useParams<'Record'>();
   const history = useAppSelector(selectHistory);
   const refusedItem = useAppSelector((state) =>
@@ -39,13 +41,10 @@ export function RecordScreen(): ReactElement {
   const idFor = useRecordId();
 
   async function save(values: VitalValues): Promise<Saved> {
-    const saved = await recordVitals(
-      idFor({ values, earlier }),
-      values,
-      earlier && fromLocal(earlier.date, earlier.time),
-    );
+    const typedTime = earlier && fromLocal(earlier.date, earlier.time);
+    const saved = await dispatch(recordVitals(idFor({ values, earlier }), values, typedTime));
     // The new entry is saved either way. A refused one that stays can be discarded by hand.
-    if (refusedItem) await changeQueue((queue) => queue.discard(refusedItem)).catch(() => undefined);
+    if (refusedItem) await dispatch(changeQueue((queue) => queue.discard(refusedItem))).catch(() => undefined);
     return saved;
   }
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DueCard } from '@/components/patient/due-card';
+import { DueCard } from '@/components/ui/due-card';
 import { areVitalsDue } from '@/lib/vitals/dues';
-import { todaySource } from '@/lib/vitals/sources';
-import { useAppSelector, useSource } from '@/store/hooks';
+import { useAppSelector } from '@/store/core';
+import { useSource } from '@/store/sync';
+import { todaySource } from '@/store/sync/sources';
 import { selectHistory } from '@/store/vitals';
 
 export function useVitalsCards(now: number): ReactElement[] {

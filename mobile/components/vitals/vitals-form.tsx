@@ -21,7 +21,7 @@ import type { Destination } from '@/lib/navigation';
 import { feel } from '@/lib/platform/haptics';
 import { NotSaved, type Saved } from '@/lib/sync/save';
 import { MEASURES } from '@/lib/vitals/measures';
-import { useAccount } from '@/store/hooks';
+import { useAccount } from '@/store/session';
 
 import { FeelingChoice } from './feeling-choice';
 

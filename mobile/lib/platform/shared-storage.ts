@@ -1,4 +1,4 @@
-import { createLocalLocks, type WithLock } from '@/lib/sync/locks';
+import { createLocalLocks, type WithLock } from './locks';
 
 /** On a phone the screens and the background task share one runtime. */
 export const withLock: WithLock = createLocalLocks();

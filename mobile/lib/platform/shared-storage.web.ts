@@ -1,4 +1,4 @@
-import type { WithLock } from '@/lib/sync/locks';
+import type { WithLock } from './locks';
 
 export const withLock: WithLock = async (name, work) => await navigator.locks.request(`telehf.${name}`, work);
 

@@ -1,6 +1,7 @@
 import type { Answers } from '@telehf/domain/questionnaires/questions';
 import {
   type Due,
+  type HistoryItem,
   isSameDue,
   isVersionFor,
   type Occasion,
@@ -12,7 +13,12 @@ import { timeStamps } from '@telehf/domain/sync/phone-clock';
 import type { QueueItem } from '@/lib/sync/item';
 import { expectedArrival } from '@/lib/sync/stamps';
 
-import type { CachedQuestionnaires } from './sources';
+export interface CachedQuestionnaires {
+  /** Open and upcoming ones that the server has no response to. */
+  dues: Due[];
+  history: HistoryItem[];
+  questionnaires: Questionnaire[];
+}
 
 export interface OpenDue extends Due {
   questionnaire: Questionnaire;

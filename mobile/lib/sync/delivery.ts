@@ -1,14 +1,18 @@
+import { QUESTIONNAIRE_ROUTES } from '@telehf/domain/questionnaires/routes';
+import { REMINDER_ROUTES } from '@telehf/domain/reminders/routes';
+import type { Route } from '@telehf/domain/route';
 import { clockEvidence, clockShift } from '@telehf/domain/sync/phone-clock';
 import { toInstant } from '@telehf/domain/time';
-import { batchReply, writeReply } from '@telehf/domain/vitals/schemas';
+import { VITALS_ROUTES } from '@telehf/domain/vitals/routes';
+import { batchReply, type ChangeStamp, writeReply } from '@telehf/domain/vitals/schemas';
 import type { ErrorBody } from '@telehf/domain/wire';
+import type * as z from 'zod';
 
-import { type ApiRequest, type Outcome, UNREACHABLE } from '@/lib/api/client';
+import { type Outcome, type Send, UNREACHABLE } from '@/lib/api/client';
 
 import { isResent, type QueueItem } from './item';
 import type { Queue } from './queue';
 
-export type Send = (request: ApiRequest) => Promise<Outcome>;
 type Receipt = Required<Pick<QueueItem, 'restore_id' | 'delivered_at' | 'delivered_clock_shift'>>;
 /** The server's own answer for one item. */
 export type Verdict = { highAlert: boolean; receipt: Receipt } | { refusal: ErrorBody };
@@ -20,31 +24,29 @@ export function isBatchable({ table, op }: QueueItem): boolean {
   return table === 'vitals' && op === 'insert';
 }
 
-function batchRequest(run: Run, sent_at: string): ApiRequest {
+function sendBatch(send: Send, run: Run, sent_at: string): Promise<Outcome> {
   const items = run.map((item) => ({
     ...item.payload,
     id: item.record_id,
     recorded_at: item.acted_at,
     ...clockEvidence.parse(item),
   }));
-  return { method: 'POST', url: '/vitals/batch', body: { sent_at, items } };
+  return send(VITALS_ROUTES.storeBatch, { body: { sent_at, items } });
 }
 
-function singleRequest(item: QueueItem, sent_at: string, device_id: string): ApiRequest {
-  const { table, record_id, payload, acted_at } = item;
+function sendSingle(send: Send, item: QueueItem, sent_at: string, device_id: string): Promise<Outcome> {
+  const { table, op, record_id: id, payload, acted_at } = item;
   const clock = { sent_at, ...clockEvidence.parse(item) };
-  if (item.op === 'insert') {
-    return {
-      method: 'POST',
-      url: `/${table}`,
-      body: { ...payload, id: record_id, recorded_at: acted_at, ...clock },
-    };
+  if (op === 'insert') {
+    // Any release may have written the payload, so only the server can check it.
+    const route: Route & { body: z.ZodType } =
+      table === 'responses' ? QUESTIONNAIRE_ROUTES.storeResponse : REMINDER_ROUTES.addReminder;
+    return send(route, { body: { ...payload, id, recorded_at: acted_at, ...clock } });
   }
-  const url = `/${table}/${record_id}`;
-  const stamp = { change_id: item.id, changed_at: acted_at, ...clock, device_id };
-  return item.op === 'update'
-    ? { method: 'PATCH', url, body: { ...payload, ...stamp } }
-    : { method: 'DELETE', url, params: stamp };
+  const stamp: ChangeStamp = { change_id: item.id, changed_at: acted_at, ...clock, device_id };
+  const edit = table === 'vitals' ? VITALS_ROUTES.editEntry : REMINDER_ROUTES.changeReminder;
+  const deletion = table === 'vitals' ? VITALS_ROUTES.deleteEntry : REMINDER_ROUTES.deleteReminder;
+  return op === 'update' ? send(edit, { id, body: { ...payload, ...stamp } }) : send(deletion, { id, query: stamp });
 }
 
 function batchVerdicts(run: Run, answer: unknown, receipt: Receipt): Verdict[] | undefined {
@@ -68,9 +70,9 @@ export async function deliver(run: Run, queue: Queue, send: Send): Promise<Outco
   const isBatch = isBatchable(run[0]);
   const deviceId = isBatch ? '' : await queue.deviceId();
   const sentAt = toInstant(queue.device.now());
-  const { data, error, meta } = await send(
-    isBatch ? batchRequest(run, sentAt) : singleRequest(run[0], sentAt, deviceId),
-  );
+  const { data, error, meta } = await (isBatch
+    ? sendBatch(send, run, sentAt)
+    : sendSingle(send, run[0], sentAt, deviceId));
   if (error || !meta) return { error: error ?? UNREACHABLE, meta };
   const verdicts = (isBatch ? batchVerdicts : singleVerdict)(run, data, {
     restore_id: meta.restoreId,

@@ -1,10 +1,10 @@
 import { toInstant, toOptionalInstant } from '@telehf/domain/time';
 
 import type { Contact } from '@/lib/api/client';
+import type { WithLock } from '@/lib/platform/locks';
 
 import { Disk, type Storage } from './disk';
 import { type Change, isResent, isUnsent, parseItem, type QueueItem, restoreIdOf } from './item';
-import type { WithLock } from './locks';
 import { SentLog } from './sent-log';
 
 export const QUEUE_KEY_PREFIX = 'telehf.queue.';

@@ -1,12 +1,13 @@
-import type { Send } from './delivery';
+import type { Send } from '@/lib/api/client';
+
 import { isUnsent, type QueueItem, restoreIdOf } from './item';
 import type { Queue } from './queue';
 
 /** A `send` that puts back what a restore may have lost, and calls `onRestore`, before it hands the answer on. */
 export function watchForRestore(queue: Queue, send: Send, onRestore: () => Promise<void> = async () => {}): Send {
   const checks = new Map<string, Promise<void>>();
-  return async (request) => {
-    const outcome = await send(request);
+  return async (route, input, options) => {
+    const outcome = await send(route, input, options);
     const { meta } = outcome;
     if (!meta) return outcome;
     const check =

@@ -1,3 +1,4 @@
+import { HEALTH_ROUTES } from '@telehf/domain/health';
 import { DAY, HOUR, MINUTE } from '@telehf/domain/time';
 import { expect, vi } from 'vitest';
 
@@ -16,7 +17,7 @@ async function backupFor(...phones) {
 }
 
 const rows = (phone, table) => phone.programme.store.db.selectFrom(table).selectAll().execute();
-const signOut = (phone) => clearSent(phone.queue, phone.send({ url: '/health' }));
+const signOut = (phone) => clearSent(phone.queue, phone.send(HEALTH_ROUTES.checkHealth, {}));
 
 test('after a restore, everything sent since the backup arrives again, and nothing twice', async ({
   phone,

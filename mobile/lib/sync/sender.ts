@@ -2,9 +2,9 @@ import { retryDelay } from '@telehf/domain/sync/backoff';
 import { DAY, toInstant } from '@telehf/domain/time';
 import { MAX_BATCH_SIZE } from '@telehf/domain/vitals/schemas';
 
-import { type Failure, TIMED_OUT } from '@/lib/api/client';
+import { type Failure, type Send, TIMED_OUT } from '@/lib/api/client';
 
-import { deliver, type Run, type Send, type Verdict } from './delivery';
+import { deliver, type Run, type Verdict } from './delivery';
 import { isResent, type QueueItem } from './item';
 import { nextRun } from './next-run';
 import type { Queue } from './queue';
@@ -63,7 +63,8 @@ async function sendInOrder(queue: Queue, send: Send, onProgress: () => Promise<v
     const run = nextRun(items, failed, maxSize);
     if (!run) return retryIn;
 
-    const { data: verdicts, error, meta } = await deliver(run, queue, (request) => send({ ...request, restoreId }));
+    const sendUnlessRestored: Send = (route, input) => send(route, input, { restoreId });
+    const { data: verdicts, error, meta } = await deliver(run, queue, sendUnlessRestored);
     if (!error) await recordVerdicts(queue, run, verdicts);
     else if (meta && error.error === 'restored') {
       await queue.followRestore(meta);

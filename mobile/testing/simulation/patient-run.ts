@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@telehf/domain/time';
+import { VITALS_ROUTES } from '@telehf/domain/vitals/routes';
 import type { VitalEntry } from '@telehf/domain/vitals/schemas';
 import { isEditable } from '@telehf/domain/vitals/values';
-import type { Page } from '@telehf/domain/wire';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 
 import { type Change, isUnsent, parseItem, type QueueItem } from '@/lib/sync/item';
@@ -142,8 +142,8 @@ export class PatientRun extends SimulatedPhone {
   private async sync(): Promise<void> {
     await sendQueue(this.queue, this.send);
     await renewCache(this.queue, this.send, async (send) => {
-      const { data } = await send({ url: `/patients/${this.owner.patientId}/vitals`, params: { limit: 500 } });
-      if (data) this.cached = (data as Page<VitalEntry>).items;
+      const { data } = await send(VITALS_ROUTES.listEntries, { id: this.owner.patientId, query: { limit: 500 } });
+      if (data) this.cached = data.items;
       return data ? ['vitals'] : [];
     });
     // The answer may have told of a restore.

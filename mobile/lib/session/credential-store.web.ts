@@ -1,0 +1,22 @@
+import { isStaff } from '@telehf/domain/accounts/roles';
+
+import { type Credentials, CREDENTIALS_KEY, parseCredentials } from './credentials';
+
+/** A staff session ends with its tab. */
+function storageFor({ account }: Credentials): Storage {
+  return isStaff(account.role) ? sessionStorage : localStorage;
+}
+
+export async function readCredentials(): Promise<Credentials | null> {
+  return parseCredentials(sessionStorage.getItem(CREDENTIALS_KEY) ?? localStorage.getItem(CREDENTIALS_KEY));
+}
+
+export async function writeCredentials(credentials: Credentials): Promise<void> {
+  storageFor(credentials).setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+  // Asks the browser not to evict the queue when the disk runs low.
+  if (!isStaff(credentials.account.role)) void navigator.storage?.persist();
+}
+
+export async function eraseCredentials(current: Credentials): Promise<void> {
+  storageFor(current).removeItem(CREDENTIALS_KEY);
+}

@@ -1,0 +1,63 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '@telehf/domain/accounts/session';
+import { clockShift } from '@telehf/domain/sync/phone-clock';
+import { SECOND } from '@telehf/domain/time';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { type RootState, type Thunk, useAction, useAppSelector } from '@/store/core';
+
+declare module '@/store/core' {
+  interface RootState {
+    device: {
+      /** Null follows the account's language, and then the system's. */
+      language: Language | null;
+      /** The last server time seen. */
+      lastContact: number | null;
+      /** The server's clock minus this device's, as of then. */
+      clockOffset: number;
+      /** The same, but 0 while the server would leave this device's times alone. */
+      clockShift: number;
+    };
+  }
+}
+
+const initialState: RootState['device'] = { language: null, lastContact: null, clockOffset: 0, clockShift: 0 };
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    languageChosen: (state, { payload }: PayloadAction<Language>) => void (state.language = payload),
+    serverHeard(state, { payload }: PayloadAction<{ serverTime: number; deviceTime: number }>) {
+      state.lastContact = payload.serverTime;
+      state.clockOffset = payload.serverTime - payload.deviceTime;
+      state.clockShift = clockShift(payload.deviceTime, payload.serverTime);
+    },
+  },
+});
+
+export const { languageChosen, serverHeard } = deviceSlice.actions;
+
+/** The server's time, as well as this device can tell. */
+export const readServerTime = (): Thunk<number> => (_dispatch, getState) => Date.now() + getState().device.clockOffset;
+
+/** The server's time, renewed every `interval`, on returning to the app, and when the clocks turn out to differ. */
+export function useNow(interval = 15 * SECOND): number {
+  const offsetSeconds = useAppSelector((state) => Math.round(state.device.clockOffset / (5 * SECOND)));
+  const serverNow = useAction(readServerTime);
+  const [now, setNow] = useState(serverNow);
+  useEffect(() => {
+    const renew = (): void => setNow(serverNow());
+    // Just after mounting it is still right, and a second render of the whole screen would only cost time.
+    const current = serverNow();
+    setNow((shown) => (Math.abs(current - shown) < SECOND ? shown : current));
+    const timer = setInterval(renew, interval);
+    const subscription = AppState.addEventListener('change', renew);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [interval, offsetSeconds, serverNow]);
+  return now;
+}

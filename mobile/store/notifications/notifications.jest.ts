@@ -1,0 +1,166 @@
+import { centre } from '@/testing/notification-centre';
+
+import * as Notifications from 'expo-notifications';
+import { AppState, Linking, Platform } from 'react-native';
+
+import { onNotificationTap } from '@/lib/notifications/scheduler';
+import { restoreSession, signOut } from '@/store/account';
+import { createStore } from '@/store/create-store';
+import { deleteReminder, markReminder, saveReminder } from '@/store/reminders';
+import { saveCredentials } from '@/store/session';
+import { sourceLoaded } from '@/store/sync/slices';
+
+import { allowNotifications, renewNotifications, visitAlarmSetting } from '.';
+
+let mockIds = 0;
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => `id-${++mockIds}` }));
+jest.mock('axios', () => ({ create: () => ({ request: () => Promise.reject(new Error('Flight mode')) }) }));
+
+const TABLETS = {
+  kind: 'medication',
+  title: 'Bisoprolol',
+  times: ['08:00'],
+  days: [1, 2, 3, 4, 5, 6, 7],
+  start_date: '2027-03-10',
+  end_date: null,
+};
+const channelId = 'reminders';
+let credentials;
+let store;
+
+const status = () => store.getState().notifications;
+const cache = (name, data) => store.dispatch(sourceLoaded({ ownerId: credentials.account.id, name, data }));
+async function pending() {
+  await store.dispatch(renewNotifications());
+  return [...centre.pending.values()];
+}
+const triggers = async () => (await pending()).map(({ trigger }) => trigger);
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 10, 7, 58), advanceTimers: true });
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.OS === 'android' ? 34 : '18.0');
+  centre.permission = { status: 'granted' };
+  centre.pending.clear();
+  AppState.currentState = 'active';
+  credentials = {
+    account: { id: `patient-${++mockIds}`, role: 'patient', locale: 'en' },
+    token: 'token',
+    hasEnded: false,
+  };
+  store = createStore();
+  await store.dispatch(restoreSession());
+  await store.dispatch(saveCredentials(credentials));
+  cache('reminders', []);
+});
+afterEach(() => jest.clearAllTimers());
+
+test('check 12: a reminder made offline for two minutes from now is handed to the system for that minute', async () => {
+  await store.dispatch(saveReminder('insert', 'a', TABLETS));
+  expect(await pending()).toMatchObject([
+    {
+      content: {
+        title: 'Bisoprolol',
+        body: 'Time for your medication',
+        sound: true,
+        interruptionLevel: 'timeSensitive',
+        data: { path: '/reminders' },
+      },
+      // By the wall clock, so that it is still 08:00 after a clock change.
+      trigger: { type: 'daily', hour: 8, minute: 0, channelId },
+    },
+  ]);
+  const [[handler]] = Notifications.setNotificationHandler.mock.calls;
+  expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+  expect(Notifications.setNotificationChannelAsync.mock.lastCall).toEqual(
+    Platform.OS === 'android'
+      ? [channelId, expect.objectContaining({ importance: Notifications.AndroidImportance.HIGH })]
+      : undefined,
+  );
+});
+
+test('an edit replaces the triggers, a tick leaves them, and a deletion removes them', async () => {
+  await store.dispatch(saveReminder('insert', 'a', { ...TABLETS, days: [1, 7] }));
+  expect(await triggers()).toMatchObject([
+    { type: 'weekly', weekday: 2 },
+    { type: 'weekly', weekday: 1 },
+  ]);
+  await store.dispatch(saveReminder('update', 'a', { ...TABLETS, times: ['20:00'], end_date: '2027-03-10' }));
+  await store.dispatch(markReminder({ id: 'a', ...TABLETS }, { date: '2027-03-10', done: true, until: '07:58' }));
+  expect(await triggers()).toEqual([{ type: 'date', date: new Date(2027, 2, 10, 20).getTime(), channelId }]);
+  await store.dispatch(deleteReminder({ id: 'a', ...TABLETS }));
+  expect(await triggers()).toEqual([]);
+});
+
+test('a renewal in the background leaves alone the alarms that Android is still holding back', async () => {
+  await store.dispatch(saveReminder('insert', 'daily', TABLETS));
+  await store.dispatch(saveReminder('insert', 'once', { ...TABLETS, end_date: '2027-03-10' }));
+  const before = await pending();
+  jest.setSystemTime(new Date(2027, 2, 10, 8, 5));
+  AppState.currentState = 'background';
+  await store.dispatch(saveReminder('insert', 'new', TABLETS));
+  const after = await pending();
+  expect(after).toHaveLength(3);
+  expect(after.filter((request) => before.includes(request))).toHaveLength(2);
+
+  jest.setSystemTime(new Date(2027, 2, 10, 9, 5));
+  expect(await triggers()).toMatchObject([{ type: 'daily' }, { type: 'daily' }]);
+});
+
+test('a televisit shares the 64 with a long course, which ends in a prompt to open the app', async () => {
+  await store.dispatch(saveReminder('insert', 'a', { ...TABLETS, times: ['08:00', '20:00'], end_date: '2027-12-31' }));
+  const starts_at = new Date(2027, 5, 1, 10).toISOString();
+  cache('visits', [
+    { id: 'v', starts_at, status: 'scheduled' },
+    { id: 'w', starts_at, status: 'cancelled' },
+  ]);
+  const all = await pending();
+  expect(all).toHaveLength(64);
+  expect(all.filter(({ content }) => content.title === 'Televisit at 10:00')).toMatchObject([
+    { content: { data: { path: '/call/v' } }, trigger: { date: new Date(2027, 5, 1, 9, 50).getTime() } },
+  ]);
+  expect(all.at(-1).content.body).toMatch(/Please open TeleHF/);
+});
+
+test('an expired session keeps the notifications, but the end of participation and signing out cancel them', async () => {
+  await store.dispatch(saveReminder('insert', 'a', TABLETS));
+  await store.dispatch(saveCredentials({ ...credentials, token: null }));
+  expect(await pending()).toHaveLength(1);
+  await store.dispatch(saveCredentials({ ...credentials, token: null, hasEnded: true }));
+  expect(await pending()).toEqual([]);
+
+  await store.dispatch(saveCredentials(credentials));
+  expect(await pending()).toHaveLength(1);
+  await store.dispatch(signOut());
+  expect(centre.pending.size).toBe(0);
+});
+
+test('the status tells of a permission to ask for, a denied one, a failure and Android’s alarm setting', async () => {
+  await store.dispatch(saveReminder('insert', 'a', TABLETS));
+  centre.permission = { status: 'denied', canAskAgain: true };
+  await pending();
+  expect(status()).toMatchObject({ permission: 'unasked', isAlarmSettingUnseen: Platform.OS === 'android' });
+  await store.dispatch(allowNotifications());
+  expect(status()).toMatchObject({ permission: 'allowed', hasFailed: false });
+
+  centre.permission = { status: 'denied', canAskAgain: false };
+  Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Refused'));
+  await pending();
+  expect(status()).toMatchObject({ permission: 'denied', hasFailed: true });
+
+  if (Platform.OS !== 'android') return;
+  const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+  await store.dispatch(visitAlarmSetting());
+  await pending();
+  expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  expect(status().isAlarmSettingUnseen).toBe(false);
+});
+
+test('the tap that started the app and later ones name their screens', () => {
+  const tap = (path) => ({ notification: { request: { content: { data: { path } } } } });
+  const listener = jest.fn();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(tap('/call/v'));
+  onNotificationTap(listener);
+  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tap('/reminders'));
+  expect(listener.mock.calls).toEqual([['/call/v'], ['/reminders']]);
+});

@@ -1,0 +1,92 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isStaff } from '@telehf/domain/accounts/roles';
+import { type Account, type Language, language } from '@telehf/domain/accounts/session';
+import { getLocales } from 'expo-localization';
+import { useState } from 'react';
+
+import { writeCredentials } from '@/lib/session/credential-store';
+import type { Credentials } from '@/lib/session/credentials';
+import { type RootState, type Thunk, useAppSelector } from '@/store/core';
+import { api } from '@/store/core/api';
+
+declare module '@/store/core' {
+  interface RootState {
+    session: {
+      storage: 'reading' | 'read' | 'unreadable';
+      credentials: Credentials | null;
+      /** So that the forced password change need not ask for what was just typed. */
+      oneTimePassword?: string;
+      openCallsAndForms: number;
+    };
+  }
+}
+
+export type Stage = 'signed-out' | 'locked' | 'ended' | 'new-password' | 'disclaimer' | 'ready';
+
+const systemLanguage: Language = language.catch('en').parse(getLocales()[0]?.languageCode);
+const initialState: RootState['session'] = { storage: 'reading', credentials: null, openCallsAndForms: 0 };
+
+/** Every slice that holds a patient's data empties on this. */
+export const patientDataCleared = createAction('session/patientDataCleared');
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    credentialsChanged(state, { payload }: PayloadAction<Credentials | null>) {
+      state.storage = 'read';
+      state.credentials = payload;
+    },
+    credentialsUnreadable: (state) => void (state.storage = state.storage === 'read' ? 'read' : 'unreadable'),
+    signedInWith: (state, { payload }: PayloadAction<string | undefined>) => void (state.oneTimePassword = payload),
+    workOpened: (state) => void state.openCallsAndForms++,
+    workClosed: (state) => void state.openCallsAndForms--,
+  },
+});
+
+export const { credentialsChanged, credentialsUnreadable, signedInWith, workOpened, workClosed } = sessionSlice.actions;
+
+/** Takes effect at once. If the disk fails, the user merely signs in again after a restart. */
+export const saveCredentials =
+  (credentials: Credentials): Thunk =>
+  async (dispatch) => {
+    dispatch(credentialsChanged(credentials));
+    if (!credentials.token) dispatch(api.util.resetApiState());
+    await writeCredentials(credentials).catch(() => undefined);
+  };
+
+export const selectAccount = ({ session }: RootState): Account | undefined => session.credentials?.account;
+export const selectToken = ({ session }: RootState): string | null => session.credentials?.token ?? null;
+
+export function selectPatientProfileId(state: RootState): string | undefined {
+  const account = selectAccount(state);
+  return account?.role === 'patient' ? account.id : undefined;
+}
+
+export function selectLanguage(state: RootState): Language {
+  return state.device.language ?? language.safeParse(selectAccount(state)?.locale).data ?? systemLanguage;
+}
+
+/** Which part of the app the user may be in. A patient whose session has expired is `ready`, and can record. */
+export function selectStage({ session: { credentials, openCallsAndForms }, connection, cache }: RootState): Stage {
+  if (!credentials) return 'signed-out';
+  const { account, token, hasEnded } = credentials;
+  if (hasEnded) return 'ended';
+  if (!token && isStaff(account.role)) return 'locked';
+  if (account.must_change_password) return token ? 'new-password' : 'signed-out';
+  if (!account.must_accept_disclaimer || openCallsAndForms > 0) return 'ready';
+  // A newer disclaimer that cannot be accepted right now must not keep a patient from recording.
+  const hasAcceptedBefore = cache.ownerId === account.id;
+  if (hasAcceptedBefore && (!token || !connection.isOnline)) return 'ready';
+  return token ? 'disclaimer' : 'signed-out';
+}
+
+/** For screens behind the sign-in. They keep the last account while they are being unmounted. */
+export function useAccount(): Account {
+  const current = useAppSelector(selectAccount);
+  const [last, setLast] = useState(current);
+  if (current && current !== last) setLast(current);
+  const account = current ?? last;
+  if (!account) throw new Error('This screen needs a signed-in user');
+  return account;
+}

@@ -1,0 +1,10 @@
+import { VITALS_ROUTES } from '@telehf/domain/vitals/routes';
+import { MAX_PAGE_SIZE } from '@telehf/domain/wire';
+
+import { defineEndpoints } from '@/store/api/define-endpoints';
+import { patientTags } from '@/store/core/api';
+
+export const { useTrendQuery, useEntriesInfiniteQuery } = defineEndpoints(({ query, pages }) => ({
+  trend: query(VITALS_ROUTES.listEntries, { limit: MAX_PAGE_SIZE, tags: patientTags }),
+  entries: pages(VITALS_ROUTES.listEntries, { tags: patientTags }),
+}));
