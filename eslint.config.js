@@ -15,7 +15,7 @@ const SERVER_ORDER = [
   'server.ts',
   'subjects.ts',
   'administration attention backup cover dashboard handover health pull',
-  'questionnaires reminders vitals',
+  'contact questionnaires reminders vitals',
   'triage',
   'assignment',
   'visits',
@@ -33,7 +33,7 @@ const SERVER_ORDER = [
 const DOMAIN_ORDER = [
   'all-routes.ts socket.ts',
   'administration attention audit cover dashboard handover pull',
-  'alerts questionnaires reminders visits',
+  'alerts contact questionnaires reminders visits',
   'content hospital-stays tasks vitals',
   'patients sync',
   'accounts',
@@ -45,7 +45,7 @@ const APP_ORDERS = {
   'mobile/components': [
     '*',
     'auth staff',
-    'hospital-stays reminders visits vitals',
+    'attention contact cover hospital-stays reminders visits vitals',
     'charts questionnaires',
     'advice sync',
     'measurements',

@@ -4,6 +4,7 @@ import { ALERT_ROUTES } from './alerts/routes';
 import { ATTENTION_ROUTES } from './attention/routes';
 import { AUDIT_ROUTES } from './audit/routes';
 import { CLINICAL_SUMMARY_ROUTES } from './clinical-summary/routes';
+import { CONTACT_ROUTES } from './contact/routes';
 import { ARTICLE_ROUTES } from './content/routes';
 import { COVER_ROUTES } from './cover/routes';
 import { DASHBOARD_ROUTES } from './dashboard/routes';
@@ -30,6 +31,7 @@ const TABLES: Routes[] = [
   ASSIGNMENT_ROUTES,
   ATTENTION_ROUTES,
   AUDIT_ROUTES,
+  CONTACT_ROUTES,
   COVER_ROUTES,
   CLINICAL_SUMMARY_ROUTES,
   DASHBOARD_ROUTES,

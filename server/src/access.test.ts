@@ -104,6 +104,8 @@ test('the public and patients have these calls and no others', () => {
     'GET /today',
     'PATCH /reminders/:id',
     'PATCH /vitals/:id',
+    'POST /call-requests',
+    'POST /instruction-receipts',
     'POST /reminders',
     'POST /responses',
     'POST /vitals/batch',

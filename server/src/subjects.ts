@@ -6,6 +6,7 @@ import { registerAssignment } from './assignment/routes';
 import { registerAttention } from './attention/routes';
 import { registerAudit } from './audit/routes';
 import { registerClinicalSummary } from './clinical-summary/routes';
+import { registerContact } from './contact/routes';
 import { registerArticles } from './content/routes';
 import { registerCover } from './cover/routes';
 import { registerDashboard } from './dashboard/routes';
@@ -46,6 +47,7 @@ export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerVisits,
   registerQuestionnaires,
   registerReminders,
+  registerContact,
   registerArticles,
   registerPull,
   registerHandover,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { account, language } from '../accounts/session';
+import { callRequest, instruction } from '../contact/schemas';
 import { article } from '../content/articles';
 import { due, historyItem, questionnaire } from '../questionnaires/schemas';
 import { reminder } from '../reminders/schemas';
@@ -27,6 +28,8 @@ const changeByKind = z.object({
   questionnaire_history: changeOf(historyItem),
   reminders: changeOf(reminder),
   visits: changeOf(visit),
+  call_requests: changeOf(callRequest),
+  instructions: changeOf(instruction),
   articles: changeOf(article),
 });
 

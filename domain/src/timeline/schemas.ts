@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { ALERT_KINDS, ALERT_STATUSES, alertSummary } from '../alerts/schemas';
 import { clinicalFact, clinicalSummary } from '../clinical-summary/schemas';
+import { instruction } from '../contact/schemas';
 import { hospitalStay } from '../hospital-stays/schemas';
 import { note } from '../notes/schemas';
 import { person } from '../patients/people';
@@ -34,6 +35,8 @@ export const timelineEntry = z.discriminatedUnion('type', [
   entry.extend({ type: z.literal('task_closed'), kind: z.enum(TASK_KINDS), task_text: z.string() }),
   entry.extend({ type: z.literal('visit'), status: z.enum(VISIT_STATUSES), by_phone: z.boolean() }),
   entry.extend({ type: z.literal('visit_addendum'), visit_at: instant }),
+  entry.extend({ type: z.literal('call_request'), received_at: instant }),
+  entry.extend({ type: z.literal('instruction'), instruction }),
   entry.extend({ type: z.literal('hospital_stay'), stay: hospitalStay }),
   entry.extend({
     type: z.literal('limit'),

@@ -7,8 +7,8 @@ export function onCallMail(count: number, config: Config): Mail {
   const origin = PUBLIC_URL ?? `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${PORT}`;
   const [english, german] =
     count === 1
-      ? ['1 high alert has', '1 dringender Alarm ist']
-      : [`${count} high alerts have`, `${count} dringende Alarme sind`];
+      ? ['1 high alert has', '1 hoher Alarm ist']
+      : [`${count} high alerts have`, `${count} hohe Alarme sind`];
   return {
     subject: `${PROGRAMME_NAME}: ${english} not been handled`,
     text: [

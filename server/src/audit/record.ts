@@ -16,6 +16,7 @@ const REPEATED_READ = 5 * MINUTE;
 const PATIENTS_RECORDS = [
   'alerts',
   'tasks',
+  'instructions',
   'televisits',
   'reminders',
   'hospital_stays',
@@ -83,7 +84,8 @@ export function recordStaffRequests(app: App, { store, clock, log }: Services): 
   }
 
   app.addHook('onRequest', ({ actor, routeOptions: { config } }, _reply, next) => {
-    if (actor && isStaff(actor.role) && config.openDuring !== 'setup' && !config.isSocket) startTrail(actor);
+    const showsNoPatient = config.openDuring === 'setup' || config.isSocket || config.scopes?.includes('alert_count');
+    if (actor && isStaff(actor.role) && !showsNoPatient) startTrail(actor);
     next();
   });
 

@@ -18,6 +18,7 @@ import * as followUp from './migrations/0015-follow-up';
 import * as notesAndViews from './migrations/0016-notes-and-views';
 import * as covers from './migrations/0017-covers';
 import * as alertMailsAndTokenScopes from './migrations/0018-alert-mails-and-token-scopes';
+import * as callRequestsAndInstructions from './migrations/0019-call-requests-and-instructions';
 import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-readings';
 import * as visitRecord from './migrations/0022-visit-record';
 import type { Db } from './store';
@@ -42,6 +43,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0016-notes-and-views': notesAndViews,
   '0017-covers': covers,
   '0018-alert-mails-and-token-scopes': alertMailsAndTokenScopes,
+  '0019-call-requests-and-instructions': callRequestsAndInstructions,
   '0020-partial-and-struck-readings': partialAndStruckReadings,
   '0022-visit-record': visitRecord,
 };

@@ -3,7 +3,7 @@ import type { Actor } from '../http/actor';
 import { notFound } from '../http/errors';
 import { type LockedPatient, lockPatient, visibleTo } from './access';
 
-const RECORD_NAMES = { tasks: 'task', notes: 'note', rechecks: 'recheck' } as const;
+const RECORD_NAMES = { tasks: 'task', notes: 'note', rechecks: 'recheck', instructions: 'instruction' } as const;
 
 /** Locks the patient whom a record is about. Read the record afterwards, since a colleague may have been first. */
 export async function lockOwnerOf(

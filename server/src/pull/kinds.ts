@@ -6,6 +6,8 @@ import { MAX_PAGE_SIZE } from '@telehf/domain/wire';
 import { describeAccount } from '../accounts/sessions';
 import { dateAt, type Moment } from '../calendar';
 import type { WatchedTable } from '../changes/triggers';
+import { latestCallRequests } from '../contact/call-requests';
+import { presentInstructions, unreadInstructions } from '../contact/read-instructions';
 import { articlesIn } from '../content/articles';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
@@ -90,6 +92,15 @@ export const KINDS: { [Name in Kind]: KindSource<HeldRecord<Name>> } = {
     follows: [{ table: 'televisits' }],
     isById: true,
     load: ({ db, actor, now }) => visitsForPatientsApp(db, actor, now),
+  },
+  call_requests: {
+    follows: [{ table: 'call_requests' }, { table: 'tasks' }],
+    load: ({ db, patient }) => latestCallRequests(db, patient.id),
+  },
+  instructions: {
+    follows: [{ table: 'instructions' }],
+    isById: true,
+    load: async ({ db, patient }) => presentInstructions(db, await unreadInstructions(db, patient.id)),
   },
   articles: { load: ({ services, language, now }) => articlesIn(services.articles, language, now) },
 };

@@ -23,7 +23,7 @@ export async function completeTask(
     .where('id', '=', taskId)
     .where('patient_id', '=', patient.id)
     .where('closed_at', 'is', null)
-    .returning('alert_id')
+    .returning(['alert_id', 'kind'])
     .executeTakeFirst();
   if (task?.alert_id) {
     const alert = await tx.db
@@ -34,5 +34,6 @@ export async function completeTask(
     const step = { status: 'closed', taken_by: outcome.closed_by, comment: outcome.comment } as const;
     await takeStep(tx, patient, alert, step, moment);
   } else if (task) announceChange(tx, patient);
+  if (task?.kind === 'call_request') tx.notify(patient.profile_id, { type: 'patient.changed', patient_id: patient.id });
   return task !== undefined;
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { ROLES } from '@telehf/domain/accounts/roles';
 import type { Task } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
@@ -138,6 +140,17 @@ async function aCover(scene: Scene): Promise<Attempt> {
   return { id: body.id };
 }
 
+const INSTRUCTION = { text: 'Weigh before breakfast' };
+
+async function anInstruction({ patient, assistant }: Scene): Promise<Attempt> {
+  const { body } = await assistant.call<{ id: string }>(
+    'POST',
+    `/patients/${patient.patientId}/instructions`,
+    INSTRUCTION,
+  );
+  return { id: body.id, body: { id: body.id, state: 'read' } };
+}
+
 /** For each call that needs more than the patient's id in its path. */
 export const ATTEMPTS: Record<string, MakeAttempt> = {
   'PUT /auth/locale': sending({ locale: 'de' }),
@@ -212,6 +225,12 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   'POST /reminders': aNewReminder,
   'PATCH /reminders/:id': aReminder,
   'DELETE /reminders/:id': aReminder,
+
+  'POST /call-requests': () => ({ body: { id: randomUUID() } }),
+  'POST /instruction-receipts': anInstruction,
+  'GET /patients/:id/instructions': async (scene) => ({ ...(await anInstruction(scene)), id: scene.patient.patientId }),
+  'POST /patients/:id/instructions': sending(INSTRUCTION),
+  'DELETE /instructions/:id': anInstruction,
 
   'POST /responses': async ({ patient }) => ({ body: (await duesFor(patient)).items.map((due) => responseTo(due))[0] }),
 };

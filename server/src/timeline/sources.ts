@@ -11,6 +11,7 @@ import { listStays } from '../hospital-stays/queries';
 import { notePresenter } from '../notes/read';
 import { parseSigns } from '../patients/worsening';
 import { isOnRecord } from '../visits/conditions';
+import { callRequests, instructions } from './contact-sources';
 import { readEntries, type Source, step } from './source';
 
 const AS_CREATED = ['created_at as at', 'created_by as author', step(0).as('step')] as const;
@@ -72,14 +73,14 @@ const rechecks: Source = async (scope) => {
   return (await readEntries(scope, query)).map((row) => ({ ...row, type: 'recheck', text: row.outcome ?? '' }));
 };
 
-/** An alert's task is told by the alert's steps. */
+/** An alert's task is told by the alert's steps, and the making of a call's task by the request. */
 const tasks: Source = async (scope) => {
   const own = scope.db
     .selectFrom('tasks')
     .selectAll()
     .where('patient_id', '=', scope.patientId)
     .where('kind', '!=', 'alert');
-  const made = await readEntries(scope, own.select(AS_CREATED));
+  const made = await readEntries(scope, own.select(AS_CREATED).where('kind', '!=', 'call_request'));
   const closed = await readEntries(scope, own.select(['closed_at as at', 'closed_by as author', step(1).as('step')]));
   return [
     ...made.map((row) => ({ ...row, type: 'task' as const })),
@@ -156,6 +157,8 @@ export const SOURCES: Source[] = [
   tasks,
   visits,
   visitAddenda,
+  callRequests,
+  instructions,
   hospitalStays,
   limits,
   clinicalSummaries,

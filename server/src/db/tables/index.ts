@@ -3,6 +3,7 @@ import type { AlertTables } from './alerts';
 import type { AttentionTables } from './attention';
 import type { AuditTables } from './audit';
 import type { ChangeTables } from './changes';
+import type { ContactTables } from './contact';
 import type { CoverTables } from './covers';
 import type { FollowUpTables } from './follow-up';
 import type { HospitalStayTables } from './hospital-stays';
@@ -22,6 +23,7 @@ export interface Tables
     AlertTables,
     FollowUpTables,
     AttentionTables,
+    ContactTables,
     CoverTables,
     VisitTables,
     QuestionnaireTables,
