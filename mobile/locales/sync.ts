@@ -27,7 +27,9 @@ export const sync = defineTexts({
     discardCheck: { title: 'Discard this?', message: 'It will never reach your care team.' },
     what: {
       vitals: { insert: 'Vitals', update: 'Change to vitals', delete: 'Deletion of vitals' },
-      responses: { insert: 'Questionnaire', update: 'Questionnaire', delete: 'Questionnaire' },
+      responses: 'Questionnaire',
+      call_requests: 'Request for a call',
+      instruction_receipts: 'Confirmation that you have read an instruction',
       reminders: { insert: 'New reminder', update: 'Change to a reminder', delete: 'Deletion of a reminder' },
     },
     errors: {},
@@ -59,7 +61,9 @@ export const sync = defineTexts({
     discardCheck: { title: 'Wirklich verwerfen?', message: 'Ihr Betreuungsteam erhält diesen Eintrag dann nicht.' },
     what: {
       vitals: { insert: 'Messwerte', update: 'Änderung von Messwerten', delete: 'Löschung von Messwerten' },
-      responses: { insert: 'Fragebogen', update: 'Fragebogen', delete: 'Fragebogen' },
+      responses: 'Fragebogen',
+      call_requests: 'Bitte um einen Anruf',
+      instruction_receipts: 'Bestätigung, dass Sie einen Hinweis gelesen haben',
       reminders: {
         insert: 'Neue Erinnerung',
         update: 'Änderung einer Erinnerung',

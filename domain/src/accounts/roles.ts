@@ -9,6 +9,11 @@ export type CallerRole = Role | typeof PLATFORM;
 /** A token with a scope opens only the calls that name that scope. */
 export type TokenScope = 'alert_count' | 'feed';
 
+/** Those who are told of an alert as it is raised. */
+export function isOnCareTeam(role: Role | undefined): boolean {
+  return role === 'specialist' || role === 'assistant';
+}
+
 export function isStaff(role: CallerRole): boolean {
   return role !== 'patient';
 }

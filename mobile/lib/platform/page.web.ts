@@ -44,8 +44,19 @@ async function watchForReleases(): Promise<void> {
 // Without a service worker the app still runs, but cannot start offline.
 if (!__DEV__) watchForReleases().catch(() => undefined);
 
-export function describePage(title: string, language: string): void {
-  document.title = `${title} · TeleHF`;
+const title = { count: '', page: document.title };
+
+function changeTitle(change: Partial<typeof title>): void {
+  Object.assign(title, change);
+  document.title = title.count + title.page;
+}
+
+export function showCountInTitle(count: number): void {
+  changeTitle({ count: count > 0 ? `(${count}) ` : '' });
+}
+
+export function describePage(name: string, language: string): void {
+  changeTitle({ page: `${name} · TeleHF` });
   document.documentElement.lang = language;
 }
 

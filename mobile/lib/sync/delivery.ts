@@ -1,3 +1,4 @@
+import { CONTACT_ROUTES } from '@telehf/domain/contact/routes';
 import { QUESTIONNAIRE_ROUTES } from '@telehf/domain/questionnaires/routes';
 import { REMINDER_ROUTES } from '@telehf/domain/reminders/routes';
 import type { Route } from '@telehf/domain/route';
@@ -20,6 +21,14 @@ export type Run = [QueueItem, ...QueueItem[]];
 
 const ENTRY_DELETED = { error: 'entry_deleted', message: 'The entry has been deleted' };
 
+/** Any release may have written a payload, so only the server can check it. */
+const INSERTS: Record<Exclude<QueueItem['table'], 'vitals'>, Route & { body: z.ZodType }> = {
+  responses: QUESTIONNAIRE_ROUTES.storeResponse,
+  reminders: REMINDER_ROUTES.addReminder,
+  call_requests: CONTACT_ROUTES.requestCall,
+  instruction_receipts: CONTACT_ROUTES.storeInstructionReceipt,
+};
+
 export function isBatchable({ table, op }: QueueItem): boolean {
   return table === 'vitals' && op === 'insert';
 }
@@ -37,12 +46,8 @@ function sendBatch(send: Send, run: Run, sent_at: string): Promise<Outcome> {
 function sendSingle(send: Send, item: QueueItem, sent_at: string, device_id: string): Promise<Outcome> {
   const { table, op, record_id: id, payload, acted_at } = item;
   const clock = { sent_at, ...clockEvidence.parse(item) };
-  if (op === 'insert') {
-    // Any release may have written the payload, so only the server can check it.
-    const route: Route & { body: z.ZodType } =
-      table === 'responses' ? QUESTIONNAIRE_ROUTES.storeResponse : REMINDER_ROUTES.addReminder;
-    return send(route, { body: { ...payload, id, recorded_at: acted_at, ...clock } });
-  }
+  if (op === 'insert' && table !== 'vitals')
+    return send(INSERTS[table], { body: { ...payload, id, recorded_at: acted_at, ...clock } });
   const stamp: ChangeStamp = { change_id: item.id, changed_at: acted_at, ...clock, device_id };
   const edit = table === 'vitals' ? VITALS_ROUTES.editEntry : REMINDER_ROUTES.changeReminder;
   const deletion = table === 'vitals' ? VITALS_ROUTES.deleteEntry : REMINDER_ROUTES.deleteReminder;

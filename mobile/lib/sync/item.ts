@@ -18,7 +18,7 @@ export const queueItem = z.object({
   /** Sent as `change_id` with an update or a deletion. */
   id: z.string(),
   sequence: z.int(),
-  table: z.enum(['vitals', 'responses', 'reminders']),
+  table: z.enum(['vitals', 'responses', 'reminders', 'call_requests', 'instruction_receipts']),
   op: z.enum(['insert', 'update', 'delete']),
   record_id: z.string(),
   payload: z.record(z.string(), z.unknown()),
@@ -60,8 +60,9 @@ export function parseItem(stored: string): QueueItem | undefined {
   }
 }
 
+/** Staff may have to act on it, so it goes first, and directly if the disk is full. */
 export function canAlert({ table }: Pick<QueueItem, 'table'>): boolean {
-  return table !== 'reminders';
+  return table !== 'reminders' && table !== 'instruction_receipts';
 }
 
 export function restoreIdOf({ restore_id }: QueueItem): string {
