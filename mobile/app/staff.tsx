@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AssistantCallScreen } from '@/components/call/assistant-call-screen';
 import { AlertScreen } from '@/components/staff/alert-review';
+import { EnterVitalsScreen } from '@/components/staff/enter-vitals-screen';
 import { PatientScreen } from '@/components/staff/patient-screen';
 import { PatientsScreen } from '@/components/staff/patients-screen';
 import { StaffLayout } from '@/components/staff/staff-layout';
@@ -73,6 +74,7 @@ export function StaffNavigator(): ReactElement {
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
       <Stack.Screen name="Patient" component={PatientScreen} />
       <Stack.Screen name="Alert" component={AlertScreen} />
+      <Stack.Screen name="EnterVitals" component={EnterVitalsScreen} />
       <Stack.Screen name="Schedule" component={ScheduleScreen} />
       <Stack.Screen name="Note" component={NoteScreen} />
       {role === 'specialist' && <Stack.Screen name="Thresholds" component={ThresholdsScreen} />}

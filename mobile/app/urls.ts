@@ -31,6 +31,7 @@ export const URLS: Record<ScreenName, string> = {
   Agenda: 'staff/agenda',
   Patient: 'staff/patient/:id',
   Alert: 'staff/alert/:id',
+  EnterVitals: 'staff/enter-vitals/:id',
   Thresholds: 'staff/thresholds/:id',
   Schedule: 'staff/schedule/:patientId',
   Note: 'staff/note/:id',

@@ -19,8 +19,8 @@ export function formatNumber(value: number, decimals = 0): string {
   return i18n.language === 'de' ? digits.replace('.', ',') : digits;
 }
 
-export function formatWeight(kilograms: number | null): string {
-  return `${kilograms === null ? '–' : formatNumber(kilograms, 1)}\u00A0kg`;
+export function formatWeight(kilograms: number): string {
+  return `${formatNumber(kilograms, 1)}\u00A0kg`;
 }
 
 export function formatTime(moment: Moment): string {

@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { common } from './common';
 import { information } from './information';
+import { installation } from './installation';
 import { questionnaires } from './questionnaires';
 import { reminders } from './reminders';
 import { settings } from './settings';
@@ -20,5 +21,6 @@ export const SHARED_TEXTS = {
   questionnaires,
   reminders,
   information,
+  installation,
   settings,
 };

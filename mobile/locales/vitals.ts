@@ -6,6 +6,7 @@ export const vitals = defineTexts({
     edit: 'Edit entry',
     forPatient: 'For {{name}}',
     saved: 'Saved',
+    unchanged: 'Nothing was changed',
     deleted: 'Entry deleted',
     changeWaits: 'Change waiting to be sent',
     deletionWaits: 'Deletion waiting to be sent',
@@ -16,6 +17,8 @@ export const vitals = defineTexts({
       pulse: 'Pulse',
       spo2: 'Oxygen (SpO₂)',
       wellbeing: 'How do you feel?',
+      is_without_scale: 'Could not measure the weight',
+      is_without_cuff: 'Could not measure the blood pressure',
     },
     measures: { weight: 'Weight', pressure: 'Blood pressure', pulse: 'Pulse', spo2: 'SpO₂', wellbeing: 'Wellbeing' },
     series: { systolic: 'Systolic', diastolic: 'Diastolic' },
@@ -27,9 +30,34 @@ export const vitals = defineTexts({
     backToNow: 'I measured just now',
     date: 'Date',
     time: 'Time',
-    weightCheck: {
+    notMeasured: 'Not measured',
+    enteredBy: 'Entered by {{name}}',
+    struck: 'Struck',
+    struckHint: 'Your care team has struck this entry, so it does not count.',
+    draft: {
+      card: { title: 'Finish your entry', subtitle: 'Begun at {{time}}, and not saved yet' },
+      resumed: 'You began this entry at {{time}}.',
+      startAgain: 'Start again',
+    },
+    reminder: {
+      title: 'Reminder to measure',
+      off: 'Off. It can remind you every day.',
+      daily: 'Every day at {{time}}',
+      silent: 'It stays silent on days when you have already recorded your values.',
+      choose: 'Choose a time',
+      change: 'Change the time',
+      turnOff: 'Turn off',
+      decline: 'No, thank you',
+      notification: { title: 'Time to measure', body: 'Please weigh yourself and record your values' },
+    },
+    doubts: {
+      weight: 'You entered {{weight}}. Your last weight was {{last}}.',
+      weightForStaff: 'You entered {{weight}}. The last weight was {{last}}.',
+      tooOldToChange:
+        'This entry is dated {{time}}. That is over 24 hours ago, so you cannot change or delete it once it is saved.',
+    },
+    check: {
       title: 'Is this right?',
-      message: 'You entered {{weight}}. Your last weight was {{last}}.',
       confirm: 'Yes, save it',
       cancel: 'Correct it',
     },
@@ -65,6 +93,11 @@ export const vitals = defineTexts({
       in_future: 'The time of measurement cannot be in the future.',
       entry_deleted:
         'This entry was deleted on another device, so it cannot be changed. If these values are right, please record them as a new entry.',
+      nothing_measured:
+        'Please enter at least one measured value. If you feel unwell and cannot measure, call your care team.',
+      entered_by_staff: 'Your care team made this entry. Please call them to correct it.',
+      entry_struck:
+        'Your care team has struck this entry, so it cannot be changed. If these values are right, please record them as a new entry.',
       edit_window_closed: 'An entry can be changed for 24 hours after it was measured.',
     },
   },
@@ -73,6 +106,7 @@ export const vitals = defineTexts({
     edit: 'Eintrag ändern',
     forPatient: 'Für {{name}}',
     saved: 'Gespeichert',
+    unchanged: 'Es wurde nichts geändert',
     deleted: 'Eintrag gelöscht',
     changeWaits: 'Änderung wird noch gesendet',
     deletionWaits: 'Löschung wird noch gesendet',
@@ -83,6 +117,8 @@ export const vitals = defineTexts({
       pulse: 'Puls',
       spo2: 'Sauerstoff (SpO₂)',
       wellbeing: 'Wie fühlen Sie sich?',
+      is_without_scale: 'Wiegen war nicht möglich',
+      is_without_cuff: 'Blutdruck messen war nicht möglich',
     },
     measures: { weight: 'Gewicht', pressure: 'Blutdruck', pulse: 'Puls', spo2: 'SpO₂', wellbeing: 'Befinden' },
     series: { systolic: 'Systolisch', diastolic: 'Diastolisch' },
@@ -94,9 +130,34 @@ export const vitals = defineTexts({
     backToNow: 'Doch eben gemessen',
     date: 'Datum',
     time: 'Uhrzeit',
-    weightCheck: {
+    notMeasured: 'Nicht gemessen',
+    enteredBy: 'Erfasst von {{name}}',
+    struck: 'Gestrichen',
+    struckHint: 'Ihr Betreuungsteam hat diesen Eintrag gestrichen. Er zählt nicht.',
+    draft: {
+      card: { title: 'Eintrag fortsetzen', subtitle: 'Um {{time}} begonnen, noch nicht gespeichert' },
+      resumed: 'Sie haben diesen Eintrag um {{time}} begonnen.',
+      startAgain: 'Neu beginnen',
+    },
+    reminder: {
+      title: 'Erinnerung ans Messen',
+      off: 'Aus. Die App kann Sie täglich erinnern.',
+      daily: 'Täglich um {{time}}',
+      silent: 'An Tagen, an denen Ihre Werte schon eingetragen sind, bleibt sie stumm.',
+      choose: 'Uhrzeit wählen',
+      change: 'Uhrzeit ändern',
+      turnOff: 'Ausschalten',
+      decline: 'Nein, danke',
+      notification: { title: 'Zeit zum Messen', body: 'Bitte wiegen Sie sich und tragen Sie Ihre Werte ein' },
+    },
+    doubts: {
+      weight: 'Sie haben {{weight}} eingegeben. Ihr letztes Gewicht war {{last}}.',
+      weightForStaff: 'Sie haben {{weight}} eingegeben. Das letzte Gewicht war {{last}}.',
+      tooOldToChange:
+        'Als Messzeit ist {{time}} angegeben. Das liegt über 24 Stunden zurück, daher können Sie den Eintrag danach weder ändern noch löschen.',
+    },
+    check: {
       title: 'Stimmt das?',
-      message: 'Sie haben {{weight}} eingegeben. Ihr letztes Gewicht war {{last}}.',
       confirm: 'Ja, speichern',
       cancel: 'Korrigieren',
     },
@@ -135,6 +196,11 @@ export const vitals = defineTexts({
       in_future: 'Die Messzeit darf nicht in der Zukunft liegen.',
       entry_deleted:
         'Dieser Eintrag wurde auf einem anderen Gerät gelöscht und lässt sich nicht mehr ändern. Wenn diese Werte stimmen, tragen Sie sie bitte neu ein.',
+      nothing_measured:
+        'Bitte mindestens einen Messwert eingeben. Wenn es Ihnen schlecht geht und Sie nicht messen können, rufen Sie Ihr Betreuungsteam an.',
+      entered_by_staff: 'Diesen Eintrag hat Ihr Betreuungsteam erfasst. Zum Korrigieren rufen Sie bitte dort an.',
+      entry_struck:
+        'Ihr Betreuungsteam hat diesen Eintrag gestrichen, er lässt sich nicht mehr ändern. Wenn diese Werte stimmen, tragen Sie sie bitte neu ein.',
       edit_window_closed: 'Ein Eintrag lässt sich bis 24 Stunden nach der Messung ändern.',
     },
   },

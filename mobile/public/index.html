@@ -5,6 +5,8 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <title>TeleHF</title>
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <style>
       /* In development the styles arrive late, and NativeWind throws unless it already knows this. */
       :root {
@@ -61,6 +63,31 @@
       input:placeholder-shown,
       textarea:placeholder-shown {
         color: var(--muted) !important;
+      }
+      .printout {
+        display: none;
+      }
+      /* While there is a sheet to print, it takes the app's place on paper. */
+      @media print {
+        html:has(.printout),
+        body:has(.printout) {
+          height: auto;
+          overflow: visible;
+          background: white;
+          color-scheme: light;
+        }
+        body:has(.printout) > :not(.printout) {
+          display: none;
+        }
+        .printout {
+          display: block;
+          color: black;
+          hyphens: manual;
+          overflow-wrap: anywhere;
+        }
+      }
+      @page {
+        margin: 15mm;
       }
     </style>
   </head>

@@ -6,7 +6,16 @@ import { isSurprisingWeight, vitalsForm } from './form';
 import { vitalValues } from './values';
 import { toTenths } from './weight';
 
-const FILLED = { weight_kg: '80', systolic: '130', diastolic: '55', pulse: '70', spo2: '97', wellbeing: 4 };
+const FILLED = {
+  weight_kg: '80',
+  systolic: '130',
+  diastolic: '55',
+  pulse: '70',
+  spo2: '97',
+  wellbeing: 4,
+  is_without_scale: false,
+  is_without_cuff: false,
+};
 
 function read(field, typed) {
   const { data, error } = vitalsForm.safeParse({ ...FILLED, [field]: typed });
@@ -56,6 +65,7 @@ test.for([
 test('the lower pressure is checked against the upper one, even while other fields are empty', () => {
   for (const systolic of ['80', '90']) {
     const { error } = vitalsForm.safeParse({
+      ...FILLED,
       weight_kg: '',
       systolic,
       diastolic: '90',
@@ -67,6 +77,19 @@ test('the lower pressure is checked against the upper one, even while other fiel
       'diastolic_not_lower',
     ]);
   }
+});
+
+test('"could not measure" sets aside what was typed for that device, and one value has to remain', () => {
+  const parse = (typed) => vitalsForm.safeParse({ ...FILLED, ...typed });
+  expect(parse({ is_without_scale: true, weight_kg: '8' }).data).toMatchObject({ weight_kg: null, systolic: 130 });
+  expect(parse({ is_without_cuff: true }).data).toMatchObject({ systolic: null, diastolic: null, pulse: 70 });
+  expect(parse({ is_without_cuff: true, pulse: '' }).data).toMatchObject({ weight_kg: 80, pulse: null });
+  const problems = (typed) => parse(typed).error.issues.map(problemCode);
+  expect(problems({ is_without_scale: true, pulse: '' })).toEqual(['required']);
+  expect(problems({ is_without_cuff: true, weight_kg: '' })).toEqual(['required']);
+  expect(problems({ is_without_scale: true, is_without_cuff: true, pulse: '', spo2: '' })).toEqual([
+    'nothing_measured',
+  ]);
 });
 
 test('a weight is rounded half up from its digits, the same in the form and on the server', () => {

@@ -58,6 +58,11 @@ export function haveSameValues(a: VitalValues, b: VitalValues): boolean {
   return vitalFields.keyof().options.every((field) => a[field] === b[field]);
 }
 
+/** Whether an entry has a part in rules, charts and trends. */
+export function isCounted({ deleted, struck }: { deleted?: boolean; struck?: boolean }): boolean {
+  return !deleted && !struck;
+}
+
 export function isEditable(measuredAt: number, at: number): boolean {
   return at - measuredAt <= EDIT_WINDOW;
 }

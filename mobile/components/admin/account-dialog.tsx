@@ -113,7 +113,11 @@ export function AccountDialog({ account, onClose }: AccountDialogProps): ReactEl
     return show(name, toMenu, <ContactForm account={account} onSaved={onClose} onCancel={toMenu} />);
   if (step === 'working') return show(name, stay, <Loading />);
   if (typeof step === 'object')
-    return show(t('admin.access.title'), stay, <AccessData access={step} onDone={onClose} />);
+    return show(
+      t('admin.access.title'),
+      stay,
+      <AccessData access={step} isPatient={account.role === 'patient'} onDone={onClose} />,
+    );
 
   const check = step === 'deactivate' && account.role === 'patient' ? 'endParticipation' : step;
   return show(

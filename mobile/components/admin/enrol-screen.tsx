@@ -37,7 +37,13 @@ function EnrolmentForm({ staff }: { staff: ClinicalStaff }): ReactElement {
   const aside = t('common.optional');
 
   return (
-    <NewAccountForm title={t('admin.enrolPatient')} action={t('admin.enrol')} form={form} create={enrolPatient}>
+    <NewAccountForm
+      title={t('admin.enrolPatient')}
+      action={t('admin.enrol')}
+      form={form}
+      create={enrolPatient}
+      isPatient
+    >
       <FormField
         control={control}
         name="code"

@@ -23,6 +23,7 @@ interface NewAccountFormProps<Typed extends FieldValues, Parsed> {
   action: string;
   form: UseFormReturn<Typed, unknown, Parsed>;
   create(input: { body: Parsed }): Promise<{ data?: IssuedAccess; error?: unknown }>;
+  isPatient?: boolean;
   children: ReactNode;
 }
 
@@ -32,6 +33,7 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
   action,
   form,
   create,
+  isPatient,
   children,
 }: NewAccountFormProps<Typed, Parsed>): ReactElement {
   const { t } = useTranslation();
@@ -67,7 +69,7 @@ export function NewAccountForm<Typed extends FieldValues, Parsed>({
       {question}
       {access && (
         <Dialog title={t('admin.access.title')} onClose={() => undefined}>
-          <AccessData access={access} onDone={finish} />
+          <AccessData access={access} isPatient={isPatient} onDone={finish} />
         </Dialog>
       )}
     </Screen>

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { useReveal } from '@/components/ui/reveal';
+import { hideToast } from '@/components/ui/toast';
 import { feel } from '@/lib/platform/haptics';
 import { dismissAdvice, selectAdvice } from '@/store/advice';
 import { useAction, useAppSelector } from '@/store/core';
@@ -28,6 +29,8 @@ export function Advice(): ReactElement | null {
       if (!newest) return;
       // The screen may have been left scrolled down.
       reveal();
+      // "Saved" would cover it on a small screen.
+      hideToast();
       if (!felt.has(newest)) feel('attention');
       felt.add(newest);
     }, [newest, reveal]),

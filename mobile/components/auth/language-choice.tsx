@@ -6,7 +6,7 @@ import { chooseLanguage } from '@/store/account';
 import { useAction, useAppSelector } from '@/store/core';
 import { selectLanguage } from '@/store/session';
 
-const OWN_NAMES = [
+export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
   { value: 'de', label: 'Deutsch' },
 ] as const;
@@ -18,7 +18,7 @@ export function LanguageChoice({ isLabelHidden }: { isLabelHidden?: boolean }): 
     <Choice
       label={t('auth.language')}
       isLabelHidden={isLabelHidden}
-      options={OWN_NAMES}
+      options={LANGUAGE_OPTIONS}
       value={useAppSelector(selectLanguage)}
       onChange={choose}
     />

@@ -9,8 +9,8 @@ import { formatShortDate } from '@/lib/format';
 
 const HEIGHT = 220;
 const LABEL_SIZE = 14;
-/** The room that a date needs, in font sizes. */
-const DATE_WIDTH = 5.5;
+/** The room that a date needs, in font sizes. The last one is moved inwards, towards its neighbour. */
+const DATE_WIDTH = 6;
 /** Beyond this, the axes would leave the lines no room. */
 const MOST_LABEL_SCALE = 1.5;
 
@@ -31,6 +31,7 @@ interface LineChartProps {
   summary: string;
   selectedAt: number | undefined;
   onTouch(at: number): void;
+  onRelease(): void;
 }
 
 export function LineChart({
@@ -42,6 +43,7 @@ export function LineChart({
   summary,
   selectedAt,
   onTouch,
+  onRelease,
 }: LineChartProps): ReactElement {
   const colours = useColours();
   const [width, setWidth] = useState(0);
@@ -68,6 +70,7 @@ export function LineChart({
       onStartShouldSetResponder={() => true}
       onResponderGrant={touch}
       onResponderMove={touch}
+      onResponderRelease={onRelease}
     >
       {plotWidth > 0 && (
         <View className="absolute inset-0" style={{ pointerEvents: 'none' }}>
@@ -86,7 +89,7 @@ export function LineChart({
                 </SvgText>
               </G>
             ))}
-            {dayTicks(days, now, Math.max(2, Math.floor(plotWidth / (DATE_WIDTH * label.fontSize)))).map((at) => (
+            {dayTicks(days, now, plotWidth / (DATE_WIDTH * label.fontSize)).map((at) => (
               <G key={at}>
                 <Line x1={x(at)} x2={x(at)} y1={bottom} y2={bottom + 5} stroke={colours.outline} />
                 <SvgText

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { MeasuredValue } from '@/components/measurements/measured-value';
 import { DetailLine } from '@/components/ui/card';
+import { useReveal } from '@/components/ui/reveal';
 import { Text } from '@/components/ui/text';
 import { axisTicks, periodOf } from '@/lib/charts/geometry';
 import { formatDayAndTime, formatWeight } from '@/lib/format';
@@ -34,6 +35,7 @@ export function VitalsChart({
 }: VitalsChartProps): ReactElement {
   const { t } = useTranslation();
   const [touchedAt, setTouchedAt] = useState(Infinity);
+  const [readout, revealReadout] = useReveal();
   const { fields, leastSpan, limits: limitsOf } = MEASURES[measure];
   const { from, to } = periodOf(days, now);
   const shown = entries
@@ -74,7 +76,7 @@ export function VitalsChart({
 
   return (
     <View className="gap-2">
-      <View aria-live="polite" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View ref={readout} aria-live="polite" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <MeasuredValue name={measure} values={selected} />
         <Text variant="small" colour="muted">
           {formatDayAndTime(selected.measuredAt, now)}
@@ -85,6 +87,7 @@ export function VitalsChart({
         ticks={axisTicks([...values, ...limits, ...scale], leastSpan)}
         selectedAt={selected.measuredAt}
         onTouch={setTouchedAt}
+        onRelease={revealReadout}
       />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
         {measure === 'pressure' && (

@@ -4,10 +4,16 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
 import { type MeasureName, MEASURES, measureText } from '@/lib/vitals/measures';
 
+interface MeasuredValueProps {
+  name: MeasureName;
+  values: VitalValues;
+  isStruck?: boolean;
+}
+
 /** Large digits and a small unit. */
-export function MeasuredValue({ name, values }: { name: MeasureName; values: VitalValues }): ReactElement {
+export function MeasuredValue({ name, values, isStruck }: MeasuredValueProps): ReactElement {
   return (
-    <Text variant="value">
+    <Text variant="value" {...(isStruck && { colour: 'muted', className: 'line-through' })}>
       {measureText(name, values)}{' '}
       <Text variant="small" colour="muted">
         {MEASURES[name].unit}

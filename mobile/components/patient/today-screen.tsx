@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Advice } from '@/components/advice/advice';
 import { useQuestionnaireCards } from '@/components/questionnaires/today-cards';
+import { MeasuringReminder } from '@/components/reminders/measuring-reminder';
 import { NotificationWarning } from '@/components/reminders/notification-warning';
 import { useReminderCards } from '@/components/reminders/today-cards';
+import { InstallTip, WaitsInBrowserNotice } from '@/components/sync/installation-notices';
 import { SessionNotice } from '@/components/sync/session-notice';
 import { SyncChip } from '@/components/sync/sync-chip';
 import { Button } from '@/components/ui/button';
@@ -67,6 +69,7 @@ export function TodayScreen(): ReactElement {
       <Advice />
       <SessionNotice />
       <SyncChip />
+      <WaitsInBrowserNotice />
       {!isCramped && banner}
       {recorded && (
         <DueCard
@@ -87,6 +90,8 @@ export function TodayScreen(): ReactElement {
       {isCramped && banner}
       <LaterVisit now={now} />
       <NotificationWarning />
+      <InstallTip />
+      {recorded && <MeasuringReminder isOffer />}
       {latest && <Text variant="heading">{t('today.lastEntry')}</Text>}
       {latest && <EntryCard entry={latest} now={now} />}
     </Screen>

@@ -21,6 +21,7 @@ import { useSource } from '@/store/sync';
 import { remindersSource } from '@/store/sync/sources';
 
 import { DeleteReminder } from './delete-reminder';
+import { MeasuringReminder } from './measuring-reminder';
 import { NotificationWarning } from './notification-warning';
 import { ReminderSummary } from './reminder-summary';
 import { useWallClock } from './use-wall-clock';
@@ -102,6 +103,7 @@ export function RemindersScreen(): ReactElement {
           )
         }
       </Loaded>
+      <MeasuringReminder />
       <NotificationWarning />
       {Platform.OS === 'web' && <Notice tone="info" text={t('reminders.inBrowser')} />}
     </Screen>

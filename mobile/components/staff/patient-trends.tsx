@@ -1,6 +1,7 @@
 import type { AlertTrigger } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import { DAY, toInstant } from '@telehf/domain/time';
+import { isCounted } from '@telehf/domain/vitals/values';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -60,7 +61,7 @@ export function PatientTrends({ patient, triggers = [], ...chart }: PatientTrend
   const since = toInstant((Math.floor(chart.now / DAY) - TREND_DAYS) * DAY);
   const trend = useTrendQuery({ id: patient.id, query: { since } }, KEPT_FRESH);
   const items = trend.currentData?.items;
-  const data = useMemo(() => items?.filter((entry) => !entry.deleted).map(toHistoryEntry), [items]);
+  const data = useMemo(() => items?.filter(isCounted).map(toHistoryEntry), [items]);
   const markedIds = triggers.flatMap((trigger) => trigger.source_id ?? []);
   return (
     <Loaded query={{ ...trend, data }}>

@@ -9,7 +9,10 @@ import { useOpenWork } from '@/store/session/use-open-work';
 import { Confirm } from './dialog';
 
 /** Asks before a screen with unsaved input is left. Render `question`, and call `allowLeaving` once it is saved. */
-export function useLeaveGuard(hasUnsavedInput: boolean): { question: ReactElement | undefined; allowLeaving(): void } {
+export function useLeaveGuard(
+  hasUnsavedInput: boolean,
+  onDiscard?: () => void,
+): { question: ReactElement | undefined; allowLeaving(): void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAllowed = useRef(false);
@@ -39,7 +42,10 @@ export function useLeaveGuard(hasUnsavedInput: boolean): { question: ReactElemen
       <Confirm
         {...t('common.leave', { returnObjects: true })}
         isDestructive
-        onConfirm={() => navigation.dispatch(attempt)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(attempt);
+        }}
         onCancel={stay}
       />
     ),

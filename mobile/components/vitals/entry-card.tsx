@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ValueGrid } from '@/components/measurements/value-grid';
 import { UNSENT_LOOKS } from '@/components/sync/unsent-looks';
 import { Button } from '@/components/ui/button';
-import { Actions, Card, CardHeader } from '@/components/ui/card';
+import { Actions, Card, CardHeader, DetailLine } from '@/components/ui/card';
 import { Confirm } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Pill } from '@/components/ui/pill';
@@ -81,18 +81,22 @@ function EntryActions({ entry, now }: EntryProps): ReactElement {
 
 export function EntryCard({ entry, now }: EntryProps): ReactElement {
   const { t } = useTranslation();
-  const { delivery } = entry;
+  const { delivery, struck, enteredBy } = entry;
+  const status = struck ? (
+    <Pill tone="neutral" icon="slash" label={t('vitals.struck')} />
+  ) : (
+    delivery !== 'sent' && <Pill {...UNSENT_LOOKS[delivery]} label={t(`vitals.delivery.${delivery}`)} />
+  );
   return (
     <Card>
-      <CardHeader
-        title={formatDayAndTime(entry.measuredAt, now)}
-        status={delivery !== 'sent' && <Pill {...UNSENT_LOOKS[delivery]} label={t(`vitals.delivery.${delivery}`)} />}
-      />
-      <ValueGrid values={entry} />
+      <CardHeader title={formatDayAndTime(entry.measuredAt, now)} status={status} />
+      <ValueGrid values={entry} isStruck={struck} />
+      {enteredBy ? <DetailLine icon="phone">{t('vitals.enteredBy', { name: enteredBy })}</DetailLine> : null}
+      {struck && <DetailLine icon="info">{t('vitals.struckHint')}</DetailLine>}
       {delivery === 'refused' ? (
         <Button kind="secondary" label={t('sync.correct')} onPress={() => navigate('Sync')} />
       ) : (
-        <EntryActions entry={entry} now={now} />
+        !struck && !enteredBy && <EntryActions entry={entry} now={now} />
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { isCounted } from '@telehf/domain/vitals/values';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,7 @@ import { useNow } from '@/store/device';
 import { useAccount } from '@/store/session';
 import { useSource } from '@/store/sync';
 import { vitalsSource } from '@/store/sync/sources';
-import { selectHistory, selectLimits } from '@/store/vitals';
+import { selectEntries, selectLimits } from '@/store/vitals';
 import { useEntriesInfiniteQuery } from '@/store/vitals/endpoints';
 
 import { EntryCard } from './entry-card';
@@ -48,14 +49,14 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const { data: cached, error, refetch } = useSource(vitalsSource);
-  const history = useAppSelector(selectHistory);
+  const history = useAppSelector(selectEntries);
   const thresholds = useAppSelector(selectLimits);
   const [shown, setShown] = useState(ENTRIES_PER_STEP);
 
   const entries = (
     <>
       {!cached && <Notice tone="info" text={t('vitals.onlyLocal')} />}
-      <Trends entries={history} thresholds={thresholds} now={now} />
+      <Trends entries={history.filter(isCounted)} thresholds={thresholds} now={now} />
       <AnsweredLink />
       <Text variant="heading">{t('vitals.entries')}</Text>
       {history.slice(0, shown).map((entry) => (

@@ -20,7 +20,7 @@ export function periodOf(days: number, now: number): { from: number; to: number 
   return { from: addDays(tomorrow, -days).getTime(), to: tomorrow.getTime() };
 }
 
-/** The noons of evenly spaced days, ending today. */
+/** The noons of evenly spaced days, ending today. `most` may be a fraction. */
 export function dayTicks(days: number, now: number, most: number): number[] {
   const step = Math.max(1, Math.ceil(days / most));
   const noon = new Date(now).setHours(12, 0, 0, 0);

@@ -36,6 +36,7 @@ export type ScreenParams = {
   Agenda: undefined;
   Patient: { id: string; tab?: string };
   Alert: { id: string };
+  EnterVitals: { id: string };
   Thresholds: { id: string };
   Schedule: { patientId: string };
   Note: { id: string };

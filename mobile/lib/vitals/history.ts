@@ -9,6 +9,9 @@ import { type EntryTime, type QueuedChange, timeQueuedReadings } from './measure
 export interface HistoryEntry extends VitalValues, EntryTime {
   id: string;
   delivery: 'sent' | 'pending' | 'refused';
+  struck?: boolean;
+  /** The name of the member of staff who entered it. */
+  enteredBy?: string;
 }
 
 export function toHistoryEntry(entry: VitalEntry): HistoryEntry {
@@ -26,6 +29,8 @@ export function toHistoryEntry(entry: VitalEntry): HistoryEntry {
     latestMeasuredAt: parseOptionalInstant(entry.latest_measured_at),
     syncedAt: Date.parse(entry.synced_at),
     delivery: 'sent',
+    struck: entry.struck,
+    enteredBy: entry.entered_by?.display_name,
   };
 }
 
@@ -51,6 +56,11 @@ export function overlayChanges(
     else if (op === 'delete') entries.delete(id);
   }
   return [...entries.values()].sort((a, b) => b.measuredAt - a.measuredAt);
+}
+
+/** From the newest entry that has the value. */
+export function lastValue(newestFirst: readonly VitalValues[], field: keyof VitalValues): number | undefined {
+  return newestFirst.find((entry) => entry[field] !== null)?.[field] ?? undefined;
 }
 
 export function toReading(entry: HistoryEntry): Reading {

@@ -18,6 +18,7 @@ declare module '@/store/core' {
       clockOffset: number;
       /** The same, but 0 while the server would leave this device's times alone. */
       clockShift: number;
+      hasSeenInstallTip?: boolean;
     };
   }
 }
@@ -29,6 +30,7 @@ export const deviceSlice = createSlice({
   initialState,
   reducers: {
     languageChosen: (state, { payload }: PayloadAction<Language>) => void (state.language = payload),
+    installTipSeen: (state) => void (state.hasSeenInstallTip = true),
     serverHeard(state, { payload }: PayloadAction<{ serverTime: number; deviceTime: number }>) {
       state.lastContact = payload.serverTime;
       state.clockOffset = payload.serverTime - payload.deviceTime;
@@ -37,7 +39,7 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { languageChosen, serverHeard } = deviceSlice.actions;
+export const { installTipSeen, languageChosen, serverHeard } = deviceSlice.actions;
 
 /** The server's time, as well as this device can tell. */
 export const readServerTime = (): Thunk<number> => (_dispatch, getState) => Date.now() + getState().device.clockOffset;

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Schedule } from '@telehf/domain/reminders/schedule';
+import { WEEKDAYS } from '@telehf/domain/reminders/schemas';
 import { JOIN_OPENS_BEFORE } from '@telehf/domain/visits/states';
+import { addDays } from 'date-fns/addDays';
 
-import { formatTime } from '@/lib/format';
+import { formatTime, toLocalDate } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
 import { askPermission, hasAlarmSetting, openAlarmSetting, readPermission } from '@/lib/notifications/permission';
 import { LONGEST_DELAY, planNotifications, type Wanted } from '@/lib/notifications/plan';
@@ -13,6 +16,8 @@ import { selectReminders } from '@/store/reminders';
 import { selectAccount, selectLanguage, selectStage } from '@/store/session';
 import { selectCached } from '@/store/sync/slices';
 import { remindersSource, visitsSource } from '@/store/sync/sources';
+import { selectHistory } from '@/store/vitals';
+import { selectRoutine } from '@/store/vitals/routine';
 
 const ALARM_SETTING_KEY = 'telehf.alarm-setting-seen';
 
@@ -38,16 +43,31 @@ export const notificationsSlice = createSlice({
 
 const { statusChanged } = notificationsSlice.actions;
 
+/** It begins on the day after the last entry, and so is silent on a day that has one. */
+function selectMeasuringSchedule(state: RootState): Schedule | undefined {
+  const time = selectRoutine(state).reminderTime;
+  if (!time) return undefined;
+  const last = selectHistory(state).find((entry) => entry.delivery !== 'refused');
+  const firstDay = last ? addDays(last.measuredAt - state.device.clockShift, 1).getTime() : 0;
+  return { times: [time], days: [...WEEKDAYS], start_date: toLocalDate(firstDay), end_date: null };
+}
+
 export function selectWanted(state: RootState): Wanted {
   // The app's own language follows the state only after the next render.
   const t = i18n.getFixedT(selectLanguage(state));
   const visits = (selectCached(state, visitsSource) ?? []).filter((visit) => visit.status === 'scheduled');
+  const reminders = selectReminders(state).map(({ id, kind, title, times, days, start_date, end_date }) => ({
+    id,
+    schedule: { times, days, start_date, end_date },
+    message: { title, body: t(`reminders.notifications.${kind}`), path: '/reminders' },
+  }));
+  const measuring = selectMeasuringSchedule(state);
+  if (measuring) {
+    const message = { ...t('vitals.reminder.notification', { returnObjects: true }), path: '/record' };
+    reminders.push({ id: 'measuring', schedule: measuring, message });
+  }
   return {
-    reminders: selectReminders(state).map(({ id, kind, title, times, days, start_date, end_date }) => ({
-      id,
-      schedule: { times, days, start_date, end_date },
-      message: { title, body: t(`reminders.notifications.${kind}`), path: '/reminders' },
-    })),
+    reminders,
     visits: visits.map(({ id, starts_at }) => ({
       id,
       at: Date.parse(starts_at) - JOIN_OPENS_BEFORE - state.device.clockShift,

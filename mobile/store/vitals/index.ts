@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { toInstant, toOptionalInstant } from '@telehf/domain/time';
 import { DEFAULT_THRESHOLDS, type Thresholds } from '@telehf/domain/vitals/thresholds';
-import type { VitalValues } from '@telehf/domain/vitals/values';
+import { isCounted, type VitalValues } from '@telehf/domain/vitals/values';
 
 import { findHighValues } from '@/lib/advice/high-values';
 import type { Change } from '@/lib/sync/item';
@@ -13,7 +13,8 @@ import { enqueue } from '@/store/sync';
 import { selectCached } from '@/store/sync/slices';
 import { todaySource, vitalsSource } from '@/store/sync/sources';
 
-export const selectHistory = createSelector(
+/** Newest first, with those that staff have struck. */
+export const selectEntries = createSelector(
   [
     (state: RootState) => selectCached(state, vitalsSource),
     (state: RootState) => state.sync.items,
@@ -21,6 +22,9 @@ export const selectHistory = createSelector(
   ],
   (cached, queue, clockShift) => overlayChanges(cached?.entries ?? [], queue, clockShift),
 );
+
+/** The entries that count. */
+export const selectHistory = createSelector([selectEntries], (entries) => entries.filter(isCounted));
 
 export function selectLimits(state: RootState): Thresholds {
   return selectCached(state, todaySource)?.thresholds ?? DEFAULT_THRESHOLDS;
@@ -53,7 +57,7 @@ export const recordVitals =
     const stamp = { acted_at: toInstant(now), last_contact: toOptionalInstant(lastContact), clock_shift: clockShift };
     const queue = [...state.sync.items, { ...change, ...stamp, state: 'pending' } as const];
     const history = overlayChanges(selectCached(state, vitalsSource)?.entries ?? [], queue, clockShift);
-    const others = history.filter((entry) => entry.id !== id);
+    const others = history.filter((entry) => entry.id !== id && isCounted(entry));
     const timed = history.find((entry) => entry.id === id);
     return dispatch(enqueue({ ...change, ...(timed && findings(timed, others, state)) }));
   };

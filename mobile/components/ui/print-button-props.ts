@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import type { ButtonProps } from './button';
+
+export interface PrintButtonProps extends Pick<ButtonProps, 'label' | 'kind' | 'className'> {
+  /** What goes on paper, black on white: plain HTML and SVG elements, sized in points and millimetres. */
+  children: ReactNode;
+}
