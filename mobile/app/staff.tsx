@@ -78,9 +78,7 @@ export function StaffNavigator(): ReactElement {
       <Stack.Screen name="Schedule" component={ScheduleScreen} />
       <Stack.Screen name="Note" component={NoteScreen} />
       {role === 'specialist' && <Stack.Screen name="Thresholds" component={ThresholdsScreen} />}
-      {role === 'assistant' && (
-        <Stack.Screen name="Call" component={AssistantCallScreen} options={{ gestureEnabled: false }} />
-      )}
+      <Stack.Screen name="Call" component={AssistantCallScreen} options={{ gestureEnabled: false }} />
     </SignedInStack>
   );
 }

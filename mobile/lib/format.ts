@@ -35,6 +35,10 @@ export function formatDate(moment: Moment): string {
   return formatAs(moment, 'd MMM yyyy', 'd. MMM yyyy');
 }
 
+export function formatWeekday(moment: Moment): string {
+  return formatAs(moment, 'EEE', 'EEEEEE');
+}
+
 export function formatLongDate(moment: Moment): string {
   return formatAs(moment, 'EEEE, d MMMM', 'EEEE, d. MMMM');
 }

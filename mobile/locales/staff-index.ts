@@ -1,6 +1,7 @@
 import { admin } from './admin';
 import { handOut } from './hand-out';
 import { hospitalStays } from './hospital-stays';
+import { hosting } from './hosting';
 import { restore } from './restore';
 import { staff } from './staff';
 import { staffVitals } from './staff-vitals';
@@ -10,6 +11,7 @@ export const STAFF_TEXTS = {
   admin,
   handOut,
   hospitalStays,
+  hosting,
   restore,
   staff,
   staffVitals,

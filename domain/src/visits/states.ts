@@ -41,6 +41,7 @@ export const REFUSALS = {
   join_not_open: 'Joining opens 10 minutes before the start',
   join_closed: 'Joining closed 30 minutes after the start',
   join_still_open: 'The patient can still join, until 30 minutes after the start',
+  not_host: 'Someone else holds this visit',
   visit_over: 'This visit is over',
   not_scheduled: 'Only a scheduled visit can be cancelled or moved',
   takes_no_note: 'This visit has not begun, was cancelled, or has its note already',

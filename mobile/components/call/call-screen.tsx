@@ -11,6 +11,7 @@ import type { Ending } from '@/lib/call/engine';
 import { formatDayAndTime } from '@/lib/format';
 import { HOME, replace, useParams, useSetParams } from '@/lib/navigation';
 import { callMode, counterpartOf, joinRefusal, partyOf } from '@/lib/visits/joining';
+import { originOf } from '@/lib/visits/origin';
 import { useNow } from '@/store/device';
 import { useAccount } from '@/store/session';
 import { useSource } from '@/store/sync';
@@ -28,7 +29,7 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
   const isFocused = useIsFocused();
   const now = useNow(5 * SECOND);
   // Kept in the address too, so that a reload in mid-call goes straight back in.
-  const { joined } = useParams<'Call'>();
+  const { joined, task, alert, patient } = useParams<'Call'>();
   const setParams = useSetParams<'Call'>();
   const refusal = joinRefusal(visit, party, now);
   const [mode, setMode] = useState(refusal ? undefined : callMode(joined));
@@ -44,10 +45,11 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
     (reason: Ending) => {
       setMode(undefined);
       setEnding(reason);
-      if (leadsToNote && ENDINGS_BEFORE_NOTE.includes(reason)) replace('Note', { id: visit.id });
+      if (leadsToNote && ENDINGS_BEFORE_NOTE.includes(reason))
+        replace('Note', { id: visit.id, ...originOf({ task, alert, patient }) });
       else setParams({ joined: 'no' });
     },
-    [leadsToNote, visit.id, setParams],
+    [leadsToNote, visit.id, task, alert, patient, setParams],
   );
 
   // Covered by another screen, such as a tapped notification's, it must not go on sending picture and sound.
@@ -56,7 +58,10 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
   if (mode) return <Room visit={visit} party={party} withCamera={mode === 'video'} onEnded={onEnded} />;
 
   const reason = ending ?? refusal;
-  const again = (): void => setEnding(undefined);
+  function again(): void {
+    setEnding(undefined);
+    setParams({ joined: undefined });
+  }
   return (
     <CallFrame title={counterpartOf(visit, party)} subtitle={formatDayAndTime(visit.starts_at, now)}>
       {reason === 'no_microphone' ? (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeader } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { NoteText } from '@/components/visits/visit-record';
 import { formatDay } from '@/lib/format';
 import { useNow } from '@/store/device';
 import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
@@ -21,10 +21,10 @@ export function LastNote({ patientId }: { patientId: string }): ReactElement | n
   return (
     <Card>
       <CardHeader
-        title={t('visits.note.lastOn', { day: formatDay(visit.starts_at, now) })}
-        subtitle={[visit.assistant_name, visit.follow_up && t('visits.note.followUp')].filter(Boolean).join(' · ')}
+        title={t('hosting.note.lastOn', { day: formatDay(visit.starts_at, now) })}
+        subtitle={[visit.assistant_name, visit.follow_up && t('hosting.note.followUp')].filter(Boolean).join(' · ')}
       />
-      <Text selectable>{visit.note}</Text>
+      <NoteText visit={visit} now={now} />
     </Card>
   );
 }

@@ -53,7 +53,7 @@ export function Lobby({ visit, party, onJoin }: LobbyProps): ReactElement {
   function remark(): string {
     if (isWaitedFor(visit, party)) return t('visits.alreadyThere', { name: counterpartOf(visit, party) });
     const isShortened = party === 'assistant' && visit.duration_min < DURATION_MIN.min;
-    return isShortened ? t('visits.now.shortened', { time: formatTime(endOf(visit)) }) : t('visits.call.askingHint');
+    return isShortened ? t('visits.call.shortened', { time: formatTime(endOf(visit)) }) : t('visits.call.askingHint');
   }
 
   function askAgain(): void {

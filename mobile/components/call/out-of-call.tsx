@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import type { Ending } from '@/lib/call/engine';
 import { errorText } from '@/lib/i18n';
-import { goBack, replace } from '@/lib/navigation';
+import { goBack, replace, useParams } from '@/lib/navigation';
+import { originOf } from '@/lib/visits/origin';
 
 import { Column, Message, type MessageProps, OtherPhone } from './parts';
 
@@ -21,6 +22,7 @@ interface OutOfCallProps {
 /** Why someone is not in the call, and what they can do next. */
 export function OutOfCall({ visit, party, reason, onRejoin }: OutOfCallProps): ReactElement {
   const { t } = useTranslation();
+  const origin = originOf(useParams<'Call'>());
   const isLost = reason !== 'hung_up' && (visit.status === 'aborted' || reason === 'connection_lost');
 
   function message(): Omit<MessageProps, 'icon'> {
@@ -41,12 +43,12 @@ export function OutOfCall({ visit, party, reason, onRejoin }: OutOfCallProps): R
           onPress={onRejoin}
         />
       )}
-      {party === 'assistant' && awaitsNote(factsOf(visit)) && (
+      {visit.may_note && awaitsNote(factsOf(visit)) && (
         <Button
           kind="secondary"
           icon="edit-2"
-          label={t('visits.note.write')}
-          onPress={() => replace('Note', { id: visit.id })}
+          label={t('visits.call.writeNote')}
+          onPress={() => replace('Note', { id: visit.id, ...origin })}
         />
       )}
       {(isLost || reason === 'join_closed' || visit.status === 'no_show') && <OtherPhone visit={visit} party={party} />}

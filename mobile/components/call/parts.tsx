@@ -12,7 +12,7 @@ import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { useFocusOnArrival, usePageTitle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { PatientPhone } from '@/components/visits/patient-phone';
+import { ByTelephone } from '@/components/visits/by-telephone';
 import { goBack } from '@/lib/navigation';
 
 import { CAPPED, useIsTight } from './layout';
@@ -121,5 +121,5 @@ export function Message({ icon, title, hint, isAlert, maxScale }: MessageProps):
 
 /** The telephone number at which the other side can be reached. */
 export function OtherPhone({ visit, party }: { visit: Visit; party: Party }): ReactElement {
-  return party === 'patient' ? <ProgrammePhone /> : <PatientPhone visit={visit} colour="call-ink" />;
+  return party === 'patient' ? <ProgrammePhone /> : <ByTelephone visit={visit} />;
 }

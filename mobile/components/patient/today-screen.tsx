@@ -17,6 +17,7 @@ import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useIsCramped } from '@/components/ui/text-scale';
 import { LaterVisit, useVisitCards } from '@/components/visits/today-cards';
+import { VisitNews } from '@/components/visits/visit-news';
 import { EntryCard } from '@/components/vitals/entry-card';
 import { useVitalsCards } from '@/components/vitals/today-cards';
 import { formatLongDate, formatTime, toLocalDate } from '@/lib/format';
@@ -79,6 +80,7 @@ export function TodayScreen(): ReactElement {
           subtitle={t('today.recordedAt', { time: formatTime(recorded.measuredAt) })}
         />
       )}
+      <VisitNews now={now} />
       <Text variant="heading">{t('today.due')}</Text>
       {cards.length > 0 ? (
         cards

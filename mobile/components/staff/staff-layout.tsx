@@ -23,7 +23,7 @@ export function StaffLayout({ children }: { children: ReactNode }): ReactElement
   return (
     <TextSizeContext value="compact">
       <IdleLock>
-        {role === 'assistant' && <VisitWatcher />}
+        {role !== 'admin' && <VisitWatcher />}
         {children}
       </IdleLock>
     </TextSizeContext>

@@ -1,84 +1,104 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { HeldArea, ShowChanges } from '@/components/ui/held-area';
-import { Screen, SettingsButton } from '@/components/ui/screen';
+import { Screen, SettingsButton, useIsDesk } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useHold } from '@/components/ui/use-hold';
-import { formatDay, formatLongDate } from '@/lib/format';
-import { dayOf } from '@/lib/visits/diary';
+import { formatDay, formatShortDate } from '@/lib/format';
+import { dayOf, weekOf } from '@/lib/visits/diary';
 import { useReload } from '@/store/core';
 import { useNow } from '@/store/device';
 import { useStateThroughLock } from '@/store/drafts/hooks';
 import { useAccount } from '@/store/session';
 
 import { StaffVisitList } from './staff-visit-list';
+import { Week } from './week';
 
-function AssistantsDay(): ReactElement {
+/** The week, and the chosen day's visits. Specialists see those that they host, and everyone's overdue notes. */
+export function AgendaScreen(): ReactElement {
   const { t } = useTranslation();
+  const account = useAccount();
+  const isAssistant = account.role === 'assistant';
+  const isDesk = useIsDesk();
+  const hold = useHold();
   const now = useNow();
+  // Counted from today, so that an agenda left open overnight moves on.
   const [offset, setOffset] = useStateThroughLock('agenda day', 0);
   const day = addDays(now, offset).getTime();
-  return (
-    <>
-      {offset === 0 && (
-        <StaffVisitList
-          heading={t('visits.agenda.unfinished')}
-          query={{ only: 'unfinished', before: dayOf(now).since }}
-        />
-      )}
-      <View className="flex-row items-center justify-between">
-        <IconButton icon="chevron-left" label={t('visits.agenda.previous')} onPress={() => setOffset(offset - 1)} />
+  const whose = isAssistant ? {} : { assistant_id: account.id };
+  const dates = weekOf(day).map(formatShortDate);
+
+  const week = (
+    <View className={`gap-2 ${isDesk ? 'flex-1' : ''}`}>
+      <View className="flex-row items-center">
+        <IconButton icon="chevron-left" label={t('hosting.agenda.previous')} onPress={() => setOffset(offset - 7)} />
         <View aria-live="polite" className="flex-1">
-          <Text variant="heading" className="text-center">
-            {formatDay(day, now)}
-          </Text>
-          {Math.abs(offset) <= 1 && (
-            <Text variant="small" colour="muted" className="text-center">
-              {formatLongDate(day)}
-            </Text>
-          )}
+          <Text variant="heading" className="text-center">{`${dates[0]} – ${dates[6]}`}</Text>
         </View>
-        <IconButton icon="chevron-right" label={t('visits.agenda.next')} onPress={() => setOffset(offset + 1)} />
+        <IconButton icon="chevron-right" label={t('hosting.agenda.next')} onPress={() => setOffset(offset + 7)} />
       </View>
-      {Math.abs(offset) > 1 && <Button kind="link" label={t('visits.agenda.toToday')} onPress={() => setOffset(0)} />}
+      <Week
+        {...{ day, now, whose }}
+        hasColumns={isDesk}
+        onChoose={(chosen) => setOffset(differenceInCalendarDays(chosen, now))}
+      />
+    </View>
+  );
+
+  const toWrite = isAssistant ? (
+    offset === 0 && (
+      <StaffVisitList
+        heading={t('hosting.agenda.unfinished')}
+        query={{ only: 'unfinished', before: dayOf(now).since }}
+      />
+    )
+  ) : (
+    <StaffVisitList
+      query={{ only: 'overdue' }}
+      empty={<EmptyState icon="check" title={t('hosting.agenda.noneOverdue')} />}
+    />
+  );
+
+  const chosenDay = (
+    <>
+      <View className="min-h-12 flex-row flex-wrap items-center justify-between">
+        <Text variant="heading">
+          {isAssistant ? formatDay(day, now) : t('hosting.agenda.own', { day: formatDay(day, now) })}
+        </Text>
+        {offset !== 0 && <Button kind="link" label={t('hosting.agenda.toToday')} onPress={() => setOffset(0)} />}
+      </View>
       <StaffVisitList
         isOneDay
-        query={dayOf(day)}
-        empty={<EmptyState icon="calendar" title={t('visits.agenda.free')} hint={t('visits.agenda.freeHint')} />}
+        query={{ ...whose, ...dayOf(day) }}
+        empty={<EmptyState icon="calendar" title={t('hosting.agenda.free')} hint={t('hosting.agenda.freeHint')} />}
       />
     </>
   );
-}
 
-/** An assistant's visits by day. Specialists get the visits whose note is overdue. */
-export function AgendaScreen(): ReactElement {
-  const { t } = useTranslation();
-  const reloadVisits = useReload('Visits');
-  const isAssistant = useAccount().role === 'assistant';
-  const hold = useHold();
   return (
     <Screen
-      title={t(isAssistant ? 'visits.agenda.title' : 'visits.agenda.overdue')}
+      title={t(isAssistant ? 'hosting.agenda.title' : 'hosting.agenda.overdue')}
       action={<SettingsButton />}
       footer={hold.isBehind && <ShowChanges onPress={hold.catchUp} />}
+      column={isDesk ? 'full' : 'reading'}
       needsConnection
-      onRefresh={reloadVisits}
+      onRefresh={useReload('Visits')}
     >
-      <HeldArea hold={hold} className="gap-4">
-        {isAssistant ? (
-          <AssistantsDay />
-        ) : (
-          <StaffVisitList
-            query={{ only: 'overdue' }}
-            empty={<EmptyState icon="check" title={t('visits.agenda.noneOverdue')} />}
-          />
-        )}
-      </HeldArea>
+      <View className="flex-row items-start gap-4">
+        {isDesk && week}
+        <HeldArea hold={hold} className={`gap-3 ${isDesk ? 'w-1/3 min-w-80 max-w-[480px]' : 'flex-1'}`}>
+          {!isAssistant && toWrite}
+          {!isDesk && week}
+          {isAssistant && toWrite}
+          {chosenDay}
+        </HeldArea>
+      </View>
     </Screen>
   );
 }

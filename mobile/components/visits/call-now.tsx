@@ -1,57 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
 import { MINUTE, toInstant } from '@telehf/domain/time';
 import { DURATION_MIN } from '@telehf/domain/visits/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { failureText } from '@/components/ui/states';
 import { isFailure } from '@/lib/api/client';
+import { navigate } from '@/lib/navigation';
 import { endOf } from '@/lib/visits/diary';
-import { openCall } from '@/lib/visits/joining';
-import { useAction } from '@/store/core';
-import { readServerTime } from '@/store/device';
+import { originOf } from '@/lib/visits/origin';
+import { useNow } from '@/store/device';
+import { useAccount } from '@/store/session';
 import { useCallNowMutation } from '@/store/visits/endpoints';
 
 import { StaffVisitList } from './staff-visit-list';
 
-/** The visit that takes up the minute from `at`, with what can be done about it. */
-function InTheWay({ at }: { at: number }): ReactElement {
+interface CallTarget {
+  patientId: string;
+  /** The note offers to complete this task. */
+  taskId?: string;
+  /** The alert from which the call begins. */
+  alertId?: string;
+}
+
+interface Calling {
+  call(): Promise<void>;
+  isBusy: boolean;
+  /** Says why no call could begin. Render it. */
+  refusal: ReactElement | undefined;
+}
+
+/** The caller's or the patient's visit that takes up this minute, with what can be done about it. */
+function InTheWay({ patientId }: { patientId: string }): ReactElement {
   const { t } = useTranslation();
-  const [since, before] = [toInstant(at - DURATION_MIN.max * MINUTE), toInstant(at + MINUTE)];
+  const [at] = useState(useNow());
+  const [since, before] = [toInstant(at - DURATION_MIN.max * MINUTE), toInstant(at + 2 * MINUTE)];
   return (
     <StaffVisitList
       isOneDay
-      query={{ only: 'open', since, before }}
+      query={{ only: 'open', since, before, assistant_id: useAccount().id, or_patient_id: patientId }}
       keep={(visit) => endOf(visit) > at}
-      lead={<Notice tone="warning" text={t('visits.now.blocked')} />}
-      empty={<Notice tone="success" text={t('visits.now.free')} />}
+      lead={<Notice tone="warning" text={t('hosting.now.blocked')} />}
+      empty={<Notice tone="success" text={t('hosting.now.free')} />}
     />
   );
 }
 
-/** Opens a call with the patient at once, in a visit that the server finds or makes. */
-export function CallNow({ patientId, label }: { patientId: string; label: string }): ReactElement {
-  const serverNow = useAction(readServerTime);
-  const [callNow, { error, isLoading }] = useCallNowMutation();
-  const [triedAt, setTriedAt] = useState(0);
+/** Opens a call with the patient at once, in a visit that the server finds or prepares. */
+export function useCallNow({ patientId, taskId, alertId }: CallTarget): Calling {
+  const { t } = useTranslation();
+  const [callNow, { error, isLoading, reset }] = useCallNowMutation();
+  // What is done about the visit in the way can lead to another screen, which the dialog must not cover.
+  const isFocused = useIsFocused();
 
   async function call(): Promise<void> {
     const { data } = await callNow({ body: { patient_id: patientId } });
-    if (data) openCall(data.id);
-    else setTriedAt(serverNow());
+    if (data) navigate('Call', { id: data.id, ...originOf({ task: taskId, alert: alertId, patient: patientId }) });
   }
 
+  const footer = (
+    <>
+      <Button kind="secondary" label={t('common.close')} onPress={reset} />
+      <Button icon="video" label={t('common.retry')} onPress={call} />
+    </>
+  );
   const isBlocked = isFailure(error) && error.error === 'visit_overlap';
+  return {
+    call,
+    isBusy: isLoading,
+    refusal:
+      error && isFocused ? (
+        <Dialog title={t('hosting.now.notYet')} onClose={reset} footer={footer}>
+          {isBlocked ? <InTheWay patientId={patientId} /> : <ErrorNotice text={failureText(error)} />}
+        </Dialog>
+      ) : undefined,
+  };
+}
+
+export function CallNow({ label, ...target }: CallTarget & { label?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { call, isBusy, refusal } = useCallNow(target);
+  if (useAccount().role === 'admin') return null;
   return (
     <>
-      <Button kind="secondary" icon="video" label={label} isBusy={isLoading} onPress={call} />
-      {error && triedAt > 0 ? (
-        <View className="w-full gap-2">
-          {isBlocked ? <InTheWay at={triedAt} /> : <ErrorNotice text={failureText(error)} />}
-        </View>
-      ) : null}
+      <Button kind="secondary" icon="video" label={label ?? t('hosting.now.call')} isBusy={isBusy} onPress={call} />
+      {refusal}
     </>
   );
 }

@@ -17,18 +17,18 @@ export function CancelDialog({ visit, now, onClose }: { visit: Visit; now: numbe
 
   async function cancel(following: boolean): Promise<void> {
     if ((await cancelVisit({ id: visit.id, body: { following } })).error) return;
-    toast(t('visits.cancel.done'));
+    toast(t('hosting.cancel.done'));
     onClose();
   }
 
   return (
-    <Dialog title={t('visits.cancel.title')} onClose={onClose}>
+    <Dialog title={t('hosting.cancel.title')} onClose={onClose}>
       <Text>{`${visit.patient_name} · ${formatDayAndTime(visit.starts_at, now)}`}</Text>
       <ErrorNotice text={failureText(error)} />
-      <Button kind="secondary" label={t('visits.cancel.keep')} onPress={onClose} />
-      <Button kind="danger" label={t('visits.cancel.one')} isBusy={isLoading} onPress={() => cancel(false)} />
+      <Button kind="secondary" label={t('hosting.cancel.keep')} onPress={onClose} />
+      <Button kind="danger" label={t('hosting.cancel.one')} isBusy={isLoading} onPress={() => cancel(false)} />
       {visit.series_id && (
-        <Button kind="danger" label={t('visits.cancel.following')} isBusy={isLoading} onPress={() => cancel(true)} />
+        <Button kind="danger" label={t('hosting.cancel.following')} isBusy={isLoading} onPress={() => cancel(true)} />
       )}
     </Dialog>
   );

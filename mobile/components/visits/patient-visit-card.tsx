@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { DetailLine } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { toLocalDate } from '@/lib/format';
-import { firstJoinTime, isUpcoming, isWaitedFor, joinRefusal, openCall } from '@/lib/visits/joining';
+import { formatDayAndTime, toLocalDate } from '@/lib/format';
+import { navigate } from '@/lib/navigation';
+import { firstJoinTime, isUpcoming, isWaitedFor, joinRefusal } from '@/lib/visits/joining';
 import { useIsOnline } from '@/store/connection';
 
 import { VisitCard } from './visit-card';
@@ -32,7 +34,7 @@ function JoinButton({ visit, now }: { visit: Visit; now: number }): ReactElement
         icon="video"
         label={t('visits.join')}
         disabled={isEarly || !isOnline}
-        onPress={() => openCall(visit.id)}
+        onPress={() => navigate('Call', { id: visit.id })}
       />
       {text ? (
         <Text variant="small" colour="muted" className="text-center">
@@ -54,7 +56,20 @@ export function PatientVisitCard({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <VisitCard visit={visit} now={now} detail={t('visits.with', { name: visit.assistant_name })}>
+    <VisitCard
+      visit={visit}
+      now={now}
+      details={
+        <>
+          <DetailLine icon="video">{t('visits.with', { name: visit.assistant_name })}</DetailLine>
+          {visit.status === 'scheduled' && visit.moved_from ? (
+            <DetailLine icon="calendar">
+              {t('visits.news.formerTime', { when: formatDayAndTime(visit.moved_from, now) })}
+            </DetailLine>
+          ) : null}
+        </>
+      }
+    >
       {hasJoin && isUpcoming(visit, 'patient', now) && <JoinButton visit={visit} now={now} />}
     </VisitCard>
   );

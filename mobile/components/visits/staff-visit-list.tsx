@@ -1,25 +1,22 @@
 import { MINUTE, SECOND } from '@telehf/domain/time';
-import { factsOf, type Visit, type VisitsQuery } from '@telehf/domain/visits/schemas';
-import { awaitsNote } from '@telehf/domain/visits/states';
+import type { Visit, VisitsQuery } from '@telehf/domain/visits/schemas';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonProps } from '@/components/ui/button';
 import { HeldRows, useSurroundingHold } from '@/components/ui/held-area';
 import { Notice } from '@/components/ui/notice';
 import { Paged } from '@/components/ui/paged';
 import { Text } from '@/components/ui/text';
 import { useHeldOrder } from '@/components/ui/use-held-order';
-import { navigate } from '@/lib/navigation';
 import { clashes } from '@/lib/visits/diary';
-import { isWaitedFor, joinRefusal, openCall } from '@/lib/visits/joining';
 import { useIsOnline } from '@/store/connection';
 import { useNow } from '@/store/device';
 import { useAccount } from '@/store/session';
 import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
 
 import { CancelDialog } from './cancel-dialog';
-import { VisitCard } from './visit-card';
+import { StaffVisitCard } from './staff-visit-card';
+import { actionsOf } from './visit-actions';
 
 interface StaffVisitListProps {
   query: Partial<VisitsQuery>;
@@ -42,8 +39,8 @@ export function StaffVisitList({
   isOneDay,
 }: StaffVisitListProps): ReactElement | null {
   const { t } = useTranslation();
-  const account = useAccount();
-  const isAssistant = account.role === 'assistant';
+  const mayChange = useAccount().role !== 'admin';
+  const isPatientKnown = Boolean(query.patient_id);
   const isOnline = useIsOnline();
   const now = useNow(5 * SECOND);
   // A note falls overdue with time alone, which no message tells of.
@@ -68,57 +65,12 @@ export function StaffVisitList({
     hold?.setHeld(false);
   }
 
-  function actionsOf(visit: Visit): ButtonProps[] {
-    const actions: (ButtonProps | false)[] = [
-      isAssistant &&
-        !joinRefusal(visit, 'assistant', now) && {
-          kind: visit.joined.length > 1 && visit.present.length === 0 ? 'secondary' : 'primary',
-          icon: 'video',
-          label: t('visits.join'),
-          onPress: () => openCall(visit.id),
-        },
-      isAssistant &&
-        awaitsNote(factsOf(visit)) && {
-          kind: 'secondary',
-          icon: 'edit-2',
-          label: t('visits.note.write'),
-          onPress: () => navigate('Note', { id: visit.id }),
-        },
-      !query.patient_id && {
-        kind: 'secondary',
-        label: t('visits.openPatient'),
-        onPress: () => navigate('Patient', { id: visit.patient_id }),
-      },
-      isAssistant &&
-        visit.status === 'scheduled' && {
-          kind: 'secondary',
-          label: t('visits.cancel.action'),
-          onPress: () => setCancelling(visit),
-        },
-    ];
-    return actions.filter((action) => action !== false);
-  }
-
   function card(visit: Visit): ReactElement {
-    const { patient_code, patient_name, assistant_id, assistant_name } = visit;
-    const details = [
-      !query.patient_id && patient_code !== patient_name && patient_code,
-      assistant_id !== account.id && assistant_name,
-    ];
+    const actions = actionsOf(visit, { now, mayChange, isPatientKnown, onCancel: () => setCancelling(visit) });
     return (
-      <VisitCard
-        visit={visit}
-        now={now}
-        isDayKnown={isOneDay}
-        name={query.patient_id ? undefined : patient_name}
-        detail={details.filter(Boolean).join(' · ')}
-        actions={actionsOf(visit)}
-      >
-        {isWaitedFor(visit, 'assistant') && (
-          <Notice tone="success" icon="user" text={t('visits.alreadyThere', { name: patient_name })} />
-        )}
-        {clashes(visit, visits ?? []) && <Notice tone="warning" text={t('visits.clash')} />}
-      </VisitCard>
+      <StaffVisitCard {...{ visit, now, actions, isPatientKnown }} isDayKnown={isOneDay}>
+        {clashes(visit, visits ?? []) && <Notice tone="warning" text={t('hosting.clash')} />}
+      </StaffVisitCard>
     );
   }
 

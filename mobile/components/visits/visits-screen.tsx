@@ -9,6 +9,7 @@ import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { isUpcoming, joinRefusal } from '@/lib/visits/joining';
+import { cancelledAhead } from '@/lib/visits/news';
 import { useAction } from '@/store/core';
 import { useNow } from '@/store/device';
 import { refreshSources, useSource } from '@/store/sync';
@@ -24,9 +25,6 @@ export function VisitsScreen(): ReactElement {
   const refetch = useAction(refreshSources);
   const now = useNow(5 * SECOND);
   const source = useSource(visitsSource);
-  // A cancelled visit stays among the coming ones, where the patient will look for it.
-  const isAhead = (visit: Visit): boolean =>
-    isUpcoming(visit, 'patient', now) || (visit.status === 'cancelled' && Date.parse(visit.starts_at) > now);
   const next = source.data?.find((visit) => isUpcoming(visit, 'patient', now));
 
   const [isExpanded, setExpanded] = useState(false);
@@ -45,9 +43,11 @@ export function VisitsScreen(): ReactElement {
       <Advice />
       <Loaded query={{ ...source, refetch }}>
         {(visits) => {
-          const ahead = visits.filter(isAhead);
+          // A cancelled visit stays among the coming ones, where the patient will look for it.
+          const cancelled = cancelledAhead(visits, now);
+          const ahead = visits.filter((visit) => isUpcoming(visit, 'patient', now) || cancelled.includes(visit));
           const shownAhead = ahead.filter((visit, index) => isExpanded || index < SHOWN_AHEAD || visit === next);
-          const past = visits.filter((visit) => !isAhead(visit)).reverse();
+          const past = visits.filter((visit) => visit.status !== 'cancelled' && !ahead.includes(visit)).reverse();
           return (
             <>
               <Text variant="heading">{t('visits.upcoming')}</Text>

@@ -8,7 +8,7 @@ import { type CallSignal, callSignal } from './signals';
 
 export type CallSocket = Pick<LiveSocket, 'isOpen' | 'send' | 'onMessage' | 'onStatus'>;
 
-const REFUSALS = ['replaced', 'visit_over', 'join_not_open', 'join_closed', 'not_found'] as const;
+const REFUSALS = ['replaced', 'visit_over', 'join_not_open', 'join_closed', 'not_host', 'not_found'] as const;
 export type MembershipRefusal = (typeof REFUSALS)[number];
 
 interface MembershipListener {

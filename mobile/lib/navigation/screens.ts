@@ -1,6 +1,9 @@
 import type { Role } from '@telehf/domain/accounts/roles';
 import type { PatientsQuery } from '@telehf/domain/dashboard/schemas';
 
+/** The ids of what a call began from, which go along to its note. */
+export type CallOrigin = { task?: string; alert?: string; patient?: string };
+
 /**
  * Every screen, with its parameters. These show in the browser's address and history,
  * so they are strings, never hold a name, and may have been typed by hand.
@@ -13,7 +16,7 @@ export type ScreenParams = {
 
   Settings: undefined;
   Password: undefined;
-  Call: { id: string; joined?: 'video' | 'sound' | 'no' };
+  Call: CallOrigin & { id: string; joined?: 'video' | 'sound' | 'no' };
   NotFound: undefined;
 
   Today: undefined;
@@ -38,8 +41,8 @@ export type ScreenParams = {
   Alert: { id: string };
   EnterVitals: { id: string };
   Thresholds: { id: string };
-  Schedule: { patientId: string };
-  Note: { id: string };
+  Schedule: { patientId: string; move?: string };
+  Note: CallOrigin & { id: string; by?: 'phone' };
 
   Accounts: undefined;
   Enrol: undefined;

@@ -11,12 +11,13 @@ import {
 } from '@telehf/domain/visits/states';
 
 import { formatTime } from '@/lib/format';
-import { navigate, replace } from '@/lib/navigation';
 
 import { endOf } from './diary';
 
 export function joinRefusal(visit: Visit, party: Party, now: number): Refusal | undefined {
-  return step(factsOf(visit), { type: 'join', party }, now).refusal;
+  if (party === 'assistant' && !visit.may_host) return 'not_host';
+  const isAwaited = visit.present.includes(otherParty(party));
+  return step(factsOf(visit), { type: 'join', party, isAwaited }, now).refusal;
 }
 
 export function firstJoinTime({ starts_at }: Visit): string {
@@ -45,10 +46,6 @@ export function partyOf(role: Role): Party {
 
 export function counterpartOf(visit: Visit, party: Party): string {
   return party === 'patient' ? visit.assistant_name : visit.patient_name;
-}
-
-export function openCall(visitId: string, how: 'navigate' | 'replace' = 'navigate'): void {
-  (how === 'replace' ? replace : navigate)('Call', { id: visitId });
 }
 
 /** Reads the call screen's `joined` parameter. Undefined before and after the call itself. */

@@ -8,6 +8,11 @@ export interface TypedNote {
   accountId: string;
   visitId: string;
   draft: NoteDraft;
+  /** The server's draft as last known, from which `draft` has grown. */
+  stored: { draft: NoteDraft; revision: number };
+  /** Sent since then without an answer, and so perhaps stored. */
+  unanswered: NoteDraft[];
+  wasMerged?: boolean;
   state: 'saving' | 'saved' | 'unsent';
 }
 

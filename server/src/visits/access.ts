@@ -1,3 +1,4 @@
+import { REFUSALS } from '@telehf/domain/visits/states';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 
 import type { Tables } from '../db/tables';
@@ -34,5 +35,5 @@ export function mayNote(actor: Actor, visit: VisitRow, patientsAssistantId: stri
 }
 
 export function notHost(): ApiError {
-  return new ApiError(403, 'not_host', 'Someone else holds this visit');
+  return new ApiError(403, 'not_host', REFUSALS.not_host);
 }
