@@ -161,6 +161,9 @@ test('a reading at 00:30 in Berlin is listed and charted on that date', async ({
   await page.getByLabel('Date').fill(berlinDate);
   await page.getByLabel('Time').fill('00:30');
   await button(page, 'Save').click();
+  await expect(shown(page, /00:30. That is over 24 hours ago, so you cannot change/)).toBeVisible();
+  await checkScreen(page, 'too-old-to-change');
+  await button(page, 'Yes, save it').click();
   await expect.poll(() => storedVitals(programme)).toMatchObject([{ measured_at: expect.stringMatching(/T2[23]:30/) }]);
 
   await openHistory(page);

@@ -13,14 +13,24 @@ import { enqueue } from '@/store/sync';
 import { selectCached } from '@/store/sync/slices';
 import { todaySource, vitalsSource } from '@/store/sync/sources';
 
+const ENTRY_SOURCES = [
+  (state: RootState) => selectCached(state, vitalsSource),
+  (state: RootState) => state.sync.items,
+  (state: RootState) => state.device.clockShift,
+] as const;
+
 /** Newest first, with those that staff have struck. */
-export const selectEntries = createSelector(
-  [
-    (state: RootState) => selectCached(state, vitalsSource),
-    (state: RootState) => state.sync.items,
-    (state: RootState) => state.device.clockShift,
-  ],
-  (cached, queue, clockShift) => overlayChanges(cached?.entries ?? [], queue, clockShift),
+export const selectEntries = createSelector([...ENTRY_SOURCES], (cached, queue, clockShift) =>
+  overlayChanges(cached?.entries ?? [], queue, clockShift),
+);
+
+/** Also those whose deletion is still in the queue. */
+export const selectEntriesBeforeDeletions = createSelector([...ENTRY_SOURCES], (cached, queue, clockShift) =>
+  overlayChanges(
+    cached?.entries ?? [],
+    queue.filter(({ op }) => op !== 'delete'),
+    clockShift,
+  ),
 );
 
 /** The entries that count. */
