@@ -8,7 +8,9 @@ const UNCONFIRMED =
   'Your value is outside your agreed range. It may not have reached your care team yet. If you have new complaints, contact your doctor or emergency services.';
 
 const offlineReady = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller && localStorage['telehf.cache']?.includes('vitals'));
+  page.waitForFunction(
+    () => navigator.serviceWorker.controller && localStorage['telehf.cache.head']?.includes('token'),
+  );
 
 test('check 6: an entry made in flight mode is pending, and reaches the assistant after reconnecting', async ({
   openAs,

@@ -120,7 +120,7 @@ test('a new week that begins in mid-answer loses nothing', async ({ openAs, prog
   await answerAll(page, 'Not at all');
 
   await programme.clock.advance(7 * DAY);
-  const reloaded = page.waitForResponse(/questionnaires\/due/);
+  const reloaded = page.waitForResponse(/\/sync\?/);
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
   await reloaded;
   await button(page, 'Submit').click();

@@ -12,12 +12,12 @@ const INFORMED = /Your care team has been informed/;
 const NOT_YET = /may not have reached your care team yet/;
 const LOW = { Systolic: '80', Diastolic: '50' };
 
-const cacheWritten = (page) => page.waitForFunction(() => localStorage['telehf.cache']?.includes('vitals'));
+const cacheWritten = (page) => page.waitForFunction(() => localStorage['telehf.cache.head']?.includes('token'));
 
 /** Really fills the browser's storage, the cache's place included, but for `spare` characters. */
 const fillStorage = (page, spare) =>
   page.evaluate((spare) => {
-    localStorage.removeItem('telehf.cache');
+    for (const key of Object.keys(localStorage)) if (key.startsWith('telehf.cache')) localStorage.removeItem(key);
     let length = 0;
     for (let step = 2 ** 23; step >= 1; step /= 2) {
       try {
@@ -60,12 +60,12 @@ test('full storage keeps no reading from the care team, and no advice from the p
   // Room for a reading, but not for the cache.
   await fillStorage(page, 1200);
   const pulled = page.waitForResponse(
-    async (answer) => /\/vitals\?/.test(answer.url()) && /77\.7/.test(await answer.text()),
+    async (answer) => /\/sync\?/.test(answer.url()) && /77\.7/.test(await answer.text()),
   );
   await recordVitals(page, { Weight: '77,7' });
   await pulled;
   await expect(shown(page, 'All sent')).toBeVisible();
-  await page.route(/\/patients\/.*\/vitals/, (route) => route.abort());
+  await page.route(/\/sync\?/, (route) => route.abort());
   await page.reload();
   await expect(shown(page, /^77\.7/)).toBeVisible();
 });
@@ -113,9 +113,9 @@ test('a changed limit reaches the open app, and a backlog of ticks neither goes 
   await cacheWritten(page);
   const { thresholds } = (await patient.call('GET', '/today')).body;
   await specialist.call('PUT', `/patients/${patient.patientId}/thresholds`, { ...thresholds, spo2_min: 94 });
-  await page.waitForFunction(() => /spo2_min\W+94/.test(localStorage['telehf.cache']));
+  await page.waitForFunction(() => /spo2_min\W+94/.test(localStorage['telehf.cache.today']));
   await specialist.call('PUT', `/patients/${patient.patientId}/thresholds`, { ...thresholds, spo2_min: 95 });
-  await page.waitForFunction(() => /spo2_min\W+95/.test(localStorage['telehf.cache']));
+  await page.waitForFunction(() => /spo2_min\W+95/.test(localStorage['telehf.cache.today']));
 
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: 'Reminders' }).click();
@@ -130,7 +130,7 @@ test('a changed limit reaches the open app, and a backlog of ticks neither goes 
   await expect(shown(page, 'All sent')).toBeVisible();
   const writes = calls.filter((call) => !call.startsWith('GET'));
   expect([writes[0], writes.length]).toEqual(['POST /vitals/batch', 9]);
-  expect(calls.filter((call) => call === 'GET /articles').length).toBeLessThanOrEqual(3);
+  expect(calls.filter((call) => call === 'GET /sync').length).toBeLessThanOrEqual(3);
 });
 
 test('"Saved" and "Entry deleted" show only when they are true', async ({ openAs, programme }) => {
@@ -147,7 +147,7 @@ test('"Saved" and "Entry deleted" show only when they are true', async ({ openAs
   await checkScreen(page, 'edit-of-deleted');
 
   page.on('dialog', (dialog) => dialog.accept());
-  await page.waitForFunction((id) => !localStorage['telehf.cache'].includes(id), gone.id);
+  await page.waitForFunction((id) => !localStorage['telehf.cache.vitals'].includes(id), gone.id);
   await page.goto('history');
   await button(page, /^Delete the entry/).click();
   await programme.clock.advance(600 * SECOND);

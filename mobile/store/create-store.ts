@@ -14,14 +14,13 @@ import { draftsSlice, selectHasUnsavedDrafts } from './drafts';
 import { notificationsSlice } from './notifications';
 import { questionnairesSlice } from './questionnaires';
 import { sessionSlice } from './session';
-import { cacheStorage } from './sync/cache-storage';
 import { cacheSlice, syncSlice } from './sync/slices';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 // Only what can be fetched or chosen again: redux-persist drops its state when the disk fails.
 // It would also do so when a read is slow, unless its timeout is off.
-const PERSISTED = { storage: AsyncStorage, keyPrefix: 'telehf.', timeout: 0 };
+const PERSISTED = { storage: AsyncStorage, keyPrefix: 'telehf.', timeout: 0, version: 1 };
 
 export function createStore(): AppStore {
   const extraArgument: Services = {
@@ -35,13 +34,13 @@ export function createStore(): AppStore {
   };
   const reducer = combineReducers({
     api: api.reducer,
+    cache: cacheSlice.reducer,
     connection: connectionSlice.reducer,
     drafts: draftsSlice.reducer,
     notifications: notificationsSlice.reducer,
     session: sessionSlice.reducer,
     sync: syncSlice.reducer,
     device: persistReducer({ ...PERSISTED, key: 'settings' }, deviceSlice.reducer),
-    cache: persistReducer({ ...PERSISTED, key: 'cache', storage: cacheStorage }, cacheSlice.reducer),
     questionnaires: persistReducer({ ...PERSISTED, key: 'questionnaires' }, questionnairesSlice.reducer),
   });
   const store = configureStore({

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { PULL_ROUTES } from '@telehf/domain/pull/routes';
 import { clockShift } from '@telehf/domain/sync/phone-clock';
 import { toInstant } from '@telehf/domain/time';
 import { SERVER_TIME_HEADER } from '@telehf/domain/wire';
@@ -9,7 +10,9 @@ import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 
 import { createApiClient, type Send } from '@/lib/api/client';
 import { createLocalLocks } from '@/lib/platform/locks';
+import { afterPull, dropCache, EMPTY_CACHE, writeCache } from '@/lib/sync/cache';
 import { type Device, type KnownTime, Queue } from '@/lib/sync/queue';
+import { renewCache } from '@/lib/sync/renew-cache';
 
 import type { Programme, TestPatient } from '../../server/src/testing/programme';
 
@@ -41,12 +44,13 @@ export class SimulatedPhone {
   readonly requests: InjectOptions[] = [];
   known: KnownTime = { lastContact: null, clockShift: 0 };
   clockError = 0;
-  /** In characters. What is stored under the key `cache` gives way. */
+  /** In characters. The cache gives way. */
   capacity = Infinity;
   isKilled = false;
   networkFault: (request: InjectOptions) => NetworkFault | undefined | Promise<undefined> = () => undefined;
   diskFault: () => DiskFault | undefined = () => undefined;
   queue: Queue;
+  cache = EMPTY_CACHE;
   readonly send: Send;
 
   constructor(
@@ -76,17 +80,29 @@ export class SimulatedPhone {
       setItem: (key, value) => this.onDisk(() => this.store(key, value)),
       removeItem: (key) => this.onDisk(() => void disk.delete(key)),
     };
+    const withLock = createLocalLocks();
     this.queue = new Queue(
       {
         storage,
-        dropCaches: () => storage.removeItem('cache'),
-        withLock: createLocalLocks(),
+        dropCaches: () => dropCache({ storage, withLock }),
+        withLock,
         now: () => this.now(),
         newId: randomUUID,
       },
       this.patient.id,
     );
     return this.queue;
+  }
+
+  /** Like the app's own, but for what it tells the screens. */
+  pull(): Promise<void> {
+    return renewCache(this.queue, this.send, async (send) => {
+      const before = this.cache;
+      const { data } = await send(PULL_ROUTES.pull, { query: { token: before.token } });
+      if (!data) return false;
+      this.cache = afterPull(before, this.patient.id, data);
+      return writeCache(this.queue.device, before, this.cache);
+    });
   }
 
   usedSpace(): number {

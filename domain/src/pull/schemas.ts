@@ -35,6 +35,7 @@ const changeByKind = z.object({
 
 export type Kind = keyof typeof changeByKind.shape;
 export type HeldRecord<Name extends Kind> = z.infer<typeof changeByKind>[Name]['records'][number];
+export type HeldRecords = { [Name in Kind]?: HeldRecord<Name>[] };
 
 export const pullQuery = z.object({
   token: text(4000).optional().describe('From the last answer. Without a usable one, everything is sent'),

@@ -9,10 +9,8 @@ import { Notice } from '@/components/ui/notice';
 import { useOpenAddress, useOpenCall } from '@/lib/navigation';
 import { onDueInPage, onNotificationTap } from '@/lib/notifications/scheduler';
 import type { Message } from '@/lib/notifications/types';
-import { useServerMessages } from '@/lib/realtime/use-server-messages';
 import { useAction, useAppDispatch, useAppSelector } from '@/store/core';
 import { renewNotifications, selectWanted } from '@/store/notifications';
-import { refreshReminders } from '@/store/sync';
 
 function useRenewal(): void {
   const renew = useAction(renewNotifications);
@@ -38,7 +36,6 @@ export function NotificationPlanner(): ReactElement | null {
   const openAddress = useOpenAddress();
   const [due, setDue] = useState<Message[]>([]);
   useRenewal();
-  useServerMessages(({ type }) => type === 'patient.changed' && dispatch(refreshReminders()));
 
   function open(path: string): void {
     setDue((messages) => messages.filter((message) => message.path !== path));

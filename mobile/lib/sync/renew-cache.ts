@@ -18,18 +18,17 @@ export function watchForRestore(queue: Queue, send: Send, onRestore: () => Promi
   };
 }
 
-/** Lets go of the delivered items that a fresh cache includes. `load` returns the tables whose cache is now on disk. */
+/** Lets go of the delivered items that a fresh cache includes. `pull` says whether that is now on disk. */
 export async function renewCache(
   queue: Queue,
   send: Send,
-  load: (send: Send) => Promise<readonly QueueItem['table'][]>,
+  pull: (send: Send) => Promise<boolean>,
   onRestore?: () => Promise<void>,
 ): Promise<void> {
   const delivered = (await queue.read()).items.filter((item) => !isUnsent(item));
   const restoreIds = new Map(delivered.map((item) => [item.id, restoreIdOf(item)]));
-  const renewed = await load(watchForRestore(queue, send, onRestore));
-  const isIncluded = (item: QueueItem): boolean =>
-    !isUnsent(item) && renewed.includes(item.table) && restoreIds.get(item.id) === restoreIdOf(item);
+  if (!(await pull(watchForRestore(queue, send, onRestore)))) return;
+  const isIncluded = (item: QueueItem): boolean => !isUnsent(item) && restoreIds.get(item.id) === restoreIdOf(item);
   await queue.revise(
     (item) => (isIncluded(item) && !(item.state === 'cached' && item.advice) ? { state: 'cached' } : undefined),
     delivered,

@@ -17,7 +17,7 @@ function fill(phone) {
 }
 
 test('on a full disk the cache gives way to a reading, which then outlives a restart', async ({ phone }) => {
-  phone.disk.set('cache', 'x'.repeat(2000));
+  phone.disk.set('telehf.cache.vitals', 'x'.repeat(2000));
   fill(phone);
   expect(await save(phone)).toBe('saved');
   phone.launch();
@@ -28,7 +28,7 @@ test('with no room at all it is sent directly, and its advice shows until it is 
   fill(phone);
   expect(await save(phone)).toBe('saved');
   expect(await phone.stored()).toMatchObject([{ ...LOW, high_alert: 1 }]);
-  await renewCache(phone.queue, phone.send, async () => []);
+  await renewCache(phone.queue, phone.send, async () => false);
   expect((await phone.queue.readSaved()).items).toMatchObject([{ state: 'delivered', advice: 'confirmed' }]);
   await phone.queue.revise(() => ({ advice: null }));
   expect(await phone.items()).toMatchObject([{ advice: null }]);

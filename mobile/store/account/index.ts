@@ -7,12 +7,14 @@ import type { Failure, Outcome } from '@/lib/api/client';
 import { cancelAllNotifications } from '@/lib/notifications/scheduler';
 import { eraseCredentials, readCredentials } from '@/lib/session/credential-store';
 import type { Credentials } from '@/lib/session/credentials';
+import { dropCache, readCache } from '@/lib/sync/cache';
 import { clearSent } from '@/lib/sync/sign-out';
 import { request } from '@/store/api/request';
 import type { Thunk } from '@/store/core';
 import { api } from '@/store/core/api';
 import { languageChosen } from '@/store/device';
 import {
+  accountHeard,
   credentialsChanged,
   credentialsUnreadable,
   patientDataCleared,
@@ -21,16 +23,21 @@ import {
   selectToken,
   signedInWith,
 } from '@/store/session';
-import { queueOf, readQueue, showQueue } from '@/store/sync/queue';
+import { refreshSources } from '@/store/sync';
+import { device, queueOf, readQueue, showQueue } from '@/store/sync/queue';
+import { cacheChanged } from '@/store/sync/slices';
 
 type Refusable = Thunk<Promise<Failure | undefined>>;
 type Body<Name extends 'signIn' | 'changePassword'> = RouteInput<(typeof SESSION_ROUTES)[Name]>['body'];
 
 /** Before a patient's screens appear, or they would say for a moment that everything has been sent. */
-const preloadQueue =
+const preloadPatientData =
   ({ id, role }: Account): Thunk =>
   async (dispatch, getState) => {
-    if (role === 'patient' && id !== selectAccount(getState())?.id) dispatch(await readQueue(id));
+    if (role !== 'patient' || id === selectAccount(getState())?.id) return;
+    const [queueCopied, cache] = await Promise.all([readQueue(id), readCache(device, id)]);
+    dispatch(queueCopied);
+    dispatch(cacheChanged(cache));
   };
 
 const forgetOnScreen =
@@ -46,7 +53,7 @@ export const restoreSession = (): Thunk => async (dispatch, getState, services) 
     const [credentials] = await Promise.all([readCredentials(), services.whenStateIsRead()]);
     const previous = getState().session.credentials;
     if (previous && previous.account.id !== credentials?.account.id) dispatch(forgetOnScreen(previous));
-    if (credentials) await dispatch(preloadQueue(credentials.account));
+    if (credentials) await dispatch(preloadPatientData(credentials.account));
     dispatch(credentialsChanged(credentials));
     await dispatch(showQueue());
   } catch {
@@ -58,6 +65,7 @@ export const restoreSession = (): Thunk => async (dispatch, getState, services) 
 export const startSignedOut = (): Thunk<void> => (dispatch) => {
   dispatch(patientDataCleared());
   dispatch(credentialsChanged(null));
+  dropCache(device).catch(() => undefined);
 };
 
 /** Removes everything of the account from this device but its unsent queue items. Rejects if the token stays. */
@@ -70,7 +78,7 @@ export const signOut = (): Thunk => async (dispatch, getState, services) => {
   dispatch(forgetOnScreen(credentials));
   if (credentials.account.role !== 'patient') return;
   clearSent(queueOf(credentials.account.id), answer).catch(() => undefined);
-  await Promise.allSettled([cancelAllNotifications(), services.writeStateNow()]);
+  await Promise.allSettled([cancelAllNotifications(), dropCache(device), services.writeStateNow()]);
 };
 
 export const signIn =
@@ -86,7 +94,7 @@ export const signIn =
     }
     if (previous && previous.account.id !== data.account.id) await dispatch(signOut());
     dispatch(signedInWith(data.must_change_password ? body.password : undefined));
-    await dispatch(preloadQueue(data.account));
+    await dispatch(preloadPatientData(data.account));
     await dispatch(saveCredentials({ account: data.account, token: data.token, hasEnded: false }));
     return undefined;
   };
@@ -104,8 +112,7 @@ export const refreshAccount = (): Thunk => async (dispatch, getState) => {
   const asked = getState().session.credentials;
   if (!asked?.token) return void (await dispatch(request(HEALTH_ROUTES.checkHealth, {})));
   const { data: account } = await dispatch(request(SESSION_ROUTES.readAccount, {}));
-  const isNews = account && JSON.stringify(account) !== JSON.stringify(asked.account);
-  if (isNews && getState().session.credentials === asked) await dispatch(saveCredentials({ ...asked, account }));
+  await dispatch(accountHeard(asked, account));
 };
 
 /** Takes a step of the account's set-up, and on success notes that it is done. */
@@ -129,5 +136,6 @@ export const chooseLanguage =
   (locale: Language): Thunk<void> =>
   (dispatch, getState) => {
     dispatch(languageChosen(locale));
+    void dispatch(refreshSources());
     if (selectToken(getState())) void dispatch(request(SESSION_ROUTES.setLanguage, { body: { locale } }));
   };

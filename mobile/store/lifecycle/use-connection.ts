@@ -10,36 +10,64 @@ import { SERVER_URL } from '@/lib/platform/server-address';
 import { onChangeInOtherTab } from '@/lib/platform/shared-storage';
 import { liveSocket } from '@/lib/realtime/live-socket';
 import { CREDENTIALS_KEY } from '@/lib/session/credentials';
+import { isUnsent } from '@/lib/sync/item';
 import { QUEUE_KEY_PREFIX } from '@/lib/sync/queue';
 import { refreshAccount, restoreSession } from '@/store/account';
-import { socketChanged } from '@/store/connection';
+import { onlineChanged, socketChanged } from '@/store/connection';
 import { coalesced, type Thunk, useAppDispatch, useAppSelector } from '@/store/core';
 import { api } from '@/store/core/api';
-import { selectAccount, selectLanguage, selectStage, selectToken } from '@/store/session';
-import { refreshAfterOtherTab, refreshLimits, sync } from '@/store/sync';
+import { selectAccount, selectStage, selectToken } from '@/store/session';
+import { planPull, refreshAfterSending, refreshSources, sendPending, sync } from '@/store/sync';
 import { showQueue } from '@/store/sync/queue';
 import { sendNoteDrafts } from '@/store/visits/note-drafts';
 
 /** Staff hear of no alert without the socket, and are too few to crowd a server that restarts. */
 const STAFF_RECONNECT_DELAY = 4 * SECOND;
 
+/** A server that restarts meets the phones' pulls spread over this time. */
+const PULL_SPREAD = 10 * SECOND;
+/** A start's pull follows the socket's opening, so that nothing is missed between the two, but waits no longer. */
+const SOCKET_WAIT = 3 * SECOND;
+const TELLS_OF_A_CHANGE: ServerMessage['type'][] = ['patient.changed', 'thresholds.changed', 'vitals.changed'];
+
 const checkSession = coalesced(refreshAccount());
+
+/** A pull says how a patient's session stands, once their account is set up. */
+const checkSessionUnlessPulling = (): Thunk<void> => (dispatch, getState) => {
+  const { account, token } = getState().session.credentials ?? {};
+  const isSetUp = account?.role === 'patient' && !account.must_accept_disclaimer && !account.must_change_password;
+  if (!token || !isSetUp) void dispatch(checkSession());
+};
+
+const syncAtStart = (): Thunk<void> => (dispatch, getState) => {
+  const {
+    cache,
+    sync: { items },
+  } = getState();
+  const canWait = selectToken(getState()) && cache.token && !items.some(isUnsent);
+  void dispatch(canWait ? planPull(SOCKET_WAIT) : sync());
+};
 
 /** Returns its undoing. */
 const startListening = (): Thunk<() => void> => (dispatch, getState) => {
+  let tokenOfLastSocket: string | null = null;
+
   function tryNow(): void {
     liveSocket.nudge();
-    void dispatch(checkSession());
+    dispatch(checkSessionUnlessPulling());
     void dispatch(sync());
   }
 
   function followSocket(isOpen: boolean): void {
     dispatch(socketChanged(isOpen));
     // A socket never says why it failed. A request does.
-    void dispatch(checkSession());
-    if (!isOpen) return;
+    if (!isOpen) return void dispatch(checkSession());
+    const isReconnection = selectToken(getState()) === tokenOfLastSocket;
+    tokenOfLastSocket = selectToken(getState());
+    dispatch(onlineChanged(true));
+    dispatch(checkSessionUnlessPulling());
     dispatch(api.internalActions.onOnline());
-    void dispatch(sync());
+    void dispatch(sendPending()).then(() => dispatch(planPull(isReconnection ? Math.random() * PULL_SPREAD : 0)));
     void dispatch(sendNoteDrafts());
   }
 
@@ -47,13 +75,14 @@ const startListening = (): Thunk<() => void> => (dispatch, getState) => {
   function repeatFailed({ type }: ServerMessage): void {
     if (type !== 'pong') return;
     if (!getState().connection.isOnline) void dispatch(checkSession());
+    if (getState().sync.pullFailure?.status === 0) void dispatch(refreshSources());
     const errors = Object.values(getState().api.queries).map((query): unknown => query?.error);
     if (errors.some((error) => isFailure(error) && error.status === 0)) dispatch(api.internalActions.onOnline());
   }
 
   function followOtherTab(key: string): void {
     if (key === CREDENTIALS_KEY) void dispatch(restoreSession());
-    if (key.startsWith(QUEUE_KEY_PREFIX)) void dispatch(showQueue()).then(() => dispatch(refreshAfterOtherTab()));
+    if (key.startsWith(QUEUE_KEY_PREFIX)) void dispatch(showQueue()).then(() => dispatch(refreshAfterSending()));
   }
 
   // Without a token nothing else calls the server, whose time the app goes by.
@@ -63,7 +92,7 @@ const startListening = (): Thunk<() => void> => (dispatch, getState) => {
     onNetworkChange(tryNow),
     liveSocket.onStatus(followSocket),
     liveSocket.onMessage(repeatFailed),
-    liveSocket.onMessage(({ type }) => type === 'thresholds.changed' && dispatch(refreshLimits())),
+    liveSocket.onMessage(({ type }) => TELLS_OF_A_CHANGE.includes(type) && dispatch(refreshAfterSending())),
     onChangeInOtherTab(followOtherTab),
     () => foreground.remove(),
   ];
@@ -76,7 +105,6 @@ export function useConnection(): void {
   const token = useAppSelector(selectToken);
   const isReady = useAppSelector((state) => selectStage(state) === 'ready');
   const isPatient = useAppSelector((state) => selectAccount(state)?.role === 'patient');
-  const language = useAppSelector(selectLanguage);
 
   useEffect(() => dispatch(startListening()), [dispatch]);
 
@@ -85,7 +113,7 @@ export function useConnection(): void {
     liveSocket.connectTo(url, isPatient ? undefined : STAFF_RECONNECT_DELAY);
   }, [token, isReady, isPatient]);
 
-  useEffect(() => void dispatch(sync()), [dispatch, token, isReady, language]);
+  useEffect(() => dispatch(syncAtStart()), [dispatch, token, isReady]);
 
   useEffect(() => {
     // The system may refuse background work. The queue is then sent whenever the app is open.

@@ -1,5 +1,3 @@
-import { centre } from '@/testing/notification-centre';
-
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 
@@ -8,7 +6,8 @@ import { restoreSession, signOut } from '@/store/account';
 import { createStore } from '@/store/create-store';
 import { deleteReminder, markReminder, saveReminder } from '@/store/reminders';
 import { saveCredentials } from '@/store/session';
-import { sourceLoaded } from '@/store/sync/slices';
+import { cacheChanged } from '@/store/sync/slices';
+import { centre } from '@/testing/notification-centre';
 
 import { allowNotifications, renewNotifications, visitAlarmSetting } from '.';
 
@@ -30,7 +29,10 @@ let credentials;
 let store;
 
 const status = () => store.getState().notifications;
-const cache = (name, data) => store.dispatch(sourceLoaded({ ownerId: credentials.account.id, name, data }));
+const cache = (kind, held) =>
+  store.dispatch(
+    cacheChanged({ ownerId: credentials.account.id, records: { ...store.getState().cache.records, [kind]: held } }),
+  );
 async function pending() {
   await store.dispatch(renewNotifications());
   return [...centre.pending.values()];

@@ -55,6 +55,15 @@ export const saveCredentials =
     await writeCredentials(credentials).catch(() => undefined);
   };
 
+/** Takes the server's word on an account, unless the session has changed since it was `asked`. */
+export const accountHeard =
+  (asked: Credentials | null, account: Account | undefined): Thunk =>
+  async (dispatch, getState) => {
+    if (!asked || !account || getState().session.credentials !== asked) return;
+    if (JSON.stringify(account) !== JSON.stringify(asked.account))
+      await dispatch(saveCredentials({ ...asked, account }));
+  };
+
 export const selectAccount = ({ session }: RootState): Account | undefined => session.credentials?.account;
 export const selectToken = ({ session }: RootState): string | null => session.credentials?.token ?? null;
 

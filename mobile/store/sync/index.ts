@@ -1,10 +1,10 @@
 import type { Account } from '@telehf/domain/accounts/session';
 import { HEALTH_ROUTES } from '@telehf/domain/health';
-import { retryDelay } from '@telehf/domain/sync/backoff';
+import { pullRetryDelay, retryDelay } from '@telehf/domain/sync/backoff';
 import { SECOND } from '@telehf/domain/time';
 
 import type { Failure, Send } from '@/lib/api/client';
-import { canAlert, type Change } from '@/lib/sync/item';
+import type { Change } from '@/lib/sync/item';
 import type { Queue } from '@/lib/sync/queue';
 import { renewCache, watchForRestore } from '@/lib/sync/renew-cache';
 import { saveChange, type Saved } from '@/lib/sync/save';
@@ -16,13 +16,11 @@ import { selectPatientProfileId, selectToken } from '@/store/session';
 import { pull } from './pull';
 import { queueOf, showQueue } from './queue';
 import { selectCached, syncChanged } from './slices';
-import { remindersSource, type Source, SOURCES, todaySource } from './sources';
+import type { Source } from './sources';
 
 /** How long a patient waits to hear whether the server takes an edit or a deletion. */
 const VERDICT_WAIT = 3 * SECOND;
 const SIGNED_OUT: Failure = { status: 401, error: 'expired', message: 'Please sign in' };
-
-const staleSources = new Set<Source<unknown>>();
 
 const retryAfter = (delay: number | null): Thunk<void> => runAfter('sync', delay, sync());
 
@@ -47,37 +45,34 @@ function asPatient(work: PatientWork): () => Thunk {
   });
 }
 
-const sendPending = asPatient(async (dispatch, queue, send) => {
+export const sendPending = asPatient(async (dispatch, queue, send) => {
   dispatch(syncChanged({ isSending: true }));
   dispatch(retryAfter(await sendQueue(queue, send, () => dispatch(showQueue()))));
   dispatch(syncChanged({ isSending: false }));
 });
 
-const loadStaleSources = asPatient((dispatch, queue, send, account) => {
-  const sources = [...staleSources];
-  staleSources.clear();
+/** Brings a patient's cached data up to date. After a failure it tries again by itself. */
+export const refreshSources: () => Thunk = asPatient(async (dispatch, queue, send, account) => {
+  dispatch(planPull(null));
   const sendAgain = (): Promise<void> => dispatch(showQueue()).then(() => void dispatch(sync()));
-  return renewCache(queue, send, (watched) => dispatch(pull(account, sources, watched)), sendAgain);
+  await renewCache(queue, send, (watched) => dispatch(pull(account.id, watched)), sendAgain);
+  dispatch(retryFailedPull());
 });
 
-const refresh =
-  (sources: readonly Source<unknown>[]): Thunk =>
-  (dispatch) => {
-    for (const source of sources) staleSources.add(source);
-    return dispatch(loadStaleSources());
-  };
+/** Any pull that begins before then takes its place. */
+export const planPull = (delay: number | null): Thunk<void> => runAfter('pull', delay, refreshSources());
 
-/** Loads a patient's cached data again. */
-export const refreshSources = (): Thunk => refresh(SOURCES);
-export const refreshLimits = (): Thunk => refresh([todaySource]);
+const retryFailedPull = (): Thunk<void> => (dispatch, getState) => {
+  const { pullFailure, failedPulls } = getState().sync;
+  // A refused session needs the patient's attention, after which the app pulls anyway.
+  if (pullFailure && ![401, 403].includes(pullFailure.status))
+    dispatch(planPull(pullRetryDelay(failedPulls, Math.random())));
+};
 
-/** For news that comes once for every item sent. A whole backlog then costs a load or two. */
-function refreshAfterSending(sources: readonly Source<unknown>[]): () => Thunk {
-  return asPatient((dispatch, queue) => senderFinished(queue).then(() => dispatch(refresh(sources))));
-}
-
-export const refreshReminders = refreshAfterSending([remindersSource]);
-export const refreshAfterOtherTab = refreshAfterSending(SOURCES);
+/** For news that comes once for every item sent. A whole backlog then costs a pull or two. */
+export const refreshAfterSending = asPatient((dispatch, queue) =>
+  senderFinished(queue).then(() => dispatch(refreshSources())),
+);
 
 /** Push, then pull. A slow pull never holds up the next push. */
 export const sync = (): Thunk => async (dispatch) => {
@@ -104,15 +99,14 @@ export const enqueue =
       return isOnDisk ? Promise.race([sending, new Promise((resolve) => setTimeout(resolve, wait))]) : sending;
     }
     return dispatch(changeQueue((queue) => saveChange(queue, change, getState().device, sendNow))).finally(
-      () =>
-        void (canAlert(change) ? dispatch(sync()) : dispatch(sendPending()).then(() => dispatch(refreshReminders()))),
+      () => void dispatch(sync()),
     );
   };
 
 /** A patient's cached data, without the unsent changes, in the shape of a query. */
 export function useSource<Data>(source: Source<Data>): { data?: Data; error?: Failure; refetch(): Promise<void> } {
   const data = useAppSelector((state) => selectCached(state, source));
-  const failure = useAppSelector((state) => state.sync.loadFailures[source.name]);
+  const failure = useAppSelector((state) => state.sync.pullFailure);
   const token = useAppSelector(selectToken);
   return { data, error: failure ?? (token ? undefined : SIGNED_OUT), refetch: useAction(sync) };
 }

@@ -2,16 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { withLock } from '@/lib/platform/shared-storage';
+import { dropCache } from '@/lib/sync/cache';
 import { type Device, Queue } from '@/lib/sync/queue';
 import type { Thunk } from '@/store/core';
 import { selectPatientProfileId } from '@/store/session';
 
-import { cacheStorage } from './cache-storage';
 import { syncChanged } from './slices';
 
-const device: Device = {
+export const device: Device = {
   storage: AsyncStorage,
-  dropCaches: cacheStorage.removeItem,
+  dropCaches: () => dropCache(device),
   withLock,
   now: () => Date.now(),
   newId: randomUUID,

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Failure } from '@/lib/api/client';
+import { type Cache, EMPTY_CACHE } from '@/lib/sync/cache';
 import type { QueueItem } from '@/lib/sync/item';
 import type { RootState } from '@/store/core';
 import { patientDataCleared, selectAccount } from '@/store/session';
@@ -9,32 +10,29 @@ import type { Source } from './sources';
 
 declare module '@/store/core' {
   interface RootState {
-    /** What each source last loaded, by its name. Only the profile `ownerId` is shown it. */
-    cache: { ownerId: string | null; data: Record<string, unknown> };
+    /** Only the profile `ownerId` is shown it. */
+    cache: Cache;
     sync: {
       /** A copy of the queue on disk, for the screens. */
       items: QueueItem[];
       hasDiskFault: boolean;
       isSending: boolean;
-      /** Why a source's last load failed, by its name. */
-      loadFailures: Record<string, Failure | undefined>;
+      /** Why the last pull failed, and how many have failed in a row. */
+      pullFailure?: Failure;
+      failedPulls: number;
     };
   }
 }
 
-const emptyCache: RootState['cache'] = { ownerId: null, data: {} };
-const emptySync: RootState['sync'] = { items: [], hasDiskFault: false, isSending: false, loadFailures: {} };
+const emptySync: RootState['sync'] = { items: [], hasDiskFault: false, isSending: false, failedPulls: 0 };
 
 export const cacheSlice = createSlice({
   name: 'cache',
-  initialState: emptyCache,
+  initialState: EMPTY_CACHE,
   reducers: {
-    sourceLoaded: (state, { payload }: PayloadAction<{ ownerId: string; name: string; data: unknown }>) => ({
-      ownerId: payload.ownerId,
-      data: { ...(state.ownerId === payload.ownerId && state.data), [payload.name]: payload.data },
-    }),
+    cacheChanged: (_state, { payload }: PayloadAction<Cache>) => payload,
   },
-  extraReducers: (builder) => builder.addCase(patientDataCleared, () => emptyCache),
+  extraReducers: (builder) => builder.addCase(patientDataCleared, () => EMPTY_CACHE),
 });
 
 export const syncSlice = createSlice({
@@ -42,14 +40,18 @@ export const syncSlice = createSlice({
   initialState: emptySync,
   reducers: {
     syncChanged: (state, { payload }: PayloadAction<Partial<RootState['sync']>>) => ({ ...state, ...payload }),
+    pullEnded(state, { payload }: PayloadAction<Failure | undefined>) {
+      state.pullFailure = payload;
+      state.failedPulls = payload ? state.failedPulls + 1 : 0;
+    },
   },
   extraReducers: (builder) => builder.addCase(patientDataCleared, () => emptySync),
 });
 
-export const { sourceLoaded } = cacheSlice.actions;
-export const { syncChanged } = syncSlice.actions;
+export const { cacheChanged } = cacheSlice.actions;
+export const { syncChanged, pullEnded } = syncSlice.actions;
 
 export function selectCached<Data>(state: RootState, source: Source<Data>): Data | undefined {
   const isOwner = state.cache.ownerId === selectAccount(state)?.id;
-  return isOwner ? (state.cache.data[source.name] as Data | undefined) : undefined;
+  return isOwner ? source(state.cache.records) : undefined;
 }

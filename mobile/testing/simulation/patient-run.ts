@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@telehf/domain/time';
-import { VITALS_ROUTES } from '@telehf/domain/vitals/routes';
-import type { VitalEntry } from '@telehf/domain/vitals/schemas';
 import { isEditable } from '@telehf/domain/vitals/values';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 
 import { type Change, isUnsent, parseItem, type QueueItem } from '@/lib/sync/item';
 import { QUEUE_KEY_PREFIX } from '@/lib/sync/queue';
-import { renewCache } from '@/lib/sync/renew-cache';
 import { sendQueue } from '@/lib/sync/sender';
 import { overlayChanges } from '@/lib/vitals/history';
 import { queuedMeasuredAt, timeProblem } from '@/lib/vitals/measured-time';
@@ -30,7 +27,6 @@ function ignoreSimulatedFault(error: unknown): void {
 /** One patient who follows a plan on a simulated phone, while the truth is written down. */
 export class PatientRun extends SimulatedPhone {
   readonly truth: Truth = { acts: [], clockSettings: [] };
-  private cached: VitalEntry[] = [];
   private readonly departures = new Map<InjectOptions, number>();
 
   constructor(
@@ -118,7 +114,12 @@ export class PatientRun extends SimulatedPhone {
   /** Edits or deletes an entry for which the app offers it, and which is truly under a day old. */
   private async change({ values, pick }: Step & { kind: 'change' }): Promise<void> {
     const { clockShift } = this.known;
-    const offered = overlayChanges(this.cached, (await this.queue.read()).items, clockShift, this.now())
+    const offered = overlayChanges(
+      this.cache.records.vitals ?? [],
+      (await this.queue.read()).items,
+      clockShift,
+      this.now(),
+    )
       .filter(({ measuredAt }) => isEditable(measuredAt, this.now() + clockShift))
       .flatMap(({ id }) => this.truth.acts.findLast((act) => act.entryId === id) ?? [])
       .filter((last) => last.values && isEditable(last.measuredAt, this.trueNow()));
@@ -141,11 +142,7 @@ export class PatientRun extends SimulatedPhone {
 
   private async sync(): Promise<void> {
     await sendQueue(this.queue, this.send);
-    await renewCache(this.queue, this.send, async (send) => {
-      const { data } = await send(VITALS_ROUTES.listEntries, { id: this.owner.patientId, query: { limit: 500 } });
-      if (data) this.cached = data.items;
-      return data ? ['vitals'] : [];
-    });
+    await this.pull();
     // The answer may have told of a restore.
     await sendQueue(this.queue, this.send);
   }

@@ -16,7 +16,7 @@ export const MILD_ANSWERS = {
   missed_medicine: false,
 };
 
-export async function duesFor(patient: TestUser): Promise<DueReply> {
+export async function duesFor(patient: Pick<TestUser, 'call'>): Promise<DueReply> {
   return (await patient.call<DueReply>('GET', '/questionnaires/due')).body;
 }
 
