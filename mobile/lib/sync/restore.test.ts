@@ -5,6 +5,7 @@ import { expect, vi } from 'vitest';
 import { PatientPhone, test } from '@/testing/phone-fixture';
 
 import { backUp } from '../../../server/src/testing/restored';
+import { dropCache } from './cache';
 import { clearSent } from './sign-out';
 
 /** Backs up now. Each call of the result puts the phones before a server restored from it. */
@@ -17,7 +18,8 @@ async function backupFor(...phones) {
 }
 
 const rows = (phone, table) => phone.programme.store.db.selectFrom(table).selectAll().execute();
-const signOut = (phone) => clearSent(phone.queue, phone.send(HEALTH_ROUTES.checkHealth, {}));
+const signOut = (phone) =>
+  Promise.all([dropCache(phone.queue.device), clearSent(phone.queue, phone.send(HEALTH_ROUTES.checkHealth, {}))]);
 
 test('after a restore, everything sent since the backup arrives again, and nothing twice', async ({
   phone,

@@ -15,6 +15,8 @@ export type PartTable = {
 
 export interface WatchedTable {
   table: RecordTable;
+  /** An update counts only if it changes one of these. Whoever follows one table has to name the same. */
+  columns?: readonly string[];
   parts?: readonly PartTable[];
 }
 
@@ -28,18 +30,20 @@ interface Trigger {
 const ROW_BY_EVENT = { insert: 'new', update: 'new', delete: 'old' };
 const INSERT_CHANGE = 'insert into record_changes (patient_id, record_table, record_id, is_replaceable)';
 
-function triggersOn(records: RecordTable, part?: PartTable): Trigger[] {
+function triggersOn({ table: records, columns = [] }: WatchedTable, part?: PartTable): Trigger[] {
   const table = part?.table ?? records;
   const patientId = records === 'patients' ? 'id' : 'patient_id';
+  const hasChanged = columns.map((column) => `new.${column} is distinct from old.${column}`).join(' or ');
   return Object.entries(ROW_BY_EVENT).map(([event, row]) => {
     const recordId = `${row}.${part?.recordId ?? 'id'}`;
+    const counts = (event === 'update' && !part && hasChanged) || 'true';
     const isReplaceable = part !== undefined || event !== 'insert';
     const change = `'${records}', ${recordId}, ${Number(isReplaceable)}`;
     const add = part
       ? `${INSERT_CHANGE} select ${patientId}, ${change} from ${records} where id = ${recordId};`
-      : `${INSERT_CHANGE} values (${row}.${patientId}, ${change});`;
+      : `${INSERT_CHANGE} select ${row}.${patientId}, ${change} where ${counts};`;
     const dropLast = `delete from record_changes
-      where record_id = ${recordId} and record_table = '${records}' and is_replaceable = 1;`;
+      where (${counts}) and record_id = ${recordId} and record_table = '${records}' and is_replaceable = 1;`;
     return { name: `log_${event}_on_${table}`, event, table, statements: isReplaceable ? dropLast + add : add };
   });
 }
@@ -68,10 +72,9 @@ export async function createTriggers(
   { db, dialect }: Pick<Store, 'db' | 'dialect'>,
   watched: readonly WatchedTable[],
 ): Promise<void> {
-  const triggers = watched.flatMap(({ table, parts = [] }) => [
-    ...triggersOn(table),
-    ...parts.flatMap((part) => triggersOn(table, part)),
-  ]);
+  const triggers = watched.flatMap((records) =>
+    [undefined, ...(records.parts ?? [])].flatMap((part) => triggersOn(records, part)),
+  );
   for (const trigger of new Map(triggers.map((each) => [each.name, each])).values())
     await CREATE_TRIGGER[dialect](db, trigger);
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@telehf/domain/accounts/session';
 import type { HeldRecord, Kind } from '@telehf/domain/pull/schemas';
 import { DAY, toInstant } from '@telehf/domain/time';
+import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
 import { MAX_PAGE_SIZE } from '@telehf/domain/wire';
 
 import { describeAccount } from '../accounts/sessions';
@@ -12,6 +13,7 @@ import { articlesIn } from '../content/articles';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import type { Actor } from '../http/actor';
+import { toThresholdColumns } from '../patients/threshold-columns';
 import { loadEditions, versionsFor } from '../questionnaires/editions';
 import { listHistory } from '../questionnaires/history';
 import { loadUnclosedDues } from '../questionnaires/list-due';
@@ -24,6 +26,12 @@ import { describeToday } from '../vitals/today';
 /** The longest chart, and a day to spare for time zones. Older entries are fetched on request. */
 const HELD_VITALS_SPAN = 91 * DAY;
 const MAX_HELD = { vitals: 2000, questionnaireHistory: 30 };
+
+/** The rest of the row is for staff, and every reading writes some of it. `search_text` holds the name and the code. */
+const OWN_ROW: WatchedTable = {
+  table: 'patients',
+  columns: ['search_text', 'first_sign_in_at', ...Object.keys(toThresholdColumns(DEFAULT_THRESHOLDS))],
+};
 
 export interface PullContext extends Moment {
   services: Services;
@@ -50,12 +58,11 @@ function vitalsSince(now: number): string {
 
 export const KINDS: { [Name in Kind]: KindSource<HeldRecord<Name>> } = {
   account: {
-    // A patient's name is also stored for search, in their row of `patients`.
-    follows: [{ table: 'patients' }],
+    follows: [OWN_ROW],
     load: async ({ services, actor }) => [await describeAccount(services, actor.sessionKey)],
   },
   today: {
-    follows: [{ table: 'patients' }],
+    follows: [OWN_ROW],
     isDaily: true,
     load: (context) => [{ ...describeToday(context.patient, context), vitals_since: vitalsSince(context.now) }],
   },
