@@ -24,7 +24,7 @@ test('the worst value shows beside the latest, and a correction is marked wherev
 
   await button(page, 'Open patient').click();
   await expect(page.getByRole('heading', { name: patient.userId, level: 1 })).toBeVisible();
-  await expect(page).toHaveTitle('Patient · TeleHF');
+  await expect(page).toHaveTitle('(1) Patient · TeleHF');
 });
 
 test('after a cut that spares the socket, the review is live again and says what has changed', async ({

@@ -1,7 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { isOnCareTeam } from '@telehf/domain/accounts/roles';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Provider } from 'react-redux';
 
+import { AlertWatcher } from '@/components/attention/alert-watcher';
 import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { SessionGate } from '@/components/shell/session-gate';
 import { UiProviders, useNavigationTheme } from '@/components/ui/providers';
@@ -72,6 +74,12 @@ function RootNavigator(): ReactElement {
   );
 }
 
+/** Outside the navigators, since it goes on behind the lock. */
+function CareTeamWatch(): ReactElement | null {
+  const account = useAppSelector(selectAccount);
+  return isOnCareTeam(account?.role) ? <AlertWatcher key={account?.id} /> : null;
+}
+
 export function App({ store }: { store: AppStore }): ReactElement {
   return (
     <CrashBoundary>
@@ -79,6 +87,7 @@ export function App({ store }: { store: AppStore }): ReactElement {
         <UiProviders>
           <SessionGate>
             <RootNavigator />
+            <CareTeamWatch />
           </SessionGate>
         </UiProviders>
       </Provider>

@@ -1,5 +1,7 @@
+import { attention } from './attention';
 import { auth } from './auth';
 import { common } from './common';
+import { contact } from './contact';
 import { information } from './information';
 import { installation } from './installation';
 import { questionnaires } from './questionnaires';
@@ -23,4 +25,6 @@ export const SHARED_TEXTS = {
   information,
   installation,
   settings,
+  attention,
+  contact,
 };

@@ -7,7 +7,8 @@ export const settings = defineTexts({
     passwordChanged: 'Password changed',
     notifications: 'Notifications',
     notificationsHint: 'For your reminders and televisits',
-    notificationsForStaff: 'Only patients need them. Your alerts appear in the app.',
+    notificationsForStaff:
+      'They tell the care team of a new high alert or task while TeleHF is open, and name no patient.',
     permission: {
       allowed: 'Allowed',
       unasked: 'Not allowed yet',
@@ -24,7 +25,8 @@ export const settings = defineTexts({
     passwordChanged: 'Passwort geändert',
     notifications: 'Mitteilungen',
     notificationsHint: 'Für Ihre Erinnerungen und Televisiten',
-    notificationsForStaff: 'Nur für Patientinnen und Patienten nötig. Ihre Alarme erscheinen in der App.',
+    notificationsForStaff:
+      'Sie melden dem Betreuungsteam neue hohe Alarme und Aufgaben, solange TeleHF geöffnet ist, und nennen keine Patienten.',
     permission: {
       allowed: 'Erlaubt',
       unasked: 'Noch nicht erlaubt',

@@ -6,6 +6,7 @@ import { createApiClient } from '@/lib/api/client';
 import { guardUnsaved } from '@/lib/platform/page';
 import { SERVER_URL } from '@/lib/platform/server-address';
 
+import { attentionSlice } from './attention';
 import { connectionSlice } from './connection';
 import type { AppDispatch, RootState, Services } from './core';
 import { api } from './core/api';
@@ -35,6 +36,7 @@ export function createStore(): AppStore {
   const reducer = combineReducers({
     api: api.reducer,
     cache: cacheSlice.reducer,
+    attention: attentionSlice.reducer,
     connection: connectionSlice.reducer,
     drafts: draftsSlice.reducer,
     notifications: notificationsSlice.reducer,

@@ -1,8 +1,10 @@
+import { isOnCareTeam } from '@telehf/domain/accounts/roles';
 import { loginBody } from '@telehf/domain/accounts/session';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LockedStatus } from '@/components/attention/locked-status';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/field';
 import { useFieldOrder } from '@/components/ui/field-order';
@@ -69,6 +71,7 @@ export function SignInScreen(): ReactElement {
       <Text variant="small" colour="muted" className="text-center">
         {t('auth.forgotten')}
       </Text>
+      {isLocked && isOnCareTeam(known?.role) && <LockedStatus />}
       {isLocked ? (
         <SignOut />
       ) : (

@@ -33,7 +33,7 @@ export function NotificationSettings({ isPatient }: { isPatient: boolean }): Rea
         label={t('settings.notifications')}
         detail={isPatient ? patientHint : t('settings.notificationsForStaff')}
         status={permission && <Pill {...LOOKS[permission]} label={t(`settings.permission.${permission}`)} />}
-        onPress={isPatient ? change : undefined}
+        onPress={change}
       />
       {isPatient && hasAlarmSetting() && (
         <Row

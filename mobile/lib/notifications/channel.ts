@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { i18n } from '@/lib/i18n';
 
 export const CHANNEL_ID = 'reminders';
+export const SILENT_CHANNEL_ID = 'alerts';
 
 /** False if the user has switched the channel off. Android asks for permission only once a channel exists. */
 export async function ensureChannel(): Promise<boolean> {
@@ -13,4 +14,13 @@ export async function ensureChannel(): Promise<boolean> {
     importance: Notifications.AndroidImportance.HIGH,
   });
   return channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
+export async function ensureSilentChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(SILENT_CHANNEL_ID, {
+    name: i18n.t('attention.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+    sound: null,
+  });
 }

@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 
 import { withLock } from '@/lib/platform/shared-storage';
 
-import { CHANNEL_ID, ensureChannel } from './channel';
+import { CHANNEL_ID, ensureChannel, ensureSilentChannel, SILENT_CHANNEL_ID } from './channel';
 import { LONGEST_DELAY, nextFiring } from './plan';
-import type { Message, PlannedNotification, Trigger } from './types';
+import type { IdentifiedMessage, Message, PlannedNotification, Trigger } from './types';
 
 const { DATE, DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 
@@ -53,6 +53,20 @@ export function applyPlan(plan: PlannedNotification[]): Promise<void> {
     for (const id of pending) if (!wanted.has(id)) await Notifications.cancelScheduledNotificationAsync(id);
     await Promise.all(plan.filter((planned) => !(pending.includes(planned.id) && mayStillCome(planned))).map(schedule));
   });
+}
+
+/** Without a sound of its own, since the app's chime goes with it and can be muted. If it is not allowed, the banner remains. */
+export function notifyNow({ id, title, body, path }: IdentifiedMessage): void {
+  const content = { title, body, sound: false, data: { path } };
+  ensureSilentChannel()
+    .then(() =>
+      Notifications.scheduleNotificationAsync({ identifier: id, content, trigger: { channelId: SILENT_CHANNEL_ID } }),
+    )
+    .catch(() => undefined);
+}
+
+export function withdrawNotification(id: string): void {
+  Notifications.dismissNotificationAsync(id).catch(() => undefined);
 }
 
 export function cancelAllNotifications(): Promise<void> {

@@ -1,7 +1,7 @@
 import { MINUTE } from '@telehf/domain/time';
 
 import { LONGEST_DELAY, nextFiring } from './plan';
-import type { Message, PlannedNotification } from './types';
+import type { IdentifiedMessage, Message, PlannedNotification } from './types';
 
 let plan: PlannedNotification[] = [];
 let checkedUntil = Date.now();
@@ -10,20 +10,15 @@ let reportTap: ((path: string) => void) | undefined;
 let showInPage: ((messages: Message[]) => void) | undefined;
 const shown = new Map<string, Notification>();
 
-function showInSystem({ id, title, body, path }: PlannedNotification): void {
+function showInSystem({ id, title, body, path }: IdentifiedMessage, options: NotificationOptions): void {
   try {
-    // The tag makes one of those that several tabs raise.
-    const notification = new Notification(title, {
-      body,
-      tag: `${id}/${new Date().toDateString()}`,
-      requireInteraction: true,
-    });
+    shown.get(id)?.close();
+    const notification = new Notification(title, { body, requireInteraction: true, ...options });
     notification.onclick = () => {
       window.focus();
       notification.close();
       reportTap?.(path);
     };
-    shown.get(id)?.close();
     shown.set(id, notification);
   } catch {
     // Browsers on phones let no page raise one. The page's own banner remains.
@@ -36,7 +31,8 @@ function fireDue(): void {
   const since = Math.max(checkedUntil, now - LONGEST_DELAY);
   const due = plan.filter(({ trigger }) => nextFiring(trigger, since) <= now);
   checkedUntil = now;
-  due.forEach(showInSystem);
+  // The tag makes one of those that several tabs raise.
+  for (const message of due) showInSystem(message, { tag: `${message.id}/${new Date().toDateString()}` });
   if (due.length > 0) showInPage?.(due);
 
   clearTimeout(timer);
@@ -51,6 +47,15 @@ export async function applyPlan(next: PlannedNotification[]): Promise<void> {
   fireDue();
   plan = next;
   fireDue();
+}
+
+/** Without a sound of its own, since the app's chime goes with it and can be muted. */
+export function notifyNow(message: IdentifiedMessage): void {
+  showInSystem(message, { tag: message.id, silent: true });
+}
+
+export function withdrawNotification(id: string): void {
+  shown.get(id)?.close();
 }
 
 export async function cancelAllNotifications(): Promise<void> {

@@ -11,8 +11,12 @@ export interface Message {
   path: string;
 }
 
-export interface PlannedNotification extends Message {
+/** A later one with the same id takes its place. */
+export interface IdentifiedMessage extends Message {
   id: string;
+}
+
+export interface PlannedNotification extends IdentifiedMessage {
   trigger: Trigger;
 }
 

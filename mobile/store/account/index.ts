@@ -73,6 +73,8 @@ export const signOut = (): Thunk => async (dispatch, getState, services) => {
   const { credentials } = getState().session;
   if (!credentials) return;
   const answer = dispatch(request(credentials.token ? SESSION_ROUTES.signOut : HEALTH_ROUTES.checkHealth, {}));
+  if (credentials.alertCountToken)
+    void dispatch(request(SESSION_ROUTES.signOut, {}, { token: credentials.alertCountToken }));
   await eraseCredentials(credentials);
   dispatch(credentialsChanged(null));
   dispatch(forgetOnScreen(credentials));
@@ -95,7 +97,8 @@ export const signIn =
     if (previous && previous.account.id !== data.account.id) await dispatch(signOut());
     dispatch(signedInWith(data.must_change_password ? body.password : undefined));
     await dispatch(preloadPatientData(data.account));
-    await dispatch(saveCredentials({ account: data.account, token: data.token, hasEnded: false }));
+    const alertCountToken = getState().session.credentials?.alertCountToken;
+    await dispatch(saveCredentials({ account: data.account, token: data.token, alertCountToken, hasEnded: false }));
     return undefined;
   };
 

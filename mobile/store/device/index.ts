@@ -12,6 +12,7 @@ declare module '@/store/core' {
     device: {
       /** Null follows the account's language, and then the system's. */
       language: Language | null;
+      isChimeMuted?: boolean;
       /** The last server time seen. */
       lastContact: number | null;
       /** The server's clock minus this device's, as of then. */
@@ -29,6 +30,7 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState,
   reducers: {
+    chimeMuted: (state, { payload }: PayloadAction<boolean>) => void (state.isChimeMuted = payload),
     languageChosen: (state, { payload }: PayloadAction<Language>) => void (state.language = payload),
     installTipSeen: (state) => void (state.hasSeenInstallTip = true),
     serverHeard(state, { payload }: PayloadAction<{ serverTime: number; deviceTime: number }>) {
@@ -39,7 +41,7 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { installTipSeen, languageChosen, serverHeard } = deviceSlice.actions;
+export const { chimeMuted, installTipSeen, languageChosen, serverHeard } = deviceSlice.actions;
 
 /** The server's time, as well as this device can tell. */
 export const readServerTime = (): Thunk<number> => (_dispatch, getState) => Date.now() + getState().device.clockOffset;

@@ -1,0 +1,43 @@
+import { defineTexts } from './define';
+
+/** These also show on the lock screen and in notifications, so none has room for a patient. */
+export const attention = defineTexts({
+  en: {
+    banner: 'Alert banner',
+    counting: 'Looking for high alerts…',
+    none: 'Nothing urgent is open',
+    open_one: '1 high alert is open',
+    open_other: '{{count}} high alerts are open',
+    newAmong: 'New high alert · {{count}} open',
+    newTasks_one: 'A new task is on your work list',
+    newTasks_other: '{{count}} new tasks are on your work list',
+    outdated: 'New alerts cannot be checked right now',
+    new: { alert: 'New high alert', task: 'New task' },
+    openApp: 'Open TeleHF to see it.',
+    channel: 'Alerts and tasks',
+    dismiss: 'Dismiss the banner',
+    chimeOff: 'Silence the chime',
+    chimeOn: 'Switch the chime on',
+    soundBlocked: 'Click anywhere on this page once, so that the browser allows the chime.',
+    errors: {},
+  },
+  de: {
+    banner: 'Alarmleiste',
+    counting: 'Suche hohe Alarme…',
+    none: 'Nichts Dringendes offen',
+    open_one: '1 hoher Alarm ist offen',
+    open_other: '{{count}} hohe Alarme sind offen',
+    newAmong: 'Neuer hoher Alarm · {{count}} offen',
+    newTasks_one: 'Eine neue Aufgabe für Sie',
+    newTasks_other: '{{count}} neue Aufgaben für Sie',
+    outdated: 'Neue Alarme sind gerade nicht abrufbar',
+    new: { alert: 'Neuer hoher Alarm', task: 'Neue Aufgabe' },
+    openApp: 'Öffnen Sie TeleHF, um mehr zu sehen.',
+    channel: 'Alarme und Aufgaben',
+    dismiss: 'Hinweis ausblenden',
+    chimeOff: 'Signalton ausschalten',
+    chimeOn: 'Signalton einschalten',
+    soundBlocked: 'Klicken Sie einmal auf diese Seite, damit der Browser den Signalton erlaubt.',
+    errors: {},
+  },
+});
