@@ -233,11 +233,11 @@ test('the hand-out is one page in the patient’s language, and its code holds o
   await expect(button(page, 'Print the hand-out')).toBeHidden();
   const password = await shown(page, ONE_TIME_PASSWORD).innerText();
   expect((await callWith()('POST', '/auth/login', { user_id: 'HF-<b>200', password })).status).toBe(200);
-  const { data, width, height } = PNG.sync.read(await page.locator('.printout svg').screenshot());
-  expect(jsQR(new Uint8ClampedArray(data), width, height).data).toBe(url);
   const path = process.env.SCREENSHOTS && `${process.env.SCREENSHOTS}/hand-out.pdf`;
   for (const format of ['Letter', 'A4'])
     expect(String(await page.pdf({ format, path })).match(/\/Type \/Page\b/g)).toHaveLength(1);
+  const { data, width, height } = PNG.sync.read(await page.locator('.printout svg').screenshot());
+  expect(jsQR(new Uint8ClampedArray(data), width, height).data).toBe(url);
 
   await page.emulateMedia({ media: 'screen' });
   await button(page, 'I have noted it').click();

@@ -18,6 +18,15 @@ export const auth = defineTexts({
     unlock: 'Unlock',
     newPasswordTitle: 'Set a new password',
     newPasswordHint: 'Replace the one-time password with one that only you know.',
+    putOffHint: 'A new password needs a connection. You can record your values without one.',
+    putOff: 'Record vitals first',
+    waitsForPassword: 'You can record, but nothing is sent until you have set your new password.',
+    switchTitle: 'Sign in as someone else?',
+    switchUnsent_one:
+      '{{count}} entry of {{name}} has not reached the care team. It stays on this device, and is sent only when {{name}} signs in here again.',
+    switchUnsent_other:
+      '{{count}} entries of {{name}} have not reached the care team. They stay on this device, and are sent only when {{name}} signs in here again.',
+    switch: 'Sign in anyway',
     currentPassword: 'Current password',
     oneTimePassword: 'One-time password',
     newPassword: 'New password',
@@ -71,6 +80,16 @@ export const auth = defineTexts({
     unlock: 'Entsperren',
     newPasswordTitle: 'Neues Passwort festlegen',
     newPasswordHint: 'Ersetzen Sie das Einmalpasswort durch eines, das nur Sie kennen.',
+    putOffHint: 'Ein neues Passwort braucht eine Verbindung. Ihre Werte können Sie auch ohne eintragen.',
+    putOff: 'Zuerst Werte eintragen',
+    waitsForPassword:
+      'Sie können Werte eintragen. Gesendet werden sie erst, wenn Sie Ihr neues Passwort festgelegt haben.',
+    switchTitle: 'Als andere Person anmelden?',
+    switchUnsent_one:
+      '{{count}} Eintrag von {{name}} hat das Betreuungsteam nicht erreicht. Er bleibt auf diesem Gerät und wird erst gesendet, wenn sich {{name}} hier wieder anmeldet.',
+    switchUnsent_other:
+      '{{count}} Einträge von {{name}} haben das Betreuungsteam nicht erreicht. Sie bleiben auf diesem Gerät und werden erst gesendet, wenn sich {{name}} hier wieder anmeldet.',
+    switch: 'Trotzdem anmelden',
     currentPassword: 'Aktuelles Passwort',
     oneTimePassword: 'Einmalpasswort',
     newPassword: 'Neues Passwort',

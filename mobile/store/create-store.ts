@@ -16,6 +16,7 @@ import { notificationsSlice } from './notifications';
 import { questionnairesSlice } from './questionnaires';
 import { sessionSlice } from './session';
 import { cacheSlice, syncSlice } from './sync/slices';
+import { routineSlice } from './vitals/routine';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -43,6 +44,7 @@ export function createStore(): AppStore {
     session: sessionSlice.reducer,
     sync: syncSlice.reducer,
     device: persistReducer({ ...PERSISTED, key: 'settings' }, deviceSlice.reducer),
+    routine: persistReducer({ ...PERSISTED, key: 'routine' }, routineSlice.reducer),
     questionnaires: persistReducer({ ...PERSISTED, key: 'questionnaires' }, questionnairesSlice.reducer),
   });
   const store = configureStore({

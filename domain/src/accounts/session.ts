@@ -16,6 +16,10 @@ const typedPassword = z.string().min(1).max(1024);
 
 export const loginBody = z.object({ user_id: requiredText(200), password: typedPassword });
 
+export function isSameUserId(a: string, b: string): boolean {
+  return a.trim().toLowerCase() === b.trim().toLowerCase();
+}
+
 export const passwordBody = z.object({
   current_password: typedPassword,
   new_password: z

@@ -1,11 +1,13 @@
 import { isOnCareTeam } from '@telehf/domain/accounts/roles';
-import { loginBody } from '@telehf/domain/accounts/session';
-import type { ReactElement } from 'react';
+import { isSameUserId, loginBody } from '@telehf/domain/accounts/session';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LockedStatus } from '@/components/attention/locked-status';
+import { LeftInBrowserNotice } from '@/components/sync/installation-notices';
 import { Button } from '@/components/ui/button';
+import { Confirm } from '@/components/ui/dialog';
 import { FormField } from '@/components/ui/field';
 import { useFieldOrder } from '@/components/ui/field-order';
 import { RoundIcon } from '@/components/ui/icon';
@@ -13,7 +15,7 @@ import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { showFailure, useSchemaForm } from '@/lib/forms';
-import { signIn } from '@/store/account';
+import { selectUnsentCount, signIn } from '@/store/account';
 import { useAppDispatch, useAppSelector } from '@/store/core';
 import { selectAccount, selectStage } from '@/store/session';
 
@@ -31,10 +33,17 @@ export function SignInScreen(): ReactElement {
   const form = useSchemaForm(loginBody, { user_id: known?.user_id ?? '', password: '' });
   const { control, formState } = form;
 
-  const submit = form.handleSubmit(async (body) => {
+  const unsent = useAppSelector(selectUnsentCount);
+  const [isAsking, setAsking] = useState(false);
+
+  const send = form.handleSubmit(async (body) => {
+    setAsking(false);
     const failure = await dispatch(signIn(body));
     if (failure) showFailure(form, failure);
   });
+  const submit = form.handleSubmit(({ user_id }) =>
+    known && unsent > 0 && !isSameUserId(known.user_id, user_id) ? setAsking(true) : send(),
+  );
   const inOrder = useFieldOrder(['user_id', 'password'], submit);
 
   return (
@@ -46,6 +55,7 @@ export function SignInScreen(): ReactElement {
           {isLocked ? t('auth.lockedHint', { name: known?.display_name }) : t('auth.hint')}
         </Text>
       </View>
+      {!known && <LeftInBrowserNotice />}
       {!isLocked && (
         <FormField
           control={control}
@@ -78,6 +88,16 @@ export function SignInScreen(): ReactElement {
         <View className="items-center">
           <LanguageChoice isLabelHidden />
         </View>
+      )}
+      {isAsking && (
+        <Confirm
+          title={t('auth.switchTitle')}
+          message={t('auth.switchUnsent', { count: unsent, name: known?.display_name })}
+          confirm={t('auth.switch')}
+          isDestructive
+          onConfirm={send}
+          onCancel={() => setAsking(false)}
+        />
       )}
     </Screen>
   );

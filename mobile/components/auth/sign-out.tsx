@@ -4,18 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Confirm } from '@/components/ui/dialog';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Row, RowGroup } from '@/components/ui/rows';
-import { isUnsent } from '@/lib/sync/item';
-import { signOut } from '@/store/account';
+import { selectUnsentCount, signOut } from '@/store/account';
 import { useAppDispatch, useAppSelector } from '@/store/core';
-import { selectStage } from '@/store/session';
 
 /** Asks first if entries are still waiting to be sent. */
 export function SignOut(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const unsent = useAppSelector((state) =>
-    selectStage(state) === 'ended' ? 0 : state.sync.items.filter(isUnsent).length,
-  );
+  const unsent = useAppSelector(selectUnsentCount);
   const [step, setStep] = useState<'asking' | 'failed'>();
 
   function leave(): void {

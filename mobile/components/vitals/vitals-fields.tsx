@@ -71,7 +71,7 @@ function CouldNotMeasure({
       aria-label={label}
       onPress={toggle}
       frame="max-w-full self-start"
-      className="flex-row items-center gap-2 pr-2"
+      className="flex-row items-center gap-2 py-1 pr-2"
     >
       <Icon name={field.value ? 'check-square' : 'square'} size={24} colour={field.value ? 'link' : 'outline'} />
       <Text variant={field.value ? 'label' : 'small'} colour={field.value ? 'link' : 'muted'}>

@@ -1,5 +1,5 @@
 import { SESSION_ROUTES } from '@telehf/domain/accounts/routes';
-import type { Account, Language } from '@telehf/domain/accounts/session';
+import { type Account, isSameUserId, type Language } from '@telehf/domain/accounts/session';
 import { HEALTH_ROUTES } from '@telehf/domain/health';
 import type { RouteInput } from '@telehf/domain/route';
 
@@ -8,9 +8,10 @@ import { cancelAllNotifications } from '@/lib/notifications/scheduler';
 import { eraseCredentials, readCredentials } from '@/lib/session/credential-store';
 import type { Credentials } from '@/lib/session/credentials';
 import { dropCache, readCache } from '@/lib/sync/cache';
+import { isUnsent } from '@/lib/sync/item';
 import { clearSent } from '@/lib/sync/sign-out';
 import { request } from '@/store/api/request';
-import type { Thunk } from '@/store/core';
+import type { RootState, Thunk } from '@/store/core';
 import { api } from '@/store/core/api';
 import { languageChosen } from '@/store/device';
 import {
@@ -20,6 +21,7 @@ import {
   patientDataCleared,
   saveCredentials,
   selectAccount,
+  selectStage,
   selectToken,
   signedInWith,
 } from '@/store/session';
@@ -29,6 +31,11 @@ import { cacheChanged } from '@/store/sync/slices';
 
 type Refusable = Thunk<Promise<Failure | undefined>>;
 type Body<Name extends 'signIn' | 'changePassword'> = RouteInput<(typeof SESSION_ROUTES)[Name]>['body'];
+
+/** What would stay behind if the patient left this device now. */
+export function selectUnsentCount(state: RootState): number {
+  return selectStage(state) === 'ended' ? 0 : state.sync.items.filter(isUnsent).length;
+}
 
 /** Before a patient's screens appear, or they would say for a moment that everything has been sent. */
 const preloadPatientData =
@@ -89,7 +96,7 @@ export const signIn =
     const { data, error } = await dispatch(request(SESSION_ROUTES.signIn, { body }, { token: null }));
     const previous = getState().session.credentials;
     if (error) {
-      const isSameUser = previous?.account.user_id.toLowerCase() === body.user_id.trim().toLowerCase();
+      const isSameUser = previous && isSameUserId(previous.account.user_id, body.user_id);
       if (error.error === 'ended' && isSameUser)
         await dispatch(saveCredentials({ ...previous, token: null, hasEnded: true }));
       return error;

@@ -7,6 +7,8 @@ import { createStore } from '@/store/create-store';
 import { deleteReminder, markReminder, saveReminder } from '@/store/reminders';
 import { saveCredentials } from '@/store/session';
 import { cacheChanged } from '@/store/sync/slices';
+import { recordVitals } from '@/store/vitals';
+import { changeRoutine } from '@/store/vitals/routine';
 import { centre } from '@/testing/notification-centre';
 
 import { allowNotifications, renewNotifications, visitAlarmSetting } from '.';
@@ -56,6 +58,21 @@ beforeEach(async () => {
   cache('reminders', []);
 });
 afterEach(() => jest.clearAllTimers());
+
+test('the reminder to measure leaves out a day that has its entry, and repeats again from the next', async () => {
+  store.dispatch(changeRoutine({ reminderTime: '09:00' }));
+  expect(await pending()).toMatchObject([
+    { content: { data: { path: '/record' } }, trigger: { type: 'daily', hour: 9, minute: 0 } },
+  ]);
+  await store.dispatch(
+    recordVitals('a', { weight_kg: 80, systolic: null, diastolic: null, pulse: null, spo2: null, wellbeing: 4 }),
+  );
+  const dated = await triggers();
+  expect(dated.every(({ type }) => type === 'date')).toBe(true);
+  expect(dated.slice(0, 2).map(({ date }) => date)).toEqual([11, 12].map((day) => new Date(2027, 2, day, 9).getTime()));
+  jest.setSystemTime(new Date(2027, 2, 11, 7));
+  expect(await triggers()).toMatchObject([{ type: 'daily', hour: 9 }]);
+});
 
 test('check 12: a reminder made offline for two minutes from now is handed to the system for that minute', async () => {
   await store.dispatch(saveReminder('insert', 'a', TABLETS));

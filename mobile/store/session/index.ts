@@ -16,6 +16,8 @@ declare module '@/store/core' {
       credentials: Credentials | null;
       /** So that the forced password change need not ask for what was just typed. */
       oneTimePassword?: string;
+      /** The patient lost the connection before replacing a one-time password, and wants to record first. */
+      isNewPasswordPutOff?: boolean;
       openCallsAndForms: number;
     };
   }
@@ -38,13 +40,18 @@ export const sessionSlice = createSlice({
       state.credentials = payload;
     },
     credentialsUnreadable: (state) => void (state.storage = state.storage === 'read' ? 'read' : 'unreadable'),
-    signedInWith: (state, { payload }: PayloadAction<string | undefined>) => void (state.oneTimePassword = payload),
+    signedInWith(state, { payload }: PayloadAction<string | undefined>) {
+      state.oneTimePassword = payload;
+      state.isNewPasswordPutOff = false;
+    },
+    newPasswordPutOff: (state, { payload }: PayloadAction<boolean>) => void (state.isNewPasswordPutOff = payload),
     workOpened: (state) => void state.openCallsAndForms++,
     workClosed: (state) => void state.openCallsAndForms--,
   },
 });
 
-export const { credentialsChanged, credentialsUnreadable, signedInWith, workOpened, workClosed } = sessionSlice.actions;
+export const { credentialsChanged, credentialsUnreadable, newPasswordPutOff, signedInWith, workOpened, workClosed } =
+  sessionSlice.actions;
 
 /** Takes effect at once. If the disk fails, the user merely signs in again after a restart. */
 export const saveCredentials =
@@ -76,17 +83,25 @@ export function selectLanguage(state: RootState): Language {
   return state.device.language ?? language.safeParse(selectAccount(state)?.locale).data ?? systemLanguage;
 }
 
+/** A patient who has accepted a disclaimer, and so may record whatever step is still open. */
+export function selectHasUsedApp(state: RootState): boolean {
+  const account = selectAccount(state);
+  return account?.role === 'patient' && (!account.must_accept_disclaimer || state.cache.ownerId === account.id);
+}
+
 /** Which part of the app the user may be in. A patient whose session has expired is `ready`, and can record. */
-export function selectStage({ session: { credentials, openCallsAndForms }, connection, cache }: RootState): Stage {
+export function selectStage(state: RootState): Stage {
+  const { credentials, openCallsAndForms, isNewPasswordPutOff } = state.session;
   if (!credentials) return 'signed-out';
   const { account, token, hasEnded } = credentials;
   if (hasEnded) return 'ended';
   if (!token && isStaff(account.role)) return 'locked';
+  const hasUsedApp = selectHasUsedApp(state);
+  if (account.must_change_password && hasUsedApp && (!token || isNewPasswordPutOff)) return 'ready';
   if (account.must_change_password) return token ? 'new-password' : 'signed-out';
   if (!account.must_accept_disclaimer || openCallsAndForms > 0) return 'ready';
   // A newer disclaimer that cannot be accepted right now must not keep a patient from recording.
-  const hasAcceptedBefore = cache.ownerId === account.id;
-  if (hasAcceptedBefore && (!token || !connection.isOnline)) return 'ready';
+  if (hasUsedApp && (!token || !state.connection.isOnline)) return 'ready';
   return token ? 'disclaimer' : 'signed-out';
 }
 

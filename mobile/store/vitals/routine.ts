@@ -15,11 +15,11 @@ interface Routine {
 declare module '@/store/core' {
   interface RootState {
     /** What this device keeps about a patient's daily measuring. */
-    routine?: { ownerId?: string; kept: Routine };
+    routine: { ownerId?: string; kept: Routine };
   }
 }
 
-const initialState: NonNullable<RootState['routine']> = { kept: {} };
+const initialState: RootState['routine'] = { kept: {} };
 
 export const routineSlice = createSlice({
   name: 'routine',
@@ -29,9 +29,7 @@ export const routineSlice = createSlice({
 });
 
 export function selectRoutine(state: RootState): Routine {
-  return state.routine && state.routine.ownerId === selectPatientProfileId(state)
-    ? state.routine.kept
-    : initialState.kept;
+  return state.routine.ownerId === selectPatientProfileId(state) ? state.routine.kept : initialState.kept;
 }
 
 export const changeRoutine =
