@@ -33,6 +33,8 @@ export const instant = z
   )
   .refine((value) => !/^(0000|9999)/.test(value), 'The year must be from 0001 to 9998');
 export const date = z.iso.date();
+/** A form's date field, which may be left empty. */
+export const optionalDay = z.union([date, z.literal('').transform(() => undefined)]);
 
 /** Trimmed free text. NUL is refused because PostgreSQL cannot store it. */
 export function text(maxLength: number): z.ZodString {

@@ -9,15 +9,15 @@ import { EnterVitalsScreen } from '@/components/staff/enter-vitals-screen';
 import { PatientScreen } from '@/components/staff/patient-screen';
 import { PatientsScreen } from '@/components/staff/patients-screen';
 import { StaffLayout } from '@/components/staff/staff-layout';
+import { WorkListScreen } from '@/components/staff/tasks/work-list-screen';
 import { ThresholdsScreen } from '@/components/staff/thresholds-screen';
-import { WorkListScreen } from '@/components/staff/work-list-screen';
 import { useIsDesk } from '@/components/ui/screen';
 import { tab, TabBar } from '@/components/ui/tab-bar';
 import { AgendaScreen } from '@/components/visits/agenda-screen';
 import { NoteScreen } from '@/components/visits/note-screen';
 import { ScheduleScreen } from '@/components/visits/schedule-screen';
-import { useTasksQuery } from '@/store/alerts/endpoints';
 import { useAccount } from '@/store/session';
+import { useTasksQuery } from '@/store/tasks/endpoints';
 import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
 
 import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
@@ -55,6 +55,7 @@ function StaffTabs(): ReactElement {
             component={PatientsScreen}
             options={tab(t('staff.tabs.dashboard'), 'activity')}
           />
+          <Tabs.Screen name="Tasks" component={WorkListScreen} options={tab(t('staff.tabs.tasks'), 'check-square')} />
           <Tabs.Screen
             name="Agenda"
             component={AgendaScreen}

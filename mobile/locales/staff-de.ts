@@ -26,7 +26,7 @@ export const staffInGerman = {
     allRegions: 'Alle Regionen',
     allAssistants: 'Alle Assistenzen',
     show: 'Anzeigen',
-    all: 'Alle',
+    all: 'Jede Stufe',
     latestHigh: 'Neueste hohe Alarme',
     highHeld: 'Geändert: Zeiger wegbewegen',
     noHigh: 'Kein hoher Alarm ist offen.',
@@ -180,21 +180,12 @@ export const staffInGerman = {
     noChanges: 'Das sind die Standardwerte des Programms. Niemand hat sie geändert.',
   },
   tasks: {
-    empty: 'Keine offenen Aufgaben',
-    emptyHint: 'Eskalierte Alarme und Nachverfolgungen aus Visiten erscheinen hier.',
-    followUp: 'Nachverfolgung',
-    complete: 'Abschließen',
-    completeFor: 'Aufgabe für {{code}} abschließen',
-    outcome: 'Was wurde getan?',
-    closesAlert: 'Mit der Aufgabe wird auch ihr Alarm geschlossen.',
-    completed: 'Aufgabe abgeschlossen',
     arrived: 'Sie haben eine neue Aufgabe',
   },
   errors: {
     alert_changed:
       'Nichts wurde gespeichert, weil sich der Alarm geändert hat. Bitte prüfen Sie ihn erneut. Ihr Kommentar bleibt erhalten.',
     alert_handled: 'Dieser Alarm wurde bereits bearbeitet.',
-    task_closed: 'Diese Aufgabe wurde bereits geschlossen.',
     minimum_not_lower: 'Das Minimum muss kleiner sein als das Maximum.',
   },
 };

@@ -1,18 +1,26 @@
 import { admin } from './admin';
+import { clinicalSummary } from './clinical-summary';
+import { followUp } from './follow-up';
 import { handOut } from './hand-out';
 import { hospitalStays } from './hospital-stays';
 import { hosting } from './hosting';
 import { restore } from './restore';
 import { staff } from './staff';
 import { staffVitals } from './staff-vitals';
+import { tasks } from './tasks';
+import { timeline } from './timeline';
 
 /** These arrive with the staff's screens, after the sign-in. A patient's browser never loads them. */
 export const STAFF_TEXTS = {
   admin,
+  clinicalSummary,
+  followUp,
   handOut,
   hospitalStays,
   hosting,
   restore,
   staff,
   staffVitals,
+  tasks,
+  timeline,
 };

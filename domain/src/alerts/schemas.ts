@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import { patientLabel, person } from '../patients/people';
-import { TASK_KINDS } from '../tasks/kinds';
+import { person } from '../patients/people';
 import { date, id, instant, pageQuery, requiredText } from '../wire';
 
 export const ALERT_KINDS = [
@@ -88,33 +87,6 @@ export const escalateBody = stepBody.extend({
   due_on: date.optional().describe('Of the task. Today, unless given'),
 });
 export type ActionBody = z.infer<typeof escalateBody>;
-
-export const task = z.object({
-  id,
-  patient_id: id,
-  patient: patientLabel,
-  kind: z.enum(TASK_KINDS),
-  due_on: date,
-  alert: alertSummary.nullable(),
-  visit_id: id.nullable(),
-  text: z.string(),
-  created_by: person,
-  created_at: instant,
-  assistant: person,
-  is_overdue: z.boolean(),
-  not_reached: z.object({ count: z.int(), last_at: instant }).nullable(),
-  closed_by: person.nullable(),
-  closed_at: instant.nullable(),
-  comment: z.string().nullable().describe('How it ended'),
-});
-export type Task = z.infer<typeof task>;
-
-export const tasksQuery = pageQuery.extend({
-  status: z.enum(['open', 'closed']).default('open'),
-  patient_id: id.optional(),
-  created_by: id.optional(),
-});
-export type TasksQuery = z.infer<typeof tasksQuery>;
 
 export type MonitoringMessage =
   | { type: 'alert.new'; alert: Alert }

@@ -6,7 +6,7 @@ import { instruction } from '../contact/schemas';
 import { hospitalStay } from '../hospital-stays/schemas';
 import { note } from '../notes/schemas';
 import { person } from '../patients/people';
-import { TASK_KINDS } from '../tasks/kinds';
+import { TASK_KINDS } from '../tasks/schemas';
 import { VISIT_STATUSES } from '../visits/states';
 import { thresholdChange } from '../vitals/thresholds';
 import { date, id, instant } from '../wire';

@@ -25,6 +25,7 @@ interface LineChartProps {
   lines: ChartLine[];
   ticks: number[];
   limits: number[];
+  targets: number[];
   days: number;
   now: number;
   /** What the chart shows, in words. */
@@ -38,6 +39,7 @@ export function LineChart({
   lines,
   ticks,
   limits,
+  targets,
   days,
   now,
   summary,
@@ -102,6 +104,9 @@ export function LineChart({
                   {formatShortDate(at)}
                 </SvgText>
               </G>
+            ))}
+            {targets.map((target) => (
+              <Line key={target} {...across(target)} stroke={colours.link} strokeWidth={1.5} strokeDasharray="2 4" />
             ))}
             {limits.map((limit) => (
               <Line key={limit} {...across(limit)} stroke={colours.danger} strokeWidth={1.5} strokeDasharray="6 5" />

@@ -22,6 +22,8 @@ export interface VitalsChartProps {
   now: number;
   /** Entries to ring, because they triggered an alert. */
   markedIds?: readonly string[];
+  /** For staff, from the clinical summary. */
+  targetWeight?: number | null;
 }
 
 /** One measure over time, with the patient's limits. It shows the latest value, or the one that was touched. */
@@ -32,6 +34,7 @@ export function VitalsChart({
   days,
   now,
   markedIds = [],
+  targetWeight,
 }: VitalsChartProps): ReactElement {
   const { t } = useTranslation();
   const [touchedAt, setTouchedAt] = useState(Infinity);
@@ -62,6 +65,7 @@ export function VitalsChart({
     })),
   }));
   const limits = limitsOf(thresholds);
+  const targets = measure === 'weight' && targetWeight ? [targetWeight] : [];
   const values = lines.flatMap((line) => line.points.map((point) => point.value));
   const scale =
     measure === 'wellbeing' ? Object.values(VITAL_RANGES.wellbeing) : measure === 'spo2' ? [VITAL_RANGES.spo2.max] : [];
@@ -83,8 +87,8 @@ export function VitalsChart({
         </Text>
       </View>
       <LineChart
-        {...{ lines, limits, days, now, summary }}
-        ticks={axisTicks([...values, ...limits, ...scale], leastSpan)}
+        {...{ lines, limits, targets, days, now, summary }}
+        ticks={axisTicks([...values, ...limits, ...targets, ...scale], leastSpan)}
         selectedAt={selected.measuredAt}
         onTouch={setTouchedAt}
         onRelease={revealReadout}
@@ -112,6 +116,11 @@ export function VitalsChart({
             {t('vitals.chart.weightLimit', { gain: formatWeight(thresholds.weight_gain_3d_kg) })}
           </DetailLine>
         )}
+        {targets.map((target) => (
+          <DetailLine key={target} icon="minus" colour="link">
+            {`${t('clinicalSummary.facts.target_weight_kg')} ${formatWeight(target)}`}
+          </DetailLine>
+        ))}
         {measure === 'wellbeing' && <DetailLine icon="smile">{t('vitals.chart.feelings')}</DetailLine>}
         {shown.some((entry) => markedIds.includes(entry.id)) && (
           <DetailLine icon="circle" colour="danger">

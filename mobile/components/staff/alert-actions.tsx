@@ -1,6 +1,7 @@
 import { ACTIONS_FROM, type AlertAction } from '@telehf/domain/alerts/actions';
 import { type Alert, escalateBody } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
+import { optionalDay } from '@telehf/domain/wire';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,12 +16,13 @@ import { toast } from '@/components/ui/toast';
 import { type Failure, isFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { feel } from '@/lib/platform/haptics';
-import { useAcknowledgeMutation, useCloseMutation, useEscalateMutation } from '@/store/alerts/endpoints';
 import { useKeptText, useKeptThroughLock, useStateThroughLock } from '@/store/drafts/hooks';
+import { useAcknowledgeMutation, useCloseMutation, useEscalateMutation } from '@/store/triage/endpoints';
 
 import { useAssistantOptions } from './assistant-options';
+import { DayField } from './day-field';
 
-const actionForm = escalateBody.omit({ revision: true, paused_until: true });
+const actionForm = escalateBody.pick({ comment: true, assistant_id: true }).extend({ recheck_on: optionalDay });
 
 const REFUSED_AS_CHANGED = ['alert_changed', 'alert_handled'];
 
@@ -51,7 +53,7 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const [draft, setDraft] = useKeptText('comments', alert.id);
-  const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null });
+  const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null, recheck_on: '' });
   useKeptThroughLock(form, `review ${alert.id}`);
   const [acknowledge] = useAcknowledgeMutation();
   const [escalate] = useEscalateMutation();
@@ -59,6 +61,7 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
   const [pending, setPending] = useState<AlertAction>();
   const isSending = useRef(false);
   const [isChoosingAssistant, setChoosingAssistant] = useStateThroughLock(`choosing ${alert.id}`, false);
+  const [isChoosingDay, setChoosingDay] = useStateThroughLock(`choosing a day ${alert.id}`, false);
   // What the specialist has seen. No live update or lock moves it on, or a new trigger could be handled unread.
   const [seenRevision, setSeenRevision] = useStateThroughLock(`seen ${alert.id}`, alert.revision);
   const { errors } = form.formState;
@@ -70,22 +73,24 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
 
   function refuse(failure: Failure): void {
     feel('refused');
-    showFailure(form, failure);
+    showFailure(form, failure.field === 'due_on' ? { ...failure, field: 'recheck_on' } : failure);
     if (failure.field === 'assistant_id') setChoosingAssistant(true);
   }
 
   const submit = (action: AlertAction): Promise<void> =>
-    form.handleSubmit(async ({ comment, assistant_id }) => {
+    form.handleSubmit(async ({ comment, assistant_id, recheck_on }) => {
       if (isSending.current) return;
       isSending.current = true;
       setPending(action);
-      const options = action === 'escalate' && { assistant_id };
+      const options = { acknowledge: { recheck_on }, escalate: { assistant_id, due_on: recheck_on }, close: {} }[
+        action
+      ];
       const body = { comment, revision: seenRevision, ...options };
       const { data, error } = await { acknowledge, escalate, close }[action]({ id: alert.id, body });
       if (data) {
         setDraft('');
         setSeenRevision(data.revision);
-        form.reset({ comment: '', assistant_id: null });
+        form.reset({ comment: '', assistant_id: null, recheck_on: '' });
         feel('saved');
         toast(t(`staff.review.acted.${action}`, { code: patient.code }));
         await onHandled(alert);
@@ -93,6 +98,11 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
       isSending.current = false;
       setPending(undefined);
     })();
+
+  function chooseDay(): void {
+    setChoosingDay(true);
+    form.setFocus('comment');
+  }
 
   function confirmSeen(): void {
     setSeenRevision(alert.revision);
@@ -122,6 +132,15 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
         blurOnSubmit={false}
         onChange={({ nativeEvent }) => setDraft(nativeEvent.text)}
       />
+      {isChoosingDay && actions.includes('acknowledge') && (
+        <DayField
+          control={form.control}
+          name="recheck_on"
+          label={t('followUp.lookAgain')}
+          hint={t('followUp.lookAgainHint')}
+          noneLabel={t('followUp.noRecheck')}
+        />
+      )}
       <Actions>
         {actions.map((action) => (
           <Button
@@ -134,7 +153,10 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
           />
         ))}
       </Actions>
-      <View className="-my-2 flex-row">
+      <View className="-my-2 flex-row flex-wrap">
+        {actions.includes('acknowledge') && !isChoosingDay && (
+          <Button kind="link" icon="eye" label={t('followUp.setRecheck')} onPress={chooseDay} />
+        )}
         {actions.includes('escalate') && !isChoosingAssistant && (
           <Button
             kind="link"

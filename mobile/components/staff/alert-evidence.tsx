@@ -13,8 +13,11 @@ import { MEASURE_OF } from '@/lib/staff/alert-texts';
 
 import { AlertLinks } from './alert-link';
 import { AlertHeadline, AllTriggers } from './alert-triggers';
+import { SummaryCard } from './clinical-summary/summary-card';
 import { Figures, PatientTrends } from './patient-trends';
 import { ScoredAnswers } from './scored-answers';
+import { Timeline } from './timeline/timeline';
+import { FollowUpCards } from './triage/follow-up-cards';
 
 function Step({ step, now }: { step: AlertStep; now: number }): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +30,9 @@ function Step({ step, now }: { step: AlertStep; now: number }): ReactElement {
         subtitle={formatDayAndTime(step.at, now)}
       />
       {step.comment ? <Text>{step.comment}</Text> : null}
+      {step.recheck_on ? (
+        <DetailLine icon="eye">{t('followUp.recheckOn', { day: formatDate(step.recheck_on) })}</DetailLine>
+      ) : null}
       {step.paused_until ? (
         <DetailLine icon="calendar">
           {t('staff.review.pausedUntil', { date: formatDate(step.paused_until) })}
@@ -65,8 +71,11 @@ export function AlertEvidence({ alert, patient, now, onOpen, children }: AlertEv
           triggers={alert.triggers}
         />
         {children}
+        <FollowUpCards patient={patient} now={now} />
       </View>
       <View className="shrink grow basis-[320px] gap-2">
+        <SummaryCard patient={patient} />
+        <Timeline patient={patient} pageSize={4} noteOrigin={{ alert_id: alert.id }} />
         {entry && (
           <Card>
             <Text variant="heading">

@@ -10,8 +10,10 @@ import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { CallNow } from '@/components/visits/call-now';
 import { goBack, navigate, useParams } from '@/lib/navigation';
 import { patientTitle } from '@/lib/staff/alert-texts';
+import { headlineText } from '@/lib/staff/follow-up-texts';
 import { openAlertScreen } from '@/lib/staff/open-alert';
 import { useAlertQuery } from '@/store/alerts/endpoints';
 import { useNow } from '@/store/device';
@@ -39,15 +41,18 @@ function useReview(alertId: string): Review {
   };
 }
 
-function PatientHeading({ patient }: { patient: PatientDetail }): ReactElement {
+function PatientHeading({ patient, alert }: { patient: PatientDetail; alert: Alert }): ReactElement {
   const { t } = useTranslation();
+  const facts = [patient.clinical_summary && headlineText(patient.clinical_summary), patient.phone]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
       <View className="shrink grow basis-[240px]">
         <Text variant="heading">{patientTitle(patient)}</Text>
-        {patient.phone ? (
+        {facts ? (
           <Text variant="small" colour="muted" selectable>
-            {patient.phone}
+            {facts}
           </Text>
         ) : null}
         <ParticipationPill status={patient.status} />
@@ -58,6 +63,7 @@ function PatientHeading({ patient }: { patient: PatientDetail }): ReactElement {
         label={t('staff.patient.open')}
         onPress={() => navigate('Patient', { id: patient.id })}
       />
+      {patient.status !== 'ended' && <CallNow patientId={patient.id} alertId={alert.id} />}
     </View>
   );
 }
@@ -85,7 +91,7 @@ export function ReviewPane({ alertId, onOpen, onClose, onHandled }: ReviewPanePr
   return (
     <View role="region" aria-label={name.filter(Boolean).join(', ')} className="flex-1">
       <View className="flex-row items-center justify-end pb-1 pt-2 pl-4 pr-2">
-        {data && <PatientHeading patient={data.patient} />}
+        {data && <PatientHeading {...data} />}
         <IconButton icon="x" label={t('staff.review.close')} onPress={onClose} />
       </View>
       <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4 pt-1">
@@ -117,7 +123,7 @@ export function AlertScreen(): ReactElement {
         {(loaded) => (
           <>
             <View className="flex-row">
-              <PatientHeading patient={loaded.patient} />
+              <PatientHeading {...loaded} />
             </View>
             <AlertEvidence {...loaded} now={now} onOpen={openAlertScreen}>
               {acts && loaded.alert.status !== 'closed' && (

@@ -97,13 +97,15 @@ export function ListFilters({
       </View>
       {seesEveryone && (isUnfolded || isFiltered) && <ScopeFilters list={list} />}
       <HeldHeight isHeld={isHeld}>
-        <Choice
-          isLabelHidden
-          label={t('staff.list.show')}
-          options={[{ value: undefined, label: t('staff.list.all') }, ...urgencies]}
-          value={list.filters.urgency}
-          onChange={(urgency) => list.filter({ urgency })}
-        />
+        {list.isRanked && (
+          <Choice
+            isLabelHidden
+            label={t('staff.list.show')}
+            options={[{ value: undefined, label: t('staff.list.all') }, ...urgencies]}
+            value={list.filters.urgency}
+            onChange={(urgency) => list.filter({ urgency })}
+          />
+        )}
       </HeldHeight>
     </View>
   );

@@ -9,19 +9,23 @@ import { useNow } from '@/store/device';
 import { usePatientQuery } from '@/store/patients/endpoints';
 
 import { AlertCard } from './alert-card';
+import { SummaryCard } from './clinical-summary/summary-card';
 import { Figures, PatientTrends } from './patient-trends';
+import { Timeline } from './timeline/timeline';
 
 /**
- * A patient's open alerts, then `children`, then the trends, kept live. Nothing in it leads elsewhere, so it can
- * stand beside a call.
+ * A patient's summary and open alerts, then `children`, then the trends and the timeline, kept live. Nothing in it
+ * leads elsewhere, so it can stand beside a call.
  */
 export function PatientOverview({ patientId, children }: { patientId: string; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const query = usePatientQuery({ id: patientId });
   const isGone = isFailure(query.error) && query.error.status === 404;
+  const patient = isGone ? undefined : query.data;
   return (
     <View className="gap-3">
+      {patient && <SummaryCard patient={patient} isReadOnly />}
       <Loaded query={query}>
         {({ alerts }) =>
           alerts.length > 0 ? (
@@ -34,10 +38,11 @@ export function PatientOverview({ patientId, children }: { patientId: string; ch
         }
       </Loaded>
       {children}
-      {query.data && !isGone && (
+      {patient && (
         <>
-          <Figures patient={query.data} />
-          <PatientTrends patient={query.data} now={now} isChartFirst />
+          <Figures patient={patient} />
+          <PatientTrends patient={patient} now={now} isChartFirst />
+          <Timeline patient={patient} pageSize={4} isReadOnly />
         </>
       )}
     </View>

@@ -15,6 +15,7 @@ import { measureText } from '@/lib/vitals/measures';
 
 import { Sparkline } from './sparkline';
 import { AlertPill, ParticipationPill } from './status-pills';
+import { FollowUpPill, FollowUpReasons, followUpStatus } from './triage/follow-up-status';
 
 interface PatientRowProps {
   patient: PatientSummary;
@@ -40,12 +41,13 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
   const isCramped = useIsCramped();
   const { last_entry: entry, next_visit_at: visitAt, hospital_stay: stay } = patient;
   const [alert, ...others] = patient.alerts;
+  const followUp = followUpStatus(patient);
   const line = { numberOfLines: isDense ? 1 : undefined };
   const circumstances = [
-    stay && (alert ? t(`hospitalStays.status.${stay.status}`) : periodText(stay, formatShortDate)),
+    stay && ((alert ?? followUp) ? t(`hospitalStays.status.${stay.status}`) : periodText(stay, formatShortDate)),
     alert && waitingText(alert.created_at, now),
     others.length > 0 && t('staff.list.moreAlerts', { count: others.length }),
-    (alert ?? stay) && patient.status !== 'active' && t(`staff.status.${patient.status}`),
+    (alert ?? followUp ?? stay) && patient.status !== 'active' && t(`staff.status.${patient.status}`),
   ].filter(Boolean);
 
   return (
@@ -65,6 +67,8 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
             <Pill tone="neutral" icon="repeat" label={t('staff.list.moved')} />
           ) : alert ? (
             <AlertPill alert={alert} />
+          ) : followUp ? (
+            <FollowUpPill status={followUp} />
           ) : stay ? (
             <StayPill stay={stay} />
           ) : (
@@ -76,6 +80,7 @@ export const PatientRow = memo(function PatientRow(props: PatientRowProps): Reac
         {alert ? <Text variant="label">{reasonText(alert)}</Text> : t('staff.list.noAlerts')}
         {circumstances.map((text) => ` · ${text}`).join('')}
       </Text>
+      <FollowUpReasons patient={patient} now={now} />
       <View className="flex-row items-center gap-3">
         <Text className="flex-1" variant="small" colour="muted" {...line}>
           {entry

@@ -9,8 +9,10 @@ import { RemindersTab } from '@/components/reminders/staff-tab';
 import { Button } from '@/components/ui/button';
 import { Actions, Card, DetailLine } from '@/components/ui/card';
 import { Chip } from '@/components/ui/choice';
-import { Screen } from '@/components/ui/screen';
+import { DialogButton } from '@/components/ui/form-dialog';
+import { Screen, useIsDesk } from '@/components/ui/screen';
 import { Loaded } from '@/components/ui/states';
+import { CallNow } from '@/components/visits/call-now';
 import { VisitsTab } from '@/components/visits/staff-tab';
 import { isFailure } from '@/lib/api/client';
 import { formatDate, toLocalDate } from '@/lib/format';
@@ -27,7 +29,12 @@ import { useAccount } from '@/store/session';
 import { AlertLinks } from './alert-link';
 import { AlertsTab } from './alerts-tab';
 import { AssignDialog } from './assign-dialog';
+import { SummaryCard } from './clinical-summary/summary-card';
 import { ParticipationPill } from './status-pills';
+import { PatientTasks } from './tasks/patient-tasks';
+import { NewTaskDialog } from './tasks/task-dialogs';
+import { Timeline } from './timeline/timeline';
+import { FollowUpCards } from './triage/follow-up-cards';
 import { VitalsTab } from './vitals-tab';
 
 const TABS = ['vitals', 'questionnaires', 'alerts', 'visits', 'reminders'] as const;
@@ -64,20 +71,28 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
         </DetailLine>
         <DetailLine icon="clipboard">{t('staff.patient.diagnosed', diagnosis)}</DetailLine>
       </View>
-      {role === 'specialist' && (
+      {role !== 'admin' && (
         <Actions>
-          <Button
-            kind="secondary"
-            icon="sliders"
-            label={t('staff.thresholds.title')}
-            onPress={() => navigate('Thresholds', { id: patient.id })}
-          />
-          <Button
-            kind="secondary"
-            icon="user-check"
-            label={t('staff.patient.assign')}
-            onPress={() => setAssigning(true)}
-          />
+          {patient.status !== 'ended' && <CallNow patientId={patient.id} />}
+          <DialogButton icon="plus" subject={`new task ${patient.id}`} label={t('tasks.add')}>
+            {(dialog) => <NewTaskDialog {...dialog} patient={patient} />}
+          </DialogButton>
+          {role === 'specialist' && (
+            <>
+              <Button
+                kind="secondary"
+                icon="sliders"
+                label={t('staff.thresholds.title')}
+                onPress={() => navigate('Thresholds', { id: patient.id })}
+              />
+              <Button
+                kind="secondary"
+                icon="user-check"
+                label={t('staff.patient.assign')}
+                onPress={() => setAssigning(true)}
+              />
+            </>
+          )}
         </Actions>
       )}
       {isAssigning && <AssignDialog patient={patient} onClose={() => setAssigning(false)} />}
@@ -89,6 +104,7 @@ export function PatientScreen(): ReactElement {
   const { t } = useTranslation();
   const reloadPatients = useReload('Patients');
   const now = useNow();
+  const isDesk = useIsDesk();
   const address = useParams<'Patient'>();
   const setParams = useSetParams<'Patient'>();
   const tab = TABS.find((name) => name === address.tab) ?? 'vitals';
@@ -100,34 +116,50 @@ export function PatientScreen(): ReactElement {
       heading={currentData && !isGone ? patientTitle(currentData) : undefined}
       back="Patients"
       onRefresh={reloadPatients}
+      column={isDesk ? 'full' : 'reading'}
       needsConnection
     >
       <Loaded query={{ data: currentData, error, refetch }}>
         {(patient) => (
-          <>
-            <Facts patient={patient} />
-            <AlertLinks
-              label={t('staff.patient.waitingAlerts')}
-              alerts={patient.alerts}
-              now={now}
-              onOpen={openAlertScreen}
-            />
-            <HospitalStaysCard key={`stays ${patient.id}`} patient={patient} />
-            <View role="tablist" aria-label={t('staff.patient.sections')} className="flex-row flex-wrap gap-2">
-              {TABS.map((name) => (
-                <Chip
-                  key={name}
-                  role="tab"
-                  label={t(`staff.patient.tabs.${name}`)}
-                  isChosen={name === tab}
-                  onPress={() => setParams({ tab: name })}
-                />
-              ))}
+          <View
+            key={patient.id}
+            className={isDesk ? 'w-full max-w-[1280px] flex-row items-start gap-4 self-center' : ''}
+          >
+            <View className={`gap-4 ${isDesk ? 'flex-[3]' : ''}`}>
+              <Facts patient={patient} />
+              {!isDesk && <SummaryCard patient={patient} />}
+              <AlertLinks
+                label={t('staff.patient.waitingAlerts')}
+                alerts={patient.alerts}
+                now={now}
+                onOpen={openAlertScreen}
+              />
+              <FollowUpCards patient={patient} now={now} />
+              <PatientTasks patientId={patient.id} now={now} />
+              {!isDesk && <Timeline patient={patient} pageSize={3} />}
+              <HospitalStaysCard patient={patient} />
+              <View role="tablist" aria-label={t('staff.patient.sections')} className="flex-row flex-wrap gap-2">
+                {TABS.map((name) => (
+                  <Chip
+                    key={name}
+                    role="tab"
+                    label={t(`staff.patient.tabs.${name}`)}
+                    isChosen={name === tab}
+                    onPress={() => setParams({ tab: name })}
+                  />
+                ))}
+              </View>
+              <View role="tabpanel" aria-label={t(`staff.patient.tabs.${tab}`)} className="gap-3">
+                {PANELS[tab](patient)}
+              </View>
             </View>
-            <View key={patient.id} role="tabpanel" aria-label={t(`staff.patient.tabs.${tab}`)} className="gap-3">
-              {PANELS[tab](patient)}
-            </View>
-          </>
+            {isDesk && (
+              <View className="flex-[2] gap-4">
+                <SummaryCard patient={patient} />
+                <Timeline patient={patient} pageSize={15} />
+              </View>
+            )}
+          </View>
         )}
       </Loaded>
     </Screen>

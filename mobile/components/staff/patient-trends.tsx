@@ -65,7 +65,13 @@ export function PatientTrends({ patient, triggers = [], ...chart }: PatientTrend
   const markedIds = triggers.flatMap((trigger) => trigger.source_id ?? []);
   return (
     <Loaded query={{ ...trend, data }}>
-      {(entries) => <Trends {...{ ...chart, entries, markedIds }} thresholds={patient.thresholds} />}
+      {(entries) => (
+        <Trends
+          {...{ ...chart, entries, markedIds }}
+          thresholds={patient.thresholds}
+          targetWeight={patient.clinical_summary?.target_weight_kg}
+        />
+      )}
     </Loaded>
   );
 }

@@ -25,15 +25,17 @@ import { LatestHigh } from './latest-high';
 import { ListFilters } from './list-filters';
 import { RankedList } from './ranked-list';
 import { type PatientList, usePatientList } from './use-patient-list';
+import { ViewTabs } from './view-tabs';
 
-function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboard['counts'] }): ReactElement {
+function NothingSelected({ list, dashboard }: { list: PatientList; dashboard: Dashboard }): ReactElement {
+  const { counts, rechecks_due: due } = dashboard;
   const { t } = useTranslation();
   const count = counts.high + counts.low;
   const isFiltered = Boolean(list.q ?? list.filters.region ?? list.filters.assistant_id);
   const first = nextAlert(list.inTurn);
-  const showOpen = (): void => list.filter({ urgency: undefined });
+  const showOpen = (): void => list.filter({ view: undefined, urgency: undefined });
   return (
-    <View className="w-full max-w-[480px] flex-1 justify-center self-center p-4">
+    <View className="w-full max-w-[480px] flex-1 justify-center gap-3 self-center p-4">
       {count === 0 ? (
         <EmptyState
           icon="check-circle"
@@ -49,6 +51,14 @@ function NothingSelected({ list, counts }: { list: PatientList; counts: Dashboar
           )}
         </EmptyState>
       )}
+      {due > 0 && list.filters.view !== 'watching' && (
+        <Button
+          kind="secondary"
+          icon="clock"
+          label={t('followUp.rechecksDue', { count: due })}
+          onPress={() => list.filter({ view: 'watching', urgency: undefined })}
+        />
+      )}
     </View>
   );
 }
@@ -62,7 +72,7 @@ export function PatientsScreen(): ReactElement {
   const monitors = role !== 'assistant';
   const hasPane = isDesk && monitors;
   const list = usePatientList();
-  const { select } = list;
+  const { select, isRanked } = list;
   const { region, assistant_id } = list.filters;
   const {
     currentData: dashboard,
@@ -91,8 +101,8 @@ export function PatientsScreen(): ReactElement {
 
   const openRow = useCallback(
     ({ id, alerts: [alert] }: PatientSummary) =>
-      monitors && alert ? openAlert(alert.id) : navigate('Patient', { id }),
-    [monitors, openAlert],
+      monitors && isRanked && alert ? openAlert(alert.id) : navigate('Patient', { id }),
+    [monitors, isRanked, openAlert],
   );
 
   function closeReview(): void {
@@ -112,10 +122,12 @@ export function PatientsScreen(): ReactElement {
   }
 
   const freshness = <Freshness loadedAt={list.loadedAt} isLive={isLive} />;
+  const views = <ViewTabs list={list} dashboard={dashboard ?? lastDashboard} />;
   const header = (
     <View className="gap-3">
       {!isDesk && <HeldHeight isHeld={hold.isHeld}>{freshness}</HeldHeight>}
       {monitors && <LatestHigh alerts={lastDashboard?.latest_high} {...{ error, now, actions }} onOpen={openAlert} />}
+      {!isDesk && views}
       <ListFilters list={list} counts={dashboard?.counts} isHeld={hold.isHeld} />
     </View>
   );
@@ -133,6 +145,7 @@ export function PatientsScreen(): ReactElement {
       needsConnection
       isFixed
     >
+      {isDesk && <View className={`px-4 py-2 ${hasPane ? 'border-b border-line' : ''}`}>{views}</View>}
       <View className="flex-1 flex-row">
         <View className={hasPane ? 'w-[44%] max-w-[520px] border-r border-line' : 'flex-1'}>
           {isDesk && <View className="px-4 pb-2 pt-3">{header}</View>}
@@ -149,7 +162,7 @@ export function PatientsScreen(): ReactElement {
                 onHandled={openNext}
               />
             ) : (
-              dashboard && isLive && <NothingSelected list={list} counts={dashboard.counts} />
+              dashboard && isLive && <NothingSelected list={list} dashboard={dashboard} />
             )}
           </View>
         )}

@@ -51,8 +51,14 @@ function Pager({ list, onTurn }: { list: PatientList; onTurn(): void }): ReactEl
 
 function NoPatients({ list }: { list: PatientList }): ReactElement {
   const { t } = useTranslation();
-  if (!list.isNarrowed && list.isFirstPage)
-    return <EmptyState icon="users" title={t('staff.list.empty')} hint={t('staff.list.emptyHint')} />;
+  const { view = 'all' } = list.filters;
+  if (!list.isNarrowed && list.isFirstPage) {
+    return view === 'all' ? (
+      <EmptyState icon="users" title={t('staff.list.empty')} hint={t('staff.list.emptyHint')} />
+    ) : (
+      <EmptyState icon="inbox" title={t('followUp.emptyView')} hint={t(`followUp.viewHints.${view}`)} />
+    );
+  }
   return (
     <EmptyState icon="search" title={t('staff.list.noMatch')} hint={t('staff.list.noMatchHint')}>
       <Button kind="secondary" label={t('staff.list.clear')} onPress={list.clear} />

@@ -10,16 +10,19 @@ import { KEPT_FRESH } from '@/store/patients/live';
 
 const PAGE_SIZE = 25;
 const TYPING_PAUSE = 200;
-const placeInList = patientsQuery.pick({ region: true, assistant_id: true, urgency: true, cursor: true });
+const placeInList = patientsQuery.pick({ region: true, assistant_id: true, view: true, urgency: true, cursor: true });
 
-export type Filters = Pick<PatientsQuery, 'region' | 'assistant_id' | 'urgency'>;
+export type Filters = Pick<PatientsQuery, 'region' | 'assistant_id' | 'view' | 'urgency'>;
 
 export interface PatientList {
   filters: Filters;
   typed: string;
   /** What is searched for, once typing has paused. */
   q: string | undefined;
+  /** By more than the view. */
   isNarrowed: boolean;
+  /** Whether the view is in the order of the alerts, so that a row opens its alert. */
+  isRanked: boolean;
   isFirstPage: boolean;
   /** Differs for each search, filter and page. */
   key: string;
@@ -70,7 +73,8 @@ export function usePatientList(): PatientList {
     filters,
     typed,
     q: request.q,
-    isNarrowed: Boolean(request.q) || Object.values(filters).some(Boolean),
+    isNarrowed: Boolean(request.q) || Boolean(filters.region ?? filters.assistant_id ?? filters.urgency),
+    isRanked: [undefined, 'all', 'alerts'].includes(filters.view),
     isFirstPage: !cursor,
     key: JSON.stringify(request),
     query: { data: currentData, error, refetch },

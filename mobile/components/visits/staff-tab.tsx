@@ -9,7 +9,6 @@ import { navigate } from '@/lib/navigation';
 import { usePatientQuery } from '@/store/patients/endpoints';
 import { useAccount } from '@/store/session';
 
-import { CallNow } from './call-now';
 import { StaffVisitList } from './staff-visit-list';
 
 export function VisitsTab({ patientId }: { patientId: string }): ReactElement {
@@ -26,7 +25,6 @@ export function VisitsTab({ patientId }: { patientId: string }): ReactElement {
             label={t('hosting.schedule.title')}
             onPress={() => navigate('Schedule', { patientId })}
           />
-          <CallNow patientId={patientId} />
         </Actions>
       )}
       <StaffVisitList

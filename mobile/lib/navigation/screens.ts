@@ -34,8 +34,9 @@ export type ScreenParams = {
   Article: { id: string };
 
   Patients:
-    (Pick<PatientsQuery, 'region' | 'assistant_id' | 'urgency'> & { cursor?: string; alert?: string }) | undefined;
-  Tasks: undefined;
+    | (Pick<PatientsQuery, 'region' | 'assistant_id' | 'view' | 'urgency'> & { cursor?: string; alert?: string })
+    | undefined;
+  Tasks: { list?: string } | undefined;
   Agenda: undefined;
   Patient: { id: string; tab?: string };
   Alert: { id: string };

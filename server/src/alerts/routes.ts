@@ -14,14 +14,10 @@ const MISSING_DATA_INTERVAL = 5 * MINUTE;
 export function registerAlerts(app: App, services: Services): void {
   const { store } = services;
 
-  implement(
-    app,
-    { listAlerts: ALERT_ROUTES.listAlerts, readAlert: ALERT_ROUTES.readAlert },
-    {
-      listAlerts: ({ actor, query }) => listAlerts(store.db, actor, query),
-      readAlert: ({ actor, params }) => describeAlert(store.db, params.id, actor),
-    },
-  );
+  implement(app, ALERT_ROUTES, {
+    listAlerts: ({ actor, query }) => listAlerts(store.db, actor, query),
+    readAlert: ({ actor, params }) => describeAlert(store.db, params.id, actor),
+  });
 
   repeat(app, services, MISSING_DATA_INTERVAL, () => raiseMissingData(store, momentOf(services)));
 }

@@ -1,4 +1,4 @@
-import type { NewTaskBody } from '@telehf/domain/tasks/routes';
+import type { NewTaskBody } from '@telehf/domain/tasks/schemas';
 
 import type { Moment } from '../calendar';
 import type { Tx } from '../db/store';

@@ -1,4 +1,4 @@
-import type { Task, TasksQuery } from '@telehf/domain/alerts/schemas';
+import type { Task, TasksQuery } from '@telehf/domain/tasks/schemas';
 import { toInstant, toOptionalInstant } from '@telehf/domain/time';
 import { date, id, type Page } from '@telehf/domain/wire';
 import { sql } from 'kysely';

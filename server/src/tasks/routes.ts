@@ -1,4 +1,3 @@
-import { ALERT_ROUTES } from '@telehf/domain/alerts/routes';
 import { TASK_ROUTES } from '@telehf/domain/tasks/routes';
 
 import { momentOf } from '../calendar';
@@ -12,20 +11,16 @@ import { listTasks } from './list';
 export function registerTasks(app: App, services: Services): void {
   const { store } = services;
 
-  implement(
-    app,
-    { ...TASK_ROUTES, listTasks: ALERT_ROUTES.listTasks, completeTask: ALERT_ROUTES.completeTask },
-    {
-      listTasks: ({ actor, query }) => listTasks(store.db, actor, query, momentOf(services)),
-      addTask: ({ actor, params, body }) =>
-        store.write(async (tx) => {
-          const patient = await lockPatient(tx, params.id, actor);
-          return { id: await addTask(tx, patient, { ...body, created_by: actor.id }, momentOf(services)) };
-        }),
-      moveTask: ({ actor, params, body }) =>
-        store.write((tx) => moveTask(tx, actor, params.id, body.due_on, momentOf(services))),
-      completeTask: ({ actor, params, body }) =>
-        store.write((tx) => completeWithComment(tx, actor, params.id, body.comment, momentOf(services))),
-    },
-  );
+  implement(app, TASK_ROUTES, {
+    listTasks: ({ actor, query }) => listTasks(store.db, actor, query, momentOf(services)),
+    addTask: ({ actor, params, body }) =>
+      store.write(async (tx) => {
+        const patient = await lockPatient(tx, params.id, actor);
+        return { id: await addTask(tx, patient, { ...body, created_by: actor.id }, momentOf(services)) };
+      }),
+    moveTask: ({ actor, params, body }) =>
+      store.write((tx) => moveTask(tx, actor, params.id, body.due_on, momentOf(services))),
+    completeTask: ({ actor, params, body }) =>
+      store.write((tx) => completeWithComment(tx, actor, params.id, body.comment, momentOf(services))),
+  });
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { ROLES } from '@telehf/domain/accounts/roles';
-import type { Task } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import type { Route } from '@telehf/domain/route';
+import type { Task } from '@telehf/domain/tasks/schemas';
 import { toInstant } from '@telehf/domain/time';
 import { DEFAULT_THRESHOLDS } from '@telehf/domain/vitals/thresholds';
 import type { Page } from '@telehf/domain/wire';

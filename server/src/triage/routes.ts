@@ -1,5 +1,4 @@
 import type { AlertAction } from '@telehf/domain/alerts/actions';
-import { ALERT_ROUTES } from '@telehf/domain/alerts/routes';
 import { TRIAGE_ROUTES } from '@telehf/domain/triage/routes';
 
 import { presentAlert } from '../alerts/present';
@@ -15,24 +14,17 @@ import { completeRecheck } from './rechecks';
 export function registerTriage(app: App, services: Services): void {
   const { store } = services;
 
-  function act(action: AlertAction): Handler<(typeof ALERT_ROUTES)[AlertAction]> {
+  function act(action: AlertAction): Handler<(typeof TRIAGE_ROUTES)[AlertAction]> {
     return async ({ actor, params, body }) =>
       presentAlert(
         await store.write((tx) => actOnAlert(tx, actor, params.id, { ...body, action }, momentOf(services))),
       );
   }
 
-  const { acknowledge, escalate, close } = ALERT_ROUTES;
-  implement(
-    app,
-    { acknowledge, escalate, close },
-    {
-      acknowledge: act('acknowledge'),
-      escalate: act('escalate'),
-      close: act('close'),
-    },
-  );
   implement(app, TRIAGE_ROUTES, {
+    acknowledge: act('acknowledge'),
+    escalate: act('escalate'),
+    close: act('close'),
     completeRecheck: ({ actor, params, body }) =>
       store.write((tx) => completeRecheck(tx, actor, params.id, body, momentOf(services))),
     markWorseningSeen: ({ actor, params, body }) =>

@@ -1,5 +1,5 @@
 import type { AlertKind, AlertStatus, Severity } from '@telehf/domain/alerts/schemas';
-import type { TaskKind } from '@telehf/domain/tasks/kinds';
+import type { TaskKind } from '@telehf/domain/tasks/schemas';
 
 import type { Millis } from '../columns';
 

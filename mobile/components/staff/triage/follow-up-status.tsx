@@ -1,0 +1,37 @@
+import type { PatientSummary } from '@telehf/domain/dashboard/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Look, Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { recheckText, signText } from '@/lib/staff/follow-up-texts';
+
+const LOOKS = {
+  due: { tone: 'warning', icon: 'clock' },
+  worsening: { tone: 'warning', icon: 'trending-up' },
+  watching: { tone: 'info', icon: 'eye' },
+  seen: { tone: 'neutral', icon: 'eye' },
+} satisfies Record<string, Look>;
+
+type FollowUpStatus = keyof typeof LOOKS;
+
+/** The most pressing, if the patient has any. */
+export function followUpStatus({ rechecks, worsening, worsening_seen_until }: PatientSummary): FollowUpStatus | null {
+  if (rechecks[0]?.is_due) return 'due';
+  if (worsening.length > 0 && !worsening_seen_until) return 'worsening';
+  if (rechecks.length > 0) return 'watching';
+  return worsening.length > 0 ? 'seen' : null;
+}
+
+export function FollowUpPill({ status }: { status: FollowUpStatus }): ReactElement {
+  return <Pill {...LOOKS[status]} label={useTranslation().t(`followUp.status.${status}`)} />;
+}
+
+/** For a row of the list: the next recheck, and each sign of worsening in words and figures. */
+export function FollowUpReasons({ patient, now }: { patient: PatientSummary; now: number }): ReactElement | null {
+  const lines = [
+    ...patient.rechecks.slice(0, 1).map((recheck) => recheckText(recheck, now)),
+    ...patient.worsening_signs.map(signText),
+  ];
+  return lines.length > 0 ? <Text variant="label">{lines.join('\n')}</Text> : null;
+}
