@@ -12,10 +12,11 @@ const MAX_FIRST_LOAD = 450_000;
 // Fetched once a member of staff has signed in. They need a connection, so it is not kept for an offline start.
 const STAFF_BUNDLE = 'staff-bundle-';
 const BASE_URL = '/app';
-// --quick compresses lightly and skips the size check, for work on the screens.
+// --quick leaves unused code in, compresses lightly and skips the size check, for work on the screens.
 const isQuick = process.argv.includes('--quick');
 
-const output = exportApp('app', ['--platform', 'web'], { TELEHF_BASE_URL: BASE_URL });
+const treeShaking = isQuick ? {} : { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+const output = exportApp('app', ['--platform', 'web'], { TELEHF_BASE_URL: BASE_URL, ...treeShaking });
 
 await generateSW({
   globDirectory: output,
