@@ -1,4 +1,5 @@
 // The whole app as a phone runs it, against the real server. Only the libraries' native halves are stand-ins.
+import './call-modules';
 import './notification-centre';
 import '@/lib/zod-settings';
 
@@ -12,8 +13,9 @@ import { light } from '@/constants/palette.json';
 import { i18n } from '@/lib/i18n';
 import { backTo, navigationRef } from '@/lib/navigation';
 import { liveSocket } from '@/lib/realtime/live-socket';
-import { currentCredentials, request, saveCredentials } from '@/store';
-import { changePassword, signOut } from '@/store/session';
+import { changePassword, signOut } from '@/store/account';
+import { createStore } from '@/store/create-store';
+import { saveCredentials } from '@/store/session';
 
 import { granted, inCall } from './call-modules';
 import { startDemoServer } from './demo-server';
@@ -32,6 +34,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('react-native-screens', () => ({ ...jest.requireActual('react-native-screens'), enableScreens() {} }));
 jest.mock('expo-linking', () => ({
   getLinkingURL: () => null,
   addEventListener: () => ({ remove() {} }),
@@ -48,6 +51,19 @@ const visited = new Set();
 const complaints = [];
 let unsupportedStyles;
 const { t } = i18n;
+
+const store = createStore();
+const currentCredentials = () => store.getState().session.credentials;
+
+/** Asks the server directly, as the signed-in user. */
+async function request({ method, url, params, body }) {
+  const answer = await fetch(`${mockDemo.origin}${url}?${new URLSearchParams(params)}`, {
+    method,
+    headers: { 'content-type': 'application/json', authorization: `Bearer ${currentCredentials().token}` },
+    body: JSON.stringify(body),
+  });
+  return { data: await answer.json() };
+}
 
 const firstOf = async (url, params) => (await request({ url, params })).data.items[0];
 const fill = (label, text) => fireEvent.changeText(screen.getByLabelText(label, { exact: false }), text);
@@ -133,10 +149,10 @@ beforeAll(async () => {
   for (const level of ['warn', 'error'])
     jest.spyOn(console, level).mockImplementation((...said) => complaints.push(said));
   await mockDemo.ready;
-  render(<App />);
+  render(<App store={store} />);
 });
 afterEach(async () => {
-  await signOut();
+  await store.dispatch(signOut());
   await until(() => expect(mockDemo.busy).toBe(0));
 });
 afterAll(async () => {
@@ -214,12 +230,14 @@ test('an administrator opens every screen, and a new colleague goes through the 
   await visit('/admin/enrol', '/admin/new-staff');
   const body = { user_id: 'colleague', display_name: 'Test Colleague', role: 'assistant' };
   const { data } = await request({ method: 'POST', url: '/admin/staff', body });
-  await signOut();
+  await store.dispatch(signOut());
 
   await signInAs('colleague', '/new-password', data.one_time_password);
-  await changePassword({ current_password: data.one_time_password, new_password: 'correct horse battery' });
+  await store.dispatch(
+    changePassword({ current_password: data.one_time_password, new_password: 'correct horse battery' }),
+  );
   await arriveAt('/disclaimer');
-  await saveCredentials({ ...currentCredentials(), token: null, hasEnded: true });
+  await store.dispatch(saveCredentials({ ...currentCredentials(), token: null, hasEnded: true }));
   await arriveAt('/ended');
 });
 
