@@ -40,6 +40,8 @@ export const admin = defineTexts({
       tasks_one: '1 open task',
       tasks_other: '{{count}} open tasks',
     },
+    noPhone:
+      'Patients are shown no telephone number to call when a televisit fails. Ask whoever runs the server to set PROGRAMME_PHONE.',
     staffFirst: 'Add the care team first',
     staffFirstHint: 'To enrol a patient, the programme needs a specialist and a medical assistant.',
     add: { specialist: 'Add a specialist', assistant: 'Add a medical assistant' },
@@ -125,6 +127,8 @@ export const admin = defineTexts({
       tasks_one: '1 offene Aufgabe',
       tasks_other: '{{count}} offene Aufgaben',
     },
+    noPhone:
+      'Wenn eine Televisite scheitert, wird keine Telefonnummer angezeigt. Bitten Sie den Serverbetrieb, PROGRAMME_PHONE zu setzen.',
     staffFirst: 'Legen Sie zuerst das Team an',
     staffFirstHint: 'Zum Einschreiben braucht das Programm eine Fachärztin oder einen Facharzt und eine Assistenz.',
     add: { specialist: 'Fachärztin oder Facharzt anlegen', assistant: 'Assistenz anlegen' },

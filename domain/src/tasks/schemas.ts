@@ -12,6 +12,7 @@ export const task = z.object({
   id,
   patient_id: id,
   patient: patientLabel,
+  has_patient_ended: z.boolean(),
   kind: z.enum(TASK_KINDS),
   due_on: date,
   alert: alertSummary.nullable(),

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { navigate } from '@/lib/navigation';
 import { useReload } from '@/store/core';
+import { useAccount } from '@/store/session';
 
 import { AccountList } from './account-list';
 import { missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
@@ -14,12 +16,14 @@ import { AfterRestore } from './restore-review';
 export function AccountsScreen(): ReactElement {
   const { t } = useTranslation();
   const reload = useReload('Accounts');
+  const { programme } = useAccount();
   const staff = useClinicalStaff().data;
   const lacksStaff = staff && missingRoles(staff).length > 0;
 
   return (
     <Screen title={t('admin.accounts')} action={<SettingsButton />} needsConnection onRefresh={reload}>
       <AfterRestore />
+      {!programme.phone && <Notice tone="info" icon="phone-off" text={t('admin.noPhone')} />}
       {staff && <MissingStaff staff={staff} />}
       <Actions>
         {!lacksStaff && (

@@ -8,12 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/notice';
-import { ProgrammePhone } from '@/components/ui/programme-phone';
+import { PhoneButton } from '@/components/ui/programme-phone';
 import { useFocusOnArrival, usePageTitle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { ByTelephone } from '@/components/visits/by-telephone';
 import { goBack } from '@/lib/navigation';
+import { useAccount } from '@/store/session';
 
 import { CAPPED, useIsTight } from './layout';
 
@@ -119,7 +120,17 @@ export function Message({ icon, title, hint, isAlert, maxScale }: MessageProps):
   );
 }
 
-/** The telephone number at which the other side can be reached. */
-export function OtherPhone({ visit, party }: { visit: Visit; party: Party }): ReactElement {
-  return party === 'patient' ? <ProgrammePhone /> : <ByTelephone visit={visit} />;
+/** The telephone number at which the other side can be reached. A patient is not told to telephone without one. */
+export function OtherPhone({ visit, party }: { visit: Visit; party: Party }): ReactElement | null {
+  const { t } = useTranslation();
+  const { phone } = useAccount().programme;
+  if (party === 'assistant') return <ByTelephone visit={visit} />;
+  return phone ? (
+    <>
+      <Text colour="call-muted" maxFontSizeMultiplier={CAPPED} className="text-center">
+        {t('visits.call.orTelephone')}
+      </Text>
+      <PhoneButton phone={phone} />
+    </>
+  ) : null;
 }

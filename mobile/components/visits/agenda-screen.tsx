@@ -67,7 +67,7 @@ export function AgendaScreen(): ReactElement {
 
   const chosenDay = (
     <>
-      <View className="min-h-12 flex-row flex-wrap items-center justify-between">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between">
         <Text variant="heading">
           {isAssistant ? formatDay(day, now) : t('hosting.agenda.own', { day: formatDay(day, now) })}
         </Text>
@@ -92,7 +92,7 @@ export function AgendaScreen(): ReactElement {
     >
       <View className="flex-row items-start gap-4">
         {isDesk && week}
-        <HeldArea hold={hold} className={`gap-3 ${isDesk ? 'w-1/3 min-w-80 max-w-[480px]' : 'flex-1'}`}>
+        <HeldArea hold={hold} className={`gap-3 ${isDesk ? 'w-1/3 min-w-[344px] max-w-[480px]' : 'flex-1'}`}>
           {!isAssistant && toWrite}
           {!isDesk && week}
           {isAssistant && toWrite}

@@ -33,17 +33,17 @@ export function actionsOf(visit: Visit, { now, mayChange, isPatientKnown, onCanc
         label: i18n.t('hosting.note.write'),
         onPress: () => navigate('Note', { id }),
       },
-    !isPatientKnown && {
-      kind: 'secondary',
-      label: i18n.t('hosting.openPatient'),
-      onPress: () => navigate('Patient', { id: patientId }),
-    },
     canJoin &&
       isScheduled && {
-        kind: 'link',
+        kind: 'secondary',
         label: i18n.t('hosting.phone.action'),
         onPress: () => navigate('Note', { id, by: 'phone' }),
       },
+    !isPatientKnown && {
+      kind: 'link',
+      label: i18n.t('hosting.openPatient'),
+      onPress: () => navigate('Patient', { id: patientId }),
+    },
     mayChange &&
       isScheduled && {
         kind: 'link',

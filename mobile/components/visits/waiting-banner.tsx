@@ -1,3 +1,4 @@
+import { SECOND } from '@telehf/domain/time';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,12 @@ import { Button } from '@/components/ui/button';
 import { Actions, Card } from '@/components/ui/card';
 import { useAnnouncement } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { playChime } from '@/lib/platform/chime';
 import { feel } from '@/lib/platform/haptics';
+
+/** About as long as a telephone rings. The banner stays after that. */
+const RINGS = 12;
+const RING_INTERVAL = 4 * SECOND;
 
 interface WaitingBannerProps {
   name: string;
@@ -21,7 +27,14 @@ export function WaitingBanner({ name, onJoin, onDismiss }: WaitingBannerProps): 
   const { top } = useSafeAreaInsets();
   const text = t('visits.waiting', { name });
   useAnnouncement(text);
-  useEffect(() => feel('attention'), []);
+  // No sound into a call that is going on.
+  const rings = onJoin !== undefined;
+  useEffect(() => {
+    feel('attention');
+    if (!rings) return;
+    const timers = Array.from({ length: RINGS }, (_, ring) => setTimeout(playChime, ring * RING_INTERVAL));
+    return () => timers.forEach(clearTimeout);
+  }, [rings]);
   return (
     <View className="absolute inset-x-3 z-50 items-center" style={{ top: top + 8, pointerEvents: 'box-none' }}>
       <View className="w-full max-w-[480px] rounded-[18px] border-2 border-primary shadow-lg">

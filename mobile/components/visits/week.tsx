@@ -21,20 +21,18 @@ import { STANDING_LOOKS, standingForStaff } from './visit-card';
 /** Seven days have to fit across a phone. */
 const CAPPED = 1.3;
 
+/** An overview. The chosen day's list has the words, and what can be done. */
 function Tile({ visit }: { visit: Visit }): ReactElement {
-  const { t } = useTranslation();
   const standing = standingForStaff(visit);
   const { tone, icon } = STANDING_LOOKS[standing];
   const { ground, ink } = TONES[tone];
   return (
-    <View className={`rounded-[8px] px-2 py-1 ${ground}`}>
-      <View className="flex-row items-center justify-between">
+    <View className={`rounded-[8px] px-1.5 py-1 ${ground}`}>
+      <View className="flex-row flex-wrap items-center justify-between">
         <Text variant="label" colour={ink}>
           {formatTime(visit.starts_at)}
         </Text>
-        <View role="img" aria-label={t(`visits.status.${standing}`)}>
-          <Icon name={icon} size={14} colour={ink} />
-        </View>
+        {standing !== 'scheduled' && <Icon name={icon} size={14} colour={ink} />}
       </View>
       <Text variant="small" numberOfLines={2}>
         {visit.patient_name}
@@ -60,11 +58,7 @@ export function Week({ day: chosen, now, whose, hasColumns, onChoose }: WeekProp
   const week = currentData?.pages[0]?.items.filter(({ status }) => status !== 'cancelled');
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('hosting.agenda.week')}
-      className={`flex-row ${hasColumns ? 'gap-2' : 'gap-1'}`}
-    >
+    <View role="radiogroup" aria-label={t('hosting.agenda.week')} className="flex-row gap-1">
       {weekOf(chosen).map((day) => {
         const visits = week?.filter(({ starts_at }) => isSameDay(starts_at, day));
         const isChosen = isSameDay(day, chosen);

@@ -21,5 +21,8 @@ export function listen({ app, config, log }: Server): Promise<string> {
 }
 
 export async function serve(): Promise<void> {
-  await listen(await createSoleServer(readConfig(process.env)));
+  const server = await createSoleServer(readConfig(process.env));
+  if (!server.config.PROGRAMME_PHONE)
+    server.log.warn('PROGRAMME_PHONE is not set, so patients are shown no number to call');
+  await listen(server);
 }

@@ -15,7 +15,7 @@ import { requirePatient, visibleTo } from '../patients/access';
 
 const priority = sql<number>`case when alerts.severity = 'high' then 0 else 1 end`;
 
-type ListedRow = TaskRow & { code: string; profile_id: string; assistant_id: string };
+type ListedRow = TaskRow & { code: string; profile_id: string; assistant_id: string; ended_at: number | null };
 
 /** Open tasks: those of high alerts first, then by due date. Closed ones: the latest first. */
 function readTasks(
@@ -28,7 +28,7 @@ function readTasks(
     .innerJoin('patients', 'patients.id', 'tasks.patient_id')
     .leftJoin('alerts', 'alerts.id', 'tasks.alert_id')
     .selectAll('tasks')
-    .select(['code', 'profile_id', 'assistant_id'])
+    .select(['code', 'profile_id', 'assistant_id', 'ended_at'])
     .where(visibleTo(actor))
     .where((task) => task.and({ 'tasks.patient_id': patient_id, created_by }));
   const byId = ['tasks.id', id] as const;
@@ -71,6 +71,7 @@ export async function listTasks(db: Db, actor: Actor, query: TasksQuery, moment:
     return {
       ...row,
       patient: { ...personOf(row.profile_id), id: row.patient_id, code: row.code },
+      has_patient_ended: row.ended_at !== null,
       assistant: personOf(row.assistant_id),
       alert: alerts.find((alert) => alert.id === row.alert_id) ?? null,
       is_overdue: row.closed_at === null && row.due_on < today,

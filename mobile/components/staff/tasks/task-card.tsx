@@ -91,7 +91,7 @@ export function TaskCard({ task, now, isOnRecord, onAction }: TaskCardProps): Re
               label={t('timeline.noteKinds.not_reached')}
               onPress={() => onAction(task, 'not_reached')}
             />
-            {!isOnRecord && <CallNow patientId={patient.id} taskId={task.id} />}
+            {!task.has_patient_ended && <CallNow patientId={patient.id} taskId={task.id} />}
           </Actions>
         )}
         <View className="-mx-2 -my-2 flex-row flex-wrap gap-x-2">
@@ -104,11 +104,13 @@ export function TaskCard({ task, now, isOnRecord, onAction }: TaskCardProps): Re
           )}
           {mayAct && (
             <>
-              <Button
-                kind="link"
-                label={t('staff.patient.schedule')}
-                onPress={() => navigate('Schedule', { patientId: patient.id })}
-              />
+              {!task.has_patient_ended && (
+                <Button
+                  kind="link"
+                  label={t('staff.patient.schedule')}
+                  onPress={() => navigate('Schedule', { patientId: patient.id })}
+                />
+              )}
               {!isOnRecord && (
                 <Button kind="link" label={t('timeline.addNote')} onPress={() => onAction(task, 'note')} />
               )}
