@@ -77,7 +77,7 @@
           color-scheme: light;
         }
         body:has(.printout) > :not(.printout) {
-          display: none;
+          display: none !important;
         }
         .printout {
           display: block;

@@ -18,8 +18,29 @@ const reading = (id, hours, weight_tenths, rest = {}) => ({
   ...rest,
 });
 const readings = fc
-  .array(fc.tuple(fc.integer({ min: 0, max: 200 }), fc.integer({ min: 790, max: 825 })), { maxLength: 12 })
+  .array(fc.tuple(fc.integer({ min: 0, max: 200 }), fc.option(fc.integer({ min: 790, max: 825 }))), { maxLength: 12 })
   .map((pairs) => pairs.map(([hours, weight], index) => reading(`entry-${index}`, hours, weight)));
+
+function lowestBefore(later, all) {
+  const inWindow = all.filter(
+    ({ measured_at }) => measured_at <= later.measured_at && later.measured_at - measured_at <= 72 * HOUR,
+  );
+  return Math.min(...inWindow.map((earlier) => earlier.weight_tenths ?? Infinity));
+}
+
+test('withdrawing a weight triggers exactly the gains that remain over another baseline', () => {
+  fc.assert(
+    fc.property(readings, (others) => {
+      const typo = reading('typo', 60, 380);
+      const triggered = evaluateReading({ ...typo, weight_tenths: null }, [typo, ...others], DEFAULT_THRESHOLDS);
+      const gained = others.filter(
+        (later) => lowestBefore(later, [typo]) === 380 && later.weight_tenths - lowestBefore(later, others) >= 20,
+      );
+      expect(triggered.map((trigger) => trigger.source_id).sort()).toEqual(gained.map(({ id }) => id).sort());
+    }),
+    { numRuns: 1000 },
+  );
+});
 
 test('in whatever order readings arrive, exactly those that gained 2 kg within 72 hours trigger', () => {
   fc.assert(
@@ -27,12 +48,7 @@ test('in whatever order readings arrive, exactly those that gained 2 kg within 7
       const triggered = arrivals.flatMap((next, index) =>
         evaluateReading(next, arrivals.slice(0, index), DEFAULT_THRESHOLDS),
       );
-      const gained = arrivals.filter((later) =>
-        arrivals.some((earlier) => {
-          const hours = (later.measured_at - earlier.measured_at) / HOUR;
-          return hours >= 0 && hours <= 72 && later.weight_tenths - earlier.weight_tenths >= 20;
-        }),
-      );
+      const gained = arrivals.filter((later) => later.weight_tenths - lowestBefore(later, arrivals) >= 20);
       expect(new Set(triggered.map((trigger) => trigger.source_id))).toEqual(new Set(gained.map(({ id }) => id)));
     }),
     { numRuns: 1000 },

@@ -12,9 +12,16 @@ interface MeasuredValueProps {
 
 /** Large digits and a small unit. */
 export function MeasuredValue({ name, values, isStruck }: MeasuredValueProps): ReactElement {
+  const digits = measureText(name, values);
   return (
-    <Text variant="value" {...(isStruck && { colour: 'muted', className: 'line-through' })}>
-      {measureText(name, values)}{' '}
+    <Text variant="value">
+      {isStruck ? (
+        <Text variant="value" colour="muted" className="line-through">
+          {digits}
+        </Text>
+      ) : (
+        digits
+      )}{' '}
       <Text variant="small" colour="muted">
         {MEASURES[name].unit}
       </Text>

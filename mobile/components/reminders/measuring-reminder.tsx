@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Actions, Card, CardHeader } from '@/components/ui/card';
@@ -45,6 +46,7 @@ function TimeDialog({ start, onClose }: { start: string; onClose(): void }): Rea
         onChange={setTime}
       />
       <Notice tone="info" text={t('today.banner')} />
+      {Platform.OS === 'web' && <Notice tone="info" text={t('reminders.inBrowser')} />}
     </Dialog>
   );
 }

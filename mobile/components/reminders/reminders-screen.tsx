@@ -19,6 +19,7 @@ import { useNow } from '@/store/device';
 import { deleteReminder, markReminder, selectReminders } from '@/store/reminders';
 import { useSource } from '@/store/sync';
 import { remindersSource } from '@/store/sync/sources';
+import { selectRoutine } from '@/store/vitals/routine';
 
 import { DeleteReminder } from './delete-reminder';
 import { MeasuringReminder } from './measuring-reminder';
@@ -85,6 +86,7 @@ export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const source = useSource(remindersSource);
   const reminders = useAppSelector(selectReminders);
+  const hasMeasuringReminder = useAppSelector((state) => Boolean(selectRoutine(state).reminderTime));
   const clock = useWallClock(useNow());
   return (
     <Screen
@@ -96,11 +98,11 @@ export function RemindersScreen(): ReactElement {
       <Advice />
       <Loaded query={{ ...source, data: reminders.length > 0 ? reminders : source.data }}>
         {() =>
-          reminders.length > 0 ? (
-            reminders.map((reminder) => <ReminderCard key={reminder.id} reminder={reminder} {...clock} />)
-          ) : (
-            <EmptyState icon="bell" title={t('reminders.none')} hint={t('reminders.noneHint')} />
-          )
+          reminders.length > 0
+            ? reminders.map((reminder) => <ReminderCard key={reminder.id} reminder={reminder} {...clock} />)
+            : !hasMeasuringReminder && (
+                <EmptyState icon="bell" title={t('reminders.none')} hint={t('reminders.noneHint')} />
+              )
         }
       </Loaded>
       <MeasuringReminder />

@@ -87,7 +87,7 @@ export function reasonText({ kind, trigger, worst_trigger: worst }: AlertSummary
 export function valuesText(values: VitalValues, { withWellbeing = true } = {}): string {
   return [
     measureWithUnit('weight', values),
-    measureText('pressure', values),
+    measureText('pressure', values) ?? measureWithUnit('pressure', values),
     measureWithUnit('pulse', values),
     values.spo2 !== null && measureWithUnit('spo2', values),
     withWellbeing && measureText('wellbeing', values),
