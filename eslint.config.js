@@ -46,7 +46,7 @@ const APP_ORDERS = {
   'mobile/components': [
     '*',
     'auth staff',
-    'attention contact cover hospital-stays reminders visits vitals',
+    'attention contact hospital-stays reminders visits vitals',
     'charts questionnaires',
     'advice sync',
     'measurements',

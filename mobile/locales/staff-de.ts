@@ -179,9 +179,7 @@ export const staffInGerman = {
     change: '{{field}}: von {{from}} auf {{to}}',
     noChanges: 'Das sind die Standardwerte des Programms. Niemand hat sie geändert.',
   },
-  tasks: {
-    arrived: 'Sie haben eine neue Aufgabe',
-  },
+  tasks: {},
   errors: {
     alert_changed:
       'Nichts wurde gespeichert, weil sich der Alarm geändert hat. Bitte prüfen Sie ihn erneut. Ihr Kommentar bleibt erhalten.',

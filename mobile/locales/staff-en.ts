@@ -179,9 +179,7 @@ export const staffInEnglish = {
     change: '{{field}}: from {{from}} to {{to}}',
     noChanges: 'These are the programme’s defaults. Nobody has changed them.',
   },
-  tasks: {
-    arrived: 'A new task is on your work list',
-  },
+  tasks: {},
   errors: {
     alert_changed: 'Nothing was saved, because this alert has changed. Please look at it again. Your comment is kept.',
     alert_handled: 'This alert has already been handled.',

@@ -1,9 +1,11 @@
 import { admin } from './admin';
 import { clinicalSummary } from './clinical-summary';
+import { cover } from './cover';
 import { followUp } from './follow-up';
 import { handOut } from './hand-out';
 import { hospitalStays } from './hospital-stays';
 import { hosting } from './hosting';
+import { instructions } from './instructions';
 import { restore } from './restore';
 import { staff } from './staff';
 import { staffVitals } from './staff-vitals';
@@ -14,10 +16,12 @@ import { timeline } from './timeline';
 export const STAFF_TEXTS = {
   admin,
   clinicalSummary,
+  cover,
   followUp,
   handOut,
   hospitalStays,
   hosting,
+  instructions,
   restore,
   staff,
   staffVitals,

@@ -52,7 +52,7 @@ export const tasks = defineTexts({
       visit: 'Nachverfolgung einer Visite',
       manual: 'Aufgabe',
       call_request: 'Bittet um Rückruf',
-      unread_instruction: 'Anweisung noch ungelesen',
+      unread_instruction: 'Hinweis noch ungelesen',
     },
     empty: 'Keine offenen Aufgaben',
     emptyHint: 'Eskalierte Alarme, Nachverfolgungen und in der Akte gestellte Aufgaben erscheinen hier.',

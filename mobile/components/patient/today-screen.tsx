@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Advice } from '@/components/advice/advice';
+import { CallRequestProgress, InstructionCards } from '@/components/contact/today-cards';
 import { useQuestionnaireCards } from '@/components/questionnaires/today-cards';
 import { MeasuringReminder } from '@/components/reminders/measuring-reminder';
 import { NotificationWarning } from '@/components/reminders/notification-warning';
@@ -71,6 +72,8 @@ export function TodayScreen(): ReactElement {
       <SessionNotice />
       <SyncChip />
       <WaitsInBrowserNotice />
+      <InstructionCards now={now} />
+      <CallRequestProgress now={now} />
       {!isCramped && banner}
       {recorded && (
         <DueCard

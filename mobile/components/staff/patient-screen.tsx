@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InstructionsCard } from '@/components/contact/instructions-card';
 import { HospitalStaysCard } from '@/components/hospital-stays/stays-card';
 import { QuestionnairesTab } from '@/components/questionnaires/staff-tab';
 import { RemindersTab } from '@/components/reminders/staff-tab';
@@ -136,6 +137,7 @@ export function PatientScreen(): ReactElement {
               />
               <FollowUpCards patient={patient} now={now} />
               <PatientTasks patientId={patient.id} now={now} />
+              {!isDesk && <InstructionsCard patient={patient} />}
               {!isDesk && <Timeline patient={patient} pageSize={3} />}
               <HospitalStaysCard patient={patient} />
               <View role="tablist" aria-label={t('staff.patient.sections')} className="flex-row flex-wrap gap-2">
@@ -156,6 +158,7 @@ export function PatientScreen(): ReactElement {
             {isDesk && (
               <View className="flex-[2] gap-4">
                 <SummaryCard patient={patient} />
+                <InstructionsCard patient={patient} />
                 <Timeline patient={patient} pageSize={15} />
               </View>
             )}

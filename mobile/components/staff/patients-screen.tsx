@@ -5,6 +5,7 @@ import { type ReactElement, useCallback, useEffect, useRef, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MailStatus } from '@/components/attention/mail-status';
 import { Button } from '@/components/ui/button';
 import { HeldHeight } from '@/components/ui/held-area';
 import { Screen, SettingsButton, useIsDesk } from '@/components/ui/screen';
@@ -23,6 +24,7 @@ import { ReviewPane } from './alert-review';
 import { Freshness } from './freshness';
 import { LatestHigh } from './latest-high';
 import { ListFilters } from './list-filters';
+import { OwnCover } from './own-cover';
 import { RankedList } from './ranked-list';
 import { type PatientList, usePatientList } from './use-patient-list';
 import { ViewTabs } from './view-tabs';
@@ -150,6 +152,7 @@ export function PatientsScreen(): ReactElement {
         <View className={hasPane ? 'w-[44%] max-w-[520px] border-r border-line' : 'flex-1'}>
           {isDesk && <View className="px-4 pb-2 pt-3">{header}</View>}
           <RankedList {...{ list, now, hold, selectedRow }} header={!isDesk && header} onOpen={openRow} />
+          {monitors ? <MailStatus /> : <OwnCover />}
         </View>
         {hasPane && (
           <View ref={pane} tabIndex={-1} className="flex-1">

@@ -1,10 +1,12 @@
 import type { NoteKind } from '@telehf/domain/notes/schemas';
+import { differ } from '@telehf/domain/sync/phone-clock';
 import type { TimelineEntry } from '@telehf/domain/timeline/schemas';
 
+import { describeProgress } from '@/components/contact/instruction-progress';
 import { periodText } from '@/components/hospital-stays/stay-status';
 import { LOOKS } from '@/components/staff/status-pills';
 import type { Look } from '@/components/ui/pill';
-import { formatDate, formatNumber } from '@/lib/format';
+import { formatDate, formatNumber, formatTime } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
 import { reasonText } from '@/lib/staff/alert-texts';
 import { factText, signText } from '@/lib/staff/follow-up-texts';
@@ -62,10 +64,17 @@ export function describeEntry(entry: TimelineEntry): Description {
     }
     case 'visit_addendum':
       return { tone: 'neutral', icon: 'video', title: t('timeline.addendum', { day: formatDate(entry.visit_at) }) };
-    case 'call_request':
-      return { tone: 'warning', icon: 'phone', title: t('tasks.kinds.call_request') };
-    case 'instruction':
-      return { tone: 'info', icon: 'message-square', title: t('timeline.instruction') };
+    case 'call_request': {
+      const isLate = differ(Date.parse(entry.at), Date.parse(entry.received_at));
+      const detail = isLate
+        ? t('timeline.arrivedLater', { day: formatDate(entry.received_at), time: formatTime(entry.received_at) })
+        : undefined;
+      return { tone: 'warning', icon: 'phone', title: t('tasks.kinds.call_request'), detail };
+    }
+    case 'instruction': {
+      const detail = describeProgress(entry.instruction).label;
+      return { tone: 'info', icon: 'message-square', title: t('timeline.instruction'), detail };
+    }
     case 'hospital_stay':
       return { tone: 'warning', icon: 'activity', title: t('hospitalStays.stay'), detail: periodText(entry.stay) };
     case 'limit': {
