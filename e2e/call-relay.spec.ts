@@ -1,7 +1,8 @@
 import { findProgram } from '../scripts/programs';
 import { connect, test as callTest } from './support/call-fixture';
-import { expectMedia, startCall } from './support/calls';
+import { expectMedia, startCall, WITH_CAMERA } from './support/calls';
 import { expect } from './support/fixtures';
+import { PERFECT_LINE } from './support/line';
 import { startRelay } from './support/relay';
 import { button, checkScreen, shown } from './support/screens';
 
@@ -41,15 +42,28 @@ test('on a weak link the call says so, gives up video, and keeps the sound', asy
     patient.evaluate(() => window.peerConnections[0].getSenders().some(({ track }) => track?.kind === 'video'));
   await connect(meeting);
 
-  relay.loseEvery(3);
+  relay.setLine({ ...PERFECT_LINE, loss: 0.25 });
   await expect(shown(patient, 'The connection is weak')).toBeVisible();
   await expect.poll(sendsVideo).toBe(false);
   await Promise.all([expectMedia(patient, ['sound']), expectMedia(assistant, ['sound'])]);
   await checkScreen(patient, 'call-weak');
 
-  relay.loseEvery(0);
+  relay.setLine(PERFECT_LINE);
   await expect.poll(sendsVideo, { timeout: 60_000 }).toBe(true);
   await expectMedia(assistant);
+});
+
+test('the patient’s test tells whether the relay is reached', async ({ openAs, programme, relay }) => {
+  const patient = await openAs(programme.patient, WITH_CAMERA);
+  await patient.goto('visits/test');
+  const answers = ['Next', 'Play the tone', 'I heard it', 'I can see myself'];
+  for (const label of answers) await button(patient, label).click();
+  await expect(shown(patient, 'You are ready for your televisit.')).toBeVisible();
+  await expect(shown(patient, 'Connection')).toBeVisible();
+
+  relay.setLine({ ...PERFECT_LINE, loss: 1 });
+  for (const label of ['Test again', ...answers]) await button(patient, label).click();
+  await expect(shown(patient, /^This network blocks calls/)).toBeVisible();
 });
 
 test.describe('with the shipped relay configuration', () => {

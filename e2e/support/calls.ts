@@ -27,14 +27,15 @@ export function startCall(page: Page): Promise<void> {
   return button(page, /^(Start the call|Gespräch starten)$/).click();
 }
 
-/** What the newest peer connection has received so far: audible sound, and decoded frames. */
-export function received(page: Page): Promise<{ sound: number; frames: number }> {
+/** What the newest peer connection has received so far: audible sound, decoded frames, and the share of sound lost. */
+export function received(page: Page): Promise<{ sound: number; frames: number; concealed: number }> {
   return page.evaluate(async () => {
-    const totals = { sound: 0, frames: 0 };
+    const totals = { sound: 0, frames: 0, concealed: 0 };
     (await window.peerConnections.at(-1)?.getStats())?.forEach((stats) => {
       if (stats.type !== 'inbound-rtp') return;
       totals.sound += stats.totalAudioEnergy ?? 0;
       totals.frames += stats.framesDecoded ?? 0;
+      if (stats.kind === 'audio') totals.concealed = stats.concealedSamples / stats.totalSamplesReceived;
     });
     return totals;
   });

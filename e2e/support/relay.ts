@@ -6,16 +6,25 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { freePort } from '../../scripts/free-port';
+import { carryOver, type Line, PERFECT_LINE } from './line';
 
 const LOOPBACK = '127.0.0.1';
 const SECRET = 'made-up-relay-secret';
 const SHIPPED = new URL('../../deploy/turnserver.conf', import.meta.url);
 
+interface Route {
+  back: Socket;
+  isDead: boolean;
+  sendUp(packet: Buffer): void;
+}
+
 /** A real coturn on loopback, behind a network whose faults a test can set. */
 export interface Relay {
   settings: Record<string, string>;
-  /** 0 loses nothing. */
-  loseEvery(nthPacket: number): void;
+  /** Reaches coturn over TCP alone, and past the faulty network. */
+  tcpUrl: string;
+  /** Every device that uses the relay has such a line of its own, from it and to it. */
+  setLine(up: Line, down?: Line): void;
   /** As when a phone leaves the Wi-Fi: every route in use goes dead, and only new ones work. */
   changeNetwork(): void;
   stop(): Promise<void>;
@@ -40,27 +49,34 @@ export async function startRelay(program: string, isAsShipped: boolean): Promise
 
   const front = createSocket('udp4').bind(0, LOOPBACK);
   await once(front, 'listening');
-  const routes = new Map<number, { back: Socket; isDead: boolean; packets: number }>();
-  let nthPacket = 0;
+  const routes = new Map<number, Route>();
+  let line = { up: PERFECT_LINE, down: PERFECT_LINE };
+
+  function openRoute(clientPort: number): void {
+    const back = createSocket('udp4').bind(0, LOOPBACK);
+    const carry = (way: keyof typeof line, socket: Socket, to: number): ((packet: Buffer) => void) =>
+      carryOver(
+        () => line[way],
+        (packet) => route.isDead || socket.send(packet, to, LOOPBACK),
+      );
+    const route: Route = { back, isDead: false, sendUp: carry('up', back, port) };
+    back.on('message', carry('down', front, clientPort));
+    routes.set(clientPort, route);
+  }
+  const killRoutes = (): void => routes.forEach((route) => (route.isDead = true));
 
   front.on('message', (packet, client) => {
-    let route = routes.get(client.port);
-    if (!route) {
-      const opened = { back: createSocket('udp4').bind(0, LOOPBACK), isDead: false, packets: 0 };
-      opened.back.on('message', (answer) => {
-        const isLost = opened.isDead || (nthPacket > 0 && ++opened.packets % nthPacket === 0);
-        if (!isLost) front.send(answer, client.port, LOOPBACK);
-      });
-      routes.set(client.port, (route = opened));
-    }
-    if (!route.isDead) route.back.send(packet, port, LOOPBACK);
+    if (!routes.has(client.port)) openRoute(client.port);
+    routes.get(client.port)?.sendUp(packet);
   });
 
   return {
     settings: { TURN_URLS: `turn:${LOOPBACK}:${front.address().port}`, TURN_SECRET: SECRET },
-    loseEvery: (nth) => void (nthPacket = nth),
-    changeNetwork: () => routes.forEach((route) => (route.isDead = true)),
+    tcpUrl: `turn:${LOOPBACK}:${port}?transport=tcp`,
+    setLine: (up, down = up) => void (line = { up, down }),
+    changeNetwork: killRoutes,
     async stop() {
+      killRoutes();
       for (const socket of [front, ...[...routes.values()].map(({ back }) => back)]) socket.close();
       coturn.kill('SIGKILL');
       await exited;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SignInScreen } from '@/components/auth/sign-in-screen';
 import { CallScreen } from '@/components/call/call-screen';
+import { CallTestScreen } from '@/components/call/test-screen';
 import { ArticleScreen } from '@/components/information/article-screen';
 import { InformationScreen } from '@/components/information/information-screen';
 import { TodayScreen } from '@/components/patient/today-screen';
@@ -63,6 +64,7 @@ export function PatientNavigator(): ReactElement {
       <Stack.Screen name="NewReminder" component={ReminderScreen} />
       <Stack.Screen name="Reminder" component={ReminderScreen} />
       <Stack.Screen name="Article" component={ArticleScreen} />
+      <Stack.Screen name="CallTest" component={CallTestScreen} />
       <Stack.Screen name="Call" component={CallScreen} options={{ gestureEnabled: false }} />
       {hasExpired && <Stack.Screen name="SignIn" component={SignInScreen} />}
     </SignedInStack>

@@ -17,6 +17,7 @@ export const URLS: Record<ScreenName, string> = {
   Visits: 'visits',
   Reminders: 'reminders',
   Information: 'information',
+  CallTest: 'visits/test',
   Record: 'record',
   Entry: 'entries/:id',
   Sync: 'sync',

@@ -1,5 +1,6 @@
 import { attention } from './attention';
 import { auth } from './auth';
+import { call } from './call';
 import { common } from './common';
 import { contact } from './contact';
 import { information } from './information';
@@ -20,6 +21,7 @@ export const SHARED_TEXTS = {
   vitals,
   sync,
   visits,
+  call,
   questionnaires,
   reminders,
   information,

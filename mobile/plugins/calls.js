@@ -1,5 +1,7 @@
 const { AndroidConfig, withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
 
+const CALL_SERVICE = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+
 /** What iOS shows when it asks. Android's questions are the system's own. */
 const REASONS = {
   en: {
@@ -35,10 +37,41 @@ function withoutScannerDownload(config) {
   });
 }
 
+/** The service that keeps a call going behind other apps, and the permission for Bluetooth headsets. */
+function withAndroidCallService(config) {
+  const permissions = [
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MICROPHONE',
+    'FOREGROUND_SERVICE_CAMERA',
+    'BLUETOOTH_CONNECT',
+  ];
+  config = AndroidConfig.Permissions.withPermissions(
+    config,
+    permissions.map((name) => `android.permission.${name}`),
+  );
+  return withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.service = [
+      ...(application.service ?? []).filter(({ $ }) => $['android:name'] !== CALL_SERVICE),
+      {
+        $: {
+          'android:name': CALL_SERVICE,
+          'android:foregroundServiceType': 'microphone|camera',
+          'android:exported': 'false',
+          // Swiping the app away must not leave the microphone open.
+          'android:stopWithTask': 'true',
+        },
+      },
+    ];
+    return mod;
+  });
+}
+
 // The plugin listed first makes its changes last.
 exports.callPlugins = [
   withIosSettings,
   withoutScannerDownload,
+  withAndroidCallService,
   '@config-plugins/react-native-webrtc',
   ['expo-camera', { barcodeScannerEnabled: false }],
   // It only asks for the microphone here, so it needs no playback service.

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
@@ -43,6 +44,23 @@ test('a call has its permissions, with reasons in both languages, and nothing mo
   expect(permissions).toMatchObject({ CAMERA: 'ask', RECORD_AUDIO: 'ask', MODIFY_AUDIO_SETTINGS: 'ask' });
   expect(permissions).toMatchObject({ WAKE_LOCK: 'ask', SYSTEM_ALERT_WINDOW: 'remove' });
   expect(permissions).not.toHaveProperty('FOREGROUND_SERVICE_MEDIA_PLAYBACK');
+});
+
+test('on Android a call goes on behind other apps, and may use a Bluetooth headset', () => {
+  for (const name of ['', '_MICROPHONE', '_CAMERA']) expect(permissions[`FOREGROUND_SERVICE${name}`]).toBe('ask');
+  expect(permissions).toMatchObject({ BLUETOOTH: 'ask', BLUETOOTH_CONNECT: 'ask' });
+
+  // The service's name must be the library's own, or the two manifests would not merge.
+  const library = createRequire(import.meta.url).resolve(
+    'react-native-background-actions/android/src/main/AndroidManifest.xml',
+  );
+  const [, ownPackage, ownName] = /package="(.+?)".*<service android:name="(.+?)"/s.exec(readFileSync(library, 'utf8'));
+  expect(application.service.map(({ $ }) => $)).toContainEqual({
+    'android:name': ownPackage + ownName,
+    'android:foregroundServiceType': 'microphone|camera',
+    'android:exported': 'false',
+    'android:stopWithTask': 'true',
+  });
 });
 
 test('check 12: exact alarms are declared on Android', () => {

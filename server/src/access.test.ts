@@ -94,6 +94,7 @@ test('the public and patients have these calls and no others', () => {
     'DELETE /reminders/:id',
     'DELETE /vitals/:id',
     'GET /articles',
+    'GET /call-test/relay',
     'GET /patients/:id/questionnaires',
     'GET /patients/:id/vitals',
     'GET /questionnaires/due',
@@ -109,6 +110,7 @@ test('the public and patients have these calls and no others', () => {
     'POST /reminders',
     'POST /responses',
     'POST /vitals/batch',
+    'PUT /call-test',
   ]);
 });
 

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { ROLES } from '../accounts/roles';
 import { routes } from '../route';
 import { done, pageOf } from '../wire';
+import { callTestBody, relayAccess } from './call-test';
 import {
   addendumBody,
   callNowBody,
@@ -40,4 +41,6 @@ export const VISIT_ROUTES = routes({
     body: draftBody,
     reply: done.extend({ draft_revision: z.int() }),
   },
+  readTestRelay: { method: 'GET', path: '/call-test/relay', roles: ['patient'], about: 'caller', reply: relayAccess },
+  saveCallTest: { method: 'PUT', path: '/call-test', roles: ['patient'], about: 'caller', body: callTestBody },
 });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { DAY, MINUTE } from '../time';
 import { id, instant, pageQuery, problem, requiredText, text } from '../wire';
+import { callTest } from './call-test';
 import { NOTE_STATUSES, PARTIES, VISIT_STATUSES, type VisitFacts } from './states';
 
 export const DURATION_MIN = { min: 15, max: 60 };
@@ -133,6 +134,8 @@ export const visit = z.object({
   note: z.string().nullable().optional(),
   follow_up: z.boolean().optional(),
   noted_at: instant.nullable().optional(),
+  /** The patient's latest test of sound and picture. */
+  call_test: callTest.nullable().optional(),
   note_overdue: z.boolean().optional(),
   /** Set if someone other than the host wrote the note. */
   noted_by_name: z.string().nullable().optional(),

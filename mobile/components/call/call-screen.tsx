@@ -10,7 +10,7 @@ import { Loaded } from '@/components/ui/states';
 import type { Ending } from '@/lib/call/engine';
 import { formatDayAndTime } from '@/lib/format';
 import { HOME, replace, useParams, useSetParams } from '@/lib/navigation';
-import { callMode, counterpartOf, joinRefusal, partyOf } from '@/lib/visits/joining';
+import { counterpartOf, joinRefusal, partyOf } from '@/lib/visits/joining';
 import { originOf } from '@/lib/visits/origin';
 import { useNow } from '@/store/device';
 import { useAccount } from '@/store/session';
@@ -18,32 +18,34 @@ import { useSource } from '@/store/sync';
 import { visitsSource } from '@/store/sync/sources';
 import { useVisitQuery } from '@/store/visits/endpoints';
 
-import { Lobby, NoMicrophone } from './lobby';
+import { Attendance } from './attendance';
 import { OutOfCall } from './out-of-call';
 import { CallFrame } from './parts';
-import { Room } from './room';
 
 const ENDINGS_BEFORE_NOTE: Ending[] = ['hung_up', 'connection_lost', 'visit_over'];
 
 function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactElement | null {
   const isFocused = useIsFocused();
   const now = useNow(5 * SECOND);
-  // Kept in the address too, so that a reload in mid-call goes straight back in.
-  const { joined, task, alert, patient } = useParams<'Call'>();
+  const { task, alert, patient } = useParams<'Call'>();
   const setParams = useSetParams<'Call'>();
   const refusal = joinRefusal(visit, party, now);
-  const [mode, setMode] = useState(refusal ? undefined : callMode(joined));
+  const [isInCall, setInCall] = useState(false);
   const [ending, setEnding] = useState<Ending>();
   const leadsToNote = party === 'assistant' && awaitsNote(factsOf(visit));
 
-  function join(withCamera: boolean): void {
-    setMode(withCamera ? 'video' : 'sound');
-    setParams({ joined: withCamera ? 'video' : 'sound' });
-  }
+  const onPresence = useCallback(
+    (isPresent: boolean) => {
+      setInCall(isPresent);
+      // For the idle lock and the ringing, which stand beside the screens.
+      setParams({ joined: isPresent ? 'yes' : undefined });
+    },
+    [setParams],
+  );
 
   const onEnded = useCallback(
     (reason: Ending) => {
-      setMode(undefined);
+      setInCall(false);
       setEnding(reason);
       if (leadsToNote && ENDINGS_BEFORE_NOTE.includes(reason))
         replace('Note', { id: visit.id, ...originOf({ task, alert, patient }) });
@@ -53,29 +55,19 @@ function VisitCall({ visit, party }: { visit: Visit; party: Party }): ReactEleme
   );
 
   // Covered by another screen, such as a tapped notification's, it must not go on sending picture and sound.
-  if (!isFocused && mode) setMode(undefined);
+  if (!isFocused && isInCall) setInCall(false);
   if (!isFocused) return null;
-  if (mode) return <Room visit={visit} party={party} withCamera={mode === 'video'} onEnded={onEnded} />;
-
   const reason = ending ?? refusal;
-  function again(): void {
-    setEnding(undefined);
-    setParams({ joined: undefined });
-  }
+  if (isInCall || !reason) return <Attendance visit={visit} party={party} onPresence={onPresence} onEnded={onEnded} />;
+
   return (
     <CallFrame title={counterpartOf(visit, party)} subtitle={formatDayAndTime(visit.starts_at, now)}>
-      {reason === 'no_microphone' ? (
-        <NoMicrophone onRetry={again} />
-      ) : reason ? (
-        <OutOfCall
-          visit={visit}
-          party={party}
-          reason={reason}
-          onRejoin={refusal || ending === 'visit_over' ? undefined : again}
-        />
-      ) : (
-        <Lobby visit={visit} party={party} onJoin={join} />
-      )}
+      <OutOfCall
+        visit={visit}
+        party={party}
+        reason={reason}
+        onRejoin={refusal || ending === 'visit_over' ? undefined : () => setEnding(undefined)}
+      />
     </CallFrame>
   );
 }

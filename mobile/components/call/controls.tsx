@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { Call } from '@/lib/call/use-call';
-import { callMedia } from '@/lib/platform/call-media';
+import { callMedia } from '@/lib/call/call-media';
+import type { Devices } from '@/lib/call/devices';
+import { useDevicesView } from '@/lib/call/use-call';
 
+import { DeviceDialog } from './device-dialog';
 import { useIsLow } from './layout';
 
 const GROUNDS = { usual: 'bg-call-control', changed: 'bg-call-ink', end: 'bg-call-end' };
@@ -33,35 +35,45 @@ function Control({ icon, label, look = 'usual', onPress }: ControlProps): ReactE
   );
 }
 
-export function Controls({ engine, view }: Call): ReactElement {
+interface ControlsProps {
+  devices: Devices;
+  mayChooseDevices: boolean;
+  /** Missing in the preview. */
+  onHangUp?(): void;
+}
+
+export function Controls({ devices, mayChooseDevices, onHangUp }: ControlsProps): ReactElement {
   const { t } = useTranslation();
-  const isLow = useIsLow();
-  const { own, hasCamera, isLoudspeakerOn } = view;
+  const isBeside = useIsLow() && onHangUp !== undefined;
+  const { wishes, options, isLoudspeakerOn } = useDevicesView(devices);
+  const [isChoosing, setChoosing] = useState(false);
   return (
-    <View className={`flex-row flex-wrap content-center justify-center gap-1 px-1 py-3 ${isLow ? 'w-[216px]' : ''}`}>
+    <View className={`flex-row flex-wrap content-center justify-center gap-1 px-1 py-3 ${isBeside ? 'w-[216px]' : ''}`}>
       <Control
-        icon={own.microphone ? 'mic' : 'mic-off'}
-        label={t(own.microphone ? 'visits.call.mute' : 'visits.call.unmute')}
-        look={own.microphone ? 'usual' : 'changed'}
-        onPress={() => engine.toggle('microphone')}
+        icon={wishes.microphone ? 'mic' : 'mic-off'}
+        label={t(wishes.microphone ? 'visits.call.mute' : 'visits.call.unmute')}
+        look={wishes.microphone ? 'usual' : 'changed'}
+        onPress={() => devices.toggle('microphone')}
       />
-      {hasCamera && (
-        <Control
-          icon={own.camera ? 'video' : 'video-off'}
-          label={t(own.camera ? 'visits.call.cameraOff' : 'visits.call.cameraOn')}
-          look={own.camera ? 'usual' : 'changed'}
-          onPress={() => engine.toggle('camera')}
-        />
-      )}
-      {callMedia.setLoudspeaker && (
+      <Control
+        icon={wishes.camera ? 'video' : 'video-off'}
+        label={t(wishes.camera ? 'visits.call.cameraOff' : 'visits.call.cameraOn')}
+        look={wishes.camera ? 'usual' : 'changed'}
+        onPress={() => devices.toggle('camera')}
+      />
+      {onHangUp && callMedia.setLoudspeaker && (
         <Control
           icon={isLoudspeakerOn ? 'volume-2' : 'volume-1'}
           label={t(isLoudspeakerOn ? 'visits.call.speakerOff' : 'visits.call.speakerOn')}
           look={isLoudspeakerOn ? 'usual' : 'changed'}
-          onPress={() => engine.toggle('loudspeaker')}
+          onPress={() => devices.toggleLoudspeaker()}
         />
       )}
-      <Control icon="phone-off" look="end" label={t('visits.call.hangUp')} onPress={() => engine.end('hung_up')} />
+      {mayChooseDevices && options.length > 0 && (
+        <Control icon="sliders" label={t('call.devices.title')} onPress={() => setChoosing(true)} />
+      )}
+      {onHangUp && <Control icon="phone-off" look="end" label={t('visits.call.hangUp')} onPress={onHangUp} />}
+      {isChoosing && <DeviceDialog devices={devices} onClose={() => setChoosing(false)} />}
     </View>
   );
 }

@@ -1,23 +1,32 @@
 import { DURATION_MIN, type Visit } from '@telehf/domain/visits/schemas';
 import type { Party } from '@telehf/domain/visits/states';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ProgrammePhone } from '@/components/ui/programme-phone';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import type { MediaAccess } from '@/lib/call/media';
-import { formatTime } from '@/lib/format';
-import { callMedia } from '@/lib/platform/call-media';
+import type { Devices } from '@/lib/call/devices';
+import { useDevicesView } from '@/lib/call/use-call';
+import { formatDayAndTime, formatTime } from '@/lib/format';
 import { endOf } from '@/lib/visits/diary';
 import { counterpartOf, isWaitedFor } from '@/lib/visits/joining';
+import { useNow } from '@/store/device';
 
+import { Controls } from './controls';
 import { useIsLow } from './layout';
-import { Column, Message } from './parts';
-import { CameraPreview } from './video';
+import { CallFrame, Column, Message, OtherPhone } from './parts';
+import { Video } from './video';
 
-export function NoMicrophone({ onRetry }: { onRetry(): void }): ReactElement {
+interface LobbyProps {
+  visit: Visit;
+  party: Party;
+  devices: Devices;
+  onJoin(): void;
+}
+
+function NoMicrophone({ visit, party, devices }: LobbyProps): ReactElement {
   const { t } = useTranslation();
   const isBrowser = Platform.OS === 'web';
   const hint = t(isBrowser ? 'visits.call.allowInBrowser' : 'visits.call.allowOnPhone');
@@ -27,28 +36,16 @@ export function NoMicrophone({ onRetry }: { onRetry(): void }): ReactElement {
       {!isBrowser && (
         <Button icon="settings" label={t('visits.call.openSettings')} onPress={() => Linking.openSettings()} />
       )}
-      <Button icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
-      <ProgrammePhone />
+      <Button icon="refresh-cw" label={t('common.retry')} onPress={() => devices.askAgain()} />
+      <OtherPhone visit={visit} party={party} />
     </Column>
   );
 }
 
-interface LobbyProps {
-  visit: Visit;
-  party: Party;
-  onJoin(withCamera: boolean): void;
-}
-
-/** Asks for the camera and the microphone, and shows people their own picture before anyone else sees it. */
-export function Lobby({ visit, party, onJoin }: LobbyProps): ReactElement {
+function Preview({ visit, party, devices, onJoin }: LobbyProps): ReactElement {
   const { t } = useTranslation();
   const isLow = useIsLow();
-  const [access, setAccess] = useState<MediaAccess>();
-  const ask = useCallback(
-    () => void callMedia.requestAccess().then(setAccess, () => setAccess({ microphone: false, camera: false })),
-    [],
-  );
-  useEffect(ask, [ask]);
+  const { isReady, streams, lost, wishes } = useDevicesView(devices);
 
   function remark(): string {
     if (isWaitedFor(visit, party)) return t('visits.alreadyThere', { name: counterpartOf(visit, party) });
@@ -56,44 +53,55 @@ export function Lobby({ visit, party, onJoin }: LobbyProps): ReactElement {
     return isShortened ? t('visits.call.shortened', { time: formatTime(endOf(visit)) }) : t('visits.call.askingHint');
   }
 
-  function askAgain(): void {
-    setAccess(undefined);
-    ask();
-  }
-
-  if (access && !access.microphone) return <NoMicrophone onRetry={askAgain} />;
-
   return (
     <>
       <Column>
-        {!access && <Message icon="mic" title={t('visits.call.asking')} hint={t('visits.call.askingHint')} />}
-        {access?.camera && (
+        {!isReady ? (
+          <Message icon="mic" title={t('visits.call.asking')} hint={t('visits.call.askingHint')} />
+        ) : lost.includes('camera') ? (
+          <Message icon="video-off" title={t('visits.call.soundOnly')} hint={t('visits.call.soundOnlyHint')} />
+        ) : (
           <View
             accessible
             role="img"
-            aria-label={t('visits.call.ownPicture')}
-            className={`aspect-[4/3] self-center overflow-hidden rounded-[20px] bg-call-surface ${isLow ? 'h-32' : 'w-full'}`}
+            aria-label={t(wishes.camera ? 'visits.call.ownPicture' : 'visits.call.soundOnly')}
+            className={`aspect-[4/3] items-center justify-center self-center overflow-hidden rounded-[20px] bg-call-surface ${isLow ? 'h-32' : 'w-full'}`}
           >
-            <CameraPreview />
+            {streams.camera ? (
+              <Video isOwn isMirrored stream={streams.camera} />
+            ) : (
+              <Icon name="video-off" size={48} colour="call-muted" />
+            )}
           </View>
         )}
-        {access?.camera === false && (
-          <Message icon="video-off" title={t('visits.call.soundOnly')} hint={t('visits.call.soundOnlyHint')} />
-        )}
-        {access && (
-          <Text colour="call-muted" className="text-center">
-            {remark()}
-          </Text>
+        {isReady && (
+          <>
+            <Text colour="call-muted" className="text-center">
+              {remark()}
+            </Text>
+            <Controls devices={devices} mayChooseDevices={party === 'assistant'} />
+          </>
         )}
       </Column>
       <View className="w-full max-w-[512px] gap-2 self-center p-4">
         <Button
           icon="phone"
           label={t('visits.call.start')}
-          disabled={!access}
-          onPress={() => onJoin(access?.camera ?? false)}
+          disabled={!isReady || !streams.microphone}
+          onPress={onJoin}
         />
       </View>
     </>
+  );
+}
+
+/** Asks for the camera and the microphone, and shows people their own picture before anyone else sees it. */
+export function Lobby(props: LobbyProps): ReactElement {
+  const { visit, party, devices } = props;
+  const { lost } = useDevicesView(devices);
+  return (
+    <CallFrame title={counterpartOf(visit, party)} subtitle={formatDayAndTime(visit.starts_at, useNow())}>
+      {lost.includes('microphone') ? <NoMicrophone {...props} /> : <Preview {...props} />}
+    </CallFrame>
   );
 }

@@ -1,23 +1,34 @@
 import type { Visit } from '@telehf/domain/visits/schemas';
 import type { Party } from '@telehf/domain/visits/states';
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 
+import { Confirm } from '@/components/ui/dialog';
 import { Icon } from '@/components/ui/icon';
+import { useLeaveAttempt } from '@/components/ui/leave-guard';
 import { useIsDesk } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { Ending } from '@/lib/call/engine';
-import { useCall } from '@/lib/call/use-call';
+import type { Devices } from '@/lib/call/devices';
+import type { Call } from '@/lib/call/use-call';
 import { counterpartOf } from '@/lib/visits/joining';
 import { useAppSelector } from '@/store/core';
-import { useOpenWork } from '@/store/session/use-open-work';
 
 import { Controls } from './controls';
 import { useIsLow } from './layout';
-import { CallFrame, Column, Message } from './parts';
+import { CallFrame } from './parts';
 import { Stage } from './stage';
+import { SoundAndTrouble } from './trouble';
 
 /** The staff's navigator supplies the panel, which keeps it out of a patient's download. */
 export const CallPanelContext = createContext<(visit: Visit, isDesk: boolean) => ReactNode>(() => null);
@@ -25,24 +36,20 @@ export const CallPanelContext = createContext<(visit: Visit, isDesk: boolean) =>
 interface RoomProps {
   visit: Visit;
   party: Party;
-  withCamera: boolean;
-  onEnded(ending: Ending): void;
+  devices: Devices;
+  call: Call;
 }
 
 /** The call itself, one screen for both roles. */
-export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactElement {
+export function Room({ visit, party, devices, call: { engine, view } }: RoomProps): ReactElement {
   const { t } = useTranslation();
   const renderPanel = useContext(CallPanelContext);
-  const call = useCall(visit.id, party, withCamera);
   const isDesk = useIsDesk();
   const isLow = useIsLow();
   const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
   const [isPanelOpen, setPanelOpen] = useState(false);
-  const ending = call?.view.ending;
-  useOpenWork();
-  useEffect(() => {
-    if (ending) onEnded(ending);
-  }, [ending, onEnded]);
+  // The note and another call take this screen's place on purpose.
+  const { attempt, stay } = useLeaveAttempt(!view.ending, (action) => action?.type === 'REPLACE');
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     // A slip onto the back button or the screen's edge must not end the call.
@@ -50,9 +57,13 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
     return () => subscription.remove();
   }, []);
 
+  // Drawn apart from the call and after it, so that its charts do not hold up the connection.
+  const panel = useDeferredValue(
+    useMemo(() => renderPanel(visit, isDesk), [renderPanel, visit, isDesk]),
+    null,
+  );
   const isAssistant = party === 'assistant';
-  const phase = call?.view.phase ?? 'joining';
-  const status = t(isSocketOpen ? `visits.call.phase.${phase}` : 'visits.call.offline');
+  const status = t(isSocketOpen ? `visits.call.phase.${view.phase}` : 'visits.call.offline');
   const panelInk = isPanelOpen ? 'call-page' : 'call-ink';
   const panelButton = isAssistant && !isDesk && (
     <Touchable
@@ -68,33 +79,36 @@ export function Room({ visit, party, withCamera, onEnded }: RoomProps): ReactEle
     </Touchable>
   );
 
+  const name = counterpartOf(visit, party);
+  const hangUp = (): void => engine.end('hung_up');
+  const controls = <Controls devices={devices} mayChooseDevices={isAssistant} onHangUp={hangUp} />;
+
   return (
-    <CallFrame isInCall title={counterpartOf(visit, party)} subtitle={status} action={panelButton}>
-      {call && !ending ? (
-        <View className={`flex-1 ${isDesk || isLow ? 'flex-row' : ''} ${isLow ? 'pb-3' : ''}`}>
-          <View className="flex-1">
-            <Stage
-              visit={visit}
-              party={party}
-              view={call.view}
-              isSmall={!isDesk && isPanelOpen}
-              onTurnCamera={isAssistant && isDesk ? undefined : () => call.engine.turnCamera()}
-            />
-            {isDesk && <Controls {...call} />}
-          </View>
-          {isAssistant && (isDesk || isPanelOpen) && (
-            <View
-              className={`overflow-hidden rounded-[20px] bg-page ${isDesk ? 'mb-3 mr-3 w-[440px]' : isLow ? 'flex-[1.4]' : 'mx-3 mt-3 flex-[3]'}`}
-            >
-              {renderPanel(visit, isDesk)}
-            </View>
-          )}
-          {!isDesk && <Controls {...call} />}
+    <CallFrame isInCall title={name} subtitle={status} action={panelButton}>
+      <View className={`flex-1 ${isDesk || isLow ? 'flex-row' : ''} ${isLow ? 'pb-3' : ''}`}>
+        <View className="flex-1">
+          <SoundAndTrouble devices={devices} view={view} name={name} />
+          <Stage
+            visit={visit}
+            party={party}
+            view={view}
+            devices={devices}
+            isSmall={!isDesk && isPanelOpen}
+            mayTurnCamera={!(isAssistant && isDesk)}
+          />
+          {isDesk && controls}
         </View>
-      ) : (
-        <Column>
-          <Message icon="wifi" title={t('visits.call.oneMoment')} />
-        </Column>
+        {isAssistant && (isDesk || isPanelOpen) && (
+          <View
+            className={`overflow-hidden rounded-[20px] bg-page ${isDesk ? 'mb-3 mr-3 w-[440px]' : isLow ? 'flex-[1.4]' : 'mx-3 mt-3 flex-[3]'}`}
+          >
+            {panel}
+          </View>
+        )}
+        {!isDesk && controls}
+      </View>
+      {attempt && (
+        <Confirm {...t('call.leave', { returnObjects: true })} isDestructive onConfirm={hangUp} onCancel={stay} />
       )}
     </CallFrame>
   );

@@ -7,8 +7,11 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import type { Devices } from '@/lib/call/devices';
 import type { CallView } from '@/lib/call/engine';
+import { SOUND_ONLY } from '@/lib/call/grades';
 import { type Situation, situationOf } from '@/lib/call/situation';
+import { useDevicesView } from '@/lib/call/use-call';
 import { counterpartOf, lastJoinTime } from '@/lib/visits/joining';
 import { useNow } from '@/store/device';
 
@@ -21,9 +24,10 @@ interface StageProps {
   visit: Visit;
   party: Party;
   view: CallView;
+  devices: Devices;
   /** Shares a phone's screen with the patient's chart. */
   isSmall: boolean;
-  onTurnCamera: (() => unknown) | undefined;
+  mayTurnCamera: boolean;
 }
 
 function Badge({ icon, label }: { icon: IconName; label: string }): ReactElement {
@@ -69,7 +73,12 @@ function InPlaceOfPicture({
     },
     left: { icon: 'log-out', title: t('visits.call.left', { name }), hint: t('visits.call.leftHint') },
     connecting: { icon: 'wifi', title: t('visits.call.oneMoment') },
-    interrupted: { icon: 'wifi-off', title: t('visits.call.interrupted'), hint: t('visits.call.interruptedHint') },
+    interrupted: {
+      icon: 'wifi-off',
+      title: t('visits.call.interrupted'),
+      hint: t('visits.call.interruptedHint'),
+      hasPhone: !isPatient,
+    },
     unreachable: {
       icon: 'wifi-off',
       title: t('visits.call.cannotConnect'),
@@ -77,7 +86,7 @@ function InPlaceOfPicture({
       hasPhone: true,
     },
     no_camera: { icon: 'video-off', title: t('visits.call.otherNoCamera', { name }) },
-    weak: { icon: 'wifi', title: t('visits.call.weak'), hint: t('visits.call.weakHint') },
+    weak: { icon: 'wifi', title: t('visits.call.weak'), hint: t('visits.call.weakHint'), hasPhone: !isPatient },
   };
   const { hasPhone, ...message } = messages[situation];
   if (isSmall)
@@ -94,10 +103,20 @@ function InPlaceOfPicture({
   );
 }
 
+/** Why the other side cannot be heard, if that is so. */
+function silenceOf({ phase, own, other }: CallView) {
+  if (phase !== 'connected') return undefined;
+  if (!other.microphone) return 'visits.call.otherMuted';
+  if (other.isMicrophoneLost) return 'call.trouble.otherMicrophoneLost';
+  return own.hearsNothing ? 'call.trouble.nothingArrives' : undefined;
+}
+
 export function Stage(props: StageProps): ReactElement {
   const { t } = useTranslation();
-  const { visit, party, view, isSmall, onTurnCamera } = props;
-  const { phase, local, remote, own, other, facing } = view;
+  const { visit, party, view, devices, isSmall, mayTurnCamera } = props;
+  const { phase, remote, own, other } = view;
+  const { streams, facing } = useDevicesView(devices);
+  const silence = silenceOf(view);
   const situation = situationOf(view, visit, party, useNow());
   const hasPicture = situation === 'picture';
   const isConnected = phase === 'connected';
@@ -110,26 +129,23 @@ export function Stage(props: StageProps): ReactElement {
           <Icon name="user" size={72} colour="call-muted" />
         </View>
       )}
-      {/* Stays mounted under a message, because it carries the sound. */}
-      {remote && <Video stream={remote} />}
+      {remote.camera && other.camera && own.grade !== SOUND_ONLY && <Video stream={remote.camera} />}
       <View aria-live="polite" className={`flex-1 ${hasPicture ? '' : 'bg-call-surface'}`}>
         <View className="flex-row items-start gap-2 px-3 pt-3">
           <View className="flex-1 gap-2">
-            {isConnected && !other.microphone && (
-              <Badge icon="mic-off" label={t('visits.call.otherMuted', { name: counterpartOf(visit, party) })} />
-            )}
+            {silence && <Badge icon="mic-off" label={t(silence, { name: counterpartOf(visit, party) })} />}
             {!own.microphone && <Badge icon="mic-off" label={t('visits.call.ownMuted')} />}
             {!own.camera && !isSmall && <Badge icon="video-off" label={t('visits.call.soundOnly')} />}
-            {situation === 'no_camera' && (own.isWeak || other.isWeak) && (
-              <Badge icon="wifi" label={t('visits.call.weak')} />
+            {isConnected && own.camera && other.isWeak && situation !== 'weak' && (
+              <Badge icon="wifi" label={t('call.trouble.ownPicturePaused')} />
             )}
           </View>
-          {local && own.camera && (isConnected || !isTight) && (
+          {streams.camera && (isConnected || !isTight) && (
             <OwnPicture
-              stream={local}
+              stream={streams.camera}
               isMirrored={facing === 'user'}
               isSmall={isSmall || (isTight && !hasPicture)}
-              onTurn={onTurnCamera}
+              onTurn={mayTurnCamera ? () => devices.turnCamera() : undefined}
             />
           )}
         </View>

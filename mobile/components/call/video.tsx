@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RTCView } from 'react-native-webrtc';
 
-import { nativeStream } from '@/lib/platform/call-media';
+import { nativeStream } from '@/lib/call/call-media';
 
-import type { VideoProps } from './video-props';
+import type { SoundProps, VideoProps } from './video-props';
 
 export function Video({ stream, isOwn, isMirrored }: VideoProps): ReactElement {
   return (
@@ -19,7 +19,11 @@ export function Video({ stream, isOwn, isMirrored }: VideoProps): ReactElement {
   );
 }
 
-/** It holds the camera, so it must be unmounted before the call opens it. */
+/** On a phone the library plays the sound by itself. */
+export function Sound(_props: SoundProps): null {
+  return null;
+}
+
 export function CameraPreview(): ReactElement {
   return <CameraView facing="front" style={StyleSheet.absoluteFill} />;
 }

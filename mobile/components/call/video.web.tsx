@@ -1,16 +1,37 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { SECOND } from '@telehf/domain/time';
+import { type ReactElement, type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 
+import { callMedia } from '@/lib/call/call-media';
 import { cameraConstraints } from '@/lib/call/media';
-import { callMedia } from '@/lib/platform/call-media';
 
-import type { VideoProps } from './video-props';
+import type { SoundProps, VideoProps } from './video-props';
 
-/** It also plays the other side's sound. */
+/** Plays the stream, and takes it up again whenever the browser pauses it, as for a telephone call. */
+function usePlayback(
+  element: RefObject<HTMLMediaElement | null>,
+  stream: MediaStream,
+): { isRefused: boolean; play(): void } {
+  const [isRefused, setRefused] = useState(false);
+  const play = useCallback(() => {
+    void element.current?.play().then(
+      () => setRefused(false),
+      // A new stream interrupts the start of the old one, which is no refusal.
+      (error: Error) => setRefused(error.name !== 'AbortError'),
+    );
+  }, [element]);
+  useEffect(() => {
+    const player = element.current;
+    if (!player) return;
+    player.srcObject = stream;
+    const timer = setInterval(() => player.paused && play(), SECOND);
+    return () => clearInterval(timer);
+  }, [element, stream, play]);
+  return { isRefused, play };
+}
+
 export function Video({ stream, isOwn, isMirrored }: VideoProps): ReactElement {
   const element = useRef<HTMLVideoElement>(null);
-  useEffect(() => {
-    if (element.current) element.current.srcObject = stream;
-  }, [stream]);
+  usePlayback(element, stream);
   const style = { objectFit: isOwn ? 'cover' : 'contain', transform: isMirrored ? 'scaleX(-1)' : undefined } as const;
   return (
     <video
@@ -25,10 +46,25 @@ export function Video({ stream, isOwn, isMirrored }: VideoProps): ReactElement {
   );
 }
 
+export function Sound({ stream, speakerId = '', whenPaused }: SoundProps): ReactElement {
+  const element = useRef<HTMLAudioElement>(null);
+  const { isRefused, play } = usePlayback(element, stream);
+  useEffect(() => {
+    // A speaker that fails leaves the sound where it was. Some browsers cannot choose one, and list none.
+    if (element.current?.sinkId !== speakerId) element.current?.setSinkId?.(speakerId).catch(() => undefined);
+  }, [speakerId]);
+  return (
+    <>
+      <audio ref={element} autoPlay />
+      {isRefused && whenPaused(play)}
+    </>
+  );
+}
+
 export function CameraPreview(): ReactElement | undefined {
   const [stream, setStream] = useState<MediaStream>();
   useEffect(() => {
-    const opening = navigator.mediaDevices.getUserMedia({ video: cameraConstraints() }).catch(() => undefined);
+    const opening = callMedia.open({ video: cameraConstraints() }).catch(() => undefined);
     void opening.then(setStream);
     return () => void opening.then((opened) => opened && callMedia.close(opened));
   }, []);

@@ -47,7 +47,7 @@ test('it locks on returning from the background, where no timer ran', () => {
 });
 
 test('a call is never idle, and keeps the session alive', () => {
-  open({ id: '1', joined: 'video' });
+  open({ id: '1', joined: 'yes' });
   pass(40 * MINUTE);
   expect(lockSession).not.toHaveBeenCalled();
   expect(refreshAccount).toHaveBeenCalledTimes(40);

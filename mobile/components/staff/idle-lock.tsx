@@ -5,7 +5,6 @@ import { AppState, View } from 'react-native';
 import { useOpenCall } from '@/lib/navigation';
 import { onUserInput, recallLastInput, rememberLastInput } from '@/lib/platform/user-input';
 import { watchIdleness } from '@/lib/staff/idle-watch';
-import { callMode } from '@/lib/visits/joining';
 import { lockSession, refreshAccount } from '@/store/account';
 import { useAppDispatch } from '@/store/core';
 import { useAccount } from '@/store/session';
@@ -17,7 +16,7 @@ export function IdleLock({ children }: { children: ReactNode }): ReactElement {
   const dispatch = useAppDispatch();
   // Different for every sign-in, and no secret.
   const session = useAccount().session_expires_at;
-  const isInCall = callMode(useOpenCall()?.joined) !== undefined;
+  const isInCall = useOpenCall()?.joined === 'yes';
   const watch = useMemo(
     () =>
       watchIdleness({

@@ -1,4 +1,5 @@
 import type { Visit } from '@telehf/domain/visits/schemas';
+import { isOver } from '@telehf/domain/visits/states';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { isWaitedFor } from '@/lib/visits/joining';
 import { useAccount } from '@/store/session';
 
+import { CallTestLine } from './call-test-line';
 import { VisitCard } from './visit-card';
 import { ConnectionLine, NoteText } from './visit-record';
 
@@ -28,6 +30,7 @@ export function StaffVisitCard({ isPatientKnown, children, ...card }: StaffVisit
     !isPatientKnown && patient_code !== patient_name && patient_code,
     assistant_id !== useAccount().id && assistant_name,
   ].filter(Boolean);
+  const isAhead = !isOver(visit.status) && !visit.joined.includes('patient');
   const wasAttempted = visit.joined.length > 0 && visit.present.length === 0 && !visit.by_phone;
   return (
     <VisitCard
@@ -39,6 +42,7 @@ export function StaffVisitCard({ isPatientKnown, children, ...card }: StaffVisit
           {people.length > 0 && <DetailLine icon="user">{people.join(' · ')}</DetailLine>}
           {visit.series_id && <DetailLine icon="repeat">{t('hosting.weekly')}</DetailLine>}
           {visit.follow_up && <DetailLine icon="flag">{t('hosting.note.followUp')}</DetailLine>}
+          {isAhead && <CallTestLine test={visit.call_test} now={now} />}
           {wasAttempted && <ConnectionLine visit={visit} />}
         </>
       }

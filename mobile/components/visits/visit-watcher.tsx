@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { navigate, replace, useOpenCall } from '@/lib/navigation';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
-import { callMode, counterpartOf, partyOf } from '@/lib/visits/joining';
+import { counterpartOf, partyOf } from '@/lib/visits/joining';
 import { arrivalIn, ringingVisit, withMet } from '@/lib/visits/ringing';
 import { useAction, useAppSelector, useReload } from '@/store/core';
 import { useNow } from '@/store/device';
@@ -22,7 +22,7 @@ export function VisitWatcher(): ReactElement | null {
   const party = partyOf(role);
   const call = useOpenCall();
   const openVisitId = call?.id;
-  const isInCall = callMode(call?.joined) !== undefined;
+  const isInCall = call?.joined === 'yes';
   const now = useNow();
   const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
   const cached = useSource(visitsSource).data;

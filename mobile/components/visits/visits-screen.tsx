@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { navigate } from '@/lib/navigation';
 import { isUpcoming, joinRefusal } from '@/lib/visits/joining';
 import { cancelledAhead } from '@/lib/visits/news';
 import { useAction } from '@/store/core';
@@ -56,6 +57,7 @@ export function VisitsScreen(): ReactElement {
               {shownAhead.length < ahead.length && (
                 <Button kind="link" label={t('common.showMore')} onPress={() => setExpanded(true)} />
               )}
+              <Button kind="secondary" icon="mic" label={t('call.test.title')} onPress={() => navigate('CallTest')} />
               {past.length > 0 && <Text variant="heading">{t('visits.past')}</Text>}
               {past.map(card)}
             </>

@@ -2,7 +2,10 @@ import { SECOND } from '@telehf/domain/time';
 import type { VisitState } from '@telehf/domain/visits/messages';
 import { otherParty, type Party, RECONNECT_GRACE } from '@telehf/domain/visits/states';
 
-import type { CallMedia, Facing } from './media';
+import type { Devices } from './devices';
+import { FIRST_GRADE } from './grades';
+import { SAMPLE_INTERVAL } from './link-quality';
+import type { CallMedia } from './media';
 import { type CallSocket, Membership, type MembershipRefusal } from './membership';
 import { PeerLink } from './peer-link';
 import type { CallSignal, SideState } from './signals';
@@ -12,43 +15,46 @@ const CONNECT_LIMIT = 15 * SECOND;
 /** A link that dropped is restarted at once, and then given this long, which a slow relay needs. */
 const RETRY_INTERVAL = 7 * SECOND;
 
-export type Ending = MembershipRefusal | 'hung_up' | 'connection_lost' | 'no_microphone';
+export type Ending = MembershipRefusal | 'hung_up' | 'connection_lost';
 
 export interface CallView {
   phase: 'joining' | 'waiting' | 'connecting' | 'connected' | 'reconnecting' | 'unreachable';
   ending?: Ending;
-  local?: MediaStream;
-  remote?: MediaStream;
+  remote: PeerLink['remote'];
   own: SideState;
   other: SideState;
   /** Whether the other side has been there since this join. */
   hasMet: boolean;
-  hasCamera: boolean;
-  facing: Facing;
-  isLoudspeakerOn: boolean;
 }
 
 export interface CallOptions {
   visitId: string;
   party: Party;
-  withCamera: boolean;
+  /** Already started. The engine closes them when the call ends. */
+  devices: Devices;
   media: CallMedia;
   socket: CallSocket;
   newId(): string;
   onChange(view: CallView): void;
 }
 
-const UNKNOWN_SIDE: SideState = { microphone: true, camera: true, isWeak: false };
+const UNKNOWN_SIDE: SideState = {
+  microphone: true,
+  camera: true,
+  isMicrophoneLost: false,
+  hearsNothing: false,
+  isWeak: false,
+  grade: FIRST_GRADE,
+};
 
 /** A visit's call from joining to leaving, the same on phones and in browsers. The assistant's side makes every offer. */
 export class CallEngine {
-  private local: MediaStream | undefined;
   private membership: Membership | undefined;
   private link: PeerLink | undefined;
   private otherJoinId: string | undefined;
   private other = UNKNOWN_SIDE;
-  private wishes = { microphone: true, camera: true, loudspeaker: true, facing: 'user' as Facing };
-  private isTurningCamera = false;
+  private stopFollowingDevices: (() => void) | undefined;
+  private toldConnected: boolean | undefined;
   private toldSide = '';
   private shownView = '';
   private hasMet = false;
@@ -60,12 +66,10 @@ export class CallEngine {
 
   constructor(private readonly options: CallOptions) {}
 
-  async start(): Promise<void> {
-    const { media, socket, visitId, party, withCamera, newId } = this.options;
-    const local = await media.open(withCamera).catch(() => undefined);
-    if (!local) return this.end('no_microphone');
-    if (this.ending) return media.close(local);
-    this.local = local;
+  start(): void {
+    const { devices, socket, visitId, party, newId } = this.options;
+    devices.goOnAir();
+    this.stopFollowingDevices = devices.subscribe(() => this.update());
     const now = Date.now();
     this.times = { inCall: now, linked: now, retried: now };
     this.membership = new Membership(
@@ -77,31 +81,7 @@ export class CallEngine {
         onRefused: (refusal) => this.end(refusal),
       },
     );
-    this.timer = setInterval(() => this.check(), SECOND);
-    this.update();
-  }
-
-  toggle(what: 'microphone' | 'camera' | 'loudspeaker'): void {
-    this.wishes[what] = !this.wishes[what];
-    if (what === 'loudspeaker') this.options.media.setLoudspeaker?.(this.wishes.loudspeaker);
-    this.update();
-  }
-
-  async turnCamera(): Promise<void> {
-    const { local, wishes } = this;
-    const { media } = this.options;
-    if (!local || this.isTurningCamera) return;
-    this.isTurningCamera = true;
-    const facing = wishes.facing === 'user' ? 'environment' : 'user';
-    try {
-      await media.turnCamera(local, facing);
-      wishes.facing = facing;
-    } catch {
-      // If the first camera does not come back either, the call goes on with sound.
-      await media.turnCamera(local, wishes.facing).catch(() => undefined);
-    }
-    this.isTurningCamera = false;
-    if (this.ending) for (const track of local.getTracks()) track.stop();
+    this.timer = setInterval(() => this.check(), SAMPLE_INTERVAL);
     this.update();
   }
 
@@ -119,8 +99,8 @@ export class CallEngine {
     clearInterval(this.timer);
     this.membership?.leave();
     this.closeLink();
-    if (this.local) this.options.media.close(this.local);
-    this.local = undefined;
+    this.stopFollowingDevices?.();
+    this.options.devices.close();
     this.show();
   }
 
@@ -138,6 +118,7 @@ export class CallEngine {
     }
     if (isNewJoin || hasArrival) {
       this.toldSide = '';
+      this.toldConnected = undefined;
       // A socket that comes back has often changed networks.
       if (this.options.party === 'assistant') this.restart();
     }
@@ -156,20 +137,17 @@ export class CallEngine {
   }
 
   private openLink(id: string | undefined): PeerLink | undefined {
-    const { local, membership } = this;
-    if (!local || !membership) return undefined;
+    const { membership } = this;
+    if (!membership) return undefined;
     this.closeLink();
-    const connection = this.options.media.createConnection({
-      iceServers: membership.iceServers,
-      bundlePolicy: 'max-bundle',
-    });
     this.link = new PeerLink({
       id,
-      connection,
-      local,
+      media: this.options.media,
+      iceServers: membership.iceServers,
       send: (signal) => membership.send(signal),
       onChange: () => this.update(),
     });
+    this.sendTracks();
     return this.link;
   }
 
@@ -186,10 +164,10 @@ export class CallEngine {
     // While sound still flows, the server may only be restarting, and it is the server's to abort the visit.
     if (link?.isConnected) {
       times.linked = now;
-      link.measure();
+      link.measure(this.other);
     } else if (now - times.inCall >= RECONNECT_GRACE) {
       return this.end('connection_lost');
-    }
+    } else link?.quality.noteUnconnected(now - times.linked);
     if (!(membership?.isHeld && link?.isConnected) && now - times.retried >= RETRY_INTERVAL) {
       times.retried = now;
       if (membership?.isHeld) this.restart();
@@ -198,13 +176,17 @@ export class CallEngine {
     this.update();
   }
 
-  private get hasCamera(): boolean {
-    return this.isTurningCamera || Boolean(this.local?.getVideoTracks().length);
-  }
-
   private get own(): SideState {
-    const { microphone, camera } = this.wishes;
-    return { microphone, camera: camera && this.hasCamera, isWeak: this.link?.quality.isWeak ?? false };
+    const { wishes, lost } = this.options.devices.view;
+    const { isSilent = false, isWeak = false, grade = FIRST_GRADE } = this.link?.quality ?? {};
+    return {
+      microphone: wishes.microphone,
+      camera: wishes.camera && !lost.includes('camera'),
+      isMicrophoneLost: lost.includes('microphone'),
+      hearsNothing: isSilent,
+      isWeak,
+      grade,
+    };
   }
 
   private get phase(): CallView['phase'] {
@@ -214,16 +196,26 @@ export class CallEngine {
     return this.hasConnected ? 'reconnecting' : 'connecting';
   }
 
-  /** Brings the tracks, the other side and the screen in line with the state. */
-  private update(): void {
-    if (this.ending || !this.local) return;
-    const { own, link } = this;
-    const [camera] = this.local.getVideoTracks();
-    for (const track of this.local.getAudioTracks()) track.enabled = own.microphone;
-    if (camera) camera.enabled = own.camera;
-    link?.sendVideo(camera && own.camera && !own.isWeak && !this.other.isWeak ? camera : null);
-    if (link?.isConnected) this.hasConnected = true;
+  private sendTracks(): void {
+    const { devices } = this.options;
+    this.link?.sendTracks(
+      { microphone: devices.track('microphone'), camera: devices.track('camera') },
+      this.other.grade,
+    );
+  }
 
+  /** Brings the tracks, the server, the other side and the screen in line with the state. */
+  private update(): void {
+    if (this.ending) return;
+    const { own } = this;
+    const connected = this.link?.isConnected ?? false;
+    this.sendTracks();
+    if (connected) this.hasConnected = true;
+
+    if (this.membership?.isHeld && this.toldConnected !== connected) {
+      this.toldConnected = connected;
+      this.options.socket.send({ type: 'visit.media', visit_id: this.options.visitId, connected });
+    }
     if (this.otherJoinId && this.toldSide !== JSON.stringify(own)) {
       this.toldSide = JSON.stringify(own);
       this.membership?.send({ type: 'side', state: own });
@@ -232,13 +224,12 @@ export class CallEngine {
   }
 
   private show(): void {
-    const { phase, ending, local, own, other, hasMet, hasCamera } = this;
-    const { facing, loudspeaker: isLoudspeakerOn } = this.wishes;
-    const facts = { phase, ending, own, other, hasMet, hasCamera, facing, isLoudspeakerOn };
-    const remote = this.link?.remote;
-    const shown = JSON.stringify([facts, local?.id, remote?.id, this.link?.id]);
+    const { phase, ending, own, other, hasMet } = this;
+    const facts = { phase, ending, own, other, hasMet };
+    const remote = this.link?.remote ?? {};
+    const shown = JSON.stringify([facts, remote.microphone?.id, remote.camera?.id]);
     if (shown === this.shownView) return;
     this.shownView = shown;
-    this.options.onChange({ ...facts, local, remote });
+    this.options.onChange({ ...facts, remote });
   }
 }

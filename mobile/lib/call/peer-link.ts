@@ -1,10 +1,21 @@
-import { LinkQuality, sampleOf } from './link-quality';
-import type { LinkSignal } from './signals';
+import { FIRST_GRADE, FULL_PICTURE, GRADES, SOUND_ONLY } from './grades';
+import { LineProbe } from './line-probe';
+import { LinkQuality } from './link-quality';
+import { sampleOf } from './link-sample';
+import { type CallMedia, type Source, SOURCES } from './media';
+import type { LinkSignal, SideState } from './signals';
+import { putSoundFirst } from './sound-first';
+
+const TRACK_KINDS = { microphone: 'audio', camera: 'video' };
+/** Leaves time for the copies of a lost packet to arrive. Only browsers take this hint. */
+const WEAK_LINE_BUFFER_MS = 200;
+
+type Tracks = Record<Source, MediaStreamTrack | null>;
 
 interface LinkOptions {
   id: string | undefined;
-  connection: RTCPeerConnection;
-  local: MediaStream;
+  media: CallMedia;
+  iceServers: RTCIceServer[];
   send(signal: LinkSignal): void;
   onChange(): void;
 }
@@ -13,26 +24,31 @@ interface LinkOptions {
 export class PeerLink {
   readonly id: string | undefined;
   readonly quality = new LinkQuality();
-  remote: MediaStream | undefined;
+  /** Apart, since a browser plays no sound from a stream whose picture has yet to begin. */
+  remote: Partial<Record<Source, MediaStream>> = {};
   private readonly connection: RTCPeerConnection;
-  private videoSender: RTCRtpSender | undefined;
-  private sentVideo: MediaStreamTrack | null = null;
+  /** Tracks that name the same stream are played in step. */
+  private readonly carrier: MediaStream;
+  private readonly probe: LineProbe;
+  private readonly senders = new Map<Source, RTCRtpSender>();
+  private tracks: Tracks = { microphone: null, camera: null };
+  private grade = FIRST_GRADE;
+  private appliedGrade: number | undefined;
   private earlyCandidates: RTCIceCandidateInit[] = [];
   private round = 0;
   private backlog = Promise.resolve();
   private isClosed = false;
 
   constructor(private readonly options: LinkOptions) {
-    const { id, connection, local, onChange } = options;
+    const { id, media, iceServers, onChange } = options;
+    const connection = media.createConnection({ iceServers, bundlePolicy: 'max-bundle' });
     this.id = id;
     this.connection = connection;
-    for (const track of local.getTracks()) {
-      const sender = connection.addTrack(track, local);
-      if (track.kind === 'video') [this.videoSender, this.sentVideo] = [sender, track];
-    }
+    this.probe = new LineProbe(connection, (kbit) => this.quality.noteWidth(kbit));
+    this.carrier = media.createStream([]);
     connection.addEventListener('connectionstatechange', onChange);
-    connection.addEventListener('track', ({ streams }) => {
-      this.remote = streams[0] ?? this.remote;
+    connection.addEventListener('track', ({ track }) => {
+      this.remote = { ...this.remote, [track.kind === 'audio' ? 'microphone' : 'camera']: media.createStream([track]) };
       onChange();
     });
     connection.addEventListener('icecandidate', ({ candidate: found }) => {
@@ -50,8 +66,7 @@ export class PeerLink {
   offer(): void {
     this.inTurn(async () => {
       const isFirst = this.round === 0;
-      // Without it, an offerer who has no camera would not see the other side either.
-      if (isFirst && !this.videoSender) this.connection.addTransceiver('video', { direction: 'recvonly' });
+      this.addSenders();
       await this.describe('offer', await this.connection.createOffer({ iceRestart: !isFirst }), ++this.round);
     });
   }
@@ -62,7 +77,10 @@ export class PeerLink {
       if (signal.type === 'candidate') this.earlyCandidates.push(signal.candidate);
       else if (signal.type === 'offer' || (signal.round ?? this.round) === this.round) {
         await connection.setRemoteDescription({ type: signal.type, sdp: signal.sdp });
-        if (signal.type === 'offer') await this.describe('answer', await connection.createAnswer(), signal.round);
+        if (signal.type === 'offer') {
+          this.addSenders();
+          await this.describe('answer', await connection.createAnswer(), signal.round);
+        }
       }
       if (!connection.remoteDescription) return;
       // A candidate from before a restart is refused, which does no harm.
@@ -71,23 +89,56 @@ export class PeerLink {
     });
   }
 
-  /** Null stops the video without a new negotiation. */
-  sendVideo(track: MediaStreamTrack | null): void {
-    if (track === this.sentVideo) return;
-    this.sentVideo = track;
-    this.inTurn(async () => this.videoSender?.replaceTrack(track));
+  /** Changes what is sent, without a new negotiation. */
+  sendTracks({ microphone, camera }: Tracks, grade: number): void {
+    const tracks = { microphone, camera: grade === SOUND_ONLY ? null : camera };
+    if (grade === this.grade && SOURCES.every((source) => tracks[source] === this.tracks[source])) return;
+    this.tracks = tracks;
+    this.grade = grade;
+    this.inTurn(() => this.updateSenders());
   }
 
-  measure(): void {
+  measure(other: SideState): void {
     this.inTurn(async () => {
-      this.quality.add(sampleOf(await this.connection.getStats()));
+      const { connection, quality } = this;
+      if (other.grade < FULL_PICTURE) this.probe.sendIfDue();
+      quality.add(sampleOf(await connection.getStats()), !other.microphone);
+      const sound = connection.getReceivers().find(({ track }) => track.kind === 'audio');
+      if (sound) sound.jitterBufferTarget = quality.grade === SOUND_ONLY ? WEAK_LINE_BUFFER_MS : null;
       this.options.onChange();
     });
   }
 
   close(): void {
     this.isClosed = true;
+    for (const stream of [this.carrier, ...Object.values(this.remote)]) this.options.media.close(stream);
     this.connection.close();
+  }
+
+  /** Both kinds go both ways from the start, so that a device that comes later only has to take its place. */
+  private addSenders(): void {
+    const { connection, carrier } = this;
+    for (const source of SOURCES.filter((candidate) => !this.senders.has(candidate))) {
+      const [track, kind] = [this.tracks[source], TRACK_KINDS[source]];
+      if (track) connection.addTrack(track, carrier);
+      const transceiver =
+        connection.getTransceivers().find(({ receiver }) => receiver.track.kind === kind) ??
+        connection.addTransceiver(kind, { streams: [carrier] });
+      transceiver.direction = 'sendrecv';
+      this.senders.set(source, transceiver.sender);
+    }
+  }
+
+  private async updateSenders(): Promise<void> {
+    const { grade, senders } = this;
+    for (const [source, sender] of senders)
+      if (sender.track !== this.tracks[source]) await sender.replaceTrack(this.tracks[source]);
+    const picture = senders.get('camera');
+    if (!picture || grade === this.appliedGrade) return;
+    const parameters = picture.getParameters();
+    for (const encoding of parameters.encodings) Object.assign(encoding, GRADES[grade]?.picture);
+    await picture.setParameters(parameters);
+    this.appliedGrade = grade;
   }
 
   /** Sent before it is applied, so that no candidate can overtake it. */
@@ -96,8 +147,9 @@ export class PeerLink {
     description: RTCSessionDescriptionInit,
     round?: number,
   ): Promise<void> {
-    this.send({ type, sdp: description.sdp ?? '', round });
+    this.send({ type, sdp: putSoundFirst(description.sdp ?? ''), round });
     await this.connection.setLocalDescription(description);
+    this.inTurn(() => this.updateSenders());
   }
 
   private send(signal: LinkSignal): void {

@@ -1,9 +1,20 @@
 import * as z from 'zod';
 
+import { FULL_PICTURE, SOUND_ONLY } from './grades';
+
 /** Which peer connection, and which of its offers, a signal belongs to. Other clients may leave these out. */
 const origin = { link: z.string().optional(), round: z.number().optional() };
 
-const sideState = z.object({ microphone: z.boolean(), camera: z.boolean(), isWeak: z.boolean() });
+const sideState = z.object({
+  /** False while muted. */
+  microphone: z.boolean(),
+  camera: z.boolean(),
+  isMicrophoneLost: z.boolean(),
+  /** These three are about what the side receives. */
+  hearsNothing: z.boolean(),
+  isWeak: z.boolean(),
+  grade: z.int().min(SOUND_ONLY).max(FULL_PICTURE),
+});
 export type SideState = z.infer<typeof sideState>;
 
 /** What the two apps tell each other in a `signal`'s `data`. */

@@ -18,7 +18,7 @@ export type Situation =
 /** What the call shows in the other side's place. */
 export function situationOf(view: CallView, visit: Visit, party: Party, now: number): Situation {
   const { phase, own, other, hasMet } = view;
-  if (phase === 'connected') return !other.camera ? 'no_camera' : own.isWeak || other.isWeak ? 'weak' : 'picture';
+  if (phase === 'connected') return !other.camera ? 'no_camera' : own.isWeak ? 'weak' : 'picture';
   if (phase === 'reconnecting') return 'interrupted';
   if (phase === 'unreachable') return phase;
   if (phase !== 'waiting') return 'connecting';

@@ -16,7 +16,7 @@ export type ScreenParams = {
 
   Settings: undefined;
   Password: undefined;
-  Call: CallOrigin & { id: string; joined?: 'video' | 'sound' | 'no' };
+  Call: CallOrigin & { id: string; joined?: 'yes' | 'no' };
   NotFound: undefined;
 
   Today: undefined;
@@ -24,6 +24,7 @@ export type ScreenParams = {
   Visits: undefined;
   Reminders: undefined;
   Information: undefined;
+  CallTest: undefined;
   Record: { correct?: string } | undefined;
   Entry: { id: string };
   Sync: undefined;

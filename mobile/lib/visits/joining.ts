@@ -47,8 +47,3 @@ export function partyOf(role: Role): Party {
 export function counterpartOf(visit: Visit, party: Party): string {
   return party === 'patient' ? visit.assistant_name : visit.patient_name;
 }
-
-/** Reads the call screen's `joined` parameter. Undefined before and after the call itself. */
-export function callMode(joined: unknown): 'video' | 'sound' | undefined {
-  return joined === 'video' || joined === 'sound' ? joined : undefined;
-}

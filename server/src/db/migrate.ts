@@ -20,6 +20,7 @@ import * as covers from './migrations/0017-covers';
 import * as alertMailsAndTokenScopes from './migrations/0018-alert-mails-and-token-scopes';
 import * as callRequestsAndInstructions from './migrations/0019-call-requests-and-instructions';
 import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-readings';
+import * as callTests from './migrations/0021-call-tests';
 import * as visitRecord from './migrations/0022-visit-record';
 import type { Db } from './store';
 
@@ -45,6 +46,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0018-alert-mails-and-token-scopes': alertMailsAndTokenScopes,
   '0019-call-requests-and-instructions': callRequestsAndInstructions,
   '0020-partial-and-struck-readings': partialAndStruckReadings,
+  '0021-call-tests': callTests,
   '0022-visit-record': visitRecord,
 };
 

@@ -211,6 +211,8 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
   'POST /notes/:id/amend': aNote,
   'PUT /patients/:id/clinical-summary': sending({ revision: 0, nyha_class: 2 }),
 
+  'GET /call-test/relay': () => ({}),
+  'PUT /call-test': sending({ microphone: true, speaker: true, camera: true, relay: 'none' }),
   'GET /televisits': aVisit,
   'GET /televisits/:id': aVisit,
   'POST /televisits': aSlot,

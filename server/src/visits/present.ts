@@ -9,6 +9,7 @@ import type { ParticipantRow, VisitRow } from '../db/tables/visits';
 import type { Actor } from '../http/actor';
 import { mayHost, mayNote } from './access';
 import { addendaByVisit } from './addenda';
+import { callTestsByPatient } from './call-tests';
 import { factsOfRow, stateOf } from './change';
 import { presentConnection } from './connected-time';
 import { draftOf } from './drafts';
@@ -71,12 +72,17 @@ export async function presentVisits(db: Db, actor: Actor, rows: ListedRow[], now
     live.length > 0 ? await db.selectFrom('call_participants').selectAll().where('visit_id', 'in', live).execute() : [];
   const noted = rows.filter((row) => row.noted_at !== null).map((row) => row.id);
   const addenda = isStaff(actor.role) ? await addendaByVisit(db, noted) : undefined;
+  const tests = await callTestsByPatient(db, isStaff(actor.role) ? rows.map((row) => row.patient_id) : []);
 
   return rows.map((row) => ({
     ...forEveryone(
       row,
       participants.filter(({ visit_id }) => visit_id === row.id),
     ),
-    ...(addenda && { ...forStaff(row, actor, now), addenda: addenda.get(row.id) ?? [] }),
+    ...(addenda && {
+      ...forStaff(row, actor, now),
+      addenda: addenda.get(row.id) ?? [],
+      call_test: tests.get(row.patient_id) ?? null,
+    }),
   }));
 }

@@ -7,9 +7,11 @@ import type { Actor } from '../http/actor';
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
 import { repeat } from '../http/repeat';
+import { lockOwnPatient } from '../patients/access';
 import type { Services } from '../services';
 import { addAddendum } from './addenda';
 import { visitForNow } from './call-now';
+import { saveCallTest } from './call-tests';
 import { registerCalls } from './calls';
 import { type LockedVisit, lockVisit, requireVisit } from './change';
 import { saveDraft } from './drafts';
@@ -17,6 +19,7 @@ import { listVisits, readVisit } from './list';
 import { markNoShows, NO_SHOW_INTERVAL } from './no-shows';
 import { saveNote } from './notes';
 import { cancelVisits, moveVisits } from './rearrange';
+import { iceServersForTest } from './relay';
 import { scheduleVisits } from './schedule';
 
 export function registerVisits(app: App, services: Services): void {
@@ -51,6 +54,9 @@ export function registerVisits(app: App, services: Services): void {
       change(actor, params.id, (tx, locked) => saveNote(tx, actor, locked, body, momentOf(services))),
     addAddendum: ({ actor, params, body }) =>
       change(actor, params.id, (tx, locked) => addAddendum(tx, actor, locked, body, clock.now())),
+    readTestRelay: () => ({ ice_servers: iceServersForTest(services.config, clock.now()) }),
+    saveCallTest: ({ actor, body }) =>
+      store.write(async (tx) => saveCallTest(tx, await lockOwnPatient(tx, actor), body, clock.now())),
     saveDraft: ({ actor, params, body }) =>
       store.write(async (tx) => {
         const locked = await lockVisit(tx, params.id, actor);

@@ -1,3 +1,4 @@
+import type { CallTestBody } from '@telehf/domain/visits/call-test';
 import type { Party, VisitStatus } from '@telehf/domain/visits/states';
 
 import type { Flag, Millis } from '../columns';
@@ -61,8 +62,18 @@ export interface ParticipantRow {
   has_media: Flag;
 }
 
+interface CallTestRow {
+  patient_id: string;
+  tested_at: Millis;
+  microphone: Flag;
+  speaker: Flag;
+  camera: Flag;
+  relay: CallTestBody['relay'];
+}
+
 export interface VisitTables {
   televisits: VisitRow;
   visit_addenda: AddendumRow;
   call_participants: ParticipantRow;
+  call_tests: CallTestRow;
 }
