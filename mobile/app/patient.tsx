@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SignInScreen } from '@/components/auth/sign-in-screen';
 import { CallScreen } from '@/components/call/call-screen';
 import { CallTestScreen } from '@/components/call/test-screen';
+import { CallRequestScreen } from '@/components/contact/call-request-screen';
 import { ArticleScreen } from '@/components/information/article-screen';
 import { InformationScreen } from '@/components/information/information-screen';
 import { TodayScreen } from '@/components/patient/today-screen';
@@ -59,6 +60,7 @@ export function PatientNavigator(): ReactElement {
       <Stack.Screen name="Record" component={RecordScreen} />
       <Stack.Screen name="Entry" component={EditEntryScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="CallRequest" component={CallRequestScreen} />
       <Stack.Screen name="Answered" component={AnsweredScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="NewReminder" component={ReminderScreen} />

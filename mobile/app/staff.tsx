@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AssistantCallScreen } from '@/components/call/assistant-call-screen';
+import { CoverScreen } from '@/components/cover/cover-screen';
 import { AlertScreen } from '@/components/staff/alert-review';
 import { EnterVitalsScreen } from '@/components/staff/enter-vitals-screen';
 import { PatientScreen } from '@/components/staff/patient-screen';
@@ -61,6 +62,7 @@ function StaffTabs(): ReactElement {
             component={AgendaScreen}
             options={tab(t('staff.tabs.notes'), 'file-text', overdue)}
           />
+          <Tabs.Screen name="Cover" component={CoverScreen} options={tab(t('cover.title'), 'repeat')} />
         </>
       )}
     </Tabs.Navigator>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { UNSENT_LOOKS } from '@/components/sync/unsent-looks';
 import { Button } from '@/components/ui/button';
 import { Card, CardHeader } from '@/components/ui/card';
+import { DueCard } from '@/components/ui/due-card';
 import { ErrorNotice } from '@/components/ui/notice';
 import type { Look } from '@/components/ui/pill';
 import { ProgrammePhone } from '@/components/ui/programme-phone';
@@ -74,4 +75,9 @@ export function CallRequestProgress({ now }: { now: number }): ReactElement | nu
       </Card>
     </View>
   );
+}
+
+export function AskForCall(): ReactElement {
+  const { t } = useTranslation();
+  return <DueCard to="CallRequest" icon="phone" tone="info" title={t('contact.ask')} subtitle={t('contact.askHint')} />;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Advice } from '@/components/advice/advice';
-import { CallRequestProgress, InstructionCards } from '@/components/contact/today-cards';
+import { AskForCall, CallRequestProgress, InstructionCards } from '@/components/contact/today-cards';
 import { useQuestionnaireCards } from '@/components/questionnaires/today-cards';
 import { MeasuringReminder } from '@/components/reminders/measuring-reminder';
 import { NotificationWarning } from '@/components/reminders/notification-warning';
@@ -94,6 +94,7 @@ export function TodayScreen(): ReactElement {
       )}
       {isCramped && banner}
       <LaterVisit now={now} />
+      <AskForCall />
       <NotificationWarning />
       <InstallTip />
       {recorded && <MeasuringReminder isOffer />}

@@ -28,6 +28,7 @@ export type ScreenParams = {
   Record: { correct?: string } | undefined;
   Entry: { id: string };
   Sync: undefined;
+  CallRequest: undefined;
   Answered: undefined;
   Questionnaire: { id: string; date: string };
   NewReminder: undefined;
@@ -39,6 +40,7 @@ export type ScreenParams = {
     | undefined;
   Tasks: { list?: string } | undefined;
   Agenda: undefined;
+  Cover: undefined;
   Patient: { id: string; tab?: string };
   Alert: { id: string };
   EnterVitals: { id: string };
@@ -56,7 +58,7 @@ export type ScreenName = keyof ScreenParams;
 /** The screens that are tabs, by their navigator. Every other screen lies directly in its role's stack. */
 export const TABS = {
   PatientTabs: ['Today', 'History', 'Visits', 'Reminders', 'Information'],
-  StaffTabs: ['Patients', 'Tasks', 'Agenda'],
+  StaffTabs: ['Patients', 'Tasks', 'Agenda', 'Cover'],
 } satisfies Record<string, ScreenName[]>;
 
 export function tabNavigatorOf(name: string): string | undefined {
