@@ -62,7 +62,7 @@ function InPlaceOfPicture({
     long_wait: {
       icon: 'clock',
       title: t('visits.call.longWait', { name }),
-      hint: isPatient ? t('visits.call.waitOrPhone') : staffHint,
+      hint: isPatient ? t('visits.call.keepWaiting') : staffHint,
       hasPhone: true,
     },
     missed: {
@@ -82,7 +82,7 @@ function InPlaceOfPicture({
     unreachable: {
       icon: 'wifi-off',
       title: t('visits.call.cannotConnect'),
-      hint: t('visits.call.waitOrPhone'),
+      hint: t('visits.call.keepWaiting'),
       hasPhone: true,
     },
     no_camera: { icon: 'video-off', title: t('visits.call.otherNoCamera', { name }) },
