@@ -4,12 +4,19 @@ import { join } from 'node:path';
 
 import { exportApp } from './export-app.mjs';
 
-// Hermes' compiler has no build for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-const output = exportApp('phones', ['--platform', 'android', '--platform', 'ios', ...bytecode]);
+const OPTIONS = {
+  // Left readable, for testing/hermes to run.
+  android: ['--no-bytecode', '--no-minify'],
+  // Hermes' compiler has no build for Linux on Arm.
+  ios: process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [],
+};
 
-const { fileMetadata } = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8'));
-for (const [platform, { assets }] of Object.entries(fileMetadata)) {
+const platforms = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(OPTIONS);
+for (const platform of platforms) {
+  const output = exportApp(`phones/${platform}`, ['--platform', platform, ...OPTIONS[platform]], {
+    EXPO_PUBLIC_SERVER_URL: 'https://telehf.example.org',
+  });
+  const { assets } = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8')).fileMetadata[platform];
   const fonts = assets.filter(({ ext }) => /ttf|otf/.test(ext));
   if (fonts.length !== 1) throw new Error(`The ${platform} bundle has ${fonts.length} fonts. It needs only the icons`);
 }

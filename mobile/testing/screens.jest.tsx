@@ -69,7 +69,7 @@ const firstOf = async (url, params) => (await request({ url, params })).data.ite
 const fill = (label, text) => fireEvent.changeText(screen.getByLabelText(label, { exact: false }), text);
 const withProp = (name, value) => screen.UNSAFE_root.findAll((node) => node.props[name] === value);
 
-const shownAddress = () => currentAddress().replace(/\?joined=.*/, '');
+const shownAddress = () => navigationRef.isReady() && currentAddress().replace(/\?joined=.*/, '');
 /** As a phone hands a link to the running app. */
 const openLink = (address) => Linking.addEventListener.mock.lastCall[1]({ url: `telehf:/${address}` });
 
