@@ -34,7 +34,7 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('@/lib/notifications/scheduler', () => ({}));
-jest.mock('./notifications', () => ({ ...jest.requireActual('./notifications'), renewNotifications: () => () => {} }));
+jest.mock('@/lib/notifications/permission', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
@@ -77,6 +77,8 @@ const addReading = () =>
   queueOf(id).add({ table: 'vitals', op: 'insert', record_id: id, payload: {} }, { lastContact: null, clockShift: 0 });
 
 afterEach(() => AsyncStorage.clear());
+// A failed sync plans its next attempt, which would keep Jest running.
+afterAll(() => store.dispatch((_dispatch, _getState, { timers }) => timers.forEach((timer) => clearTimeout(timer))));
 
 test('woken with no screen, the task waits out a locked keychain, then sends the queue and keeps the advice', async () => {
   await writeCredentials(credentials);

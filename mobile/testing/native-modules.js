@@ -8,3 +8,6 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 // An icon would otherwise load its font, and render again after its test has ended.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }));
+// Here, so that it does not depend on the order of a test's imports.
+require('./notification-centre');

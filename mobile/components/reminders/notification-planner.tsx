@@ -44,7 +44,6 @@ export function NotificationPlanner(): ReactElement | null {
   }
   const followTap = useEffectEvent(open);
   // After this render, so that the navigator exists when a tap has started the app.
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event must not be listed.
   useEffect(() => onNotificationTap((path) => setTimeout(() => followTap(path))), []);
   useEffect(() => onDueInPage(setDue), []);
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-import { type Credentials, CREDENTIALS_KEY, parseCredentials } from './credentials';
+import { type Credentials, CREDENTIALS_KEY, parseCredentials, serialiseCredentials } from './credentials';
 
 // The background task has to read the token while the phone is locked.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -15,7 +15,7 @@ export async function readCredentials(): Promise<Credentials | null> {
 }
 
 export async function writeCredentials(credentials: Credentials): Promise<void> {
-  await SecureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials), OPTIONS);
+  await SecureStore.setItemAsync(CREDENTIALS_KEY, serialiseCredentials(credentials), OPTIONS);
   await AsyncStorage.setItem(INSTALL_MARKER, 'yes');
 }
 

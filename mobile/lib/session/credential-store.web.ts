@@ -1,6 +1,6 @@
 import { isStaff } from '@telehf/domain/accounts/roles';
 
-import { type Credentials, CREDENTIALS_KEY, parseCredentials } from './credentials';
+import { type Credentials, CREDENTIALS_KEY, parseCredentials, serialiseCredentials } from './credentials';
 
 /** A staff session ends with its tab. */
 function storageFor({ account }: Credentials): Storage {
@@ -12,7 +12,7 @@ export async function readCredentials(): Promise<Credentials | null> {
 }
 
 export async function writeCredentials(credentials: Credentials): Promise<void> {
-  storageFor(credentials).setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+  storageFor(credentials).setItem(CREDENTIALS_KEY, serialiseCredentials(credentials));
   // Asks the browser not to evict the queue when the disk runs low.
   if (!isStaff(credentials.account.role)) void navigator.storage?.persist();
 }

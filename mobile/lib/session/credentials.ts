@@ -13,6 +13,13 @@ export type Credentials = z.infer<typeof credentials>;
 
 export const CREDENTIALS_KEY = 'telehf.credentials';
 
+/** The first release wrote this format without naming it. */
+const storedCredentials = credentials.extend({ format: z.literal(1).optional() });
+
+export function serialiseCredentials(current: Credentials): string {
+  return JSON.stringify({ ...current, format: 1 });
+}
+
 export function parseCredentials(stored: string | null): Credentials | null {
-  return stored === null ? null : (credentials.safeParse(JSON.parse(stored)).data ?? null);
+  return stored === null ? null : (storedCredentials.safeParse(JSON.parse(stored)).data ?? null);
 }

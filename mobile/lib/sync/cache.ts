@@ -7,6 +7,7 @@ import type { Device } from './queue';
 const KEY_PREFIX = 'telehf.cache.';
 /** Says whose records the other keys hold, and up to which token. */
 const HEAD_KEY = `${KEY_PREFIX}head`;
+const FORMAT = 1;
 
 /** The server's records that a patient's device holds, so that its screens work offline. */
 export interface Cache {
@@ -37,9 +38,11 @@ async function readStored(device: CacheDevice, keys: string[]): Promise<Cache> {
   const stored = new Map(await device.storage.multiGet(keys));
   const head = stored.get(HEAD_KEY);
   if (!head) return recordsOfFirstRelease(stored.get(FIRST_RELEASE_CACHE_KEY)) ?? EMPTY_CACHE;
+  const { format, ...ownerAndToken } = JSON.parse(head);
+  if (format !== FORMAT) return EMPTY_CACHE;
   const kinds = [...stored].filter(([key]) => key !== HEAD_KEY && key !== FIRST_RELEASE_CACHE_KEY);
   const records = kinds.map(([key, value]) => [key.slice(KEY_PREFIX.length), JSON.parse(value ?? '')]);
-  return { ...JSON.parse(head), records: Object.fromEntries(records) };
+  return { ...ownerAndToken, records: Object.fromEntries(records) };
 }
 
 async function removeStored(device: CacheDevice): Promise<void> {
@@ -66,10 +69,10 @@ export function writeCache(device: CacheDevice, before: Cache, after: Cache): Pr
     // Another tab, a failed write or a need for space may have left the disk with something else than `before`.
     const unchanged = onDisk.token && onDisk.token === before.token ? Object.values<unknown>(before.records) : [];
 
-    await storage.setItem(HEAD_KEY, JSON.stringify({ ownerId }));
+    await storage.setItem(HEAD_KEY, JSON.stringify({ format: FORMAT, ownerId }));
     for (const [kind, records] of Object.entries(after.records))
       if (!unchanged.includes(records)) await storage.setItem(KEY_PREFIX + kind, JSON.stringify(records));
-    await storage.setItem(HEAD_KEY, JSON.stringify({ ownerId, token }));
+    await storage.setItem(HEAD_KEY, JSON.stringify({ format: FORMAT, ownerId, token }));
     return true;
   }
   return device.withLock('cache', write).catch(() => false);
