@@ -183,7 +183,7 @@ test('an administrator only reads an alert', async ({ openAs, programme }) => {
   const [alert] = await alertsOf(programme.patient);
   const office = await openAs(programme.admin, AT_DESK);
   await office.goto(`staff/patients?alert=${alert.id}`);
-  await expect(review(office)).toContainText('No vitals since');
+  await expect(review(office)).toContainText('No weight since');
   await expect(comment(office)).toHaveCount(0);
   await expect(button(office, 'Enter a hospital stay')).toHaveCount(0);
   await button(office, 'Back').click();

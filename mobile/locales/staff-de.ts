@@ -73,7 +73,7 @@ export const staffInGerman = {
     pulse: 'Puls {{value}}\u00A0/min',
     spo2: 'SpO₂ {{value}}\u00A0%',
     questionnaire: 'Fragebogenwert {{value}}',
-    missing_data: 'Keine Werte seit {{date}}',
+    missing_data: 'Kein Gewicht seit {{date}}',
   },
   limits: {
     gain: 'Von {{from}} auf {{to}}. Alarm ab {{limit}}',

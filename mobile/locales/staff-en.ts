@@ -73,7 +73,7 @@ export const staffInEnglish = {
     pulse: 'Pulse {{value}}\u00A0/min',
     spo2: 'SpO₂ {{value}}\u00A0%',
     questionnaire: 'Questionnaire score {{value}}',
-    missing_data: 'No vitals since {{date}}',
+    missing_data: 'No weight since {{date}}',
   },
   limits: {
     gain: '{{from}} to {{to}}. Alerts from {{limit}}',

@@ -96,10 +96,10 @@ export function TodayScreen(): ReactElement {
       <LaterVisit now={now} />
       <AskForCall />
       <NotificationWarning />
-      <InstallTip />
-      {recorded && <MeasuringReminder isOffer />}
       {latest && <Text variant="heading">{t('today.lastEntry')}</Text>}
       {latest && <EntryCard entry={latest} now={now} />}
+      <InstallTip />
+      {recorded && <MeasuringReminder isOffer />}
     </Screen>
   );
 }
