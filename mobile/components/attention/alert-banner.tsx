@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Colour } from '@/constants/theme';
 import { TONES } from '@/constants/tones';
-import { navigate, useOpenAddress, useOpenCall } from '@/lib/navigation';
+import { navigate, navigationRef, useOpenAddress, useOpenCall } from '@/lib/navigation';
 import { onNotificationTap } from '@/lib/notifications/scheduler';
 import { request } from '@/store/api/request';
 import { alertsNoticed, selectHasNewAlert, tasksNoticed } from '@/store/attention';
@@ -39,6 +39,15 @@ function useMessage(): Message {
   const { tone, ...status } = useAlertStatus();
   const hasNewAlert = useAppSelector(selectHasNewAlert);
   const count = useAppSelector(({ attention }) => attention.newTasks);
+
+  useEffect(
+    () =>
+      navigationRef.addListener(
+        'state',
+        () => navigationRef.getCurrentRoute()?.name === 'Tasks' && dispatch(tasksNoticed()),
+      ),
+    [dispatch],
+  );
 
   async function openLatestAlert(): Promise<void> {
     const { data } = await dispatch(request(DASHBOARD_ROUTES.readDashboard, { query: {} }));

@@ -5,7 +5,7 @@ import { useCallback, useEffect } from 'react';
 import { withdrawNotification } from '@/lib/notifications/scheduler';
 import { showCountInTitle } from '@/lib/platform/page';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
-import { announceTask, countAlerts, selectHasNewAlert, watchEnded } from '@/store/attention';
+import { announceTask, countAlerts, countAlertsSoon, selectHasNewAlert, watchEnded } from '@/store/attention';
 import { useAction, useAppDispatch, useAppSelector } from '@/store/core';
 import { selectStage } from '@/store/session';
 
@@ -24,8 +24,8 @@ export function AlertWatcher(): null {
   const follow = useCallback(
     (message: ServerMessage) => {
       if (message.type === 'task.new') dispatch(announceTask());
-      const isHigh = message.type === 'alert.new' && message.alert.severity === 'high';
-      if (isHigh || message.type === 'patient.changed') void count();
+      if (message.type === 'alert.new' && message.alert.severity === 'high') void count();
+      if (message.type === 'patient.changed') dispatch(countAlertsSoon());
     },
     [dispatch, count],
   );

@@ -48,6 +48,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen title="TeleHF" subtitle={t('auth.tagline')} column="narrow" back={stage === 'ready' ? 'Today' : undefined}>
+      {isLocked && isOnCareTeam(known?.role) && <LockedStatus />}
       <View className="items-center gap-2 py-2">
         <RoundIcon name={isLocked ? 'lock' : 'activity'} tone="success" size={80} />
         <Text variant="heading">{t(isLocked ? 'auth.locked' : 'auth.welcome')}</Text>
@@ -81,7 +82,6 @@ export function SignInScreen(): ReactElement {
       <Text variant="small" colour="muted" className="text-center">
         {t('auth.forgotten')}
       </Text>
-      {isLocked && isOnCareTeam(known?.role) && <LockedStatus />}
       {isLocked ? (
         <SignOut />
       ) : (

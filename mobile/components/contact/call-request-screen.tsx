@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/field';
+import { useLeaveGuard } from '@/components/ui/leave-guard';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { Screen } from '@/components/ui/screen';
@@ -23,6 +24,7 @@ export function CallRequestScreen(): ReactElement {
   const form = useSchemaForm(callRequestForm, { reason: '' });
   const { control, formState } = form;
   const ask = useAction(askForCall);
+  const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
   const idOf = useRecordId();
 
   const submit = form.handleSubmit(async (request) => {
@@ -32,6 +34,7 @@ export function CallRequestScreen(): ReactElement {
       return showFailure(form, { error: NotSaved.from(error).reason });
     }
     feel('saved');
+    allowLeaving();
     goBack('Today');
   });
 
@@ -46,6 +49,7 @@ export function CallRequestScreen(): ReactElement {
       <FormField control={control} name="reason" label={t('contact.reason')} multiline />
       <ErrorNotice text={formState.errors.root?.message} />
       <ProgrammePhone isNamed />
+      {question}
     </Screen>
   );
 }

@@ -5,12 +5,16 @@ const NOTES = [
 const FADE_SECONDS = 0.7;
 
 let context: AudioContext | undefined;
+let soundsUntil = 0;
 
 export function playChime(): void {
   // Blocked notes would wait, and all sound at the next click.
   if (isSoundBlocked()) return;
   context ??= new AudioContext();
   void context.resume();
+  // A burst of alerts would otherwise add up to a blast.
+  if (context.currentTime < soundsUntil) return;
+  soundsUntil = context.currentTime + FADE_SECONDS;
   for (const { frequency, delay } of NOTES) {
     const start = context.currentTime + delay;
     const note = new OscillatorNode(context, { frequency });

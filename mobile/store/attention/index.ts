@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { ATTENTION_ROUTES } from '@telehf/domain/attention/routes';
 import type { AlertCount } from '@telehf/domain/attention/schemas';
+import { SECOND } from '@telehf/domain/time';
 
 import { isNewerThan } from '@/lib/attention/news';
 import { i18n } from '@/lib/i18n';
@@ -8,7 +9,7 @@ import { notifyNow } from '@/lib/notifications/scheduler';
 import { playChime } from '@/lib/platform/chime';
 import { feel } from '@/lib/platform/haptics';
 import { request } from '@/store/api/request';
-import { coalesced, type RootState, type Thunk } from '@/store/core';
+import { coalesced, runAfter, type RootState, type Thunk } from '@/store/core';
 import { saveCredentials, selectAccount } from '@/store/session';
 
 declare module '@/store/core' {
@@ -24,6 +25,8 @@ declare module '@/store/core' {
     };
   }
 }
+
+const GATHERING_TIME = SECOND / 2;
 
 const initialState: RootState['attention'] = { isOutdated: false, newTasks: 0 };
 
@@ -82,15 +85,21 @@ const countToken = (): Thunk<Promise<string | undefined>> => async (dispatch, ge
 };
 
 /** Always with the narrow token, so that counting keeps no unattended session alive. */
-export const countAlerts = coalesced(async (dispatch, getState) => {
+export const countAlerts: () => Thunk = coalesced(async (dispatch, getState) => {
   const accountId = selectAccount(getState())?.id;
   const token = await dispatch(countToken());
   const answer = token ? await dispatch(request(ATTENTION_ROUTES.countAlerts, {}, { token })) : undefined;
   if (!accountId || accountId !== selectAccount(getState())?.id) return;
-  if (answer?.error?.status === 401) await dispatch(keepCountToken(accountId, undefined));
+  if (answer?.error?.status === 401) {
+    await dispatch(keepCountToken(accountId, undefined));
+    dispatch(countAlertsSoon());
+  }
   if (!answer?.data) return void dispatch(countFailed());
 
   const before = getState().attention.count;
   dispatch(counted(answer.data));
   if (before && isNewerThan(answer.data, before)) dispatch(callAttention('alert'));
 });
+
+/** For changes that come in bursts and need no chime, such as a colleague's acknowledgements. */
+export const countAlertsSoon = (): Thunk<void> => runAfter('count alerts', GATHERING_TIME, countAlerts());
