@@ -48,7 +48,7 @@ function PatientHeading({ patient, alert }: { patient: PatientDetail; alert: Ale
     .join(' · ');
   return (
     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-      <View className="shrink grow basis-[240px]">
+      <View className="shrink grow basis-[200px]">
         <Text variant="heading">{patientTitle(patient)}</Text>
         {facts ? (
           <Text variant="small" colour="muted" selectable>

@@ -124,12 +124,13 @@ export function PatientsScreen(): ReactElement {
   }
 
   const freshness = <Freshness loadedAt={list.loadedAt} isLive={isLive} />;
-  const views = <ViewTabs list={list} dashboard={dashboard ?? lastDashboard} />;
   const header = (
     <View className="gap-3">
       {!isDesk && <HeldHeight isHeld={hold.isHeld}>{freshness}</HeldHeight>}
       {monitors && <LatestHigh alerts={lastDashboard?.latest_high} {...{ error, now, actions }} onOpen={openAlert} />}
-      {!isDesk && views}
+      <HeldHeight isHeld={hold.isHeld}>
+        <ViewTabs list={list} dashboard={dashboard ?? lastDashboard} />
+      </HeldHeight>
       <ListFilters list={list} counts={dashboard?.counts} isHeld={hold.isHeld} />
     </View>
   );
@@ -147,7 +148,6 @@ export function PatientsScreen(): ReactElement {
       needsConnection
       isFixed
     >
-      {isDesk && <View className={`px-4 py-2 ${hasPane ? 'border-b border-line' : ''}`}>{views}</View>}
       <View className="flex-1 flex-row">
         <View className={hasPane ? 'w-[44%] max-w-[520px] border-r border-line' : 'flex-1'}>
           {isDesk && <View className="px-4 pb-2 pt-3">{header}</View>}
