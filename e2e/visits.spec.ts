@@ -223,7 +223,9 @@ test('a patient left waiting is told so in large German text, also sideways, and
   await page.setViewportSize(SMALL_PHONE);
   await programme.clock.advance(20 * MINUTE);
   const assistant = await programme.assistant.renew();
-  const late = await assistant.call('POST', '/televisits/now', { patient_id: programme.patient.patientId });
+  const now = await assistant.call('POST', '/televisits/now', { patient_id: programme.patient.patientId });
+  expect(now.body.id).toBe(id);
+  const late = await scheduleVisit(programme, 0);
   await joinOnSocket(programme.app, assistant, late.body.id);
   await expect(shown(page, /ist nicht gekommen/)).toBeVisible();
   await button(page, 'Jetzt teilnehmen').click();

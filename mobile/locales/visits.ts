@@ -73,7 +73,7 @@ export const visits = defineTexts({
       longWait: '{{name}} is not here yet',
       missed: '{{name}} did not join',
       missedHint: {
-        patient: 'Please hang up, and ask your care team for a new visit.',
+        patient: 'You can still wait, or hang up and ask your care team for a new visit.',
         assistant: 'Hang up to record the no-show.',
       },
       cannotConnect: 'The call cannot connect',
@@ -185,7 +185,7 @@ export const visits = defineTexts({
       longWait: '{{name}} ist noch nicht da',
       missed: '{{name}} ist nicht gekommen',
       missedHint: {
-        patient: 'Bitte legen Sie auf und bitten Sie Ihr Betreuungsteam um einen neuen Termin.',
+        patient: 'Sie können noch warten, oder auflegen und Ihr Betreuungsteam um einen neuen Termin bitten.',
         assistant: 'Legen Sie auf, um die Visite als verpasst festzuhalten.',
       },
       cannotConnect: 'Die Verbindung kommt nicht zustande',
