@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { ProgrammePhone } from '@/components/ui/programme-phone';
 import { useReveal } from '@/components/ui/reveal';
 import { hideToast } from '@/components/ui/toast';
 import { feel } from '@/lib/platform/haptics';
-import { dismissAdvice, selectAdvice } from '@/store/advice';
+import { dismissAdvice, selectAdvice, selectIsAdviceUnsettled, storeSettledAdvice } from '@/store/advice';
 import { useAction, useAppSelector } from '@/store/core';
 
 import { AdviceSubjects } from './advice-subjects';
@@ -35,6 +35,11 @@ export function Advice(): ReactElement | null {
       felt.add(newest);
     }, [newest, reveal]),
   );
+  const settle = useAction(storeSettledAdvice);
+  const isUnsettled = useAppSelector(selectIsAdviceUnsettled);
+  useEffect(() => {
+    if (isUnsettled) void settle();
+  }, [settle, isUnsettled]);
   if (!advice) return null;
 
   return (
