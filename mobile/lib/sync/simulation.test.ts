@@ -17,17 +17,25 @@ async function play(programme, plan) {
 
   let restore;
   for (const [round, wait] of plan.waits.entries()) {
-    if (round === plan.backupRound) restore = await backUp(programme);
+    if (round === plan.backupRound) {
+      restore = await backUp(programme);
+      for (const run of runs) run.noteBackup();
+    }
     for (const run of runs) await run.playRound(round);
     await programme.clock.advance(wait);
     if (!plan.restoreRounds.includes(round)) continue;
     const server = await restore();
     // No power fails here, and waiting for the disk would take most of the time.
     await sql`pragma synchronous = off`.execute(server.store.db);
-    for (const run of runs) run.programme = { ...programme, ...server };
+    for (const run of runs) run.followRestore({ ...programme, ...server });
   }
   for (const run of runs) await run.settle();
   return runs;
+}
+
+async function shownOn(phone) {
+  await phone.restart();
+  return (await phone.history()).map((entry) => ({ ...entry, values: entry, isStruck: entry.struck }));
 }
 
 async function resultOf(run) {
@@ -45,13 +53,16 @@ async function resultOf(run) {
   return {
     entries: rows.map((row) => ({
       id: row.id,
-      values: { ...row, weight_kg: row.weight_tenths / 10 },
+      values: { ...row, weight_kg: row.weight_tenths && row.weight_tenths / 10 },
+      isStruck: row.struck === 1,
+      measuredAt: row.measured_at,
       isDeleted: row.deleted === 1,
       earliest: row.earliest_measured_at ?? row.measured_at,
       latest: row.latest_measured_at ?? row.measured_at,
     })),
     triggers: triggers.map(({ source_id, kind, value }) => `${source_id} ${kind} ${value}`),
-    unsentIds: run.unsentIds(),
+    shown: await Promise.all(run.phones.map(shownOn)),
+    unsentIds: run.phones.flatMap((phone) => phone.unsentIds()),
   };
 }
 
@@ -59,7 +70,7 @@ const totals = {};
 afterAll(() => console.table(totals));
 
 test.for(seeds)(
-  'whatever goes wrong, no saved entry, edit or true alert is lost (seed %i)',
+  'whatever goes wrong, no saved entry, edit or true alert is lost, and every phone shows what the server holds (seed %i)',
   async (seed, { programme }) => {
     const plan = planFor(seed);
     for (const run of await play(programme, plan)) {
@@ -68,7 +79,13 @@ test.for(seeds)(
       expect(faults, JSON.stringify({ ...run.truth, ...result })).toEqual([]);
 
       const total = (totals[group] ??= {});
-      const sizes = { runs: 1, restored: Math.sign(plan.restoreRounds.length), readings: result.entries.length };
+      const sizes = {
+        runs: 1,
+        restored: Math.sign(plan.restoreRounds.length),
+        phones: run.phones.length,
+        readings: result.entries.length,
+        strikes: run.truth.strikes.length,
+      };
       for (const [name, count] of Object.entries({ ...sizes, ...counts })) total[name] = (total[name] ?? 0) + count;
     }
   },

@@ -4,7 +4,7 @@ import { pullRetryDelay, retryDelay } from '@telehf/domain/sync/backoff';
 import { SECOND } from '@telehf/domain/time';
 
 import type { Failure, Send } from '@/lib/api/client';
-import type { Change } from '@/lib/sync/item';
+import { canAlert, type Change } from '@/lib/sync/item';
 import type { Queue } from '@/lib/sync/queue';
 import { renewCache, watchForRestore } from '@/lib/sync/renew-cache';
 import { saveChange, type Saved } from '@/lib/sync/save';
@@ -20,6 +20,8 @@ import type { Source } from './sources';
 
 /** How long a patient waits to hear whether the server takes an edit or a deletion. */
 const VERDICT_WAIT = 3 * SECOND;
+/** Lets a reading's request leave before the next screen is drawn, which would hold it up for much longer. */
+const HEAD_START = 20;
 const SIGNED_OUT: Failure = { status: 401, error: 'expired', message: 'Please sign in' };
 
 const retryAfter = (delay: number | null): Thunk<void> => runAfter('sync', delay, sync());
@@ -93,14 +95,18 @@ export const changeQueue =
 export const enqueue =
   (change: Change): Thunk<Promise<Saved>> =>
   (dispatch, getState) => {
+    function atMost(wait: number, work: Promise<void>): Promise<unknown> {
+      return Promise.race([
+        work,
+        new Promise((resolve) => setTimeout(resolve, getState().connection.isOnline ? wait : 0)),
+      ]);
+    }
     function sendNow(isOnDisk: boolean): Promise<unknown> {
       const sending = dispatch(sendPending());
-      const wait = getState().connection.isOnline ? VERDICT_WAIT : 0;
-      return isOnDisk ? Promise.race([sending, new Promise((resolve) => setTimeout(resolve, wait))]) : sending;
+      return isOnDisk ? atMost(VERDICT_WAIT, sending) : sending;
     }
-    return dispatch(changeQueue((queue) => saveChange(queue, change, getState().device, sendNow))).finally(
-      () => void dispatch(sync()),
-    );
+    const startSync = (): Promise<unknown> => atMost(canAlert(change) ? HEAD_START : 0, dispatch(sync()));
+    return dispatch(changeQueue((queue) => saveChange(queue, change, getState().device, sendNow).finally(startSync)));
   };
 
 /** A patient's cached data, without the unsent changes, in the shape of a query. */

@@ -1,169 +1,81 @@
 import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@telehf/domain/time';
-import { isEditable } from '@telehf/domain/vitals/values';
-import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 
-import { type Change, isUnsent, parseItem, type QueueItem } from '@/lib/sync/item';
-import { QUEUE_KEY_PREFIX } from '@/lib/sync/queue';
-import { sendQueue } from '@/lib/sync/sender';
-import { overlayChanges } from '@/lib/vitals/history';
-import { queuedMeasuredAt, timeProblem } from '@/lib/vitals/measured-time';
+import { startSession } from '../../../server/src/accounts/sessions';
+import { type Call, callAs, type Programme, type TestPatient } from '../../../server/src/testing/programme';
+import type { Act, Device, Truth } from './oracle';
+import { PhoneRun } from './phone-run';
+import type { RunPlan, StaffStep } from './plan';
 
-import { endSessions, startSession } from '../../../server/src/accounts/sessions';
-import type { Programme, TestPatient } from '../../../server/src/testing/programme';
-import { SimulatedFault, SimulatedPhone } from '../simulated-phone';
-import type { Act, Truth } from './oracle';
-import type { RunPlan, Step } from './plan';
-
-const REQUEST_TAKES = 30;
-
-const actIdOf = ({ op, id, record_id }: QueueItem): string => (op === 'insert' ? record_id : id);
-
-function ignoreSimulatedFault(error: unknown): void {
-  if (!(error instanceof SimulatedFault)) throw error;
-}
-
-/** One patient who follows a plan on a simulated phone, while the truth is written down. */
-export class PatientRun extends SimulatedPhone {
-  readonly truth: Truth = { acts: [], clockSettings: [] };
-  private readonly departures = new Map<InjectOptions, number>();
+/** One patient with their phones, and a specialist who enters and strikes readings over a sound connection. */
+export class PatientRun {
+  readonly phones: PhoneRun[];
+  readonly truth: Truth;
+  private readonly desk: Device = { acts: [], clockSettings: [{ at: 0, error: 0 }] };
+  private backedUp = { entries: 0, strikes: 0 };
 
   constructor(
-    public override programme: Programme,
+    public programme: Programme,
     readonly owner: TestPatient,
     private readonly plan: RunPlan,
   ) {
-    super(programme, owner);
-    this.setClock(plan.firstClockError);
-    this.known = { lastContact: this.trueNow(), clockShift: -plan.firstClockError };
-    this.diskFault = () => plan.diskFaults.pop();
-    this.networkFault = (request) => {
-      this.departures.set(request, this.trueNow());
-      return plan.networkFaults.pop();
-    };
+    const findReading = (id: string): Act | undefined => this.readings().find((act) => act.id === id);
+    this.phones = plan.phones.map((phonePlan) => new PhoneRun(programme, owner, phonePlan, findReading));
+    this.truth = { devices: [...this.phones.map((phone) => phone.truth), this.desk], strikes: [] };
   }
 
   async playRound(round: number): Promise<void> {
-    await this.programme.clock.advance(1000);
-    const step = this.plan.steps[round];
-    if (step) await this.take(step).catch(ignoreSimulatedFault);
-    if (step?.kind === 'sync') this.noteWhatIsSent();
-    if (this.isKilled) this.launch();
+    for (const phone of this.phones) await phone.playRound(round);
+    const step = this.plan.staffSteps[round];
+    if (!step) return;
+    const { app, store, clock, specialist } = this.programme;
+    await clock.advance(1000);
+    const call = callAs(app, await store.write((tx) => startSession(tx, specialist.id, clock.now())));
+    await (step.kind === 'enter' ? this.enter(call, step) : this.strike(call, step));
   }
 
-  /** The faults end, the queue is sent, and then every request that is still travelling arrives. */
+  noteBackup(): void {
+    this.backedUp = { entries: this.desk.acts.length, strikes: this.truth.strikes.length };
+  }
+
+  /** Staff devices keep nothing, so what staff did since the backup is gone. */
+  followRestore(programme: Programme): void {
+    for (const party of [this, ...this.phones]) party.programme = programme;
+    this.desk.acts.length = this.backedUp.entries;
+    for (const strike of this.truth.strikes.slice(this.backedUp.strikes)) strike.isLost = true;
+  }
+
+  /** Twice, since after a restore one phone's edit waits for the other's reading. Then the last requests arrive. */
   async settle(): Promise<void> {
-    this.plan.networkFaults.length = this.plan.diskFaults.length = 0;
-    await this.take({ kind: 'sign in' });
-    await this.sync();
-    const Authorization = `Bearer ${this.owner.token}`;
-    for (const request of this.stragglers)
-      await super.arrive({ ...request, headers: { ...request.headers, Authorization } });
+    for (const phone of [...this.phones, ...this.phones.slice(0, -1)]) await phone.settle();
+    for (const phone of this.phones) await phone.letStragglersArrive();
+    for (const phone of this.phones) await phone.pull();
   }
 
-  unsentIds(): string[] {
-    return this.itemsOnDisk().filter(isUnsent).map(actIdOf);
+  private readings(): Act[] {
+    return this.truth.devices.flatMap(({ acts }) => acts).filter((act) => act.id === act.entryId);
   }
 
-  protected override async arrive(request: InjectOptions): Promise<LightMyRequestResponse> {
-    await this.programme.clock.advance(REQUEST_TAKES);
-    const response = await super.arrive(request);
-    const leftAt = this.departures.get(request) ?? 0;
-    const sent = JSON.stringify(request);
-    for (const { id, journeys, knownSentAt = Infinity } of this.truth.acts) {
-      if (response.statusCode === 401 || leftAt > knownSentAt || !sent.includes(id)) continue;
-      journeys.push({ leftAt, arrivedAt: this.trueNow(), wasNews: response.body.includes(`"${id}","status":201`) });
-    }
-    return response;
+  private async enter(call: Call, { values, earlierBy }: StaffStep & { kind: 'enter' }): Promise<void> {
+    const [id, now] = [randomUUID(), this.programme.clock.now()];
+    const measuredAt = now - earlierBy;
+    await call('POST', `/patients/${this.owner.patientId}/vitals`, {
+      id,
+      ...values,
+      measured_at: toInstant(measuredAt),
+    });
+    this.desk.acts.push({ id, entryId: id, values, measuredAt, savedAt: now, lastContactAt: now, journeys: [] });
   }
 
-  private async take(step: Step): Promise<unknown> {
-    const { store } = this.programme;
-    switch (step.kind) {
-      case 'record':
-        return this.record(step);
-      case 'change':
-        return this.change(step);
-      case 'sync':
-        return this.sync();
-      case 'set clock':
-        return this.setClock(step.error);
-      case 'straggler': {
-        const request = this.stragglers[step.pick % this.stragglers.length];
-        return request && this.arrive(request);
-      }
-      case 'session ends':
-        return store.write((tx) => endSessions(tx, this.owner.id));
-      case 'sign in':
-        return (this.owner.token = await store.write((tx) => startSession(tx, this.owner.id, this.trueNow())));
-    }
-  }
-
-  private async record({ values, earlierBy, typedFrom, savingTakes }: Step & { kind: 'record' }): Promise<void> {
-    const clock = { deviceNow: this.now(), clockShift: this.known.clockShift };
-    const shownNow = clock.deviceNow + clock.clockShift;
-    const typedTime = (typedFrom === 'wall' ? this.trueNow() : shownNow) - earlierBy;
-    const isTyped = earlierBy > 0 && !timeProblem(typedTime, shownNow);
-    const measuredAt = this.trueNow() - (isTyped ? earlierBy : 0);
-    const payload = { ...values, measured_at: toInstant(queuedMeasuredAt(isTyped ? typedTime : undefined, clock)) };
-    await this.programme.clock.advance(savingTakes);
-    await this.save({ op: 'insert', record_id: randomUUID(), payload }, { values, measuredAt });
-  }
-
-  /** Edits or deletes an entry for which the app offers it, and which is truly under a day old. */
-  private async change({ values, pick }: Step & { kind: 'change' }): Promise<void> {
-    const { clockShift } = this.known;
-    const offered = overlayChanges(
-      this.cache.records.vitals ?? [],
-      (await this.queue.read()).items,
-      clockShift,
-      this.now(),
-    )
-      .filter(({ measuredAt }) => isEditable(measuredAt, this.now() + clockShift))
-      .flatMap(({ id }) => this.truth.acts.findLast((act) => act.entryId === id) ?? [])
-      .filter((last) => last.values && isEditable(last.measuredAt, this.trueNow()));
-    const entry = offered[pick % offered.length];
-    if (!entry) return;
-    const op = values ? 'update' : 'delete';
-    await this.save({ op, record_id: entry.entryId, payload: { ...values } }, { values, measuredAt: entry.measuredAt });
-  }
-
-  private async save(change: Omit<Change, 'table'>, facts: Pick<Act, 'values' | 'measuredAt'>): Promise<void> {
-    const { acts } = this.truth;
-    const item =
-      (await this.queue.add({ ...change, table: 'vitals' }, this.known).catch(ignoreSimulatedFault)) ??
-      // A write can land and still be reported as failed. It is then sent like any other.
-      this.itemsOnDisk().find((stored) => !acts.some(({ id }) => id === actIdOf(stored)));
-    if (!item) return;
-    const times = { savedAt: this.trueNow(), lastContactAt: this.known.lastContact ?? 0 };
-    acts.push({ ...facts, ...times, id: actIdOf(item), entryId: change.record_id, journeys: [] });
-  }
-
-  private async sync(): Promise<void> {
-    await sendQueue(this.queue, this.send);
-    await this.pull();
-    // The answer may have told of a restore.
-    await sendQueue(this.queue, this.send);
-  }
-
-  private noteWhatIsSent(): void {
-    const unsent = this.unsentIds();
-    for (const act of this.truth.acts) if (!unsent.includes(act.id)) act.knownSentAt ??= this.trueNow();
-  }
-
-  private setClock(error: number): void {
-    this.clockError = error;
-    this.truth.clockSettings.push({ at: this.trueNow(), error });
-  }
-
-  private itemsOnDisk(): QueueItem[] {
-    return [...this.disk].flatMap(([key, stored]) =>
-      key.startsWith(QUEUE_KEY_PREFIX) ? (parseItem(stored) ?? []) : [],
-    );
-  }
-
-  private trueNow(): number {
-    return this.programme.clock.now();
+  private async strike(call: Call, { kind, pick }: StaffStep & { pick: number }): Promise<void> {
+    const isStruck = kind === 'strike';
+    const candidates = isStruck ? this.readings() : this.truth.strikes;
+    const entryId = candidates[pick % candidates.length]?.entryId;
+    if (!entryId) return;
+    const url = `/vitals/${entryId}/strike`;
+    const { status } = await (isStruck ? call('POST', url, { reason: 'Typing error' }) : call('DELETE', url));
+    // The entry may not have arrived yet, or have been deleted.
+    if (status < 300) this.truth.strikes.push({ entryId, isStruck });
   }
 }
