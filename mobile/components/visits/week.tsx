@@ -34,9 +34,14 @@ function Tile({ visit }: { visit: Visit }): ReactElement {
         </Text>
         {standing !== 'scheduled' && <Icon name={icon} size={14} colour={ink} />}
       </View>
-      <Text variant="small" numberOfLines={2}>
+      <Text variant="small" numberOfLines={1}>
         {visit.patient_name}
       </Text>
+      {visit.patient_code !== visit.patient_name && (
+        <Text variant="small" colour={ink} numberOfLines={1}>
+          {visit.patient_code}
+        </Text>
+      )}
     </View>
   );
 }
