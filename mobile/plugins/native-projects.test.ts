@@ -70,7 +70,22 @@ test('check 12: exact alarms are declared on Android', () => {
 test('the queue is sent in the background, and stays out of Android’s backups', () => {
   expect(ios.infoPlist.UIBackgroundModes).toContain('processing');
   expect(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
-  expect(application.$['android:allowBackup']).toBe('false');
+  expect(application.$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  });
+});
+
+test('reminders pass iOS’s Sleep Focus, and follow a change of time zone on Android', () => {
+  expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+  const heard = application.receiver.flatMap((receiver) => receiver['intent-filter']).flatMap(({ action }) => action);
+  expect(heard).toContainEqual({ $: { 'android:name': 'android.intent.action.TIMEZONE_CHANGED' } });
+});
+
+test('iOS starts the app by the scene life cycle', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toHaveProperty(
+    'UIWindowSceneSessionRoleApplication',
+  );
 });
 
 test('neither phone is set up for remote push or another hosted service', () => {

@@ -4,8 +4,11 @@ const { mkdtempSync, rmSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 
-const axios = require('axios');
+// Node's build, since Expo replaces `fetch` with one that needs its native half.
+const axios = require('axios/dist/node/axios.cjs');
 const NodeSocket = require('ws');
+
+const AS_IT_COMES = { adapter: 'http', proxy: false, validateStatus: null };
 
 /** Starts the real server with the demo's data, and gives the app under Jest its two ways to reach it. */
 exports.startDemoServer = function startDemoServer() {
@@ -28,21 +31,18 @@ exports.startDemoServer = function startDemoServer() {
       });
       void exited.then(() => reject(new Error('The demo server stopped')));
     }),
-    async adapter(config) {
-      const { method, headers, data } = config;
+    async adapter({ method, url, params, headers, data }) {
       demo.busy++;
       try {
-        const answer = await fetch(demo.origin + axios.getUri(config), {
-          method: method.toUpperCase(),
-          headers: headers.toJSON(),
-          body: data,
+        return await axios({
+          method,
+          url,
+          params,
+          data,
+          headers: { ...headers },
+          baseURL: demo.origin,
+          ...AS_IT_COMES,
         });
-        return {
-          config,
-          status: answer.status,
-          headers: Object.fromEntries(answer.headers),
-          data: await answer.text(),
-        };
       } finally {
         demo.busy--;
       }

@@ -56,13 +56,8 @@ const store = createStore();
 const currentCredentials = () => store.getState().session.credentials;
 
 /** Asks the server directly, as the signed-in user. */
-async function request({ method, url, params, body }) {
-  const answer = await fetch(`${mockDemo.origin}${url}?${new URLSearchParams(params)}`, {
-    method,
-    headers: { 'content-type': 'application/json', authorization: `Bearer ${currentCredentials().token}` },
-    body: JSON.stringify(body),
-  });
-  return { data: await answer.json() };
+function request({ body, ...call }) {
+  return mockDemo.adapter({ ...call, data: body, headers: { authorization: `Bearer ${currentCredentials().token}` } });
 }
 
 const firstOf = async (url, params) => (await request({ url, params })).data.items[0];
@@ -75,7 +70,10 @@ const openLink = (address) => Linking.addEventListener.mock.lastCall[1]({ url: `
 
 /** Fails as soon as anything warns or crashes. */
 async function until(check) {
-  await waitFor(() => complaints.length > 0 || check(), { timeout: 60_000, interval: 25 });
+  await waitFor(() => complaints.length > 0 || check(), {
+    timeout: Number(process.env.E2E_PATIENCE ?? 60_000),
+    interval: 25,
+  });
   expect(complaints).toEqual([]);
 }
 
@@ -182,6 +180,7 @@ test('a patient records vitals, gets the advice, and opens every screen', async 
   const { questionnaire_id, due_date } = await firstOf(`/patients/${patient_id}/questionnaires`);
   await visit('/sync', `/entries/${entry.id}`, '/questionnaires', `/questionnaires/${questionnaire_id}/${due_date}`);
   await visit('/reminder/new', `/reminder/${(await firstOf('/reminders')).id}`, '/settings', '/settings/password');
+  await visit('/call-request', '/visits/test');
   openLink(`/articles/${(await firstOf('/articles')).id}`);
   await until(() => expect(withProp('incognito', true).length).toBeGreaterThan(0));
   visited.add(navigationRef.getCurrentRoute().name);
@@ -222,7 +221,8 @@ test('an assistant opens every screen, and goes from a call to its note', async 
 test('a specialist opens every screen', async () => {
   await signInAs('specialist', '/staff/patients');
   const { id, patient_id } = await firstOf('/alerts', { status: 'open' });
-  await visit(`/staff/alert/${id}`, `/staff/thresholds/${patient_id}`, '/staff/agenda');
+  await visit(`/staff/alert/${id}`, `/staff/thresholds/${patient_id}`, `/staff/enter-vitals/${patient_id}`);
+  await visit('/staff/cover', '/staff/agenda');
 });
 
 test('an administrator opens every screen, and a new colleague goes through the first sign-in', async () => {
