@@ -126,7 +126,7 @@ test('a patient tests sound and picture days ahead, and the assistant sees how i
 
   const assistant = await openAs(programme.assistant, { viewport: DESK });
   await assistant.goto(`staff/patient/${programme.patient.patientId}?tab=visits`);
-  await expect(shown(assistant, /^Test failed: Speaker/)).toBeVisible();
+  await expect(shown(assistant, /^Sound and picture test failed: Speaker/)).toBeVisible();
   await checkScreen(assistant, 'call-test-for-staff');
   for (const label of ['Test again', 'Next', 'Play the tone', 'I heard it', 'I can see myself'])
     await button(patient, label).click();

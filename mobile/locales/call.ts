@@ -70,8 +70,8 @@ export const call = defineTexts({
       again: 'Test again',
       forStaff: {
         passed: 'Sound and picture test passed · {{day}}',
-        soundOnly: 'Test passed without a camera · {{day}}',
-        failed: 'Test failed: {{parts}} · {{day}}',
+        soundOnly: 'Sound test passed, without a camera · {{day}}',
+        failed: 'Sound and picture test failed: {{parts}} · {{day}}',
         none: 'Sound and picture not tested',
       },
     },
@@ -146,8 +146,8 @@ export const call = defineTexts({
       again: 'Erneut testen',
       forStaff: {
         passed: 'Ton- und Bildtest bestanden · {{day}}',
-        soundOnly: 'Test ohne Kamera bestanden · {{day}}',
-        failed: 'Test nicht bestanden: {{parts}} · {{day}}',
+        soundOnly: 'Tontest bestanden, ohne Kamera · {{day}}',
+        failed: 'Ton- und Bildtest nicht bestanden: {{parts}} · {{day}}',
         none: 'Ton und Bild nicht getestet',
       },
     },

@@ -1,6 +1,6 @@
 import type { Visit } from '@telehf/domain/visits/schemas';
 import type { Party } from '@telehf/domain/visits/states';
-import { type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 
 import type { Ending } from '@/lib/call/engine';
 import { useCall } from '@/lib/call/use-call';
@@ -17,7 +17,12 @@ interface AttendanceProps {
 }
 
 /** The preview and then the call, on the same open devices. Unmounting it hangs up and lets go of them. */
-export function Attendance({ visit, party, onPresence, onEnded }: AttendanceProps): ReactElement {
+export const Attendance = memo(function Attendance({
+  visit,
+  party,
+  onPresence,
+  onEnded,
+}: AttendanceProps): ReactElement {
   const { devices, call, join } = useCall(visit.id, party);
   const isInCall = call !== undefined;
   const ending = call?.view.ending;
@@ -25,4 +30,4 @@ export function Attendance({ visit, party, onPresence, onEnded }: AttendanceProp
   useEffect(() => ending && onEnded(ending), [ending, onEnded]);
   if (call) return <Room visit={visit} party={party} devices={devices} call={call} />;
   return <Lobby visit={visit} party={party} devices={devices} onJoin={join} />;
-}
+});

@@ -1,15 +1,6 @@
 import type { Visit } from '@telehf/domain/visits/schemas';
 import type { Party } from '@telehf/domain/visits/states';
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 
@@ -21,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Devices } from '@/lib/call/devices';
 import type { Call } from '@/lib/call/use-call';
-import { counterpartOf } from '@/lib/visits/joining';
+import { CONNECTING_TIME, counterpartOf } from '@/lib/visits/joining';
 import { useAppSelector } from '@/store/core';
 
 import { Controls } from './controls';
@@ -57,11 +48,13 @@ export function Room({ visit, party, devices, call: { engine, view } }: RoomProp
     return () => subscription.remove();
   }, []);
 
-  // Drawn apart from the call and after it, so that its charts do not hold up the connection.
-  const panel = useDeferredValue(
-    useMemo(() => renderPanel(visit, isDesk), [renderPanel, visit, isDesk]),
-    null,
-  );
+  const [isPanelDue, setPanelDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setPanelDue(true), CONNECTING_TIME);
+    return () => clearTimeout(timer);
+  }, []);
+  const panel = useMemo(() => isPanelDue && renderPanel(visit, isDesk), [isPanelDue, renderPanel, visit, isDesk]);
+
   const isAssistant = party === 'assistant';
   const status = t(isSocketOpen ? `visits.call.phase.${view.phase}` : 'visits.call.offline');
   const panelInk = isPanelOpen ? 'call-page' : 'call-ink';

@@ -1,9 +1,10 @@
 import type { ServerMessage } from '@telehf/domain/socket';
+import { PARTIES } from '@telehf/domain/visits/states';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { navigate, replace, useOpenCall } from '@/lib/navigation';
 import { useServerMessages } from '@/lib/realtime/use-server-messages';
-import { counterpartOf, partyOf } from '@/lib/visits/joining';
+import { CONNECTING_TIME, counterpartOf, partyOf } from '@/lib/visits/joining';
 import { arrivalIn, ringingVisit, withMet } from '@/lib/visits/ringing';
 import { useAction, useAppSelector, useReload } from '@/store/core';
 import { useNow } from '@/store/device';
@@ -41,9 +42,14 @@ export function VisitWatcher(): ReactElement | null {
       const isOwnCall = isInCall && openVisitId === message.visit_id;
       if (isOwnCall) setKnown((arrivals) => withMet(arrivals, message, party));
       if (message.ice_servers) return;
-      reloadVisits();
-      // A call needs the whole of a poor connection, so the cached data waits until it is over.
-      if (party === 'patient' && !isOwnCall) void refresh();
+      const reload = (): void => {
+        reloadVisits();
+        // A call needs the whole of a poor connection, so the cached data waits until it is over.
+        if (party === 'patient' && !isOwnCall) void refresh();
+      };
+      const isMeeting = openVisitId === message.visit_id && PARTIES.every((side) => message.join_ids[side]);
+      if (isMeeting) setTimeout(reload, CONNECTING_TIME);
+      else reload();
     },
     [party, isInCall, openVisitId, refresh, reloadVisits],
   );

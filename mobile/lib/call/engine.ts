@@ -122,7 +122,14 @@ export class CallEngine {
       // A socket that comes back has often changed networks.
       if (this.options.party === 'assistant') this.restart();
     }
+    if (!this.link) this.prepareLink();
     this.update();
+  }
+
+  /** Whoever waits gets ready meanwhile, which shortens the other's way in. */
+  private prepareLink(): void {
+    if (this.options.party === 'patient') this.openLink(undefined);
+    else this.openLink(this.options.newId())?.prepareOffer();
   }
 
   private followSignal(signal: CallSignal): void {
@@ -131,7 +138,7 @@ export class CallEngine {
     else if (signal.type === 'restart') {
       // Both sides notice the same outage, and one restart serves both.
       if (isOfferer && Date.now() - this.times.retried > 2 * SECOND) this.restart();
-    } else if (this.link && (signal.link ?? this.link.id) === this.link.id) this.link.receive(signal);
+    } else if (this.link?.claims(signal)) this.link.receive(signal);
     else if (!isOfferer && (signal.type === 'offer' || !this.link)) this.openLink(signal.link)?.receive(signal);
     this.update();
   }
@@ -167,7 +174,7 @@ export class CallEngine {
       link.measure(this.other);
     } else if (now - times.inCall >= RECONNECT_GRACE) {
       return this.end('connection_lost');
-    } else link?.quality.noteUnconnected(now - times.linked);
+    } else if (this.otherJoinId) link?.quality.noteUnconnected(now - times.linked);
     if (!(membership?.isHeld && link?.isConnected) && now - times.retried >= RETRY_INTERVAL) {
       times.retried = now;
       if (membership?.isHeld) this.restart();

@@ -7,9 +7,9 @@ interface Grade {
 /** What is sent, from the thinnest line to the widest. A grade is an index here, and the receiver chooses it. */
 export const GRADES: Grade[] = [
   { neededKbit: 0, picture: { active: false } },
-  { neededKbit: 130, picture: { active: true, maxBitrate: 30_000, maxFramerate: 10, scaleResolutionDownBy: 4 } },
-  { neededKbit: 230, picture: { active: true, maxBitrate: 120_000, maxFramerate: 15, scaleResolutionDownBy: 2 } },
-  { neededKbit: 400, picture: { active: true, maxBitrate: 1_200_000, maxFramerate: 20, scaleResolutionDownBy: 1 } },
+  { neededKbit: 130, picture: { active: true, maxBitrate: 30_000, scaleResolutionDownBy: 4 } },
+  { neededKbit: 230, picture: { active: true, maxBitrate: 120_000, scaleResolutionDownBy: 2 } },
+  { neededKbit: 400, picture: { active: true, maxBitrate: 1_200_000, scaleResolutionDownBy: 1 } },
 ];
 
 export const SOUND_ONLY = 0;

@@ -112,7 +112,7 @@ export class LinkQuality {
   private considerGrowing({ packets, lostPackets }: LinkSample): void {
     const { grade, waits, times } = this;
     if (this.now - times.calmSince < (waits[grade + 1] ?? Infinity)) return;
-    if (lostPackets + DOUBTED_PACKETS <= MAX_LOSS_TO_GROW * (packets + lostPackets))
+    if (lostPackets === 0 || lostPackets + DOUBTED_PACKETS <= MAX_LOSS_TO_GROW * (packets + lostPackets))
       // A picture begins with a burst, which says little about the line.
       return this.changeTo(grade + 1, grade === SOUND_ONLY ? SETTLING : 0);
     waits[grade + 1] = Math.max(waits[grade + 1] ?? 0, WAIT_TO_GROW.afterFailure);

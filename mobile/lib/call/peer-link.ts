@@ -22,10 +22,11 @@ interface LinkOptions {
 
 /** One peer connection to one join of the other party. */
 export class PeerLink {
-  readonly id: string | undefined;
   readonly quality = new LinkQuality();
   /** Apart, since a browser plays no sound from a stream whose picture has yet to begin. */
   remote: Partial<Record<Source, MediaStream>> = {};
+  private id: string | undefined;
+  private preparedOffer: RTCSessionDescriptionInit | undefined;
   private readonly connection: RTCPeerConnection;
   /** Tracks that name the same stream are played in step. */
   private readonly carrier: MediaStream;
@@ -62,12 +63,27 @@ export class PeerLink {
     return this.connection.connectionState === 'connected';
   }
 
+  /** A link that was opened ahead of the offer belongs to the first that it hears of. */
+  claims({ link }: LinkSignal): boolean {
+    this.id ??= link;
+    return (link ?? this.id) === this.id;
+  }
+
+  prepareOffer(): void {
+    this.inTurn(async () => {
+      this.addSenders();
+      this.preparedOffer = await this.connection.createOffer();
+    });
+  }
+
   /** Every offer after the first restarts ICE. */
   offer(): void {
     this.inTurn(async () => {
-      const isFirst = this.round === 0;
+      const iceRestart = this.round > 0;
       this.addSenders();
-      await this.describe('offer', await this.connection.createOffer({ iceRestart: !isFirst }), ++this.round);
+      const offer = this.preparedOffer ?? (await this.connection.createOffer({ iceRestart }));
+      this.preparedOffer = undefined;
+      await this.describe('offer', offer, ++this.round);
     });
   }
 

@@ -1,7 +1,7 @@
 import type { Party } from '@telehf/domain/visits/states';
 import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 
 import { onNetworkChange } from '@/lib/platform/network';
 import { liveSocket } from '@/lib/realtime/live-socket';
@@ -40,7 +40,8 @@ export function useCall(visitId: string, party: Party): { devices: Devices; call
       media: callMedia,
       socket: liveSocket,
       newId: randomUUID,
-      onChange: (view) => setCall({ engine, view }),
+      // Drawn in slices, between which the two sides' signals get through.
+      onChange: (view) => startTransition(() => setCall({ engine, view })),
     });
     engine.start();
     const stops = [onNetworkChange(() => engine.restart()), keepAcrossReload(visitId, () => devices.wishes)];

@@ -1,4 +1,5 @@
 import type { Role } from '@telehf/domain/accounts/roles';
+import { SECOND } from '@telehf/domain/time';
 import { factsOf, type Visit } from '@telehf/domain/visits/schemas';
 import {
   JOIN_CLOSES_AFTER,
@@ -13,6 +14,9 @@ import {
 import { formatTime } from '@/lib/format';
 
 import { endOf } from './diary';
+
+/** Charts and reloads wait this long when two meet, and leave the device to the call until its first picture. */
+export const CONNECTING_TIME = 0.6 * SECOND;
 
 export function joinRefusal(visit: Visit, party: Party, now: number): Refusal | undefined {
   if (party === 'assistant' && !visit.may_host) return 'not_host';
