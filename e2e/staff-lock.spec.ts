@@ -137,7 +137,7 @@ test('a call is not idle, also after a reload, but its preview is', async ({ ope
   const { body: visit } = await assistant.call('POST', '/televisits', slot);
   const page = await openWithOwnClock(openApp, assistant);
 
-  for (const open of [() => page.goto(`call/${visit.id}?joined=sound`), () => page.reload()]) {
+  for (const open of [() => page.goto(`call/${visit.id}?joined=yes`), () => page.reload()]) {
     await Promise.all([page.waitForResponse('**/auth/account'), open()]);
     await page.clock.fastForward(20 * MINUTE);
     const now = await page.evaluate(() => Date.now());

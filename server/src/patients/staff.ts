@@ -18,4 +18,3 @@ export function listStaff(db: Db, { role, ...page }: z.infer<typeof staffQuery>)
     ['id', id],
   ]);
 }
-import '../alerts/raise';
