@@ -104,6 +104,7 @@ test('an empty comment and a changed alert get inline errors, and what was typed
 test('the dashboard says when it is offline, and catches up afterwards', async ({ openAs, programme }) => {
   const page = await openAs(programme.specialist, AT_DESK);
   await expect(shown(page, /^Live$/)).toBeVisible();
+  await expect(rows(page)).toHaveCount(1);
   await page.context().setOffline(true);
   for (const { socket } of programme.hub.connections) socket.terminate();
   await expect(shown(page, 'You are offline').first()).toBeVisible();

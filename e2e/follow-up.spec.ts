@@ -1,4 +1,4 @@
-import { DAY } from '@telehf/domain/time';
+import { DAY, MINUTE } from '@telehf/domain/time';
 
 import { monitoring } from '../server/src/testing/monitoring';
 import { TEST_PASSWORD } from '../server/src/testing/programme';
@@ -10,16 +10,35 @@ const tab = (page, name) => page.getByRole('tab', { name });
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const timeline = (page) => page.getByRole('region', { name: /^(Timeline|Verlauf der Betreuung)$/ });
 
-test('a gain is acknowledged with a recheck, and comes back on its day', async ({ openApp, programme }) => {
-  const { record, wait } = monitoring(programme);
-  const patient = await addWithHistory(programme, 'HF-100', 'Made-up Patient');
+async function openWithOwnClock(openApp, { userId }) {
   const page = await openApp({ viewport: DESK });
   await page.clock.install();
   await page.reload();
-  await signIn(page, programme.specialist.userId);
+  await signIn(page, userId);
+  await expect(shown(page, 'No open high alerts')).toBeVisible();
   await expect(shown(page, /^Live$/)).toBeVisible();
-  await record(patient, { weight_kg: 82.6 });
+  return page;
+}
 
+test('a gain is noticed on any screen, acknowledged with a recheck, and comes back on its day', async ({
+  openApp,
+  programme,
+}) => {
+  const { record, wait } = monitoring(programme);
+  const patient = await addWithHistory(programme, 'HF-100', 'Made-up Patient');
+  const locked = await openWithOwnClock(openApp, programme.assistant);
+  await locked.clock.fastForward(16 * MINUTE);
+  await expect(locked.getByRole('heading', { name: 'Locked' })).toBeVisible();
+  const page = await openWithOwnClock(openApp, programme.specialist);
+  await tab(page, /Work list/).click();
+
+  await record(patient, { weight_kg: 82.6 });
+  await expect(shown(page, 'New high alert · 1 open')).toBeVisible();
+  await locked.clock.fastForward(MINUTE);
+  await expect(shown(locked, 'New high alert · 1 open')).toBeVisible();
+  await locked.close();
+
+  await tab(page, /Dashboard/).click();
   await button(page, 'Review the first alert').click();
   await comment(page).fill('Torasemide doubled for three days');
   await button(page, 'Set a recheck').click();
