@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { AccountsScreen } from '@/components/admin/accounts-screen';
 import { EnrolScreen } from '@/components/admin/enrol-screen';
 import { NewStaffScreen } from '@/components/admin/new-staff-screen';
+import { StaffLayout } from '@/components/console/staff-layout';
 import { AlertScreen } from '@/components/staff/alert-review';
 import { PatientScreen } from '@/components/staff/patient-screen';
 import { PatientsScreen } from '@/components/staff/patients-screen';
-import { StaffLayout } from '@/components/staff/staff-layout';
+import { NoTabBar } from '@/components/ui/tab-bar';
 import { NoteScreen } from '@/components/visits/note-screen';
 
 import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
@@ -14,7 +15,7 @@ import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
 /** Administrators only look in on the dashboard, which has a way back to their accounts. */
 function Dashboard(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={() => null}>
+    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={() => <NoTabBar />}>
       <Tabs.Screen name="Patients" component={PatientsScreen} />
     </Tabs.Navigator>
   );

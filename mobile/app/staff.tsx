@@ -1,69 +1,36 @@
-import { MINUTE } from '@telehf/domain/time';
-import { MAX_PAGE_SIZE } from '@telehf/domain/wire';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AssistantCallScreen } from '@/components/call/assistant-call-screen';
+import { useSections } from '@/components/console/sections';
+import { StaffLayout } from '@/components/console/staff-layout';
 import { CoverScreen } from '@/components/cover/cover-screen';
 import { AlertScreen } from '@/components/staff/alert-review';
 import { EnterVitalsScreen } from '@/components/staff/enter-vitals-screen';
 import { PatientScreen } from '@/components/staff/patient-screen';
 import { PatientsScreen } from '@/components/staff/patients-screen';
-import { StaffLayout } from '@/components/staff/staff-layout';
 import { WorkListScreen } from '@/components/staff/tasks/work-list-screen';
 import { ThresholdsScreen } from '@/components/staff/thresholds-screen';
 import { useIsDesk } from '@/components/ui/screen';
-import { tab, TabBar } from '@/components/ui/tab-bar';
+import { NoTabBar, tab, TabBar } from '@/components/ui/tab-bar';
 import { AgendaScreen } from '@/components/visits/agenda-screen';
 import { NoteScreen } from '@/components/visits/note-screen';
 import { ScheduleScreen } from '@/components/visits/schedule-screen';
 import { useAccount } from '@/store/session';
-import { useTasksQuery } from '@/store/tasks/endpoints';
-import { useVisitsInfiniteQuery } from '@/store/visits/endpoints';
 
 import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
 
+const TAB_SCREENS = { Patients: PatientsScreen, Tasks: WorkListScreen, Agenda: AgendaScreen, Cover: CoverScreen };
+
 function StaffTabs(): ReactElement {
-  const { t } = useTranslation();
-  const isAssistant = useAccount().role === 'assistant';
-  const tabBarPosition = useIsDesk() ? 'left' : 'bottom';
-  const tasks = useTasksQuery({}, { skip: !isAssistant }).data?.items.length;
-  const visits = useVisitsInfiniteQuery(
-    { query: { only: 'overdue', limit: MAX_PAGE_SIZE } },
-    { pollingInterval: MINUTE },
-  );
-  const overdue = visits.data?.pages[0]?.items.length;
+  const isDesk = useIsDesk();
+  const sections = useSections();
   return (
-    <Tabs.Navigator screenOptions={{ ...NO_HEADER, tabBarPosition }} tabBar={(props) => <TabBar {...props} />}>
-      {isAssistant ? (
-        <>
-          <Tabs.Screen name="Patients" component={PatientsScreen} options={tab(t('staff.tabs.patients'), 'users')} />
-          <Tabs.Screen
-            name="Tasks"
-            component={WorkListScreen}
-            options={tab(t('staff.tabs.tasks'), 'check-square', tasks)}
-          />
-          <Tabs.Screen
-            name="Agenda"
-            component={AgendaScreen}
-            options={tab(t('staff.tabs.agenda'), 'calendar', overdue)}
-          />
-        </>
-      ) : (
-        <>
-          <Tabs.Screen
-            name="Patients"
-            component={PatientsScreen}
-            options={tab(t('staff.tabs.dashboard'), 'activity')}
-          />
-          <Tabs.Screen name="Tasks" component={WorkListScreen} options={tab(t('staff.tabs.tasks'), 'check-square')} />
-          <Tabs.Screen
-            name="Agenda"
-            component={AgendaScreen}
-            options={tab(t('staff.tabs.notes'), 'file-text', overdue)}
-          />
-          <Tabs.Screen name="Cover" component={CoverScreen} options={tab(t('cover.title'), 'repeat')} />
-        </>
+    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={(props) => (isDesk ? <NoTabBar /> : <TabBar {...props} />)}>
+      {sections.map(
+        ({ name, title, icon, count }) =>
+          name !== 'Accounts' && (
+            <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} options={tab(title, icon, count)} />
+          ),
       )}
     </Tabs.Navigator>
   );

@@ -1,5 +1,6 @@
 import { admin } from './admin';
 import { clinicalSummary } from './clinical-summary';
+import { consoleTexts } from './console';
 import { cover } from './cover';
 import { followUp } from './follow-up';
 import { handOut } from './hand-out';
@@ -16,6 +17,7 @@ import { timeline } from './timeline';
 export const STAFF_TEXTS = {
   admin,
   clinicalSummary,
+  console: consoleTexts,
   cover,
   followUp,
   handOut,

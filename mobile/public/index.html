@@ -54,6 +54,11 @@
         outline: 3px solid var(--link) !important;
         outline-offset: 2px;
       }
+      [role='row'] :focus-visible {
+        outline-offset: 0;
+        outline-width: 2px !important;
+        border-radius: 6px;
+      }
       /* A field shows its focus on the frame around it, and a heading takes it only to be read out. */
       [tabindex='-1']:focus-visible,
       input:focus-visible,

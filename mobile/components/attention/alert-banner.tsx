@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useAnnouncement } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
+import { Text, useIsDense } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Colour } from '@/constants/theme';
 import { TONES } from '@/constants/tones';
@@ -95,16 +95,18 @@ function Banner(): ReactElement {
     </>
   );
   const row = 'flex-row items-center gap-2 pl-4';
+  const height = useIsDense() ? 'h-9' : 'h-12';
   const square = 'w-12 items-center justify-center';
   return (
     // The system's status bar keeps a ground on which it can be read.
     <View role="region" aria-label={t('attention.banner')} className="bg-surface" style={{ paddingTop: top }}>
       <View className={ground} style={{ paddingLeft: left, paddingRight: right }}>
-        <View className="h-12 flex-row">
+        <View className={`${height} flex-row`}>
           <View aria-live="polite" className="flex-1">
             {canOpen ? (
               <Touchable
                 radius={0}
+                frame="flex-1"
                 className={row}
                 onPress={() => {
                   dismiss?.();
@@ -115,7 +117,7 @@ function Banner(): ReactElement {
                 <Icon name="chevron-right" colour={ink} />
               </Touchable>
             ) : (
-              <View className={`h-12 ${row}`}>{message}</View>
+              <View className={`${height} ${row}`}>{message}</View>
             )}
           </View>
           {dismiss && (

@@ -5,14 +5,15 @@ import type { Colour } from '@/constants/theme';
 import type { Tone } from '@/constants/tones';
 
 import { Icon, type IconName, RoundIcon } from './icon';
-import { Text, useLineHeight } from './text';
+import { Text, useIsDense, useLineHeight } from './text';
 import { useIsCramped } from './text-scale';
 import { Touchable, type TouchableProps } from './touchable';
 
 const SURFACE = 'border bg-surface shadow-sm shadow-black/5';
 
 export function Card({ children, className = '' }: { children: ReactNode; className?: string }): ReactElement {
-  return <View className={`gap-3 rounded-[16px] border-line p-4 ${SURFACE} ${className}`}>{children}</View>;
+  const spacing = useIsDense() ? 'gap-2 rounded-[12px] p-3' : 'gap-3 rounded-[16px] p-4';
+  return <View className={`${spacing} border-line ${SURFACE} ${className}`}>{children}</View>;
 }
 
 /** A card that leads somewhere. It holds no other control. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FieldFrame, type Labelled } from './field-frame';
 import { Icon } from './icon';
-import { Text } from './text';
+import { Text, useIsDense } from './text';
 import { Touchable } from './touchable';
 
 export interface Option<Value> {
@@ -30,6 +30,7 @@ interface ChipProps {
 
 export function Chip({ label, isChosen, onPress, role, isRow, ...named }: ChipProps): ReactElement {
   const ink = isChosen ? 'on-link' : 'ink';
+  const isDense = useIsDense();
   return (
     <Touchable
       {...named}
@@ -37,8 +38,8 @@ export function Chip({ label, isChosen, onPress, role, isRow, ...named }: ChipPr
       {...(role === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
       onPress={onPress}
       radius={isRow ? 12 : 26}
-      frame={`max-w-full border-2 ${isChosen ? 'border-link bg-link' : 'border-line bg-surface'}`}
-      className={`min-w-12 flex-row items-center py-1.5 ${isRow ? 'gap-3' : 'justify-center'} ${isRow || role === 'checkbox' ? 'px-3' : 'px-4'}`}
+      frame={`max-w-full ${isDense ? 'border' : 'border-2'} ${isChosen ? 'border-link bg-link' : 'border-line bg-surface'}`}
+      className={`min-w-12 flex-row items-center py-1.5 ${isRow ? 'gap-3' : 'justify-center'} ${isRow || isDense || role === 'checkbox' ? 'px-3' : 'px-4'}`}
     >
       {isRow && (
         <Icon

@@ -1,12 +1,14 @@
 import { type ReactElement, useId } from 'react';
 
 import type { DateTimeFieldProps } from './date-time-props';
-import { boxClass, FieldFrame } from './field-frame';
-import { useFont } from './text';
+import { FieldFrame, useBoxClass } from './field-frame';
+import { useFont, useIsDense } from './text';
 
 export function DateTimeField({ mode, value, onChange, ...labelled }: DateTimeFieldProps): ReactElement {
   const errorId = useId();
   const { fontSize } = useFont('body');
+  const height = useIsDense() ? 'min-h-[34px]' : 'min-h-[52px]';
+  const box = useBoxClass(labelled.error);
   return (
     <FieldFrame {...labelled} errorId={errorId}>
       <input
@@ -17,7 +19,7 @@ export function DateTimeField({ mode, value, onChange, ...labelled }: DateTimeFi
         max={mode === 'date' ? '9999-12-31' : undefined}
         onChange={(event) => onChange(event.target.value)}
         style={{ fontSize }}
-        className={`min-h-[52px] w-full min-w-0 rounded-[12px] border-solid px-3 text-ink focus-within:border-link ${boxClass(labelled.error)}`}
+        className={`${height} w-full min-w-0 border-solid px-3 text-ink focus-within:border-link ${box}`}
       />
     </FieldFrame>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from './icon';
 import { useAnnouncement } from './notice';
-import { Text } from './text';
+import { Text, useIsDense } from './text';
 import { useIsCramped } from './text-scale';
 
 export interface Labelled {
@@ -17,8 +17,11 @@ export interface Labelled {
   isLabelHidden?: boolean;
 }
 
-export function boxClass(error: string | undefined, isFocused = false): string {
-  return `border-2 bg-surface ${isFocused ? 'border-link' : error ? 'border-danger' : 'border-outline'}`;
+export function useBoxClass(error: string | undefined, isFocused = false): string {
+  const shape = useIsDense()
+    ? `rounded-[8px] border ${isFocused ? 'web:ring-1 web:ring-link' : ''}`
+    : 'rounded-[12px] border-2';
+  return `${shape} bg-surface ${isFocused ? 'border-link' : error ? 'border-danger' : 'border-outline'}`;
 }
 
 function FieldError({ id, text }: { id: string | undefined; text: string }): ReactElement {

@@ -5,9 +5,9 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { useColours } from '@/constants/theme';
 import { useOpenWork } from '@/store/session/use-open-work';
 
-import { boxClass, FieldFrame, type Labelled } from './field-frame';
+import { FieldFrame, type Labelled, useBoxClass } from './field-frame';
 import { Icon, type IconName } from './icon';
-import { Text, useFont } from './text';
+import { Text, useFont, useIsDense } from './text';
 import { useIsCramped } from './text-scale';
 
 /** An error that appeared at once would move whatever the user is just pressing. */
@@ -38,17 +38,26 @@ export function Field({
   const [isFocused, setFocused] = useState(false);
   const errorId = useId();
   const isCramped = useIsCramped();
+  const isDense = useIsDense();
+  const box = useBoxClass(error, isFocused);
+  const height = isDense
+    ? input.multiline
+      ? 'min-h-16 py-2'
+      : 'min-h-8'
+    : input.multiline
+      ? 'min-h-24 py-2'
+      : 'min-h-12 py-2';
   const { fontSize, fontWeight } = useFont(isValue ? 'value' : 'body');
   return (
     <FieldFrame {...{ label, aside, hint, error, isLabelHidden, errorId }}>
       <View
-        className={`flex-row items-center gap-3 rounded-[12px] pl-4 ${trailing ? '' : 'pr-4'} ${boxClass(error, isFocused)}`}
+        className={`flex-row items-center ${isDense ? 'gap-2 px-2.5' : 'gap-3 px-4'} ${trailing ? '!pr-0' : ''} ${box}`}
       >
-        {icon && !isCramped && <Icon name={icon} />}
+        {icon && !isCramped && <Icon name={icon} size={isDense ? 16 : 20} />}
         <TextInput
           aria-label={unit ? `${label}, ${unit}` : label}
           {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
-          className={`min-w-0 flex-1 py-2 text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 text-ink ${height}`}
           style={{ fontSize, fontWeight }}
           placeholderTextColor={useColours().muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}

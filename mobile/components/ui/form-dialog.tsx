@@ -10,9 +10,11 @@ import { useKeptThroughLock, useStateThroughLock } from '@/store/drafts/hooks';
 
 import { Button, type ButtonProps } from './button';
 import { Confirm, Dialog } from './dialog';
+import { KeyHint } from './key-cap';
 import { ErrorNotice } from './notice';
 import { Text } from './text';
 import { toast } from './toast';
+import { useShortcut } from './use-shortcut';
 
 export interface OpenDialog {
   /** Made when the dialog opens, so that saving again after a lost reply makes no second record. */
@@ -63,6 +65,8 @@ export function FormDialog<Typed extends FieldValues, Parsed>(props: FormDialogP
     onClose();
   });
 
+  useShortcut('send', !isAsking && !isSubmitting && (() => save()), { isInDialog: true });
+
   if (isAsking) {
     return (
       <Confirm
@@ -75,7 +79,13 @@ export function FormDialog<Typed extends FieldValues, Parsed>(props: FormDialogP
   }
   const footer = (
     <>
-      <Button className="grow" label={saveLabel ?? t('common.save')} isBusy={isSubmitting} onPress={save} />
+      <Button
+        className="grow"
+        label={saveLabel ?? t('common.save')}
+        isBusy={isSubmitting}
+        trailing={<KeyHint shortcut="send" />}
+        onPress={save}
+      />
       <Button className="grow" kind="secondary" label={t('common.cancel')} onPress={leave} />
     </>
   );

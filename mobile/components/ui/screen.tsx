@@ -13,7 +13,7 @@ import { IconButton } from './button';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Notice } from './notice';
 import { RevealContext, useRevealer } from './reveal';
-import { Text } from './text';
+import { Text, TextSizeContext, useIsDense } from './text';
 import { useWidthForText } from './text-scale';
 import { placeToasts } from './toast';
 
@@ -46,8 +46,11 @@ export function useFocusOnArrival(): RefObject<View | null> {
   return target;
 }
 
-export function SettingsButton(): ReactElement {
+/** Staff at a desk have it in the side navigation. */
+export function SettingsButton(): ReactElement | null {
   const { t } = useTranslation();
+  const isStaff = useContext(TextSizeContext) !== 'roomy';
+  if (useIsDesk() && isStaff) return null;
   return <IconButton icon="settings" label={t('common.settings')} onPress={() => navigate('Settings')} />;
 }
 
@@ -95,6 +98,9 @@ export function Screen({
   const centred = `w-full self-center ${COLUMNS[column]}`;
   const { scrolling, setContent, reveal } = useRevealer();
   const isAside = useIsDesk();
+  const bandSpacing = useIsDense()
+    ? `min-h-[52px] gap-2 pr-4 ${back ? 'pl-2' : 'pl-4'}`
+    : `min-h-16 gap-1 pr-2 ${back ? 'pl-1' : 'pl-4'}`;
   const floor = tabBarHeight + (footer ? footerHeight : bottomInset);
   const band = useFocusOnArrival();
   usePageTitle(title);
@@ -108,7 +114,7 @@ export function Screen({
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       <View className="border-b border-line bg-surface" style={{ paddingTop: insets.top }}>
-        <View className={`min-h-16 flex-row items-center gap-1 py-2 ${back ? 'pl-1' : 'pl-4'} pr-2 ${centred}`}>
+        <View className={`flex-row items-center py-2 ${bandSpacing} ${centred}`}>
           {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => goBack(back)} />}
           <View ref={band} tabIndex={-1} className="flex-1">
             {/* Capped, so that the band leaves room for the content at the largest text sizes. */}

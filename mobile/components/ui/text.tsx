@@ -7,24 +7,28 @@ import {
   type ReactNode,
   useContext,
 } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, Platform } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type Colour, useColours } from '@/constants/theme';
 
 import { useFontScale } from './font-scale';
 
-/** Patients get large type. Staff at a desk see more at once. */
-export const TextSizeContext = createContext<'roomy' | 'compact'>('roomy');
+/** Patients get large type. Staff see more at once, and most at a desk with a mouse, where controls are smaller too. */
+export const TextSizeContext = createContext<'roomy' | 'compact' | 'dense'>('roomy');
+
+export function useIsDense(): boolean {
+  return useContext(TextSizeContext) === 'dense';
+}
 
 const VARIANTS = {
-  title: { roomy: 24, compact: 24, weight: '700', leading: 1.3 },
-  heading: { roomy: 20, compact: 18, weight: '700', leading: 1.4 },
-  value: { roomy: 28, compact: 20, weight: '700', leading: 1.3 },
-  strong: { roomy: 18, compact: 16, weight: '600', leading: 1.45 },
-  body: { roomy: 18, compact: 16, weight: '400', leading: 1.5 },
-  label: { roomy: 16, compact: 14, weight: '700', leading: 1.45 },
-  small: { roomy: 16, compact: 14, weight: '400', leading: 1.45 },
-  caption: { roomy: 14, compact: 13, weight: '700', leading: 1.2 },
+  title: { roomy: 24, compact: 24, dense: 20, weight: '700', leading: 1.3 },
+  heading: { roomy: 20, compact: 18, dense: 16, weight: '700', leading: 1.4 },
+  value: { roomy: 28, compact: 20, dense: 20, weight: '700', leading: 1.3 },
+  strong: { roomy: 18, compact: 16, dense: 14, weight: '600', leading: 1.45 },
+  body: { roomy: 18, compact: 16, dense: 14, weight: '400', leading: 1.5 },
+  label: { roomy: 16, compact: 14, dense: 13, weight: '700', leading: 1.45 },
+  small: { roomy: 16, compact: 14, dense: 13, weight: '400', leading: 1.45 },
+  caption: { roomy: 14, compact: 13, dense: 12, weight: '700', leading: 1.2 },
 } as const;
 
 /** Enlarged text makes short lines, which read well closer together. */

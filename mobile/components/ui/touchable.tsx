@@ -3,6 +3,7 @@ import { type GestureResponderEvent, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { isStrayTap } from './double-tap';
+import { useIsDense } from './text';
 import { hideToast } from './toast';
 
 export interface TouchableProps extends Omit<ComponentProps<typeof TouchableRipple>, 'children' | 'style'> {
@@ -14,23 +15,29 @@ export interface TouchableProps extends Omit<ComponentProps<typeof TouchableRipp
   radius?: number;
 }
 
-/** Anything that can be pressed: at least 48 high, and it shows the press. */
+/** Ignores the stray half of a double tap, and puts the last toast away. */
+export function useGuardedPress(onPress: TouchableProps['onPress']): (event: GestureResponderEvent) => void {
+  const id = useId();
+  return (event) => {
+    if (isStrayTap(id, event)) return;
+    hideToast();
+    onPress?.(event);
+  };
+}
+
+/** Anything that can be pressed: at least 48 high, or 32 for staff with a mouse, and it shows the press. */
 export function Touchable({
   children,
   frame = '',
   className = '',
-  radius = 12,
+  radius: ownRadius,
   role = 'button',
   onPress,
   ...props
 }: TouchableProps): ReactElement {
-  const id = useId();
-
-  function press(event: GestureResponderEvent): void {
-    if (isStrayTap(id, event)) return;
-    hideToast();
-    onPress?.(event);
-  }
+  const press = useGuardedPress(onPress);
+  const isDense = useIsDense();
+  const radius = ownRadius ?? (isDense ? 8 : 12);
 
   // React Native for Web takes Space for buttons alone.
   function onKeyDown(event: KeyboardEvent & GestureResponderEvent): void {
@@ -49,7 +56,7 @@ export function Touchable({
         {...{ onKeyDown }}
         {...props}
       >
-        <View className={`min-h-12 grow ${className}`}>{children}</View>
+        <View className={`${isDense ? 'min-h-8' : 'min-h-12'} grow ${className}`}>{children}</View>
       </TouchableRipple>
     </View>
   );

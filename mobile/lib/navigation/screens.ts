@@ -61,6 +61,9 @@ export const TABS = {
   StaffTabs: ['Patients', 'Tasks', 'Agenda', 'Cover'],
 } satisfies Record<string, ScreenName[]>;
 
+/** What the staff's navigation leads to. */
+export type SectionName = (typeof TABS.StaffTabs)[number] | 'Accounts';
+
 export function tabNavigatorOf(name: string): string | undefined {
   return Object.entries<string[]>(TABS).find(([, tabs]) => tabs.includes(name))?.[0];
 }

@@ -13,6 +13,8 @@ declare module '@/store/core' {
       /** Null follows the account's language, and then the system's. */
       language: Language | null;
       isChimeMuted?: boolean;
+      /** For those who dictate or use a screen reader, whose words and commands would set them off. */
+      areSingleKeysOff?: boolean;
       /** The last server time seen. */
       lastContact: number | null;
       /** The server's clock minus this device's, as of then. */
@@ -32,6 +34,8 @@ export const deviceSlice = createSlice({
   reducers: {
     chimeMuted: (state, { payload }: PayloadAction<boolean>) => void (state.isChimeMuted = payload),
     languageChosen: (state, { payload }: PayloadAction<Language>) => void (state.language = payload),
+    singleKeysSwitched: (state, { payload }: PayloadAction<{ areOff: boolean }>) =>
+      void (state.areSingleKeysOff = payload.areOff),
     installTipSeen: (state) => void (state.hasSeenInstallTip = true),
     serverHeard(state, { payload }: PayloadAction<{ serverTime: number; deviceTime: number }>) {
       state.lastContact = payload.serverTime;
@@ -41,7 +45,7 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { chimeMuted, installTipSeen, languageChosen, serverHeard } = deviceSlice.actions;
+export const { chimeMuted, installTipSeen, languageChosen, serverHeard, singleKeysSwitched } = deviceSlice.actions;
 
 /** The server's time, as well as this device can tell. */
 export const readServerTime = (): Thunk<number> => (_dispatch, getState) => Date.now() + getState().device.clockOffset;

@@ -10,6 +10,7 @@ import { PATIENT_LISTS, patientTags } from '@/store/core/api';
 export const {
   useStaffQuery,
   usePatientsQuery,
+  useFoundPatientsQuery,
   useDashboardQuery,
   usePatientQuery,
   useThresholdChangesInfiniteQuery,
@@ -18,6 +19,7 @@ export const {
 } = defineEndpoints(({ query, pages, mutation }) => ({
   staff: query(PATIENT_ROUTES.listStaff, { limit: MAX_PAGE_SIZE, tags: ['Accounts'] }),
   patients: query(DASHBOARD_ROUTES.listPatients, { tags: [PATIENT_LISTS] }),
+  foundPatients: query(DASHBOARD_ROUTES.listPatients, { limit: 6, keepUnusedDataFor: 0 }),
   dashboard: query(DASHBOARD_ROUTES.readDashboard, { tags: [PATIENT_LISTS] }),
   patient: query(DASHBOARD_ROUTES.readPatient, { tags: patientTags }),
   thresholdChanges: pages(THRESHOLD_ROUTES.listThresholdChanges, { tags: patientTags }),
