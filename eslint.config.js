@@ -14,7 +14,7 @@ const SERVER_ORDER = [
   'demo',
   'server.ts',
   'subjects.ts',
-  'administration attention backup cover dashboard handover health pull timeline',
+  'administration attention backup cover dashboard figures handover health pull timeline',
   'contact questionnaires reminders vitals',
   'triage',
   'assignment',
@@ -32,7 +32,7 @@ const SERVER_ORDER = [
 
 const DOMAIN_ORDER = [
   'all-routes.ts socket.ts',
-  'administration attention audit cover dashboard handover pull timeline',
+  'administration attention audit cover dashboard figures handover pull timeline',
   'tasks triage',
   'alerts clinical-summary contact questionnaires reminders visits worsening',
   'content hospital-stays notes vitals',

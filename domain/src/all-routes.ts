@@ -8,6 +8,7 @@ import { CONTACT_ROUTES } from './contact/routes';
 import { ARTICLE_ROUTES } from './content/routes';
 import { COVER_ROUTES } from './cover/routes';
 import { DASHBOARD_ROUTES } from './dashboard/routes';
+import { FIGURE_ROUTES } from './figures/routes';
 import { HANDOVER_ROUTES } from './handover/routes';
 import { HEALTH_ROUTES } from './health';
 import { HOSPITAL_STAY_ROUTES } from './hospital-stays/routes';
@@ -35,6 +36,7 @@ const TABLES: Routes[] = [
   COVER_ROUTES,
   CLINICAL_SUMMARY_ROUTES,
   DASHBOARD_ROUTES,
+  FIGURE_ROUTES,
   HANDOVER_ROUTES,
   HEALTH_ROUTES,
   HOSPITAL_STAY_ROUTES,

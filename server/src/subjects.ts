@@ -10,6 +10,7 @@ import { registerContact } from './contact/routes';
 import { registerArticles } from './content/routes';
 import { registerCover } from './cover/routes';
 import { registerDashboard } from './dashboard/routes';
+import { registerFigures } from './figures/routes';
 import { registerHandover } from './handover/routes';
 import { registerHospitalStays } from './hospital-stays/routes';
 import type { App } from './http/app';
@@ -50,5 +51,6 @@ export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerContact,
   registerArticles,
   registerPull,
+  registerFigures,
   registerHandover,
 ];

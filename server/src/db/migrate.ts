@@ -22,6 +22,7 @@ import * as callRequestsAndInstructions from './migrations/0019-call-requests-an
 import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-readings';
 import * as callTests from './migrations/0021-call-tests';
 import * as visitRecord from './migrations/0022-visit-record';
+import * as figures from './migrations/0024-figures';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -48,6 +49,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0020-partial-and-struck-readings': partialAndStruckReadings,
   '0021-call-tests': callTests,
   '0022-visit-record': visitRecord,
+  '0024-figures': figures,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

@@ -176,6 +176,8 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
 
   'GET /patients': ({ assistant }) => ({ query: `assistant_id=${assistant.id}` }),
   'GET /dashboard': anAlert,
+  'GET /figures': () => ({ query: 'from=2027-03-01&to=2027-03-31' }),
+  'POST /patients/:id/printouts': sending({ days: 30 }),
   'PUT /patients/:id/thresholds': sending(DEFAULT_THRESHOLDS),
   'PUT /patients/:id/assistant': ({ programme }) => ({ body: { assistant_id: programme.assistant.id } }),
   'POST /staff/:id/move-patients': ({ programme, assistant }) => ({

@@ -10,6 +10,7 @@ import { implement } from '../http/implement';
 import { readCursor, toPage } from '../http/paging';
 import { requirePatient } from '../patients/access';
 import type { Services } from '../services';
+import { readCourse } from './course';
 import type { Place } from './source';
 import { SOURCES } from './sources';
 
@@ -42,5 +43,9 @@ export function registerTimeline(app: App, services: Services): void {
   implement(app, TIMELINE_ROUTES, {
     listTimeline: async ({ actor, params, query }) =>
       listTimeline(db, (await requirePatient(db, params.id, actor)).id, query, momentOf(services)),
+    readCourse: async ({ actor, params, query }) =>
+      readCourse(db, (await requirePatient(db, params.id, actor)).id, query, momentOf(services)),
+    printCourse: async ({ actor, params, body }) =>
+      readCourse(db, (await requirePatient(db, params.id, actor)).id, body, momentOf(services)),
   });
 }

@@ -14,6 +14,7 @@ export interface Scope extends Moment {
   db: Db;
   patientId: string;
   before?: Place;
+  since?: number;
   limit: number;
 }
 
@@ -33,12 +34,12 @@ export function step(number: number): RawBuilder<number> {
 
 /** The rows of `query` that the scope asks for, each with what every entry has. */
 export async function readEntries<Database, Table extends keyof Database, Row extends Placed>(
-  { db, before, limit }: Scope,
+  { db, before, since = 0, limit }: Scope,
   query: SelectQueryBuilder<Database, Table, Row>,
 ): Promise<(Omit<Row, 'at'> & { at: string; by: Person | null })[]> {
   const { rows } = await sql<Row & { at: number }>`
     select * from ${query} as entry
-    where at is not null ${before ? sql`and (at, id, step) < (${sql.join(before)})` : sql``}
+    where at >= ${since} ${before ? sql`and (at, id, step) < (${sql.join(before)})` : sql``}
     order by at desc, id desc, step desc
     limit ${limit}`.execute(db);
   const personOf = await loadPeople(

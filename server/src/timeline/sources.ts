@@ -164,3 +164,6 @@ export const SOURCES: Source[] = [
   clinicalSummaries,
   worseningReviews,
 ];
+
+/** A period's charts also need what was done about its alerts since, and the limits' history to work back through. */
+export const COURSE_SOURCES = { within: [notes, alerts, visits], upToNow: [alertSteps, limits, hospitalStays] };
