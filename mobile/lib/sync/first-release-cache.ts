@@ -1,14 +1,16 @@
 import type { HeldRecord, HeldRecords } from '@telehf/domain/pull/schemas';
 import type { TodayReply } from '@telehf/domain/vitals/schemas';
 
-import type { CachedQuestionnaires } from '@/lib/questionnaires/overlay';
-
 export const FIRST_RELEASE_CACHE_KEY = 'telehf.cache';
 
 interface Sources extends Pick<HeldRecords, 'reminders' | 'visits' | 'articles'> {
   today?: TodayReply;
   vitals?: { since: string; entries: Omit<HeldRecord<'vitals'>, 'entered_by' | 'struck'>[] };
-  questionnaires?: CachedQuestionnaires;
+  questionnaires?: {
+    dues: HeldRecord<'questionnaire_dues'>[];
+    history: HeldRecord<'questionnaire_history'>[];
+    questionnaires: HeldRecord<'questionnaires'>[];
+  };
 }
 
 /** Release 0.1.0 kept everything under one key, in redux-persist's form. It serves until the first pull. */

@@ -67,6 +67,7 @@ async function resultOf(run) {
 }
 
 const totals = {};
+// eslint-disable-next-line no-console -- The totals are the simulation's report.
 afterAll(() => console.table(totals));
 
 test.for(seeds)(
