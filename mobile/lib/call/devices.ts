@@ -52,10 +52,10 @@ export class Devices {
   }
 
   async start(): Promise<void> {
-    const access = await this.media.requestAccess(this.wishes.camera);
+    const access = await this.media.requestAccess(this.wishes.camera).catch(() => undefined);
     this.options = await this.media.listDevices();
     if (this.isClosed) return;
-    for (const source of SOURCES) if (!access[source]) this.failed.add(source);
+    for (const source of SOURCES) if (!access?.[source]) this.failed.add(source);
     // A track does not always say that it has ended.
     const timer = setInterval(() => void this.settle(), SECOND);
     this.stops.push(
