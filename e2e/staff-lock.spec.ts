@@ -3,6 +3,7 @@ import { MINUTE, toInstant } from '@telehf/domain/time';
 import { monitoring } from '../server/src/testing/monitoring';
 import { TEST_PASSWORD } from '../server/src/testing/programme';
 import { comment, review, rows } from './support/alerts';
+import { startCall } from './support/calls';
 import { DESK, expect, signIn, test } from './support/fixtures';
 import { button, checkScreen, shown } from './support/screens';
 
@@ -137,8 +138,10 @@ test('a call is not idle, also after a reload, but its preview is', async ({ ope
   const { body: visit } = await assistant.call('POST', '/televisits', slot);
   const page = await openWithOwnClock(openApp, assistant);
 
-  for (const open of [() => page.goto(`call/${visit.id}?joined=yes`), () => page.reload()]) {
-    await Promise.all([page.waitForResponse('**/auth/account'), open()]);
+  await page.goto(`call/${visit.id}`);
+  for (const enter of [() => startCall(page), () => page.reload()]) {
+    await enter();
+    await expect(button(page, 'Hang up')).toBeVisible();
     await page.clock.fastForward(20 * MINUTE);
     const now = await page.evaluate(() => Date.now());
     await expect.poll(() => lastInput(page)).toBeGreaterThan(now - MINUTE);
@@ -146,7 +149,8 @@ test('a call is not idle, also after a reload, but its preview is', async ({ ope
     await expect(page).toHaveURL(/\/call\//);
   }
 
-  await Promise.all([page.waitForResponse('**/auth/account'), page.goto(`call/${visit.id}`)]);
+  await page.goto(`call/${visit.id}`);
+  await expect(button(page, 'Start the call')).toBeVisible();
   await page.clock.fastForward(20 * MINUTE);
   await expect(lockScreen(page)).toBeVisible();
 });

@@ -31,13 +31,11 @@ export function IdleLock({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => {
     const check = (): void => watch.check(Date.now(), isInCall);
-    // Not at once: just after a reload the navigator does not yet know that this is a call.
-    const first = setTimeout(check, 100);
+    check();
     const timer = setInterval(check, CHECK_INTERVAL);
     const foreground = AppState.addEventListener('change', check);
     const stopListening = onUserInput(() => isInCall || watch.noteInput(Date.now()));
     return () => {
-      clearTimeout(first);
       clearInterval(timer);
       foreground.remove();
       stopListening();
