@@ -64,7 +64,7 @@ test('nor does a task or a visit, whatever arrives or grows above it', async ({ 
   });
   await checkScreen(page, 'work-list-held');
   await page.mouse.move(0, 0);
-  await expect(cards).toHaveText([/SpO₂ 80/, /Pulse 130/]);
+  await expect(rows(page)).toHaveText([/SpO₂ 80/, /Pulse 130/]);
 
   await page.getByRole('tab', { name: /^Agenda/ }).click();
   await expect(cards).toHaveText([/Scheduled/, /Scheduled/]);

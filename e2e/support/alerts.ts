@@ -4,8 +4,9 @@ import type { Programme, TestPatient } from '../../server/src/testing/programme'
 
 const DAYS_OF_HISTORY = 30;
 
+/** A phone's cards, or a desk's table. */
 export function rows(page: Page): Locator {
-  return page.getByRole('listitem').filter({ visible: true });
+  return page.getByRole('listitem').or(page.getByRole('rowgroup').getByRole('row')).filter({ visible: true });
 }
 
 export function review(page: Page): Locator {

@@ -93,7 +93,6 @@ export const staffInGerman = {
     title: 'Alarm prüfen',
     waiting_one: '1 Person hat einen offenen Alarm',
     waiting_other: '{{count}} Personen haben einen offenen Alarm',
-    waitingHint: 'Wählen Sie aus der Liste. Nach jeder Aktion öffnet sich der nächste Alarm.',
     start: 'Ersten Alarm prüfen',
     showOpen: 'In der Liste zeigen',
     done: 'Keine offenen Alarme',

@@ -93,7 +93,6 @@ export const staffInEnglish = {
     title: 'Alert review',
     waiting_one: '1 patient has an open alert',
     waiting_other: '{{count}} patients have an open alert',
-    waitingHint: 'Choose one from the list. After each action the next alert opens.',
     start: 'Review the first alert',
     showOpen: 'List them',
     done: 'No open alerts',

@@ -1,7 +1,6 @@
 import { STAFF_ROLES } from '../accounts/roles';
 import { routes } from '../route';
-import { pageOf } from '../wire';
-import { dashboard, dashboardQuery, patientDetail, patientsQuery, patientSummary } from './schemas';
+import { dashboard, dashboardQuery, patientDetail, patientsPage, patientsQuery } from './schemas';
 
 const STAFF_READ = { method: 'GET', roles: STAFF_ROLES } as const;
 
@@ -11,7 +10,7 @@ export const DASHBOARD_ROUTES = routes({
     path: '/patients',
     about: 'patients',
     query: patientsQuery,
-    reply: pageOf(patientSummary),
+    reply: patientsPage,
   },
   readDashboard: { ...STAFF_READ, path: '/dashboard', about: 'patients', query: dashboardQuery, reply: dashboard },
   readPatient: { ...STAFF_READ, path: '/patients/:id', about: 'one patient', reply: patientDetail },

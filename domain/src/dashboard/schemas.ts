@@ -8,7 +8,7 @@ import { REGIONS } from '../patients/regions';
 import { recheck } from '../triage/schemas';
 import { thresholds } from '../vitals/thresholds';
 import { vitalFields } from '../vitals/values';
-import { date, id, instant, pageQuery, text } from '../wire';
+import { date, id, instant, pageOf, pageQuery, text } from '../wire';
 import { WORSENING_REASONS, worseningSigns } from '../worsening/schemas';
 
 export const SPARKLINE_DAYS = 14;
@@ -39,6 +39,9 @@ export const patientsQuery = pageQuery.extend({
   ...dashboardQuery.shape,
   view: filter(z.enum(PATIENT_VIEWS)),
   urgency: filter(z.enum(URGENCIES)),
+  known: text(4000)
+    .optional()
+    .describe('Ids, with commas between them, of rows that the caller has and need not be sent'),
 });
 export type PatientsQuery = z.infer<typeof patientsQuery>;
 
@@ -57,6 +60,10 @@ export const patientSummary = patientLabel.extend({
   worsening_seen_until: instant.nullable().describe('Set while a specialist’s "seen" keeps the patient off that view'),
 });
 export type PatientSummary = z.infer<typeof patientSummary>;
+
+export const patientsPage = pageOf(patientSummary).extend({
+  order: z.array(id).optional().describe('With `known`: the ids of the whole page'),
+});
 
 export const patientDetail = patientSummary.extend({
   phone: z.string().nullable(),

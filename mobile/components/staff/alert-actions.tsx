@@ -2,17 +2,20 @@ import { ACTIONS_FROM, type AlertAction } from '@telehf/domain/alerts/actions';
 import { type Alert, escalateBody } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import { optionalDay } from '@telehf/domain/wire';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { FormField } from '@/components/ui/field';
+import type { IconName } from '@/components/ui/icon';
+import { KeyHint } from '@/components/ui/key-cap';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { useIsDesk } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { toast } from '@/components/ui/toast';
+import { useShortcut } from '@/components/ui/use-shortcut';
 import { type Failure, isFailure } from '@/lib/api/client';
 import { showFailure, useSchemaForm } from '@/lib/forms';
 import { feel } from '@/lib/platform/haptics';
@@ -26,11 +29,7 @@ const actionForm = escalateBody.pick({ comment: true, assistant_id: true }).exte
 
 const REFUSED_AS_CHANGED = ['alert_changed', 'alert_handled'];
 
-const BUTTONS: Record<AlertAction, Pick<ButtonProps, 'kind' | 'icon'>> = {
-  acknowledge: { kind: 'primary', icon: 'check' },
-  escalate: { kind: 'secondary', icon: 'arrow-up-right' },
-  close: { kind: 'secondary' },
-};
+const ICONS: Partial<Record<AlertAction, IconName>> = { acknowledge: 'check', escalate: 'arrow-up-right' };
 
 function AssistantChoice(props: {
   value: string;
@@ -46,10 +45,12 @@ function AssistantChoice(props: {
 interface AlertActionsProps {
   alert: Alert;
   patient: PatientDetail;
+  /** Whenever this rises above 0, the comment takes the focus. */
+  focus: number;
   onHandled(alert: Alert): unknown;
 }
 
-export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): ReactElement | null {
+export function AlertActions({ alert, patient, focus, onHandled }: AlertActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
   const [draft, setDraft] = useKeptText('comments', alert.id);
@@ -64,6 +65,8 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
   const [isChoosingDay, setChoosingDay] = useStateThroughLock(`choosing a day ${alert.id}`, false);
   // What the specialist has seen. No live update or lock moves it on, or a new trigger could be handled unread.
   const [seenRevision, setSeenRevision] = useStateThroughLock(`seen ${alert.id}`, alert.revision);
+  // What the key that saves will do. An action's own key only chooses it, and leads to the comment.
+  const [chosen, setChosen] = useStateThroughLock<AlertAction>(`action ${alert.id}`, 'acknowledge');
   const { errors } = form.formState;
   const assistantId = form.watch('assistant_id');
   const actions = ACTIONS_FROM[alert.status];
@@ -99,6 +102,18 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
       setPending(undefined);
     })();
 
+  function choose(action: AlertAction): void {
+    setChosen(action);
+    form.setFocus('comment');
+  }
+
+  const { setFocus } = form;
+  useEffect(() => (focus > 0 ? setFocus('comment') : undefined), [focus, setFocus]);
+  useShortcut('acknowledge', actions.includes('acknowledge') && (() => choose('acknowledge')));
+  useShortcut('escalate', actions.includes('escalate') && (() => choose('escalate')));
+  useShortcut('send', actions.includes(chosen) && (() => submit(chosen)));
+  useShortcut('escalateNow', actions.includes('escalate') && (() => submit('escalate')));
+
   function chooseDay(): void {
     setChoosingDay(true);
     form.setFocus('comment');
@@ -127,9 +142,7 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
         placeholder={isDesk ? t('staff.review.commentHint') : undefined}
         isLabelHidden={isDesk}
         autoComplete="off"
-        autoFocus={isDesk}
-        multiline={!isDesk}
-        blurOnSubmit={false}
+        multiline
         onChange={({ nativeEvent }) => setDraft(nativeEvent.text)}
       />
       {isChoosingDay && actions.includes('acknowledge') && (
@@ -145,7 +158,9 @@ export function AlertActions({ alert, patient, onHandled }: AlertActionsProps): 
         {actions.map((action) => (
           <Button
             key={action}
-            {...BUTTONS[action]}
+            kind={action === chosen ? 'primary' : 'secondary'}
+            icon={ICONS[action]}
+            trailing={action !== 'close' && <KeyHint shortcut={action === chosen ? 'send' : action} />}
             className="grow"
             label={t(`staff.review.actions.${action}`)}
             isBusy={pending === action}

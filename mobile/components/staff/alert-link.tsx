@@ -15,11 +15,12 @@ interface AlertLinkProps {
   alert: AlertSummary;
   detail: string;
   className?: string;
+  isOneLine?: boolean;
   onOpen(alertId: string): void;
 }
 
 /** An alert in two short lines, in the look of its status. */
-export function AlertLink({ alert, detail, className = '', onOpen }: AlertLinkProps): ReactElement {
+export function AlertLink({ alert, detail, className = '', isOneLine, onOpen }: AlertLinkProps): ReactElement {
   const { tone, icon } = LOOKS[shownStatus(alert)];
   const { ground, ink } = TONES[tone];
   return (
@@ -29,7 +30,7 @@ export function AlertLink({ alert, detail, className = '', onOpen }: AlertLinkPr
       onPress={() => onOpen(alert.id)}
     >
       <Icon name={icon} size={18} colour={ink} />
-      <View className="shrink">
+      <View className={isOneLine ? 'flex-row gap-2' : 'shrink'}>
         <Text variant="label" colour={ink}>
           {reasonText(alert)}
         </Text>

@@ -1,4 +1,4 @@
-import { type Dashboard, MAX_SEARCH_LENGTH, URGENCIES } from '@telehf/domain/dashboard/schemas';
+import { type Dashboard, URGENCIES } from '@telehf/domain/dashboard/schemas';
 import { REGIONS } from '@telehf/domain/patients/regions';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +6,16 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
-import { Field } from '@/components/ui/field';
 import { HeldHeight } from '@/components/ui/held-area';
 import { Select } from '@/components/ui/select';
 import { useIsCramped } from '@/components/ui/text-scale';
 import { useAccount } from '@/store/session';
 
 import { useAssistantOptions } from './assistant-options';
+import { SearchField } from './search-field';
 import type { PatientList } from './use-patient-list';
 
-function ScopeFilters({ list: { filters, filter } }: { list: PatientList }): ReactElement {
+export function ScopeFilters({ list: { filters, filter } }: { list: PatientList }): ReactElement {
   const { t } = useTranslation();
   const { regions } = useAccount().programme;
   const assistants = useAssistantOptions();
@@ -47,6 +47,36 @@ function ScopeFilters({ list: { filters, filter } }: { list: PatientList }): Rea
   );
 }
 
+export function ListSearch({ list }: { list: PatientList }): ReactElement {
+  const { t } = useTranslation();
+  return <SearchField label={t('staff.list.search')} value={list.typed} onChangeText={list.search} />;
+}
+
+export function UrgencyFilter({
+  list,
+  counts,
+}: {
+  list: PatientList;
+  counts: Dashboard['counts'] | undefined;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (!list.isRanked) return null;
+  const urgencies = URGENCIES.map((value) => ({
+    value,
+    label: `${t(`staff.status.${value}`)} ${counts?.[value] ?? ''}`.trim(),
+  }));
+  return (
+    <Choice
+      isLabelHidden
+      label={t('staff.list.show')}
+      options={[{ value: undefined, label: t('staff.list.all') }, ...urgencies]}
+      value={list.filters.urgency}
+      onChange={(urgency) => list.filter({ urgency })}
+    />
+  );
+}
+
+/** On a phone. */
 export function ListFilters({
   list,
   counts,
@@ -63,27 +93,11 @@ export function ListFilters({
   const [isUnfolded, setUnfolded] = useState(false);
   // A filter that hides patients is never out of sight.
   const isFiltered = Boolean(list.filters.region ?? list.filters.assistant_id);
-  const urgencies = URGENCIES.map((value) => ({
-    value,
-    label: `${t(`staff.status.${value}`)} ${counts?.[value] ?? ''}`.trim(),
-  }));
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
         <View className={isCramped ? 'w-full' : 'flex-1'}>
-          <Field
-            isLabelHidden
-            icon="search"
-            label={t('staff.list.search')}
-            placeholder={t('staff.list.searchHint')}
-            maxLength={MAX_SEARCH_LENGTH}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="search"
-            value={list.typed}
-            onChangeText={list.search}
-          />
+          <ListSearch list={list} />
         </View>
         {seesEveryone && !isFiltered && (
           <Button
@@ -97,15 +111,7 @@ export function ListFilters({
       </View>
       {seesEveryone && (isUnfolded || isFiltered) && <ScopeFilters list={list} />}
       <HeldHeight isHeld={isHeld}>
-        {list.isRanked && (
-          <Choice
-            isLabelHidden
-            label={t('staff.list.show')}
-            options={[{ value: undefined, label: t('staff.list.all') }, ...urgencies]}
-            value={list.filters.urgency}
-            onChange={(urgency) => list.filter({ urgency })}
-          />
-        )}
+        <UrgencyFilter {...{ list, counts }} />
       </HeldHeight>
     </View>
   );

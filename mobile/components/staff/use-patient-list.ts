@@ -1,18 +1,22 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type PatientsQuery, patientsQuery, type PatientSummary } from '@telehf/domain/dashboard/schemas';
 import type { Page } from '@telehf/domain/wire';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useParams, useSetParams } from '@/lib/navigation';
+import { useSearchText } from '@/lib/staff/use-search-text';
 import { useKeptText } from '@/store/drafts/hooks';
 import { usePatientsQuery } from '@/store/patients/endpoints';
 import { KEPT_FRESH } from '@/store/patients/live';
+import { useAccount } from '@/store/session';
 
 const PAGE_SIZE = 25;
-const TYPING_PAUSE = 200;
 const placeInList = patientsQuery.pick({ region: true, assistant_id: true, view: true, urgency: true, cursor: true });
 
 export type Filters = Pick<PatientsQuery, 'region' | 'assistant_id' | 'view' | 'urgency'>;
+
+/** The alert under review, and a patient's row. */
+type Selection = { alert?: string; row?: string };
 
 export interface PatientList {
   filters: Filters;
@@ -21,8 +25,10 @@ export interface PatientList {
   q: string | undefined;
   /** By more than the view. */
   isNarrowed: boolean;
-  /** Whether the view is in the order of the alerts, so that a row opens its alert. */
+  /** Whether the view is in the order of the alerts. */
   isRanked: boolean;
+  /** Whether a row opens its alert, if it has one, and not the record. */
+  opensAlerts: boolean;
   isFirstPage: boolean;
   /** Differs for each search, filter and page. */
   key: string;
@@ -31,7 +37,7 @@ export interface PatientList {
   inTurn: PatientSummary[];
   reloadInTurn(): Promise<PatientSummary[]>;
   loadedAt: number | undefined;
-  selectedAlertId: string | undefined;
+  selection: Selection;
   filter(change: Filters): void;
   search(typed: string): void;
   clear(): void;
@@ -39,9 +45,7 @@ export interface PatientList {
   /** To the page before, or after a reload to the first. */
   turnBack(): void;
   knowsPageBefore: boolean;
-  select(alertId: string | undefined): void;
-  /** Selects an alert of the first page, and turns to it. */
-  startAt(alertId: string): void;
+  select(selection: Selection): void;
 }
 
 /**
@@ -53,20 +57,18 @@ export function usePatientList(): PatientList {
   const setParams = useSetParams<'Patients'>();
   const { cursor, ...filters } = placeInList.safeParse(address).data ?? {};
   const [typed, setTyped] = useKeptText('searches', 'patients');
-  const [q, setQ] = useState(typed);
+  const q = useSearchText(typed);
+  const monitors = useAccount().role !== 'assistant';
+  const isRanked = [undefined, 'all', 'alerts'].includes(filters.view);
   const [pageBefore, setPageBefore] = useState<Record<string, string | undefined>>({});
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
 
-  const request = { ...filters, cursor, q: q.trim() || undefined, limit: PAGE_SIZE };
+  const request = { ...filters, cursor, q, limit: PAGE_SIZE };
   const { currentData, error, refetch, fulfilledTimeStamp } = usePatientsQuery({ query: request }, KEPT_FRESH);
   const head = usePatientsQuery(
     cursor ? { query: { ...request, cursor: undefined, limit: 1 } } : skipToken,
     KEPT_FRESH,
   );
-  const select = useCallback((alert: string | undefined) => setParams({ alert }), [setParams]);
+  const select = useCallback(({ alert, row }: Selection) => setParams({ alert, row }), [setParams]);
   const filter = (change: Filters): void => setParams({ ...change, cursor: undefined });
 
   return {
@@ -74,7 +76,8 @@ export function usePatientList(): PatientList {
     typed,
     q: request.q,
     isNarrowed: Boolean(request.q) || Boolean(filters.region ?? filters.assistant_id ?? filters.urgency),
-    isRanked: [undefined, 'all', 'alerts'].includes(filters.view),
+    isRanked,
+    opensAlerts: monitors && isRanked,
     isFirstPage: !cursor,
     key: JSON.stringify(request),
     query: { data: currentData, error, refetch },
@@ -84,7 +87,7 @@ export function usePatientList(): PatientList {
       return pages.flatMap(({ data }) => data?.items ?? []);
     },
     loadedAt: fulfilledTimeStamp,
-    selectedAlertId: address.alert,
+    selection: address,
     filter,
     search(text) {
       setTyped(text);
@@ -101,6 +104,5 @@ export function usePatientList(): PatientList {
     turnBack: () => setParams({ cursor: cursor && pageBefore[cursor] }),
     knowsPageBefore: cursor !== undefined && cursor in pageBefore,
     select,
-    startAt: (alert) => setParams({ alert, cursor: undefined }),
   };
 }

@@ -1,16 +1,18 @@
 import { type Dashboard, MOST_COUNTED, PATIENT_VIEWS, type PatientView } from '@telehf/domain/dashboard/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/choice';
 import { useIsDesk } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 
 import type { PatientList } from './use-patient-list';
 
 const ALL_FIRST: PatientView[] = ['all', ...PATIENT_VIEWS.filter((view) => view !== 'all')];
 
-/** The views of the patient list, with their counts. On a phone they scroll sideways. */
+/** The views of the patient list, with their counts. */
 export function ViewTabs({ list, dashboard }: { list: PatientList; dashboard: Dashboard | undefined }): ReactElement {
   const { t } = useTranslation();
   const isDesk = useIsDesk();
@@ -24,28 +26,28 @@ export function ViewTabs({ list, dashboard }: { list: PatientList; dashboard: Da
     return due > 0 ? `${label} · ${t('followUp.dueCount', { count: due })}` : label;
   }
 
-  const tabs = (
-    <View
-      role="tablist"
-      aria-label={t('followUp.viewsLabel')}
-      className={`flex-row gap-2 ${isDesk ? 'flex-wrap' : ''}`}
-    >
-      {ALL_FIRST.map((view) => (
-        <Chip
-          key={view}
-          role="tab"
-          label={labelOf(view)}
-          isChosen={view === (list.filters.view ?? 'all')}
-          onPress={() => list.filter({ view: view === 'all' ? undefined : view, urgency: undefined })}
-        />
-      ))}
+  return (
+    <View role="tablist" aria-label={t('followUp.viewsLabel')} className={`flex-row ${isDesk ? 'gap-0.5' : 'gap-2'}`}>
+      {ALL_FIRST.map((view) => {
+        const isChosen = view === (list.filters.view ?? 'all');
+        const choose = (): void => list.filter({ view: view === 'all' ? undefined : view, urgency: undefined });
+        return isDesk ? (
+          <Touchable
+            key={view}
+            role="tab"
+            aria-selected={isChosen}
+            frame={isChosen ? 'bg-success-soft' : ''}
+            className="justify-center px-2.5"
+            onPress={choose}
+          >
+            <Text variant="strong" colour={isChosen ? 'success' : 'muted'}>
+              {labelOf(view)}
+            </Text>
+          </Touchable>
+        ) : (
+          <Chip key={view} role="tab" label={labelOf(view)} isChosen={isChosen} onPress={choose} />
+        );
+      })}
     </View>
-  );
-  return isDesk ? (
-    tabs
-  ) : (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-      {tabs}
-    </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { ShortcutName } from '@/constants/shortcuts';
 import { toFailure } from '@/lib/api/client';
 import { showFailure } from '@/lib/forms';
 import { feel } from '@/lib/platform/haptics';
@@ -10,7 +11,7 @@ import { useKeptThroughLock, useStateThroughLock } from '@/store/drafts/hooks';
 
 import { Button, type ButtonProps } from './button';
 import { Confirm, Dialog } from './dialog';
-import { KeyHint } from './key-cap';
+import { KeyHint, ShortcutButton } from './key-cap';
 import { ErrorNotice } from './notice';
 import { Text } from './text';
 import { toast } from './toast';
@@ -25,6 +26,7 @@ export interface OpenDialog {
 interface DialogButtonProps extends Omit<ButtonProps, 'onPress'> {
   /** Tells this dialog from the others on the screen, so that it opens again after the lock. */
   subject: string;
+  shortcut?: ShortcutName;
   children(dialog: OpenDialog): ReactNode;
 }
 
@@ -32,7 +34,7 @@ export function DialogButton({ subject, children, ...button }: DialogButtonProps
   const [id, setId] = useStateThroughLock<string | undefined>(subject, undefined);
   return (
     <>
-      <Button kind="secondary" {...button} onPress={() => setId(randomUUID())} />
+      <ShortcutButton kind="secondary" {...button} onPress={() => setId(randomUUID())} />
       {id ? children({ id, onClose: () => setId(undefined) }) : null}
     </>
   );

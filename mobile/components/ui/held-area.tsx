@@ -114,6 +114,7 @@ export function HeldHeight({ isHeld, children }: { isHeld: boolean; children: Re
   );
 }
 
-export function ShowChanges({ onPress }: { onPress(): void }): ReactElement {
-  return <Button icon="refresh-cw" label={useTranslation().t('staff.list.held')} onPress={onPress} />;
+export function ShowChanges({ isFloating, onPress }: { isFloating?: boolean; onPress(): void }): ReactElement {
+  const button = <Button icon="refresh-cw" label={useTranslation().t('staff.list.held')} onPress={onPress} />;
+  return isFloating ? <View className="absolute bottom-4 self-center rounded-[12px] shadow-lg">{button}</View> : button;
 }

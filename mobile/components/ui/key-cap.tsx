@@ -39,7 +39,11 @@ export function KeyHint({ shortcut }: { shortcut: ShortcutName }): ReactElement 
   );
 }
 
-export function ShortcutButton({ shortcut, ...button }: ButtonProps & { shortcut: ShortcutName }): ReactElement {
+export function ShortcutButton({ shortcut, ...button }: ButtonProps & { shortcut?: ShortcutName }): ReactElement {
+  return shortcut ? <KeyedButton {...button} shortcut={shortcut} /> : <Button {...button} />;
+}
+
+function KeyedButton({ shortcut, ...button }: ButtonProps & { shortcut: ShortcutName }): ReactElement {
   useShortcut(shortcut, !button.disabled && (() => button.isBusy || button.onPress()));
   return <Button {...button} trailing={<KeyHint shortcut={shortcut} />} />;
 }

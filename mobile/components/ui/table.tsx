@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { useFontScale } from './font-scale';
@@ -21,11 +21,13 @@ const EDGE = 12;
 /** The columns that fit, at the reader's text size. */
 export function useFittingColumns<Name extends string>(columns: Column<Name>[], room: number): Column<Name>[] {
   const scale = useFontScale();
-  const widthUpTo = (most: number): number =>
-    columns.reduce((sum, { width, dispensable = 0 }) => sum + (dispensable <= most ? width * scale : 0), 2 * EDGE);
-  return columns
-    .filter(({ dispensable }) => !dispensable || widthUpTo(dispensable) <= room)
-    .map((column) => ({ ...column, width: column.width * scale }));
+  return useMemo(() => {
+    const widthUpTo = (most: number): number =>
+      columns.reduce((sum, { width, dispensable = 0 }) => sum + (dispensable <= most ? width * scale : 0), 2 * EDGE);
+    return columns
+      .filter(({ dispensable }) => !dispensable || widthUpTo(dispensable) <= room)
+      .map((column) => ({ ...column, width: column.width * scale }));
+  }, [columns, room, scale]);
 }
 
 interface CellProps {
@@ -38,7 +40,7 @@ function Cell({ column: { width, grows = 0, isNumber }, role = 'cell', children 
   return (
     <View
       role={role}
-      className={`min-w-0 justify-center px-1.5 ${isNumber ? 'items-end' : ''}`}
+      className={`min-w-0 justify-center overflow-hidden px-1.5 ${isNumber ? 'items-end' : ''}`}
       style={{ flexBasis: width, flexGrow: grows, flexShrink: grows }}
     >
       {children}
@@ -49,6 +51,24 @@ function Cell({ column: { width, grows = 0, isNumber }, role = 'cell', children 
 /** One of a cell's two lines. It is cut short, so that no update changes a row's height. */
 export function CellText({ variant = 'small', ...text }: TextProps): ReactElement {
   return <Text variant={variant} numberOfLines={1} style={{ fontVariant: ['tabular-nums'] }} {...text} />;
+}
+
+interface TwoLinesProps {
+  first: string;
+  second?: string | null;
+  variant?: TextProps['variant'];
+}
+
+/** Without a second line, the first may run over both. */
+export function TwoLines({ first, second, variant }: TwoLinesProps): ReactElement {
+  return (
+    <>
+      <CellText variant={variant} numberOfLines={second ? 1 : 2}>
+        {first}
+      </CellText>
+      {second ? <CellText colour="muted">{second}</CellText> : null}
+    </>
+  );
 }
 
 interface TableRowProps<Name extends string> {

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
+import { ShortcutButton } from '@/components/ui/key-cap';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { failureText } from '@/components/ui/states';
+import type { ShortcutName } from '@/constants/shortcuts';
 import { isFailure } from '@/lib/api/client';
 import { navigate } from '@/lib/navigation';
 import { endOf } from '@/lib/visits/diary';
@@ -80,13 +82,24 @@ export function useCallNow({ patientId, taskId, alertId }: CallTarget): Calling 
   };
 }
 
-export function CallNow({ label, ...target }: CallTarget & { label?: string }): ReactElement | null {
+export function CallNow({
+  label,
+  shortcut,
+  ...target
+}: CallTarget & { label?: string; shortcut?: ShortcutName }): ReactElement | null {
   const { t } = useTranslation();
   const { call, isBusy, refusal } = useCallNow(target);
   if (useAccount().role === 'admin') return null;
   return (
     <>
-      <Button kind="secondary" icon="video" label={label ?? t('hosting.now.call')} isBusy={isBusy} onPress={call} />
+      <ShortcutButton
+        kind="secondary"
+        icon="video"
+        shortcut={shortcut}
+        label={label ?? t('hosting.now.call')}
+        isBusy={isBusy}
+        onPress={call}
+      />
       {refusal}
     </>
   );

@@ -36,9 +36,13 @@ export type ScreenParams = {
   Article: { id: string };
 
   Patients:
-    | (Pick<PatientsQuery, 'region' | 'assistant_id' | 'view' | 'urgency'> & { cursor?: string; alert?: string })
+    | (Pick<PatientsQuery, 'region' | 'assistant_id' | 'view' | 'urgency'> & {
+        cursor?: string;
+        alert?: string;
+        row?: string;
+      })
     | undefined;
-  Tasks: { list?: string } | undefined;
+  Tasks: { list?: string; task?: string } | undefined;
   Agenda: undefined;
   Cover: undefined;
   Patient: { id: string; tab?: string };

@@ -30,6 +30,11 @@ export function spanText(duration: number): string {
   return i18n.t('staff.span.days', { count: Math.round(duration / DAY) });
 }
 
+/** For a column of a table, where German would otherwise decline its days. */
+export function shortSpanText(duration: number): string {
+  return duration < DAY ? spanText(duration) : i18n.t('console.days', { count: Math.round(duration / DAY) });
+}
+
 export function waitingText(since: string, now: number): string {
   return i18n.t('staff.waiting', { span: spanText(now - Date.parse(since)) });
 }

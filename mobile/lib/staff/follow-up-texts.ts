@@ -1,4 +1,5 @@
 import type { ClinicalFact, ClinicalFacts } from '@telehf/domain/clinical-summary/schemas';
+import type { PatientSummary } from '@telehf/domain/dashboard/schemas';
 import type { Recheck } from '@telehf/domain/triage/schemas';
 import { toKilograms, toTenths } from '@telehf/domain/vitals/weight';
 import type { WorseningSign } from '@telehf/domain/worsening/schemas';
@@ -33,6 +34,11 @@ export function signText(sign: WorseningSign): string {
 /** "Recheck: Tomorrow · Weight gain". */
 export function recheckText({ due_on, alert_kind }: Recheck, now: number): string {
   return `${i18n.t('followUp.recheckOn', { day: formatDay(due_on, now) })} · ${i18n.t(`staff.kinds.${alert_kind}`)}`;
+}
+
+/** For a row of the list: the next recheck, and each sign of worsening in words and figures. */
+export function followUpLines({ rechecks, worsening_signs }: PatientSummary, now: number): string[] {
+  return [...rechecks.slice(0, 1).map((recheck) => recheckText(recheck, now)), ...worsening_signs.map(signText)];
 }
 
 /** Empty where the fact is not known. */

@@ -14,7 +14,7 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-/** Carried by whatever lists several patients. */
+/** Carried by whatever reloads whole at a change to any patient. */
 export const PATIENT_LISTS: Tag = { type: 'Patients', id: 'lists' };
 
 /** Carried by whatever shows one patient, which then reloads whenever the server tells of a change to them. */

@@ -8,6 +8,8 @@ import { defineEndpoints } from '@/store/api/define-endpoints';
 import { PATIENT_LISTS, patientTags } from '@/store/core/api';
 
 export const {
+  endpoints: patientEndpoints,
+  util: patientCache,
   useStaffQuery,
   usePatientsQuery,
   useFoundPatientsQuery,
@@ -18,7 +20,8 @@ export const {
   useAssignMutation,
 } = defineEndpoints(({ query, pages, mutation }) => ({
   staff: query(PATIENT_ROUTES.listStaff, { limit: MAX_PAGE_SIZE, tags: ['Accounts'] }),
-  patients: query(DASHBOARD_ROUTES.listPatients, { tags: [PATIENT_LISTS] }),
+  // Changes that the server tells of are fetched row by row, and only for a page that is on screen.
+  patients: query(DASHBOARD_ROUTES.listPatients, { tags: ['Patients'], keepUnusedDataFor: 0 }),
   foundPatients: query(DASHBOARD_ROUTES.listPatients, { limit: 6, keepUnusedDataFor: 0 }),
   dashboard: query(DASHBOARD_ROUTES.readDashboard, { tags: [PATIENT_LISTS] }),
   patient: query(DASHBOARD_ROUTES.readPatient, { tags: patientTags }),

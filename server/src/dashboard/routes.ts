@@ -1,6 +1,5 @@
-import { setImmediate as nextLoopTurn } from 'node:timers/promises';
-
 import { DASHBOARD_ROUTES } from '@telehf/domain/dashboard/routes';
+import type { DashboardQuery, PatientsQuery } from '@telehf/domain/dashboard/schemas';
 
 import { notePatients } from '../audit/trail';
 import { momentOf } from '../calendar';
@@ -9,32 +8,33 @@ import { implement } from '../http/implement';
 import { requirePatient } from '../patients/access';
 import type { Services } from '../services';
 import { describeDashboard, rankPatients } from './ranking';
+import { sharedRead } from './shared-reads';
 import { describePatient, summarisePatients } from './summaries';
-
-/** An alert makes every dashboard reload at once. Let in one at a time, they cannot hold up the next reading. */
-function oneAtATime(): () => Promise<void> {
-  let lastTurn = Promise.resolve();
-  return () => (lastTurn = lastTurn.then(() => nextLoopTurn()));
-}
 
 export function registerDashboard(app: App, services: Services): void {
   const { store } = services;
-  const takeTurn = oneAtATime();
+
+  const readList = sharedRead(async (actor, query: PatientsQuery) => {
+    const { items, next } = await rankPatients(store.db, actor, query, momentOf(services));
+    const known = query.known?.split(',');
+    const unknown = items.filter(({ id }) => !known?.includes(id));
+    const order = known && items.map(({ id }) => id);
+    return { items: await summarisePatients(store.db, unknown, momentOf(services)), next, order };
+  });
+  const readCounts = sharedRead((actor, query: DashboardQuery) =>
+    describeDashboard(store.db, actor, query, momentOf(services)),
+  );
 
   implement(app, DASHBOARD_ROUTES, {
     async listPatients({ actor, query }) {
-      await takeTurn();
-      const { items, next } = await rankPatients(store.db, actor, query, momentOf(services));
+      const page = await readList(actor, query);
       notePatients(
         actor,
-        items.map((patient) => patient.id),
+        page.items.map((patient) => patient.id),
       );
-      return { items: await summarisePatients(store.db, items, momentOf(services)), next };
+      return page;
     },
-    async readDashboard({ actor, query }) {
-      await takeTurn();
-      return describeDashboard(store.db, actor, query, momentOf(services));
-    },
+    readDashboard: ({ actor, query }) => readCounts(actor, query),
     readPatient: async ({ actor, params }) =>
       describePatient(store.db, await requirePatient(store.db, params.id, actor), momentOf(services)),
   });

@@ -6,10 +6,13 @@ import { View } from 'react-native';
 import { StatusPill } from '@/components/staff/status-pills';
 import { Button } from '@/components/ui/button';
 import { Actions, Card, CardHeader, DetailLine } from '@/components/ui/card';
+import { ShortcutButton } from '@/components/ui/key-cap';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { CallNow } from '@/components/visits/call-now';
+import type { ShortcutName } from '@/constants/shortcuts';
 import { formatDay, formatDayAndTime } from '@/lib/format';
+import { i18n } from '@/lib/i18n';
 import { navigate } from '@/lib/navigation';
 import { patientTitle, reasonText, waitingText } from '@/lib/staff/alert-texts';
 import { useAccount } from '@/store/session';
@@ -21,7 +24,13 @@ interface TaskCardProps {
   now: number;
   /** On the patient's own record, where the name and the way there say nothing. */
   isOnRecord?: boolean;
+  /** For the one task that is selected. */
+  hasKeys?: boolean;
   onAction: OpenTaskDialog;
+}
+
+export function taskReason({ alert, kind }: Task): string {
+  return alert ? reasonText(alert) : i18n.t(`tasks.kinds.${kind}`);
 }
 
 function Progress({ task, now }: Pick<TaskCardProps, 'task' | 'now'>): ReactElement {
@@ -54,11 +63,12 @@ function Progress({ task, now }: Pick<TaskCardProps, 'task' | 'now'>): ReactElem
   );
 }
 
-export function TaskCard({ task, now, isOnRecord, onAction }: TaskCardProps): ReactElement {
+export function TaskCard({ task, now, isOnRecord, hasKeys, onAction }: TaskCardProps): ReactElement {
   const { t } = useTranslation();
   const { alert, patient } = task;
   const mayAct = useAccount().role !== 'admin' && !task.closed_at;
-  const reason = alert ? reasonText(alert) : t(`tasks.kinds.${task.kind}`);
+  const reason = taskReason(task);
+  const keyFor = (name: ShortcutName): ShortcutName | undefined => (hasKeys ? name : undefined);
   const status = (
     <View className="shrink flex-row flex-wrap gap-2">
       {task.is_overdue && <Pill tone="danger" icon="clock" label={t('tasks.overdue')} />}
@@ -76,7 +86,8 @@ export function TaskCard({ task, now, isOnRecord, onAction }: TaskCardProps): Re
         <Progress task={task} now={now} />
         {mayAct && (
           <Actions>
-            <Button
+            <ShortcutButton
+              shortcut={keyFor('complete')}
               kind={isOnRecord ? 'secondary' : 'primary'}
               className="grow"
               icon="check"
@@ -91,12 +102,13 @@ export function TaskCard({ task, now, isOnRecord, onAction }: TaskCardProps): Re
               label={t('timeline.noteKinds.not_reached')}
               onPress={() => onAction(task, 'not_reached')}
             />
-            {!task.has_patient_ended && <CallNow patientId={patient.id} taskId={task.id} />}
+            {!task.has_patient_ended && <CallNow shortcut={keyFor('call')} patientId={patient.id} taskId={task.id} />}
           </Actions>
         )}
         <View className="-mx-2 -my-2 flex-row flex-wrap gap-x-2">
           {!isOnRecord && (
-            <Button
+            <ShortcutButton
+              shortcut={keyFor('open')}
               kind="link"
               label={t('staff.patient.open')}
               onPress={() => navigate('Patient', { id: patient.id })}
@@ -112,7 +124,12 @@ export function TaskCard({ task, now, isOnRecord, onAction }: TaskCardProps): Re
                 />
               )}
               {!isOnRecord && (
-                <Button kind="link" label={t('timeline.addNote')} onPress={() => onAction(task, 'note')} />
+                <ShortcutButton
+                  shortcut={keyFor('note')}
+                  kind="link"
+                  label={t('timeline.addNote')}
+                  onPress={() => onAction(task, 'note')}
+                />
               )}
               <Button kind="link" label={t('tasks.move')} onPress={() => onAction(task, 'move')} />
             </>

@@ -1,11 +1,12 @@
 import type { TasksQuery } from '@telehf/domain/tasks/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Choice } from '@/components/ui/choice';
 import { HeldArea, HeldRows, ShowChanges } from '@/components/ui/held-area';
 import { Paged } from '@/components/ui/paged';
-import { Screen, SettingsButton } from '@/components/ui/screen';
+import { Screen, SettingsButton, useIsDesk } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
 import { useHeldOrder } from '@/components/ui/use-held-order';
 import { useHold } from '@/components/ui/use-hold';
@@ -17,10 +18,19 @@ import { useAccount } from '@/store/session';
 import { useTaskPagesInfiniteQuery, useTasksQuery } from '@/store/tasks/endpoints';
 
 import { TaskCard } from './task-card';
+import { TaskTable } from './task-table';
 import { type OpenTaskDialog, useTaskDialog } from './use-task-dialog';
 
 /** An assistant's lists are those of their patients. A specialist's are what they have asked for, and everybody's. */
 const LISTS = { assistant: ['open', 'closed'], specialist: ['asked', 'ended', 'everybody'] } as const;
+
+function NoTasks(texts: { title: string; hint: string }): ReactElement {
+  return (
+    <View className={useIsDesk() ? 'w-full max-w-[480px] self-center p-6' : ''}>
+      <EmptyState icon="check-square" {...texts} />
+    </View>
+  );
+}
 
 function ClosedTasks({
   created_by,
@@ -28,13 +38,17 @@ function ClosedTasks({
 }: Pick<TasksQuery, 'created_by'> & { onAction: OpenTaskDialog }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const isDesk = useIsDesk();
   const query = useTaskPagesInfiniteQuery({ query: { status: 'closed', created_by } });
   return (
-    <Paged
-      query={query}
-      empty={<EmptyState icon="check-square" title={t('tasks.noneClosed')} hint={t('tasks.noneClosedHint')} />}
-    >
-      {(tasks) => tasks.map((task) => <TaskCard key={task.id} {...{ task, now, onAction }} />)}
+    <Paged query={query} empty={<NoTasks title={t('tasks.noneClosed')} hint={t('tasks.noneClosedHint')} />}>
+      {(tasks) =>
+        isDesk ? (
+          <TaskTable rows={tasks.map((row) => ({ row, hasMoved: false }))} {...{ now, onAction }} />
+        ) : (
+          tasks.map((task) => <TaskCard key={task.id} {...{ task, now, onAction }} />)
+        )
+      }
     </Paged>
   );
 }
@@ -42,6 +56,7 @@ function ClosedTasks({
 export function WorkListScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const isDesk = useIsDesk();
   const account = useAccount();
   const lists = LISTS[account.role === 'assistant' ? 'assistant' : 'specialist'];
   const address = useParams<'Tasks'>();
@@ -52,30 +67,37 @@ export function WorkListScreen(): ReactElement {
   const hold = useHold(list);
   const { rows, error } = useHeldOrder(data?.items, hold, query);
   const { open, dialog } = useTaskDialog('task', () => void query.refetch().then(hold.catchUp));
+  const choice = (
+    <Choice
+      isLabelHidden
+      label={t('staff.list.show')}
+      options={lists.map((value) => ({ value, label: t(`tasks.lists.${value}`) }))}
+      value={list}
+      onChange={(chosen) => setParams({ list: chosen, task: undefined })}
+    />
+  );
 
   return (
     <Screen
       title={t('staff.tabs.tasks')}
-      action={<SettingsButton />}
+      action={isDesk ? choice : <SettingsButton />}
       footer={hold.isBehind && <ShowChanges onPress={hold.catchUp} />}
+      column={isDesk ? 'full' : 'reading'}
+      isFixed={isDesk}
       onRefresh={useReload('Tasks')}
       needsConnection
     >
-      <Choice
-        isLabelHidden
-        label={t('staff.list.show')}
-        options={lists.map((value) => ({ value, label: t(`tasks.lists.${value}`) }))}
-        value={list}
-        onChange={(chosen) => setParams({ list: chosen })}
-      />
+      {!isDesk && choice}
       {list === 'closed' || list === 'ended' ? (
         <ClosedTasks created_by={created_by} onAction={open} />
       ) : (
-        <HeldArea hold={hold} className="gap-4">
+        <HeldArea hold={hold} className={isDesk ? 'flex-1' : 'gap-4'}>
           <Loaded query={{ ...query, data, error }}>
             {() =>
               rows.length === 0 ? (
-                <EmptyState icon="check-square" title={t('tasks.empty')} hint={t('tasks.emptyHint')} />
+                <NoTasks title={t('tasks.empty')} hint={t('tasks.emptyHint')} />
+              ) : isDesk ? (
+                <TaskTable {...{ rows, now }} onAction={open} />
               ) : (
                 <HeldRows rows={rows}>{(task) => <TaskCard {...{ task, now }} onAction={open} />}</HeldRows>
               )

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Look, Pill } from '@/components/ui/pill';
-import { Text } from '@/components/ui/text';
-import { recheckText, signText } from '@/lib/staff/follow-up-texts';
 
 const LOOKS = {
   due: { tone: 'warning', icon: 'clock' },
@@ -25,13 +23,4 @@ export function followUpStatus({ rechecks, worsening, worsening_seen_until }: Pa
 
 export function FollowUpPill({ status }: { status: FollowUpStatus }): ReactElement {
   return <Pill {...LOOKS[status]} label={useTranslation().t(`followUp.status.${status}`)} />;
-}
-
-/** For a row of the list: the next recheck, and each sign of worsening in words and figures. */
-export function FollowUpReasons({ patient, now }: { patient: PatientSummary; now: number }): ReactElement | null {
-  const lines = [
-    ...patient.rechecks.slice(0, 1).map((recheck) => recheckText(recheck, now)),
-    ...patient.worsening_signs.map(signText),
-  ];
-  return lines.length > 0 ? <Text variant="label">{lines.join('\n')}</Text> : null;
 }
