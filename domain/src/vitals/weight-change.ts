@@ -2,7 +2,7 @@ import { DAY } from '../time';
 import { toKilograms } from './weight';
 
 /** How far from the start of the period its first weight may have been measured. */
-export const WEIGHT_CHANGE_TOLERANCE = 2.5 * DAY;
+const WEIGHT_CHANGE_TOLERANCE = 2.5 * DAY;
 
 interface Weighing {
   measured_at: number;

@@ -79,6 +79,13 @@ function receiveWithinLimits(hub: Hub, connection: Connection): (data: Buffer) =
   };
 }
 
+function reasonToRefuse({ hub, store }: Services, actor: Actor): ApiError | undefined {
+  // A socket that hears no events would show a stale dashboard as live.
+  if (!store.bus.isListening) return unavailable();
+  if (hub.countSocketsOf(actor) < LIMITS.socketsPerSession) return undefined;
+  return new ApiError(429, 'too_many_sockets', `A session can have at most ${LIMITS.socketsPerSession} open sockets`);
+}
+
 function accept(services: Services, socket: WebSocket, actor: Actor): void {
   const { hub, store, log } = services;
   logAnswer(log, { method: 'GET', route: '/ws', status: 101 });
@@ -91,15 +98,15 @@ function accept(services: Services, socket: WebSocket, actor: Actor): void {
 }
 
 export function registerSocket(app: App, services: Services): void {
-  const { hub, store } = services;
+  const { hub } = services;
 
   app.route({
     method: 'GET',
     url: '/ws',
     config: { roles: ROLES, isSocket: true },
     schema: { hide: true },
-    // A socket that hears no events would show a stale dashboard as live.
-    preHandler: (_request, _reply, next) => next(store.bus.isListening ? undefined : unavailable()),
+    // Nothing is awaited between this and `accept`, so sockets that open at once are counted one by one.
+    preHandler: ({ actor }, _reply, next) => next(reasonToRefuse(services, actor)),
     handler() {
       throw new ApiError(426, 'upgrade_required', 'This address takes WebSocket connections');
     },

@@ -1,14 +1,13 @@
 import { rankOf } from '@telehf/domain/alerts/ranking';
-import { type PatientDetail, type PatientSummary, SPARKLINE_DAYS } from '@telehf/domain/dashboard/schemas';
-import { DAY, toInstant, toOptionalInstant } from '@telehf/domain/time';
+import type { PatientDetail, PatientSummary } from '@telehf/domain/dashboard/schemas';
+import { toInstant, toOptionalInstant } from '@telehf/domain/time';
 import { toKilograms } from '@telehf/domain/vitals/weight';
-import { WEIGHT_CHANGE_TOLERANCE, weightChange } from '@telehf/domain/vitals/weight-change';
 
 import { loadPeople } from '../accounts/people';
 import { summariseAlerts } from '../alerts/present';
 import type { Moment } from '../calendar';
 import { currentSummary } from '../clinical-summary/summaries';
-import { countedEntries, countedWeighings, lastWeighing, type Weighing } from '../db/counted-entries';
+import { countedEntries } from '../db/counted-entries';
 import type { Db } from '../db/store';
 import type { PatientRow } from '../db/tables/patients';
 import type { VitalEntryRow } from '../db/tables/vitals';
@@ -19,20 +18,16 @@ import { thresholdsOf } from '../patients/threshold-columns';
 import { parseSigns } from '../patients/worsening';
 import { openRechecks } from '../triage/rechecks';
 import { nextVisitStarts } from '../visits/next-visits';
+import { sparklineWeighings, weightChanges } from './weights';
 
 function byPatient<Row extends { patient_id: string }>(rows: readonly Row[]): (patientId: string) => Row[] {
   const groups = new Map<string, Row[]>();
-  for (const row of rows) groups.set(row.patient_id, [...(groups.get(row.patient_id) ?? []), row]);
+  for (const row of rows) {
+    const group = groups.get(row.patient_id);
+    if (group) group.push(row);
+    else groups.set(row.patient_id, [row]);
+  }
   return (patientId) => groups.get(patientId) ?? [];
-}
-
-function weighingsSince(db: Db, patientIds: string[], since: number): Promise<Weighing[]> {
-  return countedWeighings(db)
-    .where('patient_id', 'in', patientIds)
-    .where('measured_at', '>=', since)
-    .orderBy('patient_id')
-    .orderBy('measured_at')
-    .execute();
 }
 
 function lastEntries(db: Db, patientIds: string[]): Promise<VitalEntryRow[]> {
@@ -67,7 +62,7 @@ export async function summarisePatients(
   alerts.sort((a, b) => rankOf(a) - rankOf(b) || a.created_at - b.created_at || a.id.localeCompare(b.id));
 
   const alertsOf = byPatient(await summariseAlerts(db, alerts));
-  const weighingsOf = byPatient(await weighingsSince(db, ids, moment.now - SPARKLINE_DAYS * DAY));
+  const weighingsOf = byPatient(await sparklineWeighings(db, ids, moment.now));
   const nextVisits = await nextVisitStarts(db, ids, moment.now);
   const stays = await currentStays(db, ids, moment);
   const lastEntryOf = byPatient(await lastEntries(db, ids));
@@ -98,13 +93,6 @@ export async function summarisePatients(
       worsening_seen_until: worsening_from !== null && worsening_from > moment.now ? toInstant(worsening_from) : null,
     };
   });
-}
-
-async function weightChanges(db: Db, id: string): Promise<PatientDetail['weight_change_kg']> {
-  const last = await lastWeighing(db, id);
-  if (!last) return { days_7: null, days_28: null };
-  const history = await weighingsSince(db, [id], last.measured_at - 28 * DAY - WEIGHT_CHANGE_TOLERANCE);
-  return { days_7: weightChange(last, history, 7), days_28: weightChange(last, history, 28) };
 }
 
 export async function describePatient(db: Db, patient: PatientRow, moment: Moment): Promise<PatientDetail> {

@@ -17,6 +17,7 @@ import type * as z from 'zod';
 import type { HttpContext } from './context';
 import { ApiError, conflict, notFound, parseInput } from './errors';
 import { answerHeaders } from './headers';
+import { refuseOversizedJson } from './json-size';
 import { LIMITS } from './limits';
 import { logReply, LogWithoutUrls } from './logging';
 import { refuse, refuseConnection } from './refusals';
@@ -52,6 +53,7 @@ function speakJson(app: App): void {
   );
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: object) => {
     try {
+      if (httpPart === 'body') refuseOversizedJson(input);
       return { value: parseInput(schema, httpPart === 'querystring' ? withoutBlanks(input) : input) };
     } catch (error) {
       return { error: ApiError.from(error) };

@@ -46,6 +46,9 @@ describe('refusals', () => {
       [{ ...batch, payload: '{"__proto__": {}, "items": []}' }, 422, 'malformed'],
       [{ ...batch, payload: '' }, 422, 'invalid'],
       [{ ...batch, payload: { items: Array(501).fill({}) } }, 422, 'invalid'],
+      [{ ...batch, url: '/responses', payload: { answers: { ...Array(80_000).fill(0) } } }, 422, 'too_many_fields'],
+      [{ ...batch, url: '/reminders', payload: { times: Array(400_000).fill(0) } }, 422, 'too_many_values'],
+      [{ ...batch, payload: '['.repeat(100_000) + ']'.repeat(100_000) }, 422, 'too_many_values'],
       [{ ...batch, payload: ' '.repeat(LIMITS.bodyBytes + 1) }, 413, 'too_large'],
       [{ ...batch, headers: { ...batch.headers, 'content-type': 'text/plain' }, payload: '{}' }, 415, 'not_json'],
     ];
@@ -108,10 +111,30 @@ describe('rate limits', () => {
     expect((await signIn(patient.userId, '192.0.2.2')).statusCode).toBe(200);
     const headers = { ...bearer(patient), 'x-forwarded-for': '192.0.2.1' };
     expect((await app.inject({ url: '/today', headers })).statusCode).toBe(200);
+
+    const atOnce = await Promise.all(Array.from({ length: 20 }, (_, guess) => signIn(`guess-${guess}`, '192.0.2.3')));
+    expect(atOnce.map(({ statusCode }) => statusCode).sort()).toEqual([401, 401, ...Array(18).fill(429)]);
   });
 });
 
 describe('socket limits', () => {
+  test('a session opens only so many, also at once, and a closed one makes room', async ({ programme }) => {
+    const { app, patient, hub } = programme;
+    const { token } = patient;
+    const first = await openSocket(app, token);
+    const tries = await Promise.allSettled(
+      Array.from({ length: LIMITS.socketsPerSession + 4 }, () => openSocket(app, token)),
+    );
+    expect(tries.flatMap(({ reason }) => reason?.message ?? [])).toEqual(Array(5).fill(expect.stringContaining('429')));
+    expectOurRefusal(await app.inject(`/ws?token=${token}`), 429, 'too_many_sockets');
+    await first.settle();
+
+    first.socket.close();
+    await vi.waitFor(() => expect(hub.connections.size).toBe(LIMITS.socketsPerSession - 1));
+    await (await openSocket(app, token)).settle();
+    await (await openSocket(app, (await patient.renew()).token)).settle();
+  });
+
   test('a large message gets an error, and a huge one or a flood closes only its socket', async ({ programme }) => {
     const open = () => openSocket(programme.app, programme.patient.token);
     const [large, huge, flood] = [await open(), await open(), await open()];

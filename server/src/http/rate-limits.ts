@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE } from '@telehf/domain/time';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Config } from '../config';
 import type { App } from './app';
@@ -25,15 +25,21 @@ export async function limitRates(app: App, config: Config): Promise<void> {
   await app.register(rateLimit, { global: false, timeWindow: MINUTE });
   const requests = app.createRateLimit({ max: config.RATE_LIMIT, keyGenerator: ({ actor }) => actor.sessionKey });
   const failedSignIns = app.createRateLimit({ max: LIMITS.failedSignInsPerMinute });
+  const countedSignIns = new WeakSet<FastifyRequest>();
 
   app.addHook('onRequest', async (request, reply) => {
     if (request.actor) enforce(await requests(request), reply, 'rate_limited', 'requests');
-    else if (request.routeOptions.url === SIGN_IN) {
-      enforce(await failedSignIns(request, { increment: false }), reply, 'too_many_attempts', 'failed sign-ins');
-    }
   });
-  app.addHook('onError', async (request, _reply, error) => {
-    const isRefused = error instanceof ApiError && error.status === 401;
-    if (isRefused && request.routeOptions.url === SIGN_IN) await failedSignIns(request);
+  // Counted before the check and given back after it, so that sending many at once gains nothing.
+  app.addHook('preHandler', (request, reply, next) => {
+    if (request.routeOptions.url !== SIGN_IN) return next();
+    countedSignIns.add(request);
+    failedSignIns(request)
+      .then((usage) => enforce(usage, reply, 'too_many_attempts', 'sign-in attempts'))
+      .then(() => next(), next);
+  });
+  app.addHook('onSend', (request, { statusCode }, payload, next) => {
+    if (countedSignIns.delete(request) && statusCode !== 401) void failedSignIns(request, { refund: true });
+    next(null, payload);
   });
 }

@@ -4,6 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import * as z from 'zod';
 
 import type { Bus, BusEvent } from '../events/bus';
+import type { Actor } from '../http/actor';
 import { ApiError, forbidden, parseInput } from '../http/errors';
 import { LIMITS } from '../http/limits';
 import type { Connection } from './connection';
@@ -72,6 +73,10 @@ export class Hub {
     for (const address of addresses(connection)) {
       this.byAddress.set(address, (this.byAddress.get(address) ?? new Set()).add(connection));
     }
+  }
+
+  countSocketsOf({ id, sessionKey }: Actor): number {
+    return [...this.matching([id])].filter(({ actor }) => actor.sessionKey === sessionKey).length;
   }
 
   async remove(connection: Connection): Promise<void> {
