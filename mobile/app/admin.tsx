@@ -5,6 +5,7 @@ import { EnrolScreen } from '@/components/admin/enrol-screen';
 import { NewStaffScreen } from '@/components/admin/new-staff-screen';
 import { StaffLayout } from '@/components/console/staff-layout';
 import { AlertScreen } from '@/components/staff/alert-review';
+import { FiguresScreen } from '@/components/staff/figures/figures-screen';
 import { PatientScreen } from '@/components/staff/patient-screen';
 import { PatientsScreen } from '@/components/staff/patients-screen';
 import { NoTabBar } from '@/components/ui/tab-bar';
@@ -12,11 +13,12 @@ import { NoteScreen } from '@/components/visits/note-screen';
 
 import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
 
-/** Administrators only look in on the dashboard, which has a way back to their accounts. */
+/** Administrators only look in on the dashboard and the figures, which have a way back to their accounts. */
 function Dashboard(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={NO_HEADER} tabBar={() => <NoTabBar />}>
       <Tabs.Screen name="Patients" component={PatientsScreen} />
+      <Tabs.Screen name="Figures" component={FiguresScreen} />
     </Tabs.Navigator>
   );
 }

@@ -6,6 +6,7 @@ import { StaffLayout } from '@/components/console/staff-layout';
 import { CoverScreen } from '@/components/cover/cover-screen';
 import { AlertScreen } from '@/components/staff/alert-review';
 import { EnterVitalsScreen } from '@/components/staff/enter-vitals-screen';
+import { FiguresScreen } from '@/components/staff/figures/figures-screen';
 import { PatientScreen } from '@/components/staff/patient-screen';
 import { PatientsScreen } from '@/components/staff/patients-screen';
 import { WorkListScreen } from '@/components/staff/tasks/work-list-screen';
@@ -19,7 +20,13 @@ import { useAccount } from '@/store/session';
 
 import { NO_HEADER, SignedInStack, Stack, Tabs } from './stack';
 
-const TAB_SCREENS = { Patients: PatientsScreen, Tasks: WorkListScreen, Agenda: AgendaScreen, Cover: CoverScreen };
+const TAB_SCREENS = {
+  Patients: PatientsScreen,
+  Tasks: WorkListScreen,
+  Agenda: AgendaScreen,
+  Cover: CoverScreen,
+  Figures: FiguresScreen,
+};
 
 function StaffTabs(): ReactElement {
   const isDesk = useIsDesk();

@@ -32,6 +32,7 @@ export const URLS: Record<ScreenName, string> = {
   Tasks: 'staff/tasks',
   Agenda: 'staff/agenda',
   Cover: 'staff/cover',
+  Figures: 'staff/figures',
   Patient: 'staff/patient/:id',
   Alert: 'staff/alert/:id',
   EnterVitals: 'staff/enter-vitals/:id',

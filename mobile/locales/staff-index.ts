@@ -1,7 +1,9 @@
 import { admin } from './admin';
 import { clinicalSummary } from './clinical-summary';
 import { consoleTexts } from './console';
+import { course } from './course';
 import { cover } from './cover';
+import { figures } from './figures';
 import { followUp } from './follow-up';
 import { handOut } from './hand-out';
 import { hospitalStays } from './hospital-stays';
@@ -18,7 +20,9 @@ export const STAFF_TEXTS = {
   admin,
   clinicalSummary,
   console: consoleTexts,
+  course,
   cover,
+  figures,
   followUp,
   handOut,
   hospitalStays,

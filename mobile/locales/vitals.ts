@@ -81,7 +81,6 @@ export const vitals = defineTexts({
       systolicLimits: 'Agreed systolic range: {{limits}}',
       weightLimit: 'Agreed limit: a gain of {{gain}} in 3 days',
       feelings: '1 is very bad, 5 very good',
-      triggered: 'Triggered an alert',
       summary:
         '{{measure}}, last {{days}} days. Values: {{count}}. Lowest {{lowest}}, highest {{highest}}, latest {{latest}}.',
     },
@@ -185,7 +184,6 @@ export const vitals = defineTexts({
       systolicLimits: 'Vereinbart, systolisch: {{limits}}',
       weightLimit: 'Vereinbarte Grenze: {{gain}} Zunahme in 3 Tagen',
       feelings: '1 ist sehr schlecht, 5 sehr gut',
-      triggered: 'Hat einen Alarm ausgelöst',
       summary:
         '{{measure}}, letzte {{days}} Tage. Werte: {{count}}. Niedrigster {{lowest}}, höchster {{highest}}, letzter {{latest}}.',
     },

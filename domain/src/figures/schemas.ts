@@ -4,7 +4,7 @@ import { REGIONS } from '../patients/regions';
 import { DAY } from '../time';
 import { date, problem } from '../wire';
 
-export const LONGEST_FIGURES_DAYS = 1100;
+const LONGEST_FIGURES_DAYS = 1100;
 export const READMISSION_DAYS = 30;
 
 export const FIGURE_GROUPS = {
@@ -18,13 +18,18 @@ export const FIGURE_GROUPS = {
 export type FigureGroup = keyof typeof FIGURE_GROUPS;
 export type FigureName = (typeof FIGURE_GROUPS)[FigureGroup][number];
 
-export const figuresQuery = z
-  .object({ from: date, to: date.describe('Included') })
-  .refine(({ from, to }) => to >= from, problem('ends_before_start', 'Must not be before from', 'to'))
-  .refine(
-    ({ from, to }) => Date.parse(to) - Date.parse(from) < LONGEST_FIGURES_DAYS * DAY,
-    problem('period_too_long', `The period may have ${LONGEST_FIGURES_DAYS} days at most`, 'from'),
-  );
+const period = z.object({ from: date, to: date.describe('Included') });
+
+export function periodUpTo(mostDays: number): typeof period {
+  return period
+    .refine(({ from, to }) => to >= from, problem('ends_before_start', 'Must not be before from', 'to'))
+    .refine(
+      ({ from, to }) => Date.parse(to) - Date.parse(from) < mostDays * DAY,
+      problem('period_too_long', `The period may have ${mostDays} days at most`, 'from'),
+    );
+}
+
+export const figuresQuery = periodUpTo(LONGEST_FIGURES_DAYS);
 export type FiguresQuery = z.infer<typeof figuresQuery>;
 
 const figures = z

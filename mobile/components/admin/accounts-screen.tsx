@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { Screen, SettingsButton } from '@/components/ui/screen';
+import { Screen, SettingsButton, useIsDesk } from '@/components/ui/screen';
 import { navigate } from '@/lib/navigation';
 import { useReload } from '@/store/core';
 import { useAccount } from '@/store/session';
@@ -14,6 +14,7 @@ import { missingRoles, MissingStaff, useClinicalStaff } from './missing-staff';
 import { AfterRestore } from './restore-review';
 
 export function AccountsScreen(): ReactElement {
+  const isDesk = useIsDesk();
   const { t } = useTranslation();
   const reload = useReload('Accounts');
   const { programme } = useAccount();
@@ -43,6 +44,15 @@ export function AccountsScreen(): ReactElement {
           label={t('admin.patients')}
           onPress={() => navigate('Patients')}
         />
+        {!isDesk && (
+          <Button
+            kind="secondary"
+            className="grow"
+            icon="bar-chart-2"
+            label={t('figures.title')}
+            onPress={() => navigate('Figures')}
+          />
+        )}
       </Actions>
       <AccountList />
     </Screen>

@@ -73,9 +73,11 @@ export function HandOut({ access }: { access: IssuedAccess }): ReactElement {
   return (
     <>
       <Choice label={t('handOut.language')} options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
-      <PrintButton kind="secondary" label={t('handOut.print')}>
-        <Sheet access={access} language={language} />
-      </PrintButton>
+      <PrintButton
+        kind="secondary"
+        label={t('handOut.print')}
+        makeSheet={() => <Sheet access={access} language={language} />}
+      />
     </>
   );
 }

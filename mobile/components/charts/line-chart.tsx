@@ -18,14 +18,13 @@ export interface ChartLine {
   colour: Colour;
   isHollow?: boolean;
   /** In time order. */
-  points: { at: number; value: number; isMarked: boolean }[];
+  points: { at: number; value: number }[];
 }
 
 interface LineChartProps {
   lines: ChartLine[];
   ticks: number[];
   limits: number[];
-  targets: number[];
   days: number;
   now: number;
   /** What the chart shows, in words. */
@@ -39,7 +38,6 @@ export function LineChart({
   lines,
   ticks,
   limits,
-  targets,
   days,
   now,
   summary,
@@ -105,9 +103,6 @@ export function LineChart({
                 </SvgText>
               </G>
             ))}
-            {targets.map((target) => (
-              <Line key={target} {...across(target)} stroke={colours.link} strokeWidth={1.5} strokeDasharray="2 4" />
-            ))}
             {limits.map((limit) => (
               <Line key={limit} {...across(limit)} stroke={colours.danger} strokeWidth={1.5} strokeDasharray="6 5" />
             ))}
@@ -124,19 +119,15 @@ export function LineChart({
                     strokeLinejoin="round"
                   />
                 ))}
-                {points.map(({ at, value, isMarked }, index) => (
-                  <G key={index}>
-                    <Circle
-                      cx={x(at)}
-                      cy={y(value)}
-                      r={at === selectedAt ? 5 : dotRadius}
-                      strokeWidth={1.5}
-                      fill={colours[isHollow ? 'surface' : colour]}
-                    />
-                    {isMarked && (
-                      <Circle cx={x(at)} cy={y(value)} r={9} fill="none" stroke={colours.danger} strokeWidth={2.5} />
-                    )}
-                  </G>
+                {points.map(({ at, value }, index) => (
+                  <Circle
+                    key={index}
+                    cx={x(at)}
+                    cy={y(value)}
+                    r={at === selectedAt ? 5 : dotRadius}
+                    strokeWidth={1.5}
+                    fill={colours[isHollow ? 'surface' : colour]}
+                  />
                 ))}
               </G>
             ))}

@@ -9,8 +9,9 @@ import { DetailLine } from '@/components/ui/card';
 import { useReveal } from '@/components/ui/reveal';
 import { Text } from '@/components/ui/text';
 import { axisTicks, periodOf } from '@/lib/charts/geometry';
+import { chartText } from '@/lib/charts/summary';
 import { formatDayAndTime, formatWeight } from '@/lib/format';
-import { type MeasureName, MEASURES, measureWithUnit } from '@/lib/vitals/measures';
+import { type MeasureName, MEASURES } from '@/lib/vitals/measures';
 
 import { type ChartLine, LineChart } from './line-chart';
 
@@ -20,22 +21,10 @@ export interface VitalsChartProps {
   thresholds: Thresholds;
   days: number;
   now: number;
-  /** Entries to ring, because they triggered an alert. */
-  markedIds?: readonly string[];
-  /** For staff, from the clinical summary. */
-  targetWeight?: number | null;
 }
 
 /** One measure over time, with the patient's limits. It shows the latest value, or the one that was touched. */
-export function VitalsChart({
-  measure,
-  entries,
-  thresholds,
-  days,
-  now,
-  markedIds = [],
-  targetWeight,
-}: VitalsChartProps): ReactElement {
+export function VitalsChart({ measure, entries, thresholds, days, now }: VitalsChartProps): ReactElement {
   const { t } = useTranslation();
   const [touchedAt, setTouchedAt] = useState(Infinity);
   const [readout, revealReadout] = useReveal();
@@ -44,9 +33,8 @@ export function VitalsChart({
   const shown = entries
     .filter((entry) => entry.measuredAt >= from && entry.measuredAt < to && entry[fields[0]] !== null)
     .sort((a, b) => a.measuredAt - b.measuredAt);
-  const byValue = [...shown].sort((a, b) => (a[fields[0]] ?? 0) - (b[fields[0]] ?? 0));
-  const [latest, lowest, highest] = [shown.at(-1), byValue[0], byValue.at(-1)];
-  if (!latest || !lowest || !highest)
+  const latest = shown.at(-1);
+  if (!latest)
     return (
       <Text colour="muted" className="py-8 text-center">
         {t('vitals.chart.empty')}
@@ -61,22 +49,13 @@ export function VitalsChart({
     points: shown.map((entry) => ({
       at: entry.measuredAt,
       value: entry[field] ?? 0,
-      isMarked: index === 0 && markedIds.includes(entry.id),
     })),
   }));
   const limits = limitsOf(thresholds);
-  const targets = measure === 'weight' && targetWeight ? [targetWeight] : [];
   const values = lines.flatMap((line) => line.points.map((point) => point.value));
   const scale =
     measure === 'wellbeing' ? Object.values(VITAL_RANGES.wellbeing) : measure === 'spo2' ? [VITAL_RANGES.spo2.max] : [];
-  const summary = t('vitals.chart.summary', {
-    measure: t(`vitals.measures.${measure}`),
-    days,
-    count: shown.length,
-    lowest: measureWithUnit(measure, lowest),
-    highest: measureWithUnit(measure, highest),
-    latest: measureWithUnit(measure, latest),
-  });
+  const summary = chartText(measure, shown, days);
 
   return (
     <View className="gap-2">
@@ -87,8 +66,8 @@ export function VitalsChart({
         </Text>
       </View>
       <LineChart
-        {...{ lines, limits, targets, days, now, summary }}
-        ticks={axisTicks([...values, ...limits, ...targets, ...scale], leastSpan)}
+        {...{ lines, limits, days, now, summary }}
+        ticks={axisTicks([...values, ...limits, ...scale], leastSpan)}
         selectedAt={selected.measuredAt}
         onTouch={setTouchedAt}
         onRelease={revealReadout}
@@ -116,17 +95,7 @@ export function VitalsChart({
             {t('vitals.chart.weightLimit', { gain: formatWeight(thresholds.weight_gain_3d_kg) })}
           </DetailLine>
         )}
-        {targets.map((target) => (
-          <DetailLine key={target} icon="minus" colour="link">
-            {`${t('clinicalSummary.facts.target_weight_kg')} ${formatWeight(target)}`}
-          </DetailLine>
-        ))}
         {measure === 'wellbeing' && <DetailLine icon="smile">{t('vitals.chart.feelings')}</DetailLine>}
-        {shown.some((entry) => markedIds.includes(entry.id)) && (
-          <DetailLine icon="circle" colour="danger">
-            {t('vitals.chart.triggered')}
-          </DetailLine>
-        )}
       </View>
     </View>
   );

@@ -34,7 +34,8 @@ export function useSections(): Section[] {
   const alerting = counts && counts.high + counts.low;
   const dashboard: Section = { name: 'Patients', title: t('staff.tabs.dashboard'), icon: 'activity', count: alerting };
   const workList: Section = { name: 'Tasks', title: t('staff.tabs.tasks'), icon: 'check-square', count: tasks };
-  if (role === 'admin') return [{ name: 'Accounts', title: t('admin.accounts'), icon: 'users' }, dashboard];
+  const figures: Section = { name: 'Figures', title: t('figures.title'), icon: 'bar-chart-2' };
+  if (role === 'admin') return [{ name: 'Accounts', title: t('admin.accounts'), icon: 'users' }, dashboard, figures];
   if (role === 'assistant') {
     return [
       { name: 'Patients', title: t('staff.tabs.patients'), icon: 'users', count: alerting },
@@ -47,5 +48,6 @@ export function useSections(): Section[] {
     workList,
     { name: 'Agenda', title: t('staff.tabs.notes'), icon: 'file-text', count: overdue },
     { name: 'Cover', title: t('cover.title'), icon: 'repeat' },
+    figures,
   ];
 }

@@ -9,7 +9,6 @@ import { ValueGrid } from '@/components/measurements/value-grid';
 import { Card, CardHeader, DetailLine } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatDate, formatDayAndTime } from '@/lib/format';
-import { MEASURE_OF } from '@/lib/staff/alert-texts';
 
 import { AlertLinks } from './alert-link';
 import { AlertHeadline, AllTriggers } from './alert-triggers';
@@ -64,12 +63,7 @@ export function AlertEvidence({ alert, patient, now, onOpen, children }: AlertEv
         <AlertLinks label={t('staff.review.others')} alerts={others} {...{ now, onOpen }} />
         {alert.kind === 'questionnaire' && <ScoredAnswers alert={alert} now={now} />}
         <Figures patient={patient} />
-        <PatientTrends
-          {...{ patient, now }}
-          isChartFirst
-          firstMeasure={MEASURE_OF[alert.kind]}
-          triggers={alert.triggers}
-        />
+        <PatientTrends {...{ patient, now, alert }} />
         {children}
         <FollowUpCards patient={patient} now={now} />
       </View>

@@ -17,13 +17,13 @@ import { useAction } from '@/store/core';
 import { readServerTime } from '@/store/device';
 import { useStateThroughLock } from '@/store/drafts/hooks';
 import { usePatientQuery } from '@/store/patients/endpoints';
-import { useEnterVitalsMutation, useTrendQuery } from '@/store/vitals/endpoints';
+import { useEnterVitalsMutation, useLatestEntriesQuery } from '@/store/vitals/endpoints';
 
 function PhonedValuesForm({ patient, back }: { patient: PatientDetail; back: Destination }): ReactElement {
   const { t } = useTranslation();
   const { id } = patient;
   const [draft, setDraft] = useStateThroughLock<EntryDraft | undefined>(`vitals ${id}`, undefined);
-  const earlier = useTrendQuery({ id, query: { limit: 20 } }).data?.items.filter(isCounted) ?? [];
+  const earlier = useLatestEntriesQuery({ id, query: { limit: 20 } }).data?.items.filter(isCounted) ?? [];
   const [enter] = useEnterVitalsMutation();
   const serverNow = useAction(readServerTime);
 

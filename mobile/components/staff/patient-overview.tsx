@@ -41,7 +41,7 @@ export function PatientOverview({ patientId, children }: { patientId: string; ch
       {patient && (
         <>
           <Figures patient={patient} />
-          <PatientTrends patient={patient} now={now} isChartFirst />
+          <PatientTrends patient={patient} now={now} />
           <Timeline patient={patient} pageSize={4} isReadOnly />
         </>
       )}

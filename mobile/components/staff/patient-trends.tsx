@@ -1,21 +1,24 @@
-import type { AlertTrigger } from '@telehf/domain/alerts/schemas';
+import type { AlertDetail } from '@telehf/domain/alerts/schemas';
 import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
-import { DAY, toInstant } from '@telehf/domain/time';
-import { isCounted } from '@telehf/domain/vitals/values';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Trends } from '@/components/charts/trends';
+import { Card } from '@/components/ui/card';
+import { Choice } from '@/components/ui/choice';
+import { Notice } from '@/components/ui/notice';
 import { Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { chartCourse } from '@/lib/charts/course';
 import { signedWeight } from '@/lib/staff/alert-texts';
-import { toHistoryEntry } from '@/lib/vitals/history';
-import { type MeasureName, measureText } from '@/lib/vitals/measures';
+import { measureText } from '@/lib/vitals/measures';
 import { KEPT_FRESH } from '@/store/patients/live';
-import { useTrendQuery } from '@/store/vitals/endpoints';
+import { useCourseQuery } from '@/store/timeline/endpoints';
 
-const TREND_DAYS = 90;
+import { StackedCharts } from './course/stacked-charts';
+
+const PERIODS = [7, 30, 90];
+const YEAR = 365;
 
 /** The slow changes that the 72-hour weight rule does not see. */
 export function Figures({ patient: { weight_change_kg, last_entry } }: { patient: PatientDetail }): ReactElement {
@@ -50,28 +53,39 @@ export function Figures({ patient: { weight_change_kg, last_entry } }: { patient
 interface PatientTrendsProps {
   patient: PatientDetail;
   now: number;
-  firstMeasure?: MeasureName;
-  isChartFirst?: boolean;
-  /** Their readings are ringed. */
-  triggers?: readonly AlertTrigger[];
+  firstDays?: number;
+  alert?: AlertDetail;
+  stretch?: number;
 }
 
-export function PatientTrends({ patient, triggers = [], ...chart }: PatientTrendsProps): ReactElement {
-  // In whole days, so that the query stays the same while the clock runs.
-  const since = toInstant((Math.floor(chart.now / DAY) - TREND_DAYS) * DAY);
-  const trend = useTrendQuery({ id: patient.id, query: { since } }, KEPT_FRESH);
-  const items = trend.currentData?.items;
-  const data = useMemo(() => items?.filter(isCounted).map(toHistoryEntry), [items]);
-  const markedIds = triggers.flatMap((trigger) => trigger.source_id ?? []);
+function TrendsOfOne({ patient, firstDays = 30, ...charts }: PatientTrendsProps): ReactElement {
+  const { t } = useTranslation();
+  const [days, setDays] = useState(firstDays);
+  // While another period loads, `data` still holds the last one.
+  const { data, error, refetch } = useCourseQuery({ id: patient.id, query: { days } }, KEPT_FRESH);
+  const shown = error && data?.days !== days ? undefined : data;
+  const charted = useMemo(() => shown && chartCourse(shown, patient.thresholds), [shown, patient.thresholds]);
+  const periods = [
+    ...PERIODS.map((count) => ({ value: count, label: t('vitals.days', { count }) })),
+    { value: YEAR, label: t('course.year') },
+  ];
   return (
-    <Loaded query={{ ...trend, data }}>
-      {(entries) => (
-        <Trends
-          {...{ ...chart, entries, markedIds }}
-          thresholds={patient.thresholds}
-          targetWeight={patient.clinical_summary?.target_weight_kg}
-        />
+    <Loaded query={{ data: charted, error, refetch }}>
+      {(course) => (
+        <Card>
+          <StackedCharts {...charts} course={course} target={patient.clinical_summary?.target_weight_kg}>
+            <View className="max-w-full">
+              <Choice isLabelHidden label={t('vitals.period')} options={periods} value={days} onChange={setDays} />
+            </View>
+          </StackedCharts>
+          {shown?.is_cut && <Notice tone="warning" text={t('course.cut')} />}
+        </Card>
       )}
     </Loaded>
   );
+}
+
+/** Starts afresh for each patient, so that one's charts never stand under another's name. */
+export function PatientTrends(props: PatientTrendsProps): ReactElement {
+  return <TrendsOfOne key={props.patient.id} {...props} />;
 }

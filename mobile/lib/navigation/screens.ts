@@ -45,6 +45,7 @@ export type ScreenParams = {
   Tasks: { list?: string; task?: string } | undefined;
   Agenda: undefined;
   Cover: undefined;
+  Figures: { from?: string; to?: string } | undefined;
   Patient: { id: string; tab?: string };
   Alert: { id: string };
   EnterVitals: { id: string };
@@ -62,7 +63,7 @@ export type ScreenName = keyof ScreenParams;
 /** The screens that are tabs, by their navigator. Every other screen lies directly in its role's stack. */
 export const TABS = {
   PatientTabs: ['Today', 'History', 'Visits', 'Reminders', 'Information'],
-  StaffTabs: ['Patients', 'Tasks', 'Agenda', 'Cover'],
+  StaffTabs: ['Patients', 'Tasks', 'Agenda', 'Cover', 'Figures'],
 } satisfies Record<string, ScreenName[]>;
 
 /** What the staff's navigation leads to. */
