@@ -1,6 +1,5 @@
 // The whole app as a phone runs it, against the real server. Only the libraries' native halves are stand-ins.
-import './call-modules';
-import './notification-centre';
+import { granted, inCall } from './call-modules';
 import '@/lib/zod-settings';
 
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native/pure';
@@ -17,7 +16,6 @@ import { changePassword, signOut } from '@/store/account';
 import { createStore } from '@/store/create-store';
 import { saveCredentials } from '@/store/session';
 
-import { granted, inCall } from './call-modules';
 import { startDemoServer } from './demo-server';
 import { loadPhoneStyles } from './phone-styles';
 

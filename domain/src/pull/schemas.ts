@@ -41,7 +41,6 @@ export const pullQuery = z.object({
   token: text(4000).optional().describe('From the last answer. Without a usable one, everything is sent'),
   language: language.default('en'),
 });
-export type PullQuery = z.infer<typeof pullQuery>;
 
 export const pullReply = z.object({ token: z.string(), changes: changeByKind.partial() });
 export type PullReply = z.infer<typeof pullReply>;

@@ -26,4 +26,3 @@ export const seenBody = z.object({
   signs: worseningSigns.optional().describe('As they were shown. 409 if the patient has worsened since'),
   comment: text(2000).default(''),
 });
-export type SeenBody = z.infer<typeof seenBody>;

@@ -38,7 +38,6 @@ export const scheduleBody = z.object({
 export type ScheduleBody = z.infer<typeof scheduleBody>;
 
 export const callNowBody = scheduleBody.pick({ patient_id: true });
-export type CallNowBody = z.infer<typeof callNowBody>;
 
 /** Takes in the later visits of the same weekly series. */
 const following = z.boolean().optional();

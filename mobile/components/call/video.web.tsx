@@ -7,10 +7,10 @@ import { cameraConstraints } from '@/lib/call/media';
 import type { SoundProps, VideoProps } from './video-props';
 
 /** Plays the stream, and takes it up again whenever the browser pauses it, as for a telephone call. */
-function usePlayback(
-  element: RefObject<HTMLMediaElement | null>,
+function usePlayback<Player extends HTMLMediaElement>(
   stream: MediaStream,
-): { isRefused: boolean; play(): void } {
+): { element: RefObject<Player | null>; isRefused: boolean; play(): void } {
+  const element = useRef<Player>(null);
   const [isRefused, setRefused] = useState(false);
   const play = useCallback(() => {
     void element.current?.play().then(
@@ -18,20 +18,19 @@ function usePlayback(
       // A new stream interrupts the start of the old one, which is no refusal.
       (error: Error) => setRefused(error.name !== 'AbortError'),
     );
-  }, [element]);
+  }, []);
   useEffect(() => {
     const player = element.current;
     if (!player) return;
     player.srcObject = stream;
     const timer = setInterval(() => player.paused && play(), SECOND);
     return () => clearInterval(timer);
-  }, [element, stream, play]);
-  return { isRefused, play };
+  }, [stream, play]);
+  return { element, isRefused, play };
 }
 
 export function Video({ stream, isOwn, isMirrored }: VideoProps): ReactElement {
-  const element = useRef<HTMLVideoElement>(null);
-  usePlayback(element, stream);
+  const { element } = usePlayback<HTMLVideoElement>(stream);
   const style = { objectFit: isOwn ? 'cover' : 'contain', transform: isMirrored ? 'scaleX(-1)' : undefined } as const;
   return (
     <video
@@ -47,12 +46,11 @@ export function Video({ stream, isOwn, isMirrored }: VideoProps): ReactElement {
 }
 
 export function Sound({ stream, speakerId = '', whenPaused }: SoundProps): ReactElement {
-  const element = useRef<HTMLAudioElement>(null);
-  const { isRefused, play } = usePlayback(element, stream);
+  const { element, isRefused, play } = usePlayback<HTMLAudioElement>(stream);
   useEffect(() => {
     // A speaker that fails leaves the sound where it was. Some browsers cannot choose one, and list none.
     if (element.current?.sinkId !== speakerId) element.current?.setSinkId?.(speakerId).catch(() => undefined);
-  }, [speakerId]);
+  }, [element, speakerId]);
   return (
     <>
       <audio ref={element} autoPlay />

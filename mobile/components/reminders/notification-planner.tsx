@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { useOpenAddress, useOpenCall } from '@/lib/navigation';
 import { onDueInPage, onNotificationTap } from '@/lib/notifications/scheduler';
 import type { Message } from '@/lib/notifications/types';
-import { useAction, useAppDispatch, useAppSelector } from '@/store/core';
+import { useAction, useAppSelector } from '@/store/core';
 import { renewNotifications, selectWanted } from '@/store/notifications';
 
 function useRenewal(): void {
@@ -31,7 +31,6 @@ function useRenewal(): void {
 /** Keeps a patient's notifications scheduled, follows a tap on one, and in a browser shows those that fall due. */
 export function NotificationPlanner(): ReactElement | null {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const isInCall = useOpenCall() !== undefined;
   const openAddress = useOpenAddress();
   const [due, setDue] = useState<Message[]>([]);

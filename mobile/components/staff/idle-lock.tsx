@@ -1,5 +1,5 @@
 import { SECOND } from '@telehf/domain/time';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AppState, View } from 'react-native';
 
 import { useOpenCall } from '@/lib/navigation';
@@ -17,16 +17,17 @@ export function IdleLock({ children }: { children: ReactNode }): ReactElement {
   // Different for every sign-in, and no secret.
   const session = useAccount().session_expires_at;
   const isInCall = useOpenCall()?.joined === 'yes';
+  const [mountedAt] = useState(Date.now);
   const watch = useMemo(
     () =>
       watchIdleness({
-        lastInputAt: recallLastInput(session) ?? Date.now(),
+        lastInputAt: recallLastInput(session) ?? mountedAt,
         lock: () => dispatch(lockSession()),
         keepAlive: () => dispatch(refreshAccount()),
         remember: (at) => rememberLastInput(session, at),
         recall: () => recallLastInput(session),
       }),
-    [dispatch, session],
+    [dispatch, session, mountedAt],
   );
 
   useEffect(() => {

@@ -55,17 +55,19 @@ export function useNow(interval = 15 * SECOND): number {
   const offsetSeconds = useAppSelector((state) => Math.round(state.device.clockOffset / (5 * SECOND)));
   const serverNow = useAction(readServerTime);
   const [now, setNow] = useState(serverNow);
+  const [shownOffset, setShownOffset] = useState(offsetSeconds);
+  if (shownOffset !== offsetSeconds) {
+    setShownOffset(offsetSeconds);
+    setNow(serverNow);
+  }
   useEffect(() => {
     const renew = (): void => setNow(serverNow());
-    // Just after mounting it is still right, and a second render of the whole screen would only cost time.
-    const current = serverNow();
-    setNow((shown) => (Math.abs(current - shown) < SECOND ? shown : current));
     const timer = setInterval(renew, interval);
     const subscription = AppState.addEventListener('change', renew);
     return () => {
       clearInterval(timer);
       subscription.remove();
     };
-  }, [interval, offsetSeconds, serverNow]);
+  }, [interval, serverNow]);
   return now;
 }

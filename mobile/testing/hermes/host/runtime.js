@@ -1,5 +1,4 @@
 // The files of this folder run inside Hermes, before the bundle, in place of Android's half of React Native.
-/* global print */
 
 /** What the test is told after each step. */
 const outbox = [];
@@ -39,7 +38,7 @@ function runDueTimers() {
 }
 
 /** What the test can ask for, by name. */
-// eslint-disable-next-line no-eval -- The VM cannot read a file.
+// By `eval`, since the VM cannot read a file.
 const commands = { load: (bundle) => void (0, eval)(bundle) };
 
 Object.assign(globalThis, {
