@@ -7,6 +7,8 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 export const RESTORE_ID_HEADER = 'x-restore-id';
 /** That header's value on a database that was never restored. */
 export const NEVER_RESTORED = 'none';
+/** A random value on a write. Sent again with the same request, it gets the first answer. */
+export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 
 interface Problem {
   message: string;
@@ -33,6 +35,11 @@ export const instant = z
   )
   .refine((value) => !/^(0000|9999)/.test(value), 'The year must be from 0001 to 9998');
 export const date = z.iso.date();
+/** A date field takes a year typed as "26" for the year 26. */
+export const recentDate = date.refine(
+  (value) => value >= '1900' && value < '2200',
+  problem('implausible_year', 'Check the year'),
+);
 /** A form's date field, which may be left empty. */
 export const optionalDay = z.union([date, z.literal('').transform(() => undefined)]);
 
@@ -69,7 +76,12 @@ export function pageOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), next: z.string().nullable() });
 }
 
-export const errorBody = z.object({ error: z.string(), message: z.string(), field: z.string().optional() });
+export const errorBody = z.object({
+  error: z.string(),
+  message: z.string(),
+  field: z.string().optional(),
+  audience: z.literal('staff').optional().describe('Set where staff are told the error in other words'),
+});
 export type ErrorBody = z.infer<typeof errorBody>;
 
 export function issueToErrorBody(issue: z.core.$ZodIssue): ErrorBody {

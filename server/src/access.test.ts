@@ -128,6 +128,8 @@ test.for(guardedRoutes)('%s', async ([route, rule], { programme }) => {
     const scene = await setScene(programme, ATTEMPTS[route], caller);
     const { attempt, patient } = scene;
     expect((await send(programme, route, attempt)).statusCode, 'nobody').toBe(401);
+    // Only the ended are erased, and they are refused every call.
+    if (route.endsWith('/erase') && scene.caller === patient) continue;
 
     const answer = await send(programme, route, attempt, scene.caller.token);
     const outcome = answer.statusCode < 300 ? 'done' : answer.json().error;

@@ -1,5 +1,6 @@
 import { registerSessions } from './accounts/session-routes';
 import { registerSocket } from './accounts/socket-route';
+import { registerWriteReceipts } from './accounts/write-receipts';
 import { registerAdministration } from './administration/routes';
 import { registerAlerts } from './alerts/routes';
 import { registerAssignment } from './assignment/routes';
@@ -29,6 +30,7 @@ import { registerVitals } from './vitals/routes';
 /** Each adds its routes, socket handlers and timers. */
 export const SUBJECTS: ((app: App, services: Services) => void)[] = [
   registerAudit,
+  registerWriteReceipts,
   registerSocket,
   registerSessions,
   registerAdministration,

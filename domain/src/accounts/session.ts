@@ -6,6 +6,7 @@ import { ROLES } from './roles';
 
 export const SESSION_LIFETIME = 30 * DAY;
 export const STAFF_IDLE_LIMIT = 15 * MINUTE;
+export const ONE_TIME_PASSWORD_DAYS = 14;
 export const PASSWORD_LENGTH = { min: 10, max: 128 };
 
 export const LANGUAGES = ['en', 'de'] as const;
@@ -27,7 +28,8 @@ export const passwordBody = z.object({
     .refine(
       (password) => [...password].length >= PASSWORD_LENGTH.min && [...password].length <= PASSWORD_LENGTH.max,
       problem('password_length', `Must have ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters`),
-    ),
+    )
+    .refine((password) => /[^\s\p{C}]/u.test(password), problem('password_blank', 'Must not be blank')),
 });
 
 export const disclaimer = z.object({ version: z.int(), text: z.string() });

@@ -5,10 +5,13 @@ import {
   accountsQuery,
   contactBody,
   enrolmentBody,
+  enrolmentCorrection,
   enrolmentReply,
+  erasureBody,
   heldWork,
   issuedAccess,
   listedAccount,
+  patientData,
   staffBody,
 } from './schemas';
 
@@ -39,6 +42,9 @@ export const ADMINISTRATION_ROUTES = routes({
     reply: enrolmentReply,
     status: 201,
   },
+  correctEnrolment: { method: 'PATCH', path: '/admin/patients/:id', ...ON_ACCOUNT, body: enrolmentCorrection },
+  readPatientData: { method: 'GET', path: '/admin/patients/:id/data', ...ON_ACCOUNT, reply: patientData },
+  erasePatient: { method: 'POST', path: '/admin/patients/:id/erase', ...ON_ACCOUNT, body: erasureBody },
   replaceContact: { method: 'PUT', path: '/admin/accounts/:id/contact', ...ON_ACCOUNT, body: contactBody },
   resetPassword: { method: 'POST', path: '/admin/accounts/:id/reset', ...ON_ACCOUNT, reply: issuedAccess },
   deactivateAccount: { method: 'POST', path: '/admin/accounts/:id/deactivate', ...ON_ACCOUNT },

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
 import { ROLES, STAFF_ROLES } from '../accounts/roles';
+import { person } from '../patients/people';
 import { isRegion } from '../patients/regions';
-import { date, id, instant, pageQuery, problem, requiredText, text } from '../wire';
+import { id, instant, pageQuery, problem, recentDate, requiredText, text } from '../wire';
 
 /** Line breaks and invisible marks come with pasted text. Nobody can type them back, and some reverse a whole line. */
 function printable(field: z.ZodString): z.ZodString {
@@ -21,12 +22,6 @@ export const staffBody = z.object({
 });
 export type StaffBody = z.infer<typeof staffBody>;
 
-// A date field takes a year typed as "26" for the year 26.
-const recentDate = date.refine(
-  (value) => value >= '1900' && value < '2200',
-  problem('implausible_year', 'Check the year'),
-);
-
 /** Without a name, the user ID stands in for it. Only patients have a phone number. */
 export const contactBody = z.object({ display_name: printable(text(120)).nullish(), phone: text(40).nullish() });
 export type ContactBody = z.infer<typeof contactBody>;
@@ -41,6 +36,18 @@ export const enrolmentBody = z.object({
   ...contactBody.shape,
 });
 export type EnrolmentBody = z.infer<typeof enrolmentBody>;
+
+export const enrolmentCorrection = enrolmentBody.partial();
+export type EnrolmentCorrection = z.infer<typeof enrolmentCorrection>;
+
+export const erasureBody = z.object({ code: requiredText(200).describe('The patient’s code, as a confirmation') });
+
+export const patientData = z.object({
+  exported_at: instant,
+  staff: z.array(person),
+  tables: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))).describe('The stored rows, by table'),
+});
+export type PatientData = z.infer<typeof patientData>;
 
 export const issuedAccess = z.object({ id, user_id: z.string(), one_time_password: z.string() });
 export type IssuedAccess = z.infer<typeof issuedAccess>;
@@ -59,6 +66,7 @@ export const listedAccount = z.object({
   active: z.boolean(),
   /** The one-time password has not been replaced yet. */
   must_change_password: z.boolean(),
+  password_expired: z.boolean(),
   /** A restore brought it back, and no administrator has confirmed it yet. */
   awaits_confirmation: z.boolean(),
   patient_id: id.nullable(),

@@ -14,7 +14,9 @@ export type FeedQuery = z.infer<typeof feedQuery>;
 const feedReply = z.object({
   items: z
     .array(z.looseObject({ resourceType: z.string() }))
-    .describe('FHIR R4 Observations and QuestionnaireResponses. Each replaces an earlier one with its id'),
+    .describe(
+      'FHIR R4 Observations and QuestionnaireResponses. Each replaces an earlier one with its id. A Patient tagged `erased` asks to delete all that has it as its subject',
+    ),
   cursor: z.string(),
   restarted: z.boolean().describe('The server was restored since the cursor, so the feed has begun again'),
 });

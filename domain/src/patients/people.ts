@@ -12,5 +12,5 @@ export type PatientLabel = z.infer<typeof patientLabel>;
 
 const clinicalRole = z.enum(['assistant', 'specialist']);
 export const staffQuery = pageQuery.extend({ role: clinicalRole.optional() });
-export const staffMember = person.extend({ role: clinicalRole });
+export const staffMember = person.extend({ role: clinicalRole, user_id: z.string() });
 export type StaffMember = z.infer<typeof staffMember>;

@@ -5,7 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import type { App } from '../http/app';
-import { ApiError, forbidden, participationEnded } from '../http/errors';
+import { accountEnded, ApiError, forbidden } from '../http/errors';
 import type { Services } from '../services';
 import { isInVisit, mayHaveOpenForm } from './disclaimer-wait';
 import { readRunningCovers } from './running-covers';
@@ -26,7 +26,7 @@ function canBeLocked({ role, scope }: Session): boolean {
 
 function checkAlive(session: Session | undefined, now: number): asserts session is Session {
   if (!session || session.expires_at <= now) throw new ApiError(401, 'expired', 'Please sign in');
-  if (!session.active) throw participationEnded();
+  if (!session.active) throw accountEnded(session.role);
   if (canBeLocked(session) && now - session.last_request_at >= STAFF_IDLE_LIMIT) {
     throw new ApiError(401, 'locked', 'Locked after 15 idle minutes. Please enter your password');
   }

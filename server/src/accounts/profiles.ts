@@ -6,7 +6,7 @@ import { searchText } from '@telehf/domain/patients/search';
 import { fold } from '../db/columns';
 import type { Db, Tx } from '../db/store';
 import type { ProfileRow } from '../db/tables/accounts';
-import { invalid, notFound } from '../http/errors';
+import { type ApiError, invalid, notFound } from '../http/errors';
 
 export type NewProfile = Pick<ProfileRow, 'user_id' | 'display_name' | 'role' | 'password_hash'>;
 
@@ -19,6 +19,10 @@ export function nameColumns(
   return { display_name, search_text: searchText(`${userId} ${display_name}`) };
 }
 
+function userIdTaken(field: string): ApiError {
+  return invalid('user_id_taken', `${field}: Already in use`, field);
+}
+
 /** Returns the new profile's id. `field` names the input that holds the user ID. */
 export async function createProfile({ db }: Tx, profile: NewProfile, now: number, field = 'user_id'): Promise<string> {
   const created = await db
@@ -29,6 +33,7 @@ export async function createProfile({ db }: Tx, profile: NewProfile, now: number
       user_key: fold(profile.user_id),
       ...nameColumns(profile.user_id, profile.display_name),
       must_change_password: 1,
+      password_issued_at: now,
       active: 1,
       disclaimer_version: 0,
       locale: null,
@@ -37,7 +42,7 @@ export async function createProfile({ db }: Tx, profile: NewProfile, now: number
     .onConflict((existing) => existing.column('user_key').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!created) throw invalid('user_id_taken', `${field}: Already in use`, field);
+  if (!created) throw userIdTaken(field);
   return created.id;
 }
 
@@ -61,6 +66,13 @@ export function lockProfile({ db, locksRows }: Pick<Tx, 'db' | 'locksRows'>, id:
 
 export async function updateProfile({ db }: Tx, id: string, changes: Partial<ProfileRow>): Promise<void> {
   await db.updateTable('profiles').set(changes).where('id', '=', id).execute();
+}
+
+export async function changeUserId(tx: Tx, id: string, user_id: string, field: string): Promise<void> {
+  const user_key = fold(user_id);
+  const holder = await tx.db.selectFrom('profiles').select('id').where('user_key', '=', user_key).executeTakeFirst();
+  if (holder && holder.id !== id) throw userIdTaken(field);
+  await updateProfile(tx, id, { user_id, user_key });
 }
 
 /** Refuses an input that names no active member of staff in that role, and holds off their deactivation. */

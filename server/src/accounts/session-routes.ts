@@ -3,11 +3,12 @@ import { HOUR } from '@telehf/domain/time';
 
 import { fold } from '../db/columns';
 import type { App } from '../http/app';
-import { ApiError, invalid, participationEnded } from '../http/errors';
+import { accountEnded, ApiError, invalid } from '../http/errors';
 import { implement } from '../http/implement';
 import { repeat } from '../http/repeat';
 import type { Services } from '../services';
 import { createPasswordCheck, forgetOldFailures } from './password-check';
+import { dateUndatedPasswords, refuseCommonPassword, refuseExpiredPassword } from './password-rules';
 import { lockProfile, updateProfile } from './profiles';
 import { hashPassword, matchesPassword, sha256 } from './secrets';
 import { describeAccount, endSessions, startSession } from './sessions';
@@ -30,7 +31,8 @@ export function registerSessions(app: App, services: Services): void {
         // A reset or a deactivation may have landed while the hash was checked.
         const profile = await lockProfile(tx, checked.id);
         if (profile.password_hash !== checked.password_hash) throw notRecognised();
-        if (!profile.active) throw participationEnded();
+        if (!profile.active) throw accountEnded(profile.role);
+        refuseExpiredPassword(profile, clock.now());
         await refuseWhileWaiting(tx, profile.id);
         return startSession(tx, profile.id, clock.now());
       });
@@ -47,6 +49,8 @@ export function registerSessions(app: App, services: Services): void {
       const checked = await checkPassword({ userKey: fold(user_id), address: ip, password: body.current_password });
       const wrongPassword = invalid('wrong_password', 'The current password is wrong', 'current_password');
       if (!checked) throw wrongPassword;
+      refuseExpiredPassword(checked, clock.now());
+      refuseCommonPassword(body.new_password);
       if (await matchesPassword(checked.password_hash, body.new_password)) {
         throw invalid('password_unchanged', 'The new password is the same as the current one', 'new_password');
       }
@@ -76,6 +80,7 @@ export function registerSessions(app: App, services: Services): void {
     store.write(async (tx) => {
       await tx.db.deleteFrom('sessions').where('expires_at', '<=', clock.now()).execute();
       await forgetOldFailures(tx, clock.now());
+      await dateUndatedPasswords(tx, clock.now());
     }),
   );
 }

@@ -27,11 +27,11 @@ export function createStaff(store: Store, staff: StaffBody, now: number): Promis
 }
 
 /** Handing out a new password also confirms an account that waits after a restore. */
-export function resetPassword(store: Store, id: string): Promise<IssuedAccess> {
+export function resetPassword(store: Store, id: string, now: number): Promise<IssuedAccess> {
   return withOneTimePassword(store, async (tx, password_hash) => {
     const { user_id, user_key, active } = await lockProfile(tx, id);
     if (!active) throw conflict('account_inactive', 'This account has been deactivated');
-    await updateProfile(tx, id, { password_hash, must_change_password: 1 });
+    await updateProfile(tx, id, { password_hash, must_change_password: 1, password_issued_at: now });
     await forgetFailuresOf(tx, user_key);
     await endSessions(tx, id);
     await endWait(tx, [id]);
@@ -53,5 +53,5 @@ export async function createOrResetAdmin(store: Store, userId: string, now: numb
     await endSessions(tx, existing.id);
     await updateProfile(tx, existing.id, { active: 1 });
   });
-  return resetPassword(store, existing.id);
+  return resetPassword(store, existing.id, now);
 }

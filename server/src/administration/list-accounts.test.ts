@@ -21,6 +21,7 @@ test('the list shows each account’s state, and nothing secret', async ({ progr
       role: 'patient',
       active: false,
       must_change_password: true,
+      password_expired: false,
       created_at: '2027-03-10T09:00:00.000Z',
     },
   ]);

@@ -5,7 +5,7 @@ import type { Db, Tx } from '../db/store';
 import { conflict } from '../http/errors';
 import { listWaitingAccounts } from './list-accounts';
 
-export async function readRestoreReview(db: Db): Promise<RestoreReview | null> {
+export async function readRestoreReview(db: Db, now: number): Promise<RestoreReview | null> {
   // A backup made before a review was finished lacks what the earlier backup lacked.
   const { since, until } = await db
     .selectFrom('restores')
@@ -16,7 +16,11 @@ export async function readRestoreReview(db: Db): Promise<RestoreReview | null> {
     .where('needs_review', '=', 1)
     .executeTakeFirstOrThrow();
   if (since === null || until === null) return null;
-  return { backup_made_at: toInstant(since), restored_at: toInstant(until), waiting: await listWaitingAccounts(db) };
+  return {
+    backup_made_at: toInstant(since),
+    restored_at: toInstant(until),
+    waiting: await listWaitingAccounts(db, now),
+  };
 }
 
 export async function finishRestoreReview({ db }: Tx): Promise<void> {

@@ -9,6 +9,25 @@ import { createTriggers, type WatchedTable } from './triggers';
 /** The tables that are read from the log's very start. A phone that starts anew reads the tables themselves. */
 export const FEED_TABLES = ['vital_entries', 'questionnaire_responses'] as const;
 
+/** Stands in the place of a table's name for a patient who was erased. */
+export const ERASURE = 'erasure';
+
+export async function logErasure(db: Db, patientId: string): Promise<void> {
+  await sql`
+    insert into record_changes (patient_id, record_table, record_id, is_replaceable)
+    values (${patientId}, ${ERASURE}, ${patientId}, 0)`.execute(db);
+}
+
+/** Has the feed send a patient's records again, since each of them carries the patient's code. */
+export async function logFeedRecordsAgain(db: Db, patient_id: string): Promise<void> {
+  for (const table of FEED_TABLES)
+    await db
+      .updateTable(table)
+      .set((row) => ({ synced_at: row.ref('synced_at') }))
+      .where('patient_id', '=', patient_id)
+      .execute();
+}
+
 /** Below zero, and so before any position that a write will be given. */
 async function logStoredRecords(db: Db): Promise<void> {
   const stored = FEED_TABLES.map(

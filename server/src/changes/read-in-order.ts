@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { Store } from '../db/store';
 import type { RecordChangeRow } from '../db/tables/changes';
 import { readPage } from '../http/paging';
-import { FEED_TABLES } from './log';
+import { ERASURE, FEED_TABLES } from './log';
 import { firstUnseen, type Progress, progress, readProgress } from './progress';
 
 /** A reader goes in passes. Each takes what was committed when it began, over as many pages as that needs. */
@@ -24,7 +24,7 @@ export async function readChangesInOrder(
   const query = store.db
     .selectFrom('record_changes')
     .select(['patient_id', 'record_table', 'record_id'])
-    .where('record_table', 'in', FEED_TABLES)
+    .where('record_table', 'in', [...FEED_TABLES, ERASURE])
     .where('position', '>=', firstUnseen(seen))
     .where('position', '<', committedBefore)
     .where((row) => row.or([row('position', '>=', seenBefore), ...unseen.map((open) => row('position', '=', open))]))

@@ -32,7 +32,10 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
   async () => {
     const settings = onSqlite();
     const first = await serveInOwnProcess(settings);
-    const { one_time_password } = JSON.parse((await telehf(settings, 'create-admin', 'admin', '--json')).stdout);
+    const { one_time_password, database } = JSON.parse(
+      (await telehf(settings, 'create-admin', 'admin', '--json')).stdout,
+    );
+    expect(database).toBe(`${settings.DATA_DIR}/telehf.sqlite`);
     expect((await telehf(settings, 'backup', newPath())).stdout).toContain('Wrote');
     await expect(telehf(settings, 'serve')).rejects.toMatchObject(failure(`is running on ${settings.DATA_DIR}`));
 

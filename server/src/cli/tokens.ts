@@ -12,9 +12,14 @@ function parseName(name: string): string {
 
 export async function createToken(typedName: string, options: { json?: boolean }): Promise<void> {
   const name = parseName(typedName);
-  const token = await withStore((store) => createFeedToken(store, name, systemClock.now()));
+  const { token, database } = await withStore(async (store, database) => ({
+    token: await createFeedToken(store, name, systemClock.now()),
+    database,
+  }));
   const advice = 'It is shown only now, reads GET /feed and nothing else, and replaces any earlier token of this name.';
-  console.log(options.json ? JSON.stringify({ token }) : `Token for ${name}:  ${token}\n${advice}`);
+  console.log(
+    options.json ? JSON.stringify({ token }) : `Database:  ${database}\nToken for ${name}:  ${token}\n${advice}`,
+  );
 }
 
 export async function listTokens(options: { json?: boolean }): Promise<void> {

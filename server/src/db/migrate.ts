@@ -23,6 +23,7 @@ import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-
 import * as callTests from './migrations/0021-call-tests';
 import * as visitRecord from './migrations/0022-visit-record';
 import * as figures from './migrations/0024-figures';
+import * as accountsAndReceipts from './migrations/0026-accounts-and-receipts';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -50,6 +51,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0021-call-tests': callTests,
   '0022-visit-record': visitRecord,
   '0024-figures': figures,
+  '0026-accounts-and-receipts': accountsAndReceipts,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

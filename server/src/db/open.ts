@@ -1,5 +1,5 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 
 import type { FastifyBaseLogger } from 'fastify';
 
@@ -22,6 +22,16 @@ export function ownerOnlyFile(file: string): string {
   // SQLite gives its other files this one's mode.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   return file;
+}
+
+/** For the operator, without the password. Ask before opening it, which creates a missing file. */
+export function describeDatabase({ DATA_DIR, DATABASE_URL }: Config): string {
+  if (DATABASE_URL) {
+    const url = URL.parse(DATABASE_URL);
+    return url ? `PostgreSQL at ${url.host}${url.pathname}` : 'PostgreSQL, as in DATABASE_URL';
+  }
+  const file = resolve(sqliteFileIn(DATA_DIR));
+  return existsSync(file) ? file : `${file} (new: if the programme has one already, check DATA_DIR)`;
 }
 
 /** The database as it is, without migrating it. */

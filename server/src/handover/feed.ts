@@ -1,8 +1,9 @@
-import type { Observation, QuestionnaireResponse } from '@medplum/fhirtypes';
+import type { Observation, Patient, QuestionnaireResponse } from '@medplum/fhirtypes';
 import type { FeedQuery, FeedReply } from '@telehf/domain/handover/routes';
 import * as z from 'zod';
 
 import { notePatients } from '../audit/trail';
+import { ERASURE } from '../changes/log';
 import { NOTHING_SEEN } from '../changes/progress';
 import { bookmark, type Change, readChangesInOrder } from '../changes/read-in-order';
 import type { Db } from '../db/store';
@@ -49,6 +50,17 @@ async function describeChanges(db: Db, changes: Change[]): Promise<Resource[]> {
   });
 }
 
+function describeErasures(changes: Change[]): Patient[] {
+  return changes
+    .filter((change) => change.record_table === ERASURE)
+    .map(({ patient_id }) => ({
+      resourceType: 'Patient',
+      id: patient_id,
+      active: false,
+      meta: { tag: [{ code: 'erased' }] },
+    }));
+}
+
 export async function readFeed(
   { store, changeLogId }: Services,
   actor: Actor,
@@ -62,7 +74,9 @@ export async function readFeed(
     page.changes.map((change) => change.patient_id),
   );
   return {
-    items: (await describeChanges(store.db, page.changes)).map((resource) => ({ ...resource })),
+    items: [...(await describeChanges(store.db, page.changes)), ...describeErasures(page.changes)].map((resource) => ({
+      ...resource,
+    })),
     cursor: encodeCursor({ log: changeLogId, ...page.bookmark }),
     restarted: given !== undefined && !isUsable,
   };

@@ -1,3 +1,4 @@
+import { type CallerRole, isStaff } from '@telehf/domain/accounts/roles';
 import { type ErrorBody, firstError } from '@telehf/domain/wire';
 import type * as z from 'zod';
 
@@ -31,6 +32,16 @@ export function forbidden(): ApiError {
 
 export function participationEnded(): ApiError {
   return new ApiError(403, 'ended', 'Your participation has ended');
+}
+
+class StaffDeactivated extends ApiError {
+  override get body(): ErrorBody {
+    return { ...super.body, audience: 'staff' };
+  }
+}
+
+export function accountEnded(role: CallerRole): ApiError {
+  return isStaff(role) ? new StaffDeactivated(403, 'ended', 'Your account has been deactivated') : participationEnded();
 }
 
 export function invalid(code: string, message: string, field?: string): ApiError {

@@ -159,7 +159,7 @@ test('the staff list has the active ones by name, across pages', async ({ progra
   const [first, gone] = [await programme.addStaff('assistant', 'adam'), await programme.addStaff('assistant')];
   await admin.call('POST', `/admin/accounts/${gone.id}/deactivate`);
   const { body } = await admin.call('GET', '/staff?role=assistant&limit=1');
-  expect(body.items).toEqual([{ id: first.id, display_name: 'Test adam', role: 'assistant' }]);
+  expect(body.items).toEqual([{ id: first.id, user_id: 'adam', display_name: 'Test adam', role: 'assistant' }]);
   expect((await admin.call('GET', `/staff?role=assistant&cursor=${body.next}`)).body.items).toMatchObject([
     { id: assistant.id },
   ]);

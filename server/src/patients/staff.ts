@@ -9,7 +9,7 @@ import { readPage } from '../http/paging';
 export function listStaff(db: Db, { role, ...page }: z.infer<typeof staffQuery>): Promise<Page<StaffMember>> {
   const query = db
     .selectFrom('profiles')
-    .select(['id', 'display_name', 'role'])
+    .select(['id', 'display_name', 'role', 'user_id'])
     .where('role', 'in', role ? [role] : staffMember.shape.role.options)
     .where('active', '=', 1)
     .$narrowType<{ role: StaffMember['role'] }>();

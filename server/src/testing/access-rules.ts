@@ -165,6 +165,11 @@ export const ATTEMPTS: Record<string, MakeAttempt> = {
       assistant_id: assistant.id,
     },
   }),
+  'PATCH /admin/patients/:id': sending({ region: 'region_b' }),
+  async 'POST /admin/patients/:id/erase'({ programme, patient }) {
+    await programme.admin.call('POST', `/admin/accounts/${patient.id}/deactivate`);
+    return { body: { code: patient.userId } };
+  },
   'PUT /admin/accounts/:id/contact': (scene) => ({
     ...theAccount(scene),
     body: { display_name: 'New', phone: '030 123' },

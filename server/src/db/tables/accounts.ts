@@ -12,6 +12,8 @@ export interface ProfileRow {
   search_text: string;
   password_hash: string;
   must_change_password: Flag;
+  /** When the last one-time password was issued. */
+  password_issued_at: Millis | null;
   active: Flag;
   /** 0 until one is accepted. */
   disclaimer_version: number;
@@ -29,6 +31,7 @@ export interface AccountTables {
     scope: TokenScope | null;
   };
   password_failures: { attempt_key: string; user_hash: string; failures: number; last_failed_at: Millis };
+  write_receipts: { id: string; created_at: Millis; sealed_answer: string };
   /** What each version said, as JSON by language. */
   disclaimer_editions: { version: number; text: string };
 }

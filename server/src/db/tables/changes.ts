@@ -1,6 +1,6 @@
 import type { Flag } from '../columns';
 
-/** Says that a record was written, and not how. Only triggers add rows. */
+/** Says that a record was written, and not how. Triggers add the rows, but for an erasure's. */
 export interface RecordChangeRow {
   /** On PostgreSQL the id of the transaction, on SQLite a counter. */
   position: number;
