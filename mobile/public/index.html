@@ -54,10 +54,16 @@
         outline: 3px solid var(--link) !important;
         outline-offset: 2px;
       }
+      /* A table's row shows the focus of its first cell. */
       [role='row'] :focus-visible {
-        outline-offset: 0;
-        outline-width: 2px !important;
-        border-radius: 6px;
+        outline-color: transparent !important;
+      }
+      [role='row']:has(:focus-visible) > * {
+        box-shadow: inset 0 0 0 2px var(--link);
+      }
+      [aria-modal] [tabindex='0']:not([role]):focus-visible {
+        outline-offset: -3px;
+        border-radius: 20px 20px 0 0;
       }
       /* A field shows its focus on the frame around it, and a heading takes it only to be read out. */
       [tabindex='-1']:focus-visible,

@@ -2,14 +2,18 @@ import { type Role, ROLES } from '@telehf/domain/accounts/roles';
 import type { ListedAccount } from '@telehf/domain/administration/schemas';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Choice } from '@/components/ui/choice';
 import { Field } from '@/components/ui/field';
 import type { IconName } from '@/components/ui/icon';
 import { Paged } from '@/components/ui/paged';
-import { Pill } from '@/components/ui/pill';
+import { type Look, Pill } from '@/components/ui/pill';
 import { Row, RowGroup } from '@/components/ui/rows';
+import { useIsDesk } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
+import { CellText, Table, TableRow } from '@/components/ui/table';
+import { i18n } from '@/lib/i18n';
 import { useAccountsInfiniteQuery } from '@/store/administration/endpoints';
 
 import { AccountDialog } from './account-dialog';
@@ -22,21 +26,69 @@ const ICONS: Record<Role, IconName> = {
   admin: 'shield',
 };
 
-function AccountStatus({ account }: { account: ListedAccount }): ReactElement | null {
+function statusOf(account: ListedAccount): (Look & { label: string }) | undefined {
+  if (!account.active) return { tone: 'neutral', icon: 'slash', label: i18n.t('admin.inactive') };
+  if (account.awaits_confirmation) return { tone: 'warning', icon: 'clock', label: i18n.t('restore.waiting') };
+  return account.must_change_password
+    ? { tone: 'warning', icon: 'key', label: i18n.t('admin.access.password') }
+    : undefined;
+}
+
+function AccountStatus({ account }: { account: ListedAccount }): ReactElement | undefined {
+  const status = statusOf(account);
+  return status && <Pill {...status} />;
+}
+
+function detailOf({ role, user_id }: ListedAccount): string {
+  return `${i18n.t(`common.roles.${role}`)} · ${user_id}`;
+}
+
+function AccountTable({
+  accounts,
+  onChoose,
+}: {
+  accounts: ListedAccount[];
+  onChoose(account: ListedAccount): void;
+}): ReactElement {
   const { t } = useTranslation();
-  if (!account.active) return <Pill tone="neutral" icon="slash" label={t('admin.inactive')} />;
-  if (account.awaits_confirmation) return <Pill tone="warning" icon="clock" label={t('restore.waiting')} />;
-  return account.must_change_password ? <Pill tone="warning" icon="key" label={t('admin.access.password')} /> : null;
+  const columns = (['name', 'userId', 'role', 'status'] as const).map((name) => ({
+    name,
+    title: t(`console.columns.${name}`),
+    width: 160,
+    grows: 1,
+  }));
+  return (
+    <View className="overflow-hidden rounded-[12px] border border-b-0 border-line">
+      <Table label={t('admin.accounts')} columns={columns}>
+        {accounts.map((account) => (
+          <TableRow
+            key={account.id}
+            columns={columns}
+            label={[account.display_name, detailOf(account), statusOf(account)?.label].filter(Boolean).join(', ')}
+            cells={{
+              name: (
+                <CellText variant="label" hasTwoLines>
+                  {account.display_name}
+                </CellText>
+              ),
+              userId: <CellText>{account.user_id}</CellText>,
+              role: <CellText colour="muted">{t(`common.roles.${account.role}`)}</CellText>,
+              status: <AccountStatus account={account} />,
+            }}
+            onPress={() => onChoose(account)}
+          />
+        ))}
+      </Table>
+    </View>
+  );
 }
 
 function AccountRow({ account, onPress }: { account: ListedAccount; onPress(): void }): ReactElement {
-  const { t } = useTranslation();
-  const { display_name, user_id, role } = account;
   return (
     <Row
-      icon={ICONS[role]}
-      label={display_name}
-      detail={`${t(`common.roles.${role}`)} · ${user_id}`}
+      icon={ICONS[account.role]}
+      label={account.display_name}
+      detail={detailOf(account)}
       status={<AccountStatus account={account} />}
       onPress={onPress}
     />
@@ -45,6 +97,7 @@ function AccountRow({ account, onPress }: { account: ListedAccount; onPress(): v
 
 export function AccountList(): ReactElement {
   const { t } = useTranslation();
+  const isDesk = useIsDesk();
   const [typed, setTyped] = useState('');
   const [role, setRole] = useState<Role>();
   const [chosen, setChosen] = useState<ListedAccount>();
@@ -72,13 +125,17 @@ export function AccountList(): ReactElement {
         query={{ ...query, data }}
         empty={<EmptyState icon="search" title={t('admin.noneFound')} hint={t('admin.noneFoundHint')} />}
       >
-        {(accounts) => (
-          <RowGroup>
-            {accounts.map((account) => (
-              <AccountRow key={account.id} account={account} onPress={() => setChosen(account)} />
-            ))}
-          </RowGroup>
-        )}
+        {(accounts) =>
+          isDesk ? (
+            <AccountTable accounts={accounts} onChoose={setChosen} />
+          ) : (
+            <RowGroup>
+              {accounts.map((account) => (
+                <AccountRow key={account.id} account={account} onPress={() => setChosen(account)} />
+              ))}
+            </RowGroup>
+          )
+        }
       </Paged>
       {chosen && <AccountDialog account={chosen} onClose={() => setChosen(undefined)} />}
     </>

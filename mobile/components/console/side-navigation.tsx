@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { KeyHint } from '@/components/ui/key-cap';
+import { useIsNarrowDesk } from '@/components/ui/screen';
 import { Badge } from '@/components/ui/tab-bar';
 import { Text } from '@/components/ui/text';
-import { useWidthForText } from '@/components/ui/text-scale';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { useShortcut } from '@/components/ui/use-shortcut';
 import { navigate } from '@/lib/navigation';
@@ -19,13 +19,6 @@ import { KeySheet } from './key-sheet';
 import { PatientSearch } from './patient-search';
 import { useSections } from './sections';
 
-/** On a narrower desk, labels beside their icons would squeeze the list and the detail. */
-const SIDEBAR_FROM = 1200;
-
-function useIsRail(): boolean {
-  return useWidthForText() < SIDEBAR_FROM;
-}
-
 interface EntryProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   title: string;
@@ -35,7 +28,7 @@ interface EntryProps extends Omit<TouchableProps, 'children'> {
 }
 
 function Entry({ icon, title, count, hint, isCurrent, frame = '', ...control }: EntryProps): ReactElement {
-  const isRail = useIsRail();
+  const isRail = useIsNarrowDesk();
   const ink = isCurrent ? 'success' : 'muted';
   return (
     <Touchable
@@ -59,7 +52,7 @@ export function SideNavigation(): ReactElement {
   const { t } = useTranslation();
   const { display_name, role } = useAccount();
   const { top, left, bottom } = useSafeAreaInsets();
-  const isRail = useIsRail();
+  const isRail = useIsNarrowDesk();
   const sections = useSections();
   const current = useOpenSection(['Settings', ...sections.map(({ name }) => name)]);
   const [dialog, setDialog] = useState<'search' | 'sheet'>();
@@ -74,7 +67,7 @@ export function SideNavigation(): ReactElement {
       style={{ paddingTop: top, paddingLeft: left, paddingBottom: bottom }}
     >
       <ScrollView
-        className={isRail ? 'w-[96px]' : 'w-[208px]'}
+        className={isRail ? 'w-[100px]' : 'w-[220px]'}
         contentContainerClassName={`grow gap-3 py-3 ${isRail ? 'px-1.5' : 'px-3'}`}
       >
         <View className={`flex-row items-center gap-2.5 ${isRail ? 'justify-center' : 'px-1'}`}>

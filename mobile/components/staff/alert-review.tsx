@@ -72,7 +72,13 @@ export function AlertScreen(): ReactElement {
   const isDesk = useIsDesk();
   const acts = useAccount().role === 'specialist';
   return (
-    <Screen title={t('staff.review.title')} back="Patients" onRefresh={review.refetch} needsConnection>
+    <Screen
+      title={t('staff.review.title')}
+      back="Patients"
+      onRefresh={review.refetch}
+      column={isDesk ? 'full' : 'reading'}
+      needsConnection
+    >
       <Loaded query={review}>
         {(loaded) => (
           <>

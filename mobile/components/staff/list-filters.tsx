@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
 import { HeldHeight } from '@/components/ui/held-area';
+import { useIsNarrowDesk } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { useIsCramped } from '@/components/ui/text-scale';
 import { useAccount } from '@/store/session';
@@ -60,13 +61,15 @@ export function UrgencyFilter({
   counts: Dashboard['counts'] | undefined;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const isNarrowDesk = useIsNarrowDesk();
   if (!list.isRanked) return null;
+  const Picker = isNarrowDesk ? Select : Choice;
   const urgencies = URGENCIES.map((value) => ({
     value,
     label: `${t(`staff.status.${value}`)} ${counts?.[value] ?? ''}`.trim(),
   }));
   return (
-    <Choice
+    <Picker
       isLabelHidden
       label={t('staff.list.show')}
       options={[{ value: undefined, label: t('staff.list.all') }, ...urgencies]}

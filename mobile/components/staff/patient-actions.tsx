@@ -22,7 +22,7 @@ export function PatientActions({ patient, alertId }: PatientActionsProps): React
   if (useAccount().role === 'admin') return null;
   return (
     <>
-      <DialogButton icon="edit-2" shortcut="note" subject={`quick note ${patient.id}`} label={t('console.note')}>
+      <DialogButton shortcut="note" subject={`quick note ${patient.id}`} label={t('console.note')}>
         {(dialog) => <NoteDialog {...dialog} patient={patient} origin={{ alert_id: alertId }} />}
       </DialogButton>
       {patient.status !== 'ended' && <CallNow shortcut="call" patientId={patient.id} alertId={alertId} />}
@@ -35,7 +35,6 @@ export function OpenPatient({ id }: { id: string }): ReactElement {
   return (
     <ShortcutButton
       kind="secondary"
-      icon="user"
       shortcut="open"
       label={t('staff.patient.open')}
       onPress={() => navigate('Patient', { id })}

@@ -1,10 +1,10 @@
 import type { Dashboard } from '@telehf/domain/dashboard/schemas';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MailStatus } from '@/components/attention/mail-status';
-import { HeldArea, ShowChanges } from '@/components/ui/held-area';
+import { HeldArea, HeldHeight, ShowChanges } from '@/components/ui/held-area';
 import { Loaded } from '@/components/ui/states';
 import { WithWidth } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
@@ -33,7 +33,7 @@ export interface PatientsProps {
   now: number;
 }
 
-/** The table, and beside it the alert under review. The bars around the table never change their height. */
+/** The table, and beside it the alert under review. No row moves under the pointer. */
 export function PatientsDesk({ list, overview, isLive, now }: PatientsProps): ReactElement {
   const { t } = useTranslation();
   const reloadPatients = useReload('Patients');
@@ -49,16 +49,12 @@ export function PatientsDesk({ list, overview, isLive, now }: PatientsProps): Re
 
   return (
     <>
-      <View className="border-b border-line bg-surface">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerClassName="grow items-center justify-between gap-6 px-4 py-1.5"
-        >
+      <HeldHeight isHeld={hold.isHeld}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-b border-line bg-surface py-1.5 pl-2 pr-4">
           <ViewTabs list={list} dashboard={overview.data} />
           <UrgencyFilter list={list} counts={overview.currentData?.counts} />
-        </ScrollView>
-      </View>
+        </View>
+      </HeldHeight>
       <View className="flex-1 flex-row">
         <View className={`bg-surface ${alertId ? 'w-[36%] min-w-[380px] border-r border-line' : 'flex-1'}`}>
           {monitors && (

@@ -27,7 +27,11 @@ export function ViewTabs({ list, dashboard }: { list: PatientList; dashboard: Da
   }
 
   return (
-    <View role="tablist" aria-label={t('followUp.viewsLabel')} className={`flex-row ${isDesk ? 'gap-0.5' : 'gap-2'}`}>
+    <View
+      role="tablist"
+      aria-label={t('followUp.viewsLabel')}
+      className={`flex-row ${isDesk ? 'shrink flex-wrap gap-0.5' : 'gap-2'}`}
+    >
       {ALL_FIRST.map((view) => {
         const isChosen = view === (list.filters.view ?? 'all');
         const choose = (): void => list.filter({ view: view === 'all' ? undefined : view, urgency: undefined });
@@ -37,7 +41,7 @@ export function ViewTabs({ list, dashboard }: { list: PatientList; dashboard: Da
             role="tab"
             aria-selected={isChosen}
             frame={isChosen ? 'bg-success-soft' : ''}
-            className="justify-center px-2.5"
+            className="justify-center px-2"
             onPress={choose}
           >
             <Text variant="strong" colour={isChosen ? 'success' : 'muted'}>

@@ -42,7 +42,7 @@ export function Field({
   const box = useBoxClass(error, isFocused);
   const height = isDense
     ? input.multiline
-      ? 'min-h-16 py-2'
+      ? 'min-h-14 py-1.5'
       : 'min-h-8'
     : input.multiline
       ? 'min-h-24 py-2'

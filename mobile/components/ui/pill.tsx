@@ -21,7 +21,7 @@ export function Pill({ tone, icon, label }: Look & { label: string }): ReactElem
   return (
     <View className={`max-w-full flex-row items-center self-start rounded-[16px] ${spacing} ${ground}`}>
       <Icon name={icon} size={isCramped ? 22 : isDense ? 14 : 16} colour={ink} />
-      <Text variant="label" colour={ink} numberOfLines={isDense ? 1 : undefined}>
+      <Text variant="label" colour={ink}>
         {label}
       </Text>
     </View>

@@ -18,11 +18,18 @@ import { useWidthForText } from './text-scale';
 import { placeToasts } from './toast';
 
 const DESK_WIDTH = 900;
+const WIDE_DESK_WIDTH = 1200;
 const COLUMNS = { narrow: 'max-w-[480px]', reading: 'max-w-[720px]', full: '' };
 
 /** From here on, staff get side navigation and the list beside the detail. */
 export function useIsDesk(): boolean {
   return useWidthForText() >= DESK_WIDTH;
+}
+
+/** Here the navigation shrinks to a rail, so that the list and the detail keep their room. */
+export function useIsNarrowDesk(): boolean {
+  const width = useWidthForText();
+  return width >= DESK_WIDTH && width < WIDE_DESK_WIDTH;
 }
 
 export function usePageTitle(title: string): void {

@@ -40,7 +40,7 @@ function Cell({ column: { width, grows = 0, isNumber }, role = 'cell', children 
   return (
     <View
       role={role}
-      className={`min-w-0 justify-center overflow-hidden px-1.5 ${isNumber ? 'items-end' : ''}`}
+      className={`min-w-0 justify-center overflow-hidden ${isNumber ? 'items-end pr-3' : 'px-1.5'}`}
       style={{ flexBasis: width, flexGrow: grows, flexShrink: grows }}
     >
       {children}
@@ -48,9 +48,20 @@ function Cell({ column: { width, grows = 0, isNumber }, role = 'cell', children 
   );
 }
 
-/** One of a cell's two lines. It is cut short, so that no update changes a row's height. */
-export function CellText({ variant = 'small', ...text }: TextProps): ReactElement {
-  return <Text variant={variant} numberOfLines={1} style={{ fontVariant: ['tabular-nums'] }} {...text} />;
+/** Cut short, so that no update changes a row's height, and between words, since half a number misleads. */
+export function CellText({
+  variant = 'small',
+  hasTwoLines,
+  ...text
+}: TextProps & { hasTwoLines?: boolean }): ReactElement {
+  return (
+    <Text
+      variant={variant}
+      className={hasTwoLines ? 'line-clamp-2' : 'line-clamp-1'}
+      style={{ fontVariant: ['tabular-nums'] }}
+      {...text}
+    />
+  );
 }
 
 interface TwoLinesProps {
@@ -63,7 +74,7 @@ interface TwoLinesProps {
 export function TwoLines({ first, second, variant }: TwoLinesProps): ReactElement {
   return (
     <>
-      <CellText variant={variant} numberOfLines={second ? 1 : 2}>
+      <CellText variant={variant} hasTwoLines={!second}>
         {first}
       </CellText>
       {second ? <CellText colour="muted">{second}</CellText> : null}
@@ -75,13 +86,15 @@ interface TableRowProps<Name extends string> {
   columns: Column<Name>[];
   cells: Record<Name, ReactNode>;
   isSelected?: boolean;
+  /** A fuller name than the first cell's text. */
+  label?: string;
   /** Is given the first cell, which stands for the row to the keyboard and to screen readers. */
   ref?: Ref<View>;
   onPress(): void;
 }
 
 export function TableRow<Name extends string>(props: TableRowProps<Name>): ReactElement {
-  const { columns, cells, isSelected = false, ref, onPress } = props;
+  const { columns, cells, isSelected = false, label, ref, onPress } = props;
   const press = useGuardedPress(onPress);
   const height = 2 * useLineHeight('small') + 4;
   return (
@@ -96,6 +109,7 @@ export function TableRow<Name extends string>(props: TableRowProps<Name>): React
               <Pressable
                 ref={ref}
                 role="button"
+                aria-label={label}
                 aria-current={isSelected}
                 className="grow justify-center"
                 onPress={press}

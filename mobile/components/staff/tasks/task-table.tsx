@@ -12,15 +12,16 @@ import { useParams, useSetParams } from '@/lib/navigation';
 import { waitingText } from '@/lib/staff/alert-texts';
 
 import { StatusPill } from '../status-pills';
+import { Timeline } from '../timeline/timeline';
 import { TaskCard, taskReason } from './task-card';
 import type { OpenTaskDialog } from './use-task-dialog';
 
 const COLUMNS = [
-  { name: 'patient', width: 120, grows: 1 },
+  { name: 'patient', width: 136, grows: 1 },
   { name: 'status', width: 96, dispensable: 1 },
   { name: 'task', width: 180, grows: 4 },
-  { name: 'due', width: 104 },
-  { name: 'setBy', width: 130, grows: 1, dispensable: 3 },
+  { name: 'due', width: 96 },
+  { name: 'setBy', width: 190, grows: 1, dispensable: 3 },
   { name: 'assistant', width: 130, grows: 1, dispensable: 2 },
 ] as const;
 
@@ -128,8 +129,9 @@ export function TaskTable({ rows, now, onAction }: TaskTableProps): ReactElement
         {(width) => <Rows {...{ width, rows, now, selectedRow, onSelect }} selectedId={selected?.id} />}
       </WithWidth>
       <View className="w-[36%] max-w-[520px] border-l border-line bg-page">
-        <ScrollView contentContainerClassName="p-3">
+        <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-3">
           {selected && <TaskCard key={selected.id} hasKeys task={selected} {...{ now, onAction }} />}
+          {selected && <Timeline isReadOnly patient={selected.patient} pageSize={5} />}
         </ScrollView>
       </View>
     </View>
