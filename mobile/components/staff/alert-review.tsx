@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Actions, Card } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { Screen, useIsDesk } from '@/components/ui/screen';
 import { Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -55,10 +55,10 @@ export function PatientHeading({ patient, alert }: { patient: PatientDetail; ale
         ) : null}
         <ParticipationPill status={patient.status} />
       </View>
-      <Actions>
+      <View className="max-w-full flex-row flex-wrap gap-2">
         <OpenPatient id={patient.id} />
         <PatientActions patient={patient} alertId={alert.id} />
-      </Actions>
+      </View>
     </View>
   );
 }

@@ -66,7 +66,7 @@ function Reason({ patient, hasMoved, now }: Pick<RowProps, 'patient' | 'hasMoved
     : [...followUp, ...circumstances];
   return (
     <View className="flex-row items-center gap-2">
-      <View className={alert ? 'min-w-[76px]' : 'web:empty:hidden'}>
+      <View className={alert ? 'min-w-[80px]' : 'web:empty:hidden'}>
         <RowStatus {...{ patient, hasMoved }} />
       </View>
       <View className="flex-1">

@@ -90,7 +90,7 @@ export function PatientsDesk({ list, overview, isLive, now }: PatientsProps): Re
             </View>
             {hold.isBehind && <ShowChanges isFloating onPress={hold.catchUp} />}
           </HeldArea>
-          <View className="min-h-12 flex-row flex-wrap items-center gap-2 border-t border-line px-4 py-1.5">
+          <View className="min-h-12 flex-row flex-wrap content-center items-center gap-2 border-t border-line px-4 py-1.5">
             <View ref={summary} tabIndex={-1} className="flex-1">
               {dashboard && <QueueSummary {...{ list, dashboard }} />}
             </View>

@@ -78,7 +78,7 @@ export function ReviewPane({
           key={alertId}
           keyboardShouldPersistTaps="handled"
           className="max-h-[60%] shrink-0 grow-0 border-t border-line bg-surface"
-          contentContainerClassName="px-4 py-3"
+          contentContainerClassName="px-3 py-2"
         >
           <AlertActions {...{ ...data, focus, onHandled }} />
         </ScrollView>
