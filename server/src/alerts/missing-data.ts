@@ -3,7 +3,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { addDays, dateAt, type Moment } from '../calendar';
 import { compiledOnce } from '../db/compiled-once';
-import { countedWeighings, lastWeighing } from '../db/counted-entries';
+import { countedEntries, countedWeighings, lastWeighing } from '../db/counted-entries';
 import type { Db, Store, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { VitalEntryRow } from '../db/tables/vitals';
@@ -31,9 +31,7 @@ function silentPatients(db: Db, moment: Moment): SelectQueryBuilder<Tables, 'pat
     .where('patients.status', '!=', 'ended')
     .where('enrolled_at', '<', since)
     .where(({ eb, and, or, not, exists, selectFrom, ref }) => {
-      const readings = selectFrom('vital_entries')
-        .select('measured_at')
-        .whereRef('vital_entries.patient_id', '=', 'patients.id');
+      const readings = countedEntries(db).select('measured_at').where('patient_id', '=', ref('patients.id'));
       const alertsInTheWay = selectFrom('alerts')
         .select('alerts.id')
         .whereRef('alerts.patient_id', '=', 'patients.id')

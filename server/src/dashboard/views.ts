@@ -27,10 +27,11 @@ export function isRecheckDue({ now, timeZone }: Moment): Expression<SqlBool> {
   return where('recheck_on', '<=', dateAt(now, timeZone));
 }
 
-/** Who stands in each view, and in which order. Once their alerts are handled, former participants show only in a search. */
+/** Who stands in each view, and in which order. With no alert or recheck left, former participants show only in a search. */
 export function viewsAt(db: Db, { now, timeZone }: Moment, isSearch: boolean): Record<PatientView, View> {
   const today = dateAt(now, timeZone);
   const admitted = unendedStays(db).clearSelect().select('patient_id').where('admitted_on', '<=', today);
+  const excused = admitted.where('expected_until', '>=', today);
   return {
     alerts: { holds: hasAlert, order: RANKED },
     watching: { holds: where('recheck_on', 'is not', null), order: [['recheck_on', text(10)], BY_CODE] },
@@ -39,7 +40,7 @@ export function viewsAt(db: Db, { now, timeZone }: Moment, isSearch: boolean): R
       order: [['worsening_from', z.int()], BY_CODE],
     },
     not_reported: {
-      holds: where.and([takesPart, where('reported_on', '<', today), where('id', 'not in', admitted)]),
+      holds: where.and([takesPart, where('reported_on', '<', today), where('id', 'not in', excused)]),
       order: [['reported_on', text(10)], BY_CODE],
     },
     in_hospital: { holds: where.and([takesPart, where('id', 'in', admitted)]), order: [BY_CODE] },

@@ -129,3 +129,12 @@ test('impossible dates are refused by name, and a readmission on the day of disc
   await enter({ admitted_on: '2027-03-05', expected_until: '2027-06-08' });
   expect((await staysOf(programme.patient)).map((stay) => stay.admitted_on)).toEqual(['2027-03-05', '2027-03-01']);
 });
+
+test('past the expected end, a silent patient stands among those who have not reported', async ({ programme }) => {
+  const { enter, wait, listed } = caring(programme);
+  await enter({ expected_until: '2027-03-11' });
+  await wait(DAY);
+  expect(await listed({ view: 'not_reported' })).toEqual([]);
+  await wait(DAY);
+  expect(await listed({ view: 'not_reported' })).toEqual(['HF-001']);
+});

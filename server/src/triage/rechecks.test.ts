@@ -93,3 +93,14 @@ test('each view holds its own patients, pages, and is counted within the filters
   await wait(DAY);
   expect(await listed({ view: 'not_reported' })).toHaveLength(6);
 });
+
+test('a recheck outlasts the end of participation, until a specialist finishes it', async ({ programme }) => {
+  const { raise, act, listed } = monitoring(programme);
+  const { patient, specialist, admin } = programme;
+  await act(await raise(patient, { pulse: 120 }), 'acknowledge', { recheck_on: '2027-03-12' });
+  await admin.call('POST', `/admin/accounts/${patient.id}/deactivate`);
+  const [row] = (await specialist.call('GET', '/patients?view=watching')).body.items;
+  expect(row.status).toBe('ended');
+  await specialist.call('POST', `/rechecks/${row.rechecks[0].id}/complete`, { comment: 'Has moved away' });
+  expect(await listed({ view: 'watching' })).toEqual([]);
+});

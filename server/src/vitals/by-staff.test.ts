@@ -110,3 +110,14 @@ test('a struck weight is no weight to the missing-data rule', async ({ programme
   await undo(assistant, only);
   expect(await alertsOf(patient)).toMatchObject([{ kind: 'missing_data', status: 'closed' }]);
 });
+
+test('a struck reading does not show that a patient is home before the discharge date', async ({ programme }) => {
+  const { patient, assistant, store } = programme;
+  const { wait, alertsOf } = monitoring(programme);
+  await store.write(({ db }) => db.updateTable('patients').set({ discharge_date: '2027-03-20' }).execute());
+  await wait(2 * DAY);
+  const { body: mistake } = await assistant.call('POST', `/patients/${patient.patientId}/vitals`, programme.reading());
+  await strike(assistant, mistake.id, 'Another patient’s values');
+  await wait(4 * DAY);
+  expect(await alertsOf(patient)).toEqual([]);
+});
