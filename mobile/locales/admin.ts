@@ -83,7 +83,7 @@ export const admin = defineTexts({
       last_specialist: 'Without this specialist, nobody would handle alerts. Add or confirm another one first.',
       own_account: 'Ask another administrator to deactivate your account.',
       work_not_handed_over:
-        'This person still has work to finish. To hand it over, ask a specialist to assign these patients to someone else.',
+        'This person still has work to finish. To hand it over, ask a specialist to assign these patients to someone else. A visit that was held needs its note: from this person, or from a specialist once it is overdue.',
       assistant_has_patients:
         'This assistant still has patients. Ask a specialist to assign them to someone else first.',
     },
@@ -171,7 +171,7 @@ export const admin = defineTexts({
         'Ohne dieses Konto würde niemand Alarme bearbeiten. Legen Sie zuerst ein anderes fachärztliches Konto an, oder bestätigen Sie eines.',
       own_account: 'Ihr eigenes Konto kann nur jemand anderes aus der Verwaltung deaktivieren.',
       work_not_handed_over:
-        'Diese Person hat noch offene Arbeit. Bitten Sie zur Übergabe eine Fachärztin oder einen Facharzt, diese Patienten neu zuzuteilen.',
+        'Diese Person hat noch offene Arbeit. Bitten Sie zur Übergabe eine Fachärztin oder einen Facharzt, diese Patienten neu zuzuteilen. Eine geführte Visite braucht ihre Notiz: von dieser Person oder, sobald sie überfällig ist, von fachärztlicher Seite.',
       assistant_has_patients:
         'Dieser Assistenz sind noch Patienten zugeteilt. Bitten Sie eine Fachärztin oder einen Facharzt, sie neu zuzuteilen.',
     },

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 
 import { test } from '../testing/fixture';
 import { monitoring } from '../testing/monitoring';
-import { joinOnSocket, scheduleVisit } from '../testing/visits';
+import { inCall, joinOnSocket, scheduleVisit } from '../testing/visits';
 
 const deactivate = (admin, { id }) => admin.call('POST', `/admin/accounts/${id}/deactivate`);
 const refusal = (error, words = '') => ({ status: 409, body: { error, message: expect.stringContaining(words) } });
@@ -81,4 +81,36 @@ test.for([
   await specialist.call('PUT', `/patients/${patient.patientId}/assistant`, { assistant_id: successor.id });
   expect((await deactivate(admin, assistant)).status).toBe(200);
   expect(await deactivate(admin, successor)).toEqual(refusal('work_not_handed_over', words));
+});
+
+test('no task is made for an assistant who has left', async ({ programme }) => {
+  const { admin, specialist, assistant, patient } = programme;
+  const ofPatient = `/patients/${patient.patientId}`;
+  const addTask = () => specialist.call('POST', `${ofPatient}/tasks`, { text: 'Collect the scale' });
+  await deactivate(admin, patient);
+  await deactivate(admin, assistant);
+  expect(await addTask()).toMatchObject({ status: 422, body: { error: 'not_an_active_assistant' } });
+
+  const successor = await programme.addStaff('assistant');
+  await specialist.call('PUT', `${ofPatient}/assistant`, { assistant_id: successor.id });
+  await addTask();
+  expect((await successor.call('GET', '/tasks')).body.items).toMatchObject([{ text: 'Collect the scale' }]);
+});
+
+test('a visit that was held stays with its host, and the refusal says how it is finished', async ({ programme }) => {
+  const { admin, specialist, assistant, patient } = programme;
+  const call = await inCall(programme);
+  for (const socket of [call.assistant, call.patient]) {
+    socket.send({ type: 'visit.leave', visit_id: call.id });
+    await socket.settle();
+  }
+  const successor = await programme.addStaff('assistant');
+  await specialist.call('PUT', `/patients/${patient.patientId}/assistant`, { assistant_id: successor.id });
+  expect(await deactivate(admin, assistant)).toEqual(
+    refusal('work_not_handed_over', 'by a specialist once it is overdue'),
+  );
+
+  await monitoring(programme).wait(HOUR);
+  await specialist.call('POST', `/televisits/${call.id}/note`, { status: 'completed', note: 'Well', follow_up: false });
+  expect((await deactivate(admin, assistant)).status).toBe(200);
 });

@@ -35,7 +35,8 @@ async function refuseHeldWork({ db }: Tx, id: string, now: number): Promise<void
   if (held.length === 0) return;
   throw conflict(
     held.some(({ kind }) => kind === 'patients') ? 'assistant_has_patients' : 'work_not_handed_over',
-    `${describeWork(held)} A specialist hands these over by assigning the patients to someone else, or by ending a cover`,
+    `${describeWork(held)} A specialist hands these over by assigning the patients to someone else, or by ending a cover. ` +
+      'A visit that was held needs its note, written by its host, or by a specialist once it is overdue',
   );
 }
 

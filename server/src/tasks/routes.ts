@@ -1,9 +1,10 @@
 import { TASK_ROUTES } from '@telehf/domain/tasks/routes';
 
+import { requireActiveStaff } from '../accounts/profiles';
 import { momentOf } from '../calendar';
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
-import { lockPatient } from '../patients/access';
+import { lockPatient, requirePatient } from '../patients/access';
 import type { Services } from '../services';
 import { addTask, completeWithComment, moveTask } from './change';
 import { listTasks } from './list';
@@ -15,6 +16,9 @@ export function registerTasks(app: App, services: Services): void {
     listTasks: ({ actor, query }) => listTasks(store.db, actor, query, momentOf(services)),
     addTask: ({ actor, params, body }) =>
       store.write(async (tx) => {
+        // A former participant's assistant may have left since, and nobody would hold the task.
+        const { assistant_id } = await requirePatient(tx.db, params.id, actor);
+        await requireActiveStaff(tx, assistant_id, 'assistant', 'assistant_id');
         const patient = await lockPatient(tx, params.id, actor);
         return { id: await addTask(tx, patient, { ...body, created_by: actor.id }, momentOf(services)) };
       }),
