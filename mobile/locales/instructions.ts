@@ -22,6 +22,7 @@ export const instructions = defineTexts({
       'The patient may have seen it already, and a phone that is offline goes on showing it. Phone them if it matters.',
     errors: {
       too_many_unread: 'The patient has not confirmed the last instructions. Phone them, or withdraw one.',
+      instruction_differs: 'Your earlier wording was sent after all. Close this and check it: you can withdraw it.',
       instruction_read: 'The patient has already read it. Send a correction, or phone them.',
     },
   },
@@ -46,6 +47,8 @@ export const instructions = defineTexts({
       'Er wurde vielleicht schon gesehen, und ein Gerät ohne Verbindung zeigt ihn weiter an. Rufen Sie an, wenn es darauf ankommt.',
     errors: {
       too_many_unread: 'Die letzten Hinweise sind noch unbestätigt. Rufen Sie an, oder ziehen Sie einen zurück.',
+      instruction_differs:
+        'Ihr früherer Wortlaut wurde doch gesendet. Schließen Sie dies, und prüfen Sie ihn: Sie können ihn zurückziehen.',
       instruction_read: 'Er wurde schon gelesen. Senden Sie eine Korrektur, oder rufen Sie an.',
     },
   },

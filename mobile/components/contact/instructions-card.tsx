@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Confirm } from '@/components/ui/dialog';
+import { DialogButton } from '@/components/ui/form-dialog';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Paged } from '@/components/ui/paged';
 import { Pill } from '@/components/ui/pill';
@@ -15,7 +16,6 @@ import { Text } from '@/components/ui/text';
 import { formatDayAndTime } from '@/lib/format';
 import { useInstructionsInfiniteQuery, useWithdrawInstructionMutation } from '@/store/contact/endpoints';
 import { useNow } from '@/store/device';
-import { useStateThroughLock } from '@/store/drafts/hooks';
 import { useAccount } from '@/store/session';
 
 import { InstructionDialog } from './instruction-dialog';
@@ -62,7 +62,6 @@ function SentInstruction({ instruction, canWrite }: { instruction: Instruction; 
 export function InstructionsCard({ patient }: { patient: PatientSummary }): ReactElement {
   const { t } = useTranslation();
   const query = useInstructionsInfiniteQuery({ id: patient.id, query: {} });
-  const [isWriting, setWriting] = useStateThroughLock(`instructing ${patient.id}`, false);
   const canWrite = useAccount().role !== 'admin';
   return (
     <Card className="!py-3">
@@ -76,13 +75,19 @@ export function InstructionsCard({ patient }: { patient: PatientSummary }): Reac
           )}
         </View>
         {canWrite && patient.status !== 'ended' && (
-          <Button kind="link" icon="message-square" label={t('instructions.write')} onPress={() => setWriting(true)} />
+          <DialogButton
+            kind="link"
+            icon="message-square"
+            subject={`instructing ${patient.id}`}
+            label={t('instructions.write')}
+          >
+            {(dialog) => <InstructionDialog {...dialog} patient={patient} />}
+          </DialogButton>
         )}
       </View>
       <Paged query={query} empty={null}>
         {(items) => items.map((item) => <SentInstruction key={item.id} instruction={item} canWrite={canWrite} />)}
       </Paged>
-      {isWriting && <InstructionDialog patient={patient} onClose={() => setWriting(false)} />}
     </Card>
   );
 }

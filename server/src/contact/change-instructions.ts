@@ -36,8 +36,9 @@ export async function sendInstruction(
   sending: Pick<InstructionRow, 'created_by' | 'created_at'>,
 ): Promise<InstructionRow> {
   const earlier = await findInstruction(tx.db, id);
-  if (earlier?.patient_id === patient.id && earlier.text === text) return earlier;
-  if (earlier) throw idTaken();
+  if (earlier && earlier.patient_id !== patient.id) throw idTaken();
+  if (earlier?.text === text) return earlier;
+  if (earlier) throw conflict('instruction_differs', 'This instruction has already been sent, in other words');
   if (patient.status === 'ended') throw conflict('patient_ended', 'This patient’s participation has ended');
   if ((await unreadInstructions(tx.db, patient.id)).length >= MAX_UNREAD_INSTRUCTIONS)
     throw conflict('too_many_unread', `${MAX_UNREAD_INSTRUCTIONS} instructions are unread. Phone, or withdraw one`);

@@ -134,7 +134,7 @@ test('bad input is refused with its cause', async ({ programme }) => {
   expect((await receipt({ id: randomUUID() }, 'read')).status).toBe(200);
 
   const { body: first } = await send();
-  expect((await send({ id: first.id, text: 'Take two' })).body.error).toBe('id_taken');
+  expect((await send({ id: first.id, text: 'Take two' })).body.error).toBe('instruction_differs');
   await Promise.all([send(), send()]);
   expect((await send()).body.error).toBe('too_many_unread');
   await programme.admin.call('POST', `/admin/accounts/${programme.patient.id}/deactivate`);
