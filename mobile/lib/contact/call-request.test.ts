@@ -60,3 +60,11 @@ test('a request that a restore has lost is shown as not arrived, and is sent aga
   expect(await tasksAt(phone)).toMatchObject([{ kind: 'call_request', text: 'Dizzy' }]);
   expect([await phone.items(), (await statusOn(phone)).state]).toEqual([[], 'arrived']);
 });
+
+test('however often a patient has asked, a reading goes first', async ({ phone }) => {
+  await ask(phone);
+  await ask(phone);
+  await phone.record({ systolic: 80, diastolic: 50 });
+  await phone.flush();
+  expect(phone.requests.map(({ url }) => url)).toEqual(['/vitals/batch', '/call-requests', '/call-requests']);
+});

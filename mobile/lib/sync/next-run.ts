@@ -1,10 +1,10 @@
 import { isBatchable, type Run } from './delivery';
 import { canAlert, isResent, type QueueItem } from './item';
 
-/** Responses go singly, so a month of them that is sent again must not stand before a new reading. */
+/** Requests for a call, and a month of responses that is sent again, go singly and must not stand before a reading. */
 function urgency(item: QueueItem): number {
   if (!canAlert(item)) return 0;
-  return item.table === 'responses' && isResent(item) ? 1 : 2;
+  return item.table === 'vitals' || (item.table === 'responses' && !isResent(item)) ? 2 : 1;
 }
 
 /**
