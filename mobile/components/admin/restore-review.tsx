@@ -32,6 +32,8 @@ function Checklist(): ReactElement {
       <DetailLine icon="alert-triangle">{t('restore.team.alerts')}</DetailLine>
       <DetailLine icon="sliders">{t('restore.team.care')}</DetailLine>
       <DetailLine icon="video">{t('restore.team.visits')}</DetailLine>
+      <DetailLine icon="message-square">{t('restore.team.instructions')}</DetailLine>
+      <DetailLine icon="activity">{t('restore.team.readings')}</DetailLine>
       <DetailLine icon="upload-cloud">{t('restore.team.phones')}</DetailLine>
     </>
   );
