@@ -6,6 +6,7 @@ import { expect } from 'vitest';
 import { test } from '../testing/fixture';
 import { monitoring } from '../testing/monitoring';
 import { openSocket } from '../testing/socket';
+import { joinOnSocket, scheduleVisit } from '../testing/visits';
 
 /** It is 10:00 on 10 March 2027. */
 async function setScene(programme) {
@@ -77,6 +78,30 @@ test.for(['called off', 'run out'])('a stand-in hears of alerts until the cover 
   await raise(patient, { systolic: 190 });
   await after.settle();
   expect(after.inbox).toEqual([]);
+});
+
+test('a stand-in finishes a call that outlasts the cover, and keeps nothing else', async ({ programme }) => {
+  const { app, patient, assistant, specialist } = programme;
+  const { standIn, arrange, held } = await setScene(programme);
+  const { body: cover } = await arrange();
+  const [{ body: visit }, { body: later }] = [await scheduleVisit(programme), await scheduleVisit(programme, 60)];
+  const rung = await openSocket(app, standIn.token);
+  await joinOnSocket(app, patient, visit.id);
+  expect(await rung.next('visit.state')).toMatchObject({ visit_id: visit.id, arrived: 'patient' });
+  const join = { join_id: randomUUID() };
+  const inCall = await joinOnSocket(app, standIn, visit.id, join);
+
+  await specialist.call('DELETE', `/covers/${cover.id}`);
+  await inCall.closed;
+  const resumed = await joinOnSocket(app, standIn, visit.id, { ...join, resume: true });
+  expect(await resumed.next('visit.state')).toMatchObject({ status: 'live' });
+  expect((await standIn.call('GET', `/televisits/${later.id}`)).status).toBe(404);
+  const note = { status: 'completed', note: 'Weigh again tomorrow', follow_up: true };
+  expect((await standIn.call('POST', `/televisits/${visit.id}/note`, note)).body).toMatchObject({
+    assistant_id: standIn.id,
+  });
+  expect(await held()).toEqual([0, 0, 0]);
+  expect((await assistant.call('GET', '/tasks')).body.items).toMatchObject([{ text: note.note }]);
 });
 
 test('the patient’s trail shows the cover, what the stand-in read, and its end', async ({ programme }) => {

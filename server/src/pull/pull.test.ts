@@ -10,9 +10,12 @@ import { expect, vi } from 'vitest';
 import { openChangeLog } from '../changes/log';
 import { lockPatient } from '../patients/access';
 import { test } from '../testing/fixture';
+import { monitoring } from '../testing/monitoring';
 import { callAs } from '../testing/programme';
 import { duesFor, responseTo } from '../testing/questionnaires';
 import { backUp } from '../testing/restored';
+import { openSocket } from '../testing/socket';
+import { scheduleVisit } from '../testing/visits';
 import { storeBatch } from '../vitals/store-batch';
 import { KINDS, WATCHED_TABLES } from './kinds';
 
@@ -184,4 +187,63 @@ test('a large answer is compressed for a client that takes it so', async ({ prog
   const answer = await app.inject({ url: '/sync', headers });
   expect(answer.headers['content-encoding']).toBe('br');
   expect(JSON.parse(brotliDecompressSync(answer.rawPayload)).changes.account.records[0].id).toBe(patient.id);
+});
+
+test('a moved or cancelled visit is announced to the patient’s app, and comes with its next pull', async ({
+  programme,
+}) => {
+  const { app, patient, assistant, clock } = programme;
+  const { body: visit } = await scheduleVisit(programme, 60);
+  const [device, socket] = [deviceOf(patient), await openSocket(app, patient.token)];
+  await device.pull();
+
+  const starts_at = toInstant(clock.now() + DAY);
+  await assistant.call('POST', `/televisits/${visit.id}/move`, { starts_at });
+  expect(await socket.next('visit.state')).toMatchObject({ visit_id: visit.id, status: 'scheduled' });
+  await device.pull();
+  expect(device.held.visits).toMatchObject([{ starts_at, moved_from: visit.starts_at }]);
+
+  await assistant.call('POST', `/televisits/${visit.id}/cancel`, {});
+  expect(await socket.next('visit.state')).toMatchObject({ status: 'cancelled' });
+  await device.pull();
+  expect(device.held.visits).toMatchObject([{ starts_at, status: 'cancelled' }]);
+});
+
+test('nothing that staff write for each other reaches the patient, by a pull or the socket', async ({ programme }) => {
+  const { app, patient, specialist, assistant } = programme;
+  const { raise, act } = monitoring(programme);
+  const secret = 'For staff alone';
+  const [device, socket] = [deviceOf(patient), await openSocket(app, patient.token)];
+  await device.pull();
+  async function write(user, method, url, body) {
+    const answer = await user.call(method, url, body);
+    expect(answer.status, url).toBe(200);
+    return answer.body;
+  }
+
+  const ofPatient = `/patients/${patient.patientId}`;
+  await act(await raise(patient, { spo2: 85 }), 'escalate', { comment: secret });
+  await write(assistant, 'POST', `/vitals/${await record(programme, patient)}/strike`, { reason: secret });
+  await write(assistant, 'POST', `${ofPatient}/notes`, { kind: 'phone', text: secret });
+  await write(patient, 'POST', '/call-requests', { id: randomUUID() });
+  for (const { id } of (await write(assistant, 'GET', '/tasks')).items)
+    await write(assistant, 'POST', `/tasks/${id}/complete`, { comment: secret });
+  const prepared = await write(specialist, 'POST', '/televisits/now', { patient_id: patient.patientId });
+  const note = { status: 'completed', by_phone: true, note: secret, follow_up: true };
+  await write(specialist, 'PUT', `/televisits/${prepared.id}/draft`, note);
+  const pulled = [await device.pull()];
+  expect(device.held.visits).toEqual([]);
+  await write(specialist, 'POST', `/televisits/${prepared.id}/note`, note);
+  await write(specialist, 'POST', `/televisits/${prepared.id}/addenda`, { text: secret });
+
+  pulled.push(await device.pull(), await deviceOf(patient).pull());
+  await socket.settle();
+  expect(device.held).toMatchObject({
+    visits: [{ status: 'completed' }],
+    call_requests: [{ handled_at: expect.any(String) }],
+  });
+  expect(JSON.stringify([pulled, socket.inbox])).not.toContain(secret);
+  expect(new Set(socket.inbox.map(({ type }) => type))).toEqual(
+    new Set(['vitals.changed', 'patient.changed', 'visit.state']),
+  );
 });

@@ -76,6 +76,18 @@ test('cancels the visits of a patient who leaves, also a call that was only prep
   expect(await (await joinOnSocket(app, assistant, prepared.id)).next('error')).toMatchObject({ error: 'visit_over' });
 });
 
+test('a patient who has left gets no visit: none scheduled, called or moved', async ({ programme }) => {
+  const { admin, assistant, specialist, patient, clock } = programme;
+  const { id } = (await scheduleVisit(programme, 60)).body;
+  await admin.call('POST', `/admin/accounts/${patient.id}/deactivate`, {});
+  const refused = { status: 422, body: { error: 'visit_patient_ended' } };
+  expect(await scheduleVisit(programme, 120)).toMatchObject(refused);
+  for (const host of [assistant, specialist])
+    expect(await host.call('POST', '/televisits/now', { patient_id: patient.patientId })).toMatchObject(refused);
+  const tomorrow = { starts_at: toInstant(clock.now() + DAY) };
+  expect((await assistant.call('POST', `/televisits/${id}/move`, tomorrow)).status).toBe(409);
+});
+
 test('a call that its host never starts blocks nothing, and leaves no no-show', async ({ programme }) => {
   const { app, assistant, patient, clock, store } = programme;
   const { id } = (await assistant.call('POST', '/televisits/now', { patient_id: patient.patientId })).body;
