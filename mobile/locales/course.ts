@@ -7,7 +7,7 @@ export const course = defineTexts({
     cursor: 'Day shown in the charts',
     noReading: 'no reading',
     hint: 'Point at a day to see what happened. Keys: ← and → for a day, Page Up and Page Down for an event.',
-    nothingHappened: 'No alert, visit or change of medication on this day.',
+    touchHint: 'Touch a day to see its values and what happened.',
     cut: 'This period holds too much to show. Its oldest entries are missing.',
     legend: {
       high: 'High alert',
@@ -49,15 +49,15 @@ export const course = defineTexts({
     cursor: 'Tag in den Diagrammen',
     noReading: 'keine Messung',
     hint: 'Zeigen Sie auf einen Tag, um seine Ereignisse zu sehen. Tasten: ← und → für Tage, Bild auf und Bild ab für Ereignisse.',
-    nothingHappened: 'An diesem Tag gab es keinen Alarm, keine Visite und keine Medikationsänderung.',
+    touchHint: 'Tippen Sie auf einen Tag, um seine Werte und Ereignisse zu sehen.',
     cut: 'Dieser Zeitraum enthält zu viele Einträge. Die ältesten fehlen.',
     legend: {
       high: 'Hoher Alarm',
       low: 'Niedriger Alarm',
       medication: 'Notiz zur Medikation',
-      visit: 'Visite',
+      visit: 'Televisite',
       missed: 'Versäumt oder abgebrochen',
-      stay: 'Zeit im Krankenhaus',
+      stay: 'Zeit in der Klinik',
       range: 'Vereinbarter Bereich (Druck: systolisch)',
       target: 'Ziel',
       triggered: 'Hat einen Alarm ausgelöst',
@@ -65,7 +65,7 @@ export const course = defineTexts({
     print: {
       open: 'Bericht drucken',
       title: 'Bericht zum Drucken',
-      hint: 'Eine Seite für die Hausarztpraxis oder das Krankenhaus, über höchstens ein Jahr. Sie enthält die Notizen zur Medikation und die Kommentare zu Alarmen. Das Drucken wird protokolliert.',
+      hint: 'Eine Seite für die Hausarztpraxis oder die Klinik, über höchstens ein Jahr. Sie enthält die Notizen zur Medikation und die Kommentare zu Alarmen. Das Drucken wird protokolliert.',
       confirm: 'Drucken',
     },
     sheet: {
@@ -75,7 +75,7 @@ export const course = defineTexts({
       limitValues:
         'Gewicht +{{gain}} in 3 Tagen · systolisch {{sys_min}}–{{sys_max}} mmHg · Puls {{pulse_min}}–{{pulse_max}} /min · SpO₂ ab {{spo2_min}} %',
       readingDays: 'Messungen an {{readingDays}} von {{days}} Tagen',
-      events: 'Alarme und Maßnahmen, Notizen zur Medikation, Krankenhausaufenthalte',
+      events: 'Alarme und Maßnahmen, Notizen zur Medikation, Klinikaufenthalte',
       noEvents: 'Keine in diesem Zeitraum.',
       stillOpen: 'Noch offen',
       stayForHeartFailure: 'Stationär wegen Herzinsuffizienz',

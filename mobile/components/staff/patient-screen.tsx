@@ -49,7 +49,13 @@ const PANELS: Record<(typeof TABS)[number], (patient: PatientDetail) => ReactEle
   reminders: ({ id }) => <RemindersTab patientId={id} />,
 };
 
-const SIDE = { narrowest: 300, widest: 420, share: 0.32, twoColumnsFrom: 1600 };
+const SIDE = { narrowest: 300, widest: 390, share: 0.32, twoColumnsFrom: 1600 };
+
+const ALL_ACTIONS_IN_BAND_FROM = 1400;
+
+function useHasRoomInBand(): boolean {
+  return useWidthForText() >= ALL_ACTIONS_IN_BAND_FROM;
+}
 
 function Facts({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
@@ -133,6 +139,7 @@ function PatientRecord({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const isDesk = useIsDesk();
+  const hasRoomInBand = useHasRoomInBand();
   const hasTwoSideColumns = useWidthForText() >= SIDE.twoColumnsFrom;
   const alerts = (
     <AlertLinks label={t('staff.patient.waitingAlerts')} alerts={patient.alerts} now={now} onOpen={openAlertScreen} />
@@ -169,18 +176,18 @@ function PatientRecord({ patient }: { patient: PatientDetail }): ReactElement {
   const side = { width: `${100 * SIDE.share}%`, minWidth: SIDE.narrowest, maxWidth: SIDE.widest } as const;
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Facts patient={patient} />
-        <Actions>
-          <RecordActions patient={patient} />
-        </Actions>
-      </View>
+      <Facts patient={patient} />
       <View className="flex-row items-start gap-3">
         <View className="flex-1 gap-3">
           {alerts}
           <Sections patient={patient} />
         </View>
         <View className="gap-3" style={side}>
+          {!hasRoomInBand && (
+            <Actions>
+              <RecordActions patient={patient} />
+            </Actions>
+          )}
           {summary}
           {!hasTwoSideColumns && timeline}
           {care}
@@ -195,6 +202,7 @@ export function PatientScreen(): ReactElement {
   const { t } = useTranslation();
   const reloadPatients = useReload('Patients');
   const isDesk = useIsDesk();
+  const hasRoomInBand = useHasRoomInBand();
   const { currentData, error, refetch } = usePatientQuery({ id: useParams<'Patient'>().id }, KEPT_FRESH);
   const shown = isFailure(error) && error.status === 404 ? undefined : currentData;
   return (
@@ -202,7 +210,15 @@ export function PatientScreen(): ReactElement {
       title={t('staff.patient.title')}
       heading={shown && patientTitle(shown)}
       back="Patients"
-      action={isDesk && shown && <PatientActions patient={shown} />}
+      action={
+        isDesk &&
+        shown && (
+          <>
+            {hasRoomInBand && <RecordActions patient={shown} />}
+            <PatientActions patient={shown} />
+          </>
+        )
+      }
       onRefresh={reloadPatients}
       column={isDesk ? 'full' : 'reading'}
       needsConnection

@@ -27,7 +27,7 @@ import { Figures, PatientTrends } from './patient-trends';
 import { StrikeButton } from './strike-button';
 
 const CHARTS_HEIGHT = Object.values(PLOT_HEIGHTS).reduce((sum, height) => sum + height);
-const HEIGHT_AROUND_CHARTS = 470;
+const HEIGHT_AROUND_CHARTS = 450;
 
 const MARKERS = [
   { marker: 'deleted', tone: 'danger', icon: 'trash-2' },

@@ -65,7 +65,7 @@ export function ChartRow({
           <View
             style={{
               position: 'absolute',
-              top: -1,
+              top: plot.role === 'slider' ? height - 6 : -1,
               bottom: 0,
               left: left - 0.5,
               width: 1,

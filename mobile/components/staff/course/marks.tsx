@@ -14,7 +14,6 @@ const DATE_WIDTH = 72;
 
 const TRIANGLE = 'm0 -5l5.5 9.5h-11z';
 const DISC = 'm-3.5 0a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0 -7 0z';
-const BLOCK = 'm-7 -5h14v10h-14z';
 
 interface Symbol {
   /** A path around the pen's position. Each differs in shape or fill, so that it is told apart in grey. */
@@ -30,8 +29,8 @@ const SYMBOLS = {
   medication: { shape: 'm0 -5l5 5l-5 5l-5 -5z', colour: 'link' },
   visit: { shape: DISC, colour: 'outline' },
   missed: { shape: DISC, colour: 'outline', isHollow: true },
-  stay: { shape: BLOCK, colour: 'outline', opacity: 0.3 },
-  range: { shape: BLOCK, colour: 'primary', opacity: 0.15 },
+  stay: { shape: 'm-3 -6h6v12h-6z', colour: 'outline', opacity: 0.35 },
+  range: { shape: 'm-7 -3h14v6h-14z', colour: 'primary', opacity: 0.15 },
   target: { shape: 'm-7 0h5m4 0h5', colour: 'ink' },
   triggered: { shape: 'm-5 0a5 5 0 1 0 10 0a5 5 0 1 0 -10 0z', colour: 'danger', isHollow: true },
 } satisfies Record<string, Symbol>;
@@ -92,10 +91,16 @@ export const TimeAxis = memo(function TimeAxis({ stack }: { stack: Stack }): Rea
     <Svg width={width} height={AXIS_HEIGHT}>
       {dayTicks(course.days.length, course.to - 1, width / DATE_WIDTH).map((at) => (
         <G key={at}>
-          <Line x1={xOf(stack, at)} x2={xOf(stack, at)} y1={0} y2={4} stroke={colours.outline} />
+          <Line
+            x1={xOf(stack, at)}
+            x2={xOf(stack, at)}
+            y1={AXIS_HEIGHT - 4}
+            y2={AXIS_HEIGHT}
+            stroke={colours.outline}
+          />
           <SvgText
             x={Math.min(xOf(stack, at), width - 2 * LABEL_SIZE)}
-            y={17}
+            y={15}
             fontSize={LABEL_SIZE}
             textAnchor="middle"
             fill={colours.muted}

@@ -6,8 +6,8 @@ import { i18n } from '@/lib/i18n';
 import { reasonText } from '@/lib/staff/alert-texts';
 
 /** What the page holds besides its fixed parts, and the letters that safely go on a line of each kind. */
-const FREE_LINES = 21;
-const LETTERS = { fact: 100, what: 36, done: 62 };
+const FREE_LINES = 26;
+const LETTERS = { fact: 100, what: 33, done: 66 };
 const MOST_LINES_OF_A_ROW = 4;
 const SMALL_PRINT = { fromLines: 10, scale: 0.8 };
 

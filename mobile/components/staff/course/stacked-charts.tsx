@@ -11,6 +11,7 @@ import { chartText, readingsWith } from '@/lib/charts/summary';
 import { MEASURE_OF } from '@/lib/staff/alert-texts';
 import { MEASURE_NAMES, type MeasureName, MEASURES, measureText } from '@/lib/vitals/measures';
 
+import { xOf } from './canvas';
 import { ChartRow, LABEL_WIDTH } from './chart-row';
 import { AXIS_HEIGHT, legendOf, LegendSymbol, MARKS_HEIGHT, MarksPlot, TimeAxis } from './marks';
 import { MeasurePlot, PLOT_HEIGHTS } from './measure-plot';
@@ -18,6 +19,7 @@ import { dayTitle, eventText, readingText, ringedReadings } from './texts';
 
 const LABELS_BESIDE_FROM = 400;
 const MOST_LABEL_SCALE = 1.1;
+const FLOATING = { width: 230, gap: 12, lines: 6 };
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function MeasureLabel({ measure, day }: { measure: MeasureName; day: CourseDay }): ReactElement {
@@ -35,6 +37,26 @@ function MeasureLabel({ measure, day }: { measure: MeasureName; day: CourseDay }
         </Text>
       </Text>
     </>
+  );
+}
+
+/** What happened on the cursor's day. Where there is room it floats, if possible over the days before, so that what followed stays in view. */
+function Happenings({ texts, beside }: { texts: string[]; beside?: { x: number; of: number } }): ReactElement {
+  const { width, gap } = FLOATING;
+  const left =
+    beside &&
+    (beside.x - width - gap >= LABEL_WIDTH ? beside.x - width - gap : Math.min(beside.x + 2 * gap, beside.of - width));
+  return (
+    <View
+      className="gap-1 rounded-[12px] border border-outline bg-surface px-3 py-2"
+      style={beside && { position: 'absolute', top: AXIS_HEIGHT + MARKS_HEIGHT, left, width, pointerEvents: 'none' }}
+    >
+      {texts.map((text, place) => (
+        <Text key={place} variant="small" numberOfLines={beside && FLOATING.lines}>
+          {text}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -102,6 +124,25 @@ export function StackedCharts({ course, now, target, alert, stretch = 1, childre
       >
         <ChartRow
           {...row}
+          height={AXIS_HEIGHT}
+          label={null}
+          accessible
+          role="slider"
+          tabIndex={0}
+          aria-label={t('course.cursor')}
+          aria-valuemin={1}
+          aria-valuemax={days.length}
+          aria-valuenow={index + 1}
+          aria-valuetext={[dayTitle(day, now), ...day.readings.slice(-1).map(readingText), ...happenings].join('. ')}
+          accessibilityActions={ADJUSTMENTS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            choose(dayAfterKey(nativeEvent.actionName === 'increment' ? 'ArrowRight' : 'ArrowLeft', index, days))
+          }
+        >
+          {width > 0 && <TimeAxis stack={stack} />}
+        </ChartRow>
+        <ChartRow
+          {...row}
           height={MARKS_HEIGHT}
           label={
             <Text variant="small" colour="muted">
@@ -127,25 +168,12 @@ export function StackedCharts({ course, now, target, alert, stretch = 1, childre
             </ChartRow>
           );
         })}
-        <ChartRow
-          {...row}
-          height={AXIS_HEIGHT}
-          label={null}
-          accessible
-          role="slider"
-          tabIndex={0}
-          aria-label={t('course.cursor')}
-          aria-valuemin={1}
-          aria-valuemax={days.length}
-          aria-valuenow={index + 1}
-          aria-valuetext={[dayTitle(day, now), ...day.readings.slice(-1).map(readingText), ...happenings].join('. ')}
-          accessibilityActions={ADJUSTMENTS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            choose(dayAfterKey(nativeEvent.actionName === 'increment' ? 'ArrowRight' : 'ArrowLeft', index, days))
-          }
-        >
-          {width > 0 && <TimeAxis stack={stack} />}
-        </ChartRow>
+        {isMoved && happenings.length > 0 && (
+          <Happenings
+            texts={happenings}
+            beside={isLabelAbove ? undefined : { x: LABEL_WIDTH + xOf(stack, day.from), of: fullWidth }}
+          />
+        )}
       </View>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         {legend.map((name) => (
@@ -157,19 +185,9 @@ export function StackedCharts({ course, now, target, alert, stretch = 1, childre
           </View>
         ))}
       </View>
-      <View className="gap-1 rounded-[12px] bg-subtle px-3 py-2">
-        {isMoved && happenings.length > 0 ? (
-          happenings.map((text, place) => (
-            <Text key={place} variant="small">
-              {text}
-            </Text>
-          ))
-        ) : (
-          <Text variant="small" colour="muted">
-            {t(isMoved ? 'course.nothingHappened' : 'course.hint')}
-          </Text>
-        )}
-      </View>
+      <Text variant="small" colour="muted">
+        {t(isLabelAbove ? 'course.touchHint' : 'course.hint')}
+      </Text>
     </>
   );
 }

@@ -38,9 +38,9 @@ const STYLE = `
 .sheet .ends { display: flex; justify-content: space-between; gap: 12pt }
 .sheet .row { display: flex; align-items: center; border-top: 0.5pt solid #888 }
 .sheet .row > :first-child { flex: 1 }
-.sheet .legend { display: flex; flex-wrap: wrap; column-gap: 8pt }
+.sheet .legend { padding-top: 3pt; border-top: 0.5pt solid #888; display: flex; flex-wrap: wrap; column-gap: 8pt }
 .sheet .legend > * { display: flex; align-items: center; gap: 2pt }
-.sheet .event { display: grid; grid-template-columns: 21mm 62mm 1fr; column-gap: 6pt; box-shadow: 0 -0.5pt #bbb }
+.sheet .event { display: grid; grid-template-columns: 21mm 58mm 1fr; column-gap: 6pt; border-top: 0.5pt solid #bbb }
 .sheet .clamped { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden }
 .sheet footer { margin-top: 6pt; padding-top: 3pt; border-top: 0.5pt solid #888; font-size: 7.5pt }`;
 
@@ -112,6 +112,10 @@ export function SummarySheet({
         <span>{t('course.sheet.readingDays', { readingDays, days: data.days })}</span>
       </h2>
       <div className="row">
+        <span />
+        <TimeAxis stack={stack} />
+      </div>
+      <div className="row">
         <b>{t('course.events')}</b>
         <MarksPlot stack={stack} />
       </div>
@@ -134,10 +138,6 @@ export function SummarySheet({
           </div>
         );
       })}
-      <div className="row">
-        <span />
-        <TimeAxis stack={stack} />
-      </div>
       <div className="legend">
         {legendOf(course, { target: Boolean(target), triggered: Object.keys(ringed).length > 0 }).map((symbol) => (
           <span key={symbol}>
