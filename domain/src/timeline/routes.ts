@@ -26,7 +26,7 @@ export const TIMELINE_ROUTES = routes({
   printCourse: {
     method: 'POST',
     path: '/patients/:id/printouts',
-    roles: STAFF_ROLES,
+    roles: ['assistant', 'specialist'],
     about: 'one patient',
     summary: 'The same for a summary on paper, each of which has its own place in the audit trail',
     body: coursePeriod,

@@ -80,16 +80,15 @@ function Facts({ patient }: { patient: PatientDetail }): ReactElement {
   );
 }
 
-function RecordActions({ patient }: { patient: PatientDetail }): ReactElement {
+function RecordActions({ patient }: { patient: PatientDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { role } = useAccount();
+  if (role === 'admin') return null;
   return (
     <>
-      {role !== 'admin' && (
-        <DialogButton icon="plus" subject={`new task ${patient.id}`} label={t('tasks.add')}>
-          {(dialog) => <NewTaskDialog {...dialog} patient={patient} />}
-        </DialogButton>
-      )}
+      <DialogButton icon="plus" subject={`new task ${patient.id}`} label={t('tasks.add')}>
+        {(dialog) => <NewTaskDialog {...dialog} patient={patient} />}
+      </DialogButton>
       {role === 'specialist' && (
         <>
           <Button

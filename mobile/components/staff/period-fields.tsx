@@ -43,16 +43,18 @@ export function PeriodFields({ presets, value, error, onChange }: PeriodFieldsPr
             onChange={(index) => onChange(presets[index]?.value ?? value)}
           />
         </View>
-        {(['from', 'to'] as const).map((end) => (
-          <View key={end} className="shrink grow basis-[160px]">
-            <DateTimeField
-              mode="date"
-              label={t(`figures.${end}`)}
-              value={value[end]}
-              onChange={(day) => onChange({ ...value, [end]: day })}
-            />
-          </View>
-        ))}
+        <View className="shrink grow basis-[340px] flex-row flex-wrap gap-3">
+          {(['from', 'to'] as const).map((end) => (
+            <View key={end} className="shrink grow basis-[160px]">
+              <DateTimeField
+                mode="date"
+                label={t(`figures.${end}`)}
+                value={value[end]}
+                onChange={(day) => onChange({ ...value, [end]: day })}
+              />
+            </View>
+          ))}
+        </View>
       </View>
       <ErrorNotice text={error} />
     </>

@@ -45,7 +45,7 @@ export function sheetRows({ marks, stays }: ChartedCourse, events: readonly Time
         ...row,
         what: t('timeline.noteKinds.medication'),
         done: [...amendments, mark.text].join(' · '),
-        rank: 1,
+        rank: 0,
       };
     }
     const { severity, status } = mark.alert;
