@@ -2,6 +2,6 @@ module.exports = function (api) {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: { production: { plugins: ['react-native-paper/babel', './scripts/named-imports.js'] } },
   };
 };

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInScreen } from '@/components/auth/sign-in-screen';
-import { CallScreen } from '@/components/call/call-screen';
-import { CallTestScreen } from '@/components/call/test-screen';
+import { CallScreen, CallTestScreen } from '@/components/call/screens';
 import { CallRequestScreen } from '@/components/contact/call-request-screen';
 import { ArticleScreen } from '@/components/information/article-screen';
 import { InformationScreen } from '@/components/information/information-screen';

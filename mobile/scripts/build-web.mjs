@@ -11,6 +11,8 @@ import { exportApp } from './export-app.mjs';
 const MAX_FIRST_LOAD = 450_000;
 // Fetched once a member of staff has signed in. They need a connection, so it is not kept for an offline start.
 const STAFF_BUNDLE = 'staff-bundle-';
+// Fetched in the background, and kept for an offline start like the first load.
+const CALL_BUNDLE = 'call-bundle-';
 const BASE_URL = '/app';
 // --quick leaves unused code in, compresses lightly and skips the size check, for work on the screens.
 const isQuick = process.argv.includes('--quick');
@@ -50,10 +52,10 @@ async function compressAll(files) {
 }
 
 const names = (await readdir(output, { recursive: true })).filter((name) => /\.(html|js|css|ttf)$/.test(name));
-const firstLoad = await compressAll(names.filter((name) => !name.includes(STAFF_BUNDLE)));
-const staffLoad = await compressAll(names.filter((name) => name.includes(STAFF_BUNDLE)));
+const bundleOf = (name) => [STAFF_BUNDLE, CALL_BUNDLE].find((bundle) => name.includes(bundle));
+const sizeOf = (bundle) => compressAll(names.filter((name) => bundleOf(name) === bundle));
+const [firstLoad, callLoad, staffLoad] = await Promise.all([sizeOf(), sizeOf(CALL_BUNDLE), sizeOf(STAFF_BUNDLE)]);
 const inKb = (bytes) => `${Math.round(bytes / 1000)} KB`;
-console.log(
-  `First load with Brotli: ${inKb(firstLoad)} of at most ${inKb(MAX_FIRST_LOAD)}. Staff: ${inKb(staffLoad)} more`,
-);
+console.log(`First load with Brotli: ${inKb(firstLoad)} of at most ${inKb(MAX_FIRST_LOAD)}`);
+console.log(`All that a patient keeps for offline use: ${inKb(firstLoad + callLoad)}. Staff: ${inKb(staffLoad)} more`);
 if (!isQuick && firstLoad > MAX_FIRST_LOAD) throw new Error('A patient’s first load has outgrown its limit');

@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/card';
 import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { DraftFields } from '@/components/visits/draft-fields';
 
-import { CallScreen } from './call-screen';
 import { LastNote } from './last-note';
-import { CallPanelContext } from './room';
+import { CallPanelContext } from './panel';
+import { CallScreen } from './screens';
 
 /** What the assistant has beside the call. At a desk the new note stays in view, and the rest scrolls above it. */
 function PatientPanel({ visit, isDesk }: { visit: Visit; isDesk: boolean }): ReactElement {

@@ -1,6 +1,6 @@
 import type { Visit } from '@telehf/domain/visits/schemas';
 import type { Party } from '@telehf/domain/visits/states';
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 
@@ -17,12 +17,10 @@ import { useAppSelector } from '@/store/core';
 
 import { Controls } from './controls';
 import { useIsLow } from './layout';
+import { CallPanelContext } from './panel';
 import { CallFrame } from './parts';
 import { Stage } from './stage';
 import { SoundAndTrouble } from './trouble';
-
-/** The staff's navigator supplies the panel, which keeps it out of a patient's download. */
-export const CallPanelContext = createContext<(visit: Visit, isDesk: boolean) => ReactNode>(() => null);
 
 interface RoomProps {
   visit: Visit;

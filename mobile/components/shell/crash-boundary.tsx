@@ -1,9 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 
+import { Trouble } from '@/components/ui/trouble';
 import { i18n } from '@/lib/i18n';
-
-import { Trouble } from './trouble';
 
 /** Offers another try in place of a blank page. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {

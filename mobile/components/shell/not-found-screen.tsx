@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePageTitle } from '@/components/ui/screen';
+import { Trouble } from '@/components/ui/trouble';
 import { backTo, HOME } from '@/lib/navigation';
 import { useAccount } from '@/store/session';
-
-import { Trouble } from './trouble';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,13 +3,12 @@ import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { Trouble } from '@/components/ui/trouble';
 import { i18n } from '@/lib/i18n';
 import { restoreSession, startSignedOut } from '@/store/account';
 import { useAppDispatch, useAppSelector } from '@/store/core';
 import { useConnection } from '@/store/lifecycle/use-connection';
 import { selectLanguage } from '@/store/session';
-
-import { Trouble } from './trouble';
 
 void SplashScreen.preventAutoHideAsync();
 

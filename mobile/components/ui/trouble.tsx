@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/states';
+import { Button } from './button';
+import { EmptyState } from './states';
 
 /** A whole screen for when no other can be shown. It needs neither the store nor a navigator. */
 export function Trouble({

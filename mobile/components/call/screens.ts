@@ -1,0 +1,2 @@
+// A phone has every screen installed.
+export { CallScreen, CallTestScreen } from './call-bundle';
