@@ -15,10 +15,13 @@ const telehf = (settings, ...words) =>
   promisify(execFile)(process.execPath, [...TELEHF, ...words], environment(settings));
 const failure = (words) => ({ code: 1, stderr: expect.stringContaining(words) });
 
-async function serveInOwnProcess(settings) {
+async function serveInOwnProcess(settings, startLog = []) {
   const server = spawn(process.execPath, [...TELEHF, 'serve'], environment(settings));
   onTestFinished(() => void server.kill('SIGKILL'));
-  for await (const line of createInterface({ input: server.stdout })) if (line.includes('listening')) return server;
+  for await (const line of createInterface({ input: server.stdout })) {
+    if (line.includes('listening')) return server;
+    startLog.push(line);
+  }
   throw new Error('The server did not start');
 }
 
@@ -46,6 +49,15 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
     );
   },
 );
+
+test('without the programme’s number, the operator is warned, and the accounts screen is told', async () => {
+  const [settings, startLog] = [{ ...(await newDatabase()), PROGRAMME_PHONE: '' }, []];
+  await kill(await serveInOwnProcess(settings, startLog));
+  expect(startLog.join()).toContain('PROGRAMME_PHONE is not set');
+  const { app } = await serving(settings);
+  const { body } = await callAs(app)('POST', '/auth/login', { user_id: 'admin', password: TEST_PASSWORD });
+  expect(body.account.programme.phone).toBeNull();
+});
 
 test('restore refuses beside a server, says what to do next, and takes --unchanged', async () => {
   const [source, lost, moved] = [onSqlite(), await newDatabase(), await newDatabase()];
