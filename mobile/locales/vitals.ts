@@ -98,6 +98,9 @@ export const vitals = defineTexts({
       entered_by_staff: 'Your care team made this entry. Please call them to correct it.',
       entry_struck:
         'Your care team has struck this entry, so it cannot be changed. If these values are right, please record them as a new entry.',
+      too_many_edits: 'This entry has been changed too often. Please record these values as a new entry.',
+      too_many_readings:
+        'Too many entries were sent today. The rest are kept here and go tomorrow. Please call your care team.',
       edit_window_closed: 'An entry can be changed for 24 hours after it was measured.',
     },
   },
@@ -201,6 +204,9 @@ export const vitals = defineTexts({
       entered_by_staff: 'Diesen Eintrag hat Ihr Betreuungsteam erfasst. Zum Korrigieren rufen Sie bitte dort an.',
       entry_struck:
         'Ihr Betreuungsteam hat diesen Eintrag gestrichen, er lässt sich nicht mehr ändern. Wenn diese Werte stimmen, tragen Sie sie bitte neu ein.',
+      too_many_edits: 'Dieser Eintrag wurde zu oft geändert. Bitte tragen Sie diese Werte neu ein.',
+      too_many_readings:
+        'Heute wurden zu viele Einträge gesendet. Die übrigen bleiben hier und folgen morgen. Bitte rufen Sie Ihr Betreuungsteam an.',
       edit_window_closed: 'Ein Eintrag lässt sich bis 24 Stunden nach der Messung ändern.',
     },
   },

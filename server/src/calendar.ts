@@ -13,7 +13,8 @@ const QUARTER_HOUR = 15 * MINUTE;
 /** Every reading asks for its day, and a zone's rules are slow to consult. Days begin on a quarter of an hour. */
 const dayNumbers = new LRUCache<string, number, { at: number; timeZone: string }>({
   max: 5000,
-  memoMethod: (_key, _stale, { context }) => Date.parse(dateAt(context.at, context.timeZone)) / DAY,
+  memoMethod: (_key, _stale, { context }) =>
+    Date.parse(format(new TZDate(context.at, context.timeZone), 'yyyy-MM-dd')) / DAY,
 });
 
 export interface Moment {
@@ -27,7 +28,7 @@ export function momentOf({ clock, config }: { clock: Clock; config: { PROGRAMME_
 
 /** The programme day, as YYYY-MM-DD, on which an instant falls. */
 export function dateAt(epochMs: number, timeZone: string): string {
-  return format(new TZDate(epochMs, timeZone), 'yyyy-MM-dd');
+  return dateOfDayNumber(dayNumberAt(epochMs, timeZone));
 }
 
 /** The programme day on which an instant falls, counted from 1970. */

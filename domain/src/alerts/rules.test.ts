@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { HOUR } from '../time';
 import { DEFAULT_THRESHOLDS } from '../vitals/thresholds';
-import { evaluateReading } from './rules';
+import { evaluateNewReadings, evaluateReading } from './rules';
 
 const reading = (id, hours, weight_tenths, rest = {}) => ({
   id,
@@ -48,6 +48,7 @@ test('in whatever order readings arrive, exactly those that gained 2 kg within 7
       const triggered = arrivals.flatMap((next, index) =>
         evaluateReading(next, arrivals.slice(0, index), DEFAULT_THRESHOLDS),
       );
+      expect([...evaluateNewReadings(arrivals, [], DEFAULT_THRESHOLDS).values()].flat()).toEqual(triggered);
       const gained = arrivals.filter((later) => later.weight_tenths - lowestBefore(later, arrivals) >= 20);
       expect(new Set(triggered.map((trigger) => trigger.source_id))).toEqual(new Set(gained.map(({ id }) => id)));
     }),

@@ -48,8 +48,9 @@ function isInWindowOf(reading: Reading, other: Reading): boolean {
   return earliestOf(other) <= latestOf(reading) && latestOf(other) >= earliestOf(reading) - WEIGHT_WINDOW;
 }
 
-function baselineOf(reading: Reading, lightestFirst: readonly Weighed[]): Weighed | undefined {
-  return lightestFirst.find((other) => isInWindowOf(reading, other));
+/** `others` come lightest first. */
+function baselineOf(reading: Reading, others: readonly Weighed[]): Weighed | undefined {
+  return others.find((other) => isInWindowOf(reading, other));
 }
 
 function trigger(reading: Reading, kind: AlertKind, severity: Severity, value: number, limit: number): Trigger {
@@ -88,35 +89,37 @@ function oxygen(reading: Reading, limits: Thresholds): Trigger[] {
   return [trigger(reading, 'spo2', 'high', reading.spo2, limits.spo2_min)];
 }
 
-/** A late, edited or withdrawn weight can change the baseline of the entries after it. `others` come lightest first. */
+/** A late, edited or withdrawn weight can change the baseline of the entries after it. */
 function laterWeightGains(
   reading: Reading,
   before: Reading | undefined,
-  others: Weighed[],
+  others: readonly Weighed[],
   limits: Thresholds,
 ): Trigger[] {
-  return others.flatMap((later) => {
-    if (!isInWindowOf(later, reading)) return [];
-    const lowestOther = baselineOf(later, others);
-    const baseline =
-      isWeighed(reading) && reading.weight_tenths < (lowestOther?.weight_tenths ?? Infinity) ? reading : lowestOther;
-    const previous = Math.min(lowestOther?.weight_tenths ?? Infinity, before?.weight_tenths ?? Infinity);
-    return baseline?.weight_tenths === previous ? [] : weightGain(later, baseline, limits);
-  });
+  return others
+    .filter((later) => isInWindowOf(later, reading))
+    .flatMap((later) => {
+      const lowestOther = baselineOf(later, others);
+      const baseline =
+        isWeighed(reading) && reading.weight_tenths < (lowestOther?.weight_tenths ?? Infinity) ? reading : lowestOther;
+      const previous = Math.min(lowestOther?.weight_tenths ?? Infinity, before?.weight_tenths ?? Infinity);
+      return baseline?.weight_tenths === previous ? [] : weightGain(later, baseline, limits);
+    });
 }
 
-/**
- * What a new or edited reading triggers. `history` holds the patient's counted readings as they were before it.
- * Only a value that changed is judged, so nothing alerts twice and a new limit applies from then on.
- */
-export function evaluateReading(reading: Reading, history: readonly Reading[], limits: Thresholds): Trigger[] {
-  const before = history.find((other) => other.id === reading.id);
+function lightestFirst(readings: readonly Reading[]): Weighed[] {
+  return readings.filter(isWeighed).sort((a, b) => a.weight_tenths - b.weight_tenths);
+}
+
+/** Only a value that changed is judged, so nothing alerts twice and a new limit applies from then on. */
+function judge(
+  reading: Reading,
+  before: Reading | undefined,
+  others: readonly Weighed[],
+  limits: Thresholds,
+): Trigger[] {
   const triggers: Trigger[] = [];
   if (reading.weight_tenths !== (before?.weight_tenths ?? null)) {
-    const others = history
-      .filter(isWeighed)
-      .filter((other) => other !== before)
-      .sort((a, b) => a.weight_tenths - b.weight_tenths);
     if (isWeighed(reading)) triggers.push(...weightGain(reading, baselineOf(reading, others), limits));
     triggers.push(...laterWeightGains(reading, before, others, limits));
   }
@@ -124,6 +127,29 @@ export function evaluateReading(reading: Reading, history: readonly Reading[], l
   if (reading.pulse !== before?.pulse) triggers.push(...pulse(reading, limits));
   if (reading.spo2 !== before?.spo2) triggers.push(...oxygen(reading, limits));
   return triggers;
+}
+
+/** What a new or edited reading triggers. `history` holds the patient's counted readings as they were before it. */
+export function evaluateReading(reading: Reading, history: readonly Reading[], limits: Thresholds): Trigger[] {
+  const before = history.find((other) => other.id === reading.id);
+  return judge(reading, before, lightestFirst(history.filter((other) => other !== before)), limits);
+}
+
+/** The same for new readings in their order, each of which joins the history of the next. It is sorted only once. */
+export function evaluateNewReadings<New extends Reading>(
+  readings: readonly New[],
+  history: readonly Reading[],
+  limits: Thresholds,
+): Map<New, Trigger[]> {
+  const others = lightestFirst(history);
+  const findings = new Map<New, Trigger[]>();
+  for (const reading of readings) {
+    findings.set(reading, judge(reading, undefined, others, limits));
+    if (!isWeighed(reading)) continue;
+    const firstHeavier = others.findIndex((other) => other.weight_tenths > reading.weight_tenths);
+    others.splice(firstHeavier === -1 ? others.length : firstHeavier, 0, reading);
+  }
+  return findings;
 }
 
 export function hasHighSeverity(triggers: readonly { severity: Severity }[]): boolean {

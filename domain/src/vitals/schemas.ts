@@ -7,6 +7,9 @@ import { thresholds } from './thresholds';
 import { vitalFields, withValueRules } from './values';
 
 export const MAX_BATCH_SIZE = 500;
+/** By their arrival, so it has to hold the longest backlog. */
+export const MAX_READINGS_PER_DAY = 1000;
+export const MAX_EDITS_PER_ENTRY = 50;
 
 export const vitalItem = withValueRules(
   vitalFields.extend({

@@ -2,7 +2,7 @@ import type { Role, TokenScope } from '@telehf/domain/accounts/roles';
 import { type Account, SESSION_LIFETIME } from '@telehf/domain/accounts/session';
 import { toInstant } from '@telehf/domain/time';
 
-import { compiledOnce } from '../db/compiled-once';
+import { sharedQuery } from '../db/shared-query';
 import type { Db, Tx } from '../db/store';
 import type { AccountTables, ProfileRow } from '../db/tables/accounts';
 import { ApiError } from '../http/errors';
@@ -14,18 +14,22 @@ export type Session = Omit<AccountTables['sessions'], 'profile_id'> &
     patient_id: string | null;
   };
 
-const sessionsWithHash = compiledOnce<{ tokenHash: string }, Session>((db, parameter) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('profiles', 'profiles.id', 'sessions.profile_id')
-    .leftJoin('patients', 'patients.profile_id', 'profiles.id')
-    .select(['token_hash', 'expires_at', 'last_request_at', 'scope', 'profiles.id', 'patients.id as patient_id'])
-    .select(['role', 'active', 'must_change_password', 'disclaimer_version'])
-    .where('token_hash', '=', parameter('tokenHash')),
+/** Waits for the other requests that have arrived. From here on they run in step, and can share further queries. */
+const sessionsWithHash = sharedQuery<{ hash: string }, Session>(
+  { hash: 'text' },
+  (db, asked) =>
+    db
+      .selectFrom(asked)
+      .innerJoin('sessions', 'sessions.token_hash', 'asked.hash')
+      .innerJoin('profiles', 'profiles.id', 'sessions.profile_id')
+      .leftJoin('patients', 'patients.profile_id', 'profiles.id')
+      .select(['token_hash', 'expires_at', 'last_request_at', 'scope', 'profiles.id', 'patients.id as patient_id'])
+      .select(['caller', 'role', 'active', 'must_change_password', 'disclaimer_version']),
+  setImmediate,
 );
 
 export async function findSession(db: Db, tokenHash: string): Promise<Session | undefined> {
-  return (await sessionsWithHash(db, { tokenHash }))[0];
+  return (await sessionsWithHash(db, [{ hash: tokenHash }]))[0];
 }
 
 /** Returns the token, of which only the hash is kept. */

@@ -2,8 +2,8 @@ import { DAY } from '@telehf/domain/time';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import { addDays, dateAt, type Moment } from '../calendar';
-import { compiledOnce } from '../db/compiled-once';
 import { countedEntries, countedWeighings, lastWeighing } from '../db/counted-entries';
+import { sharedQuery } from '../db/shared-query';
 import type { Db, Store, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { VitalEntryRow } from '../db/tables/vitals';
@@ -77,14 +77,21 @@ export async function raiseMissingData(store: Store, moment: Moment): Promise<vo
 }
 
 /** Nearly every reading has nothing to end, and learns so from this one query. */
-const awaitingAReading = compiledOnce<{ patientId: string }, { id: string }>((db, parameter) =>
+const awaitingAReading = sharedQuery<{ patientId: string }, object>({ patientId: 'text' }, (db, asked) =>
   db
-    .selectFrom('alerts')
-    .select('id')
-    .where('patient_id', '=', parameter('patientId'))
-    .where('kind', '=', MISSING_DATA)
-    .where('status', 'in', NOT_CLOSED)
-    .unionAll(unendedStays(db).clearSelect().select('id').where('patient_id', '=', parameter('patientId'))),
+    .selectFrom(asked)
+    .select('caller')
+    .where(({ or, exists, ref }) => {
+      const alerts = db
+        .selectFrom('alerts')
+        .select('id')
+        .where('kind', '=', MISSING_DATA)
+        .where('status', 'in', NOT_CLOSED.map(sql.lit));
+      return or([
+        exists(alerts.where('patient_id', '=', ref('asked.patientId'))),
+        exists(unendedStays(db).where('patient_id', '=', ref('asked.patientId'))),
+      ]);
+    }),
 );
 
 /** Called whenever readings begin to count. Any of them ends a hospital stay's pause, but only a weight the alert. */
@@ -94,7 +101,7 @@ export async function closeMissingData(
   readings: readonly Pick<VitalEntryRow, 'measured_at' | 'weight_tenths'>[],
   moment: Moment,
 ): Promise<void> {
-  if ((await awaitingAReading(tx.db, { patientId: patient.id })).length === 0) return;
+  if ((await awaitingAReading(tx.db, [{ patientId: patient.id }])).length === 0) return;
   await endPauseByReading(tx, patient, Math.max(...readings.map((reading) => reading.measured_at)), moment.timeZone);
   const since = silenceStart(moment);
   if (!readings.some((reading) => reading.weight_tenths !== null && reading.measured_at >= since)) return;

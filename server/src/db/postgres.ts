@@ -1,10 +1,11 @@
 import { SECOND } from '@telehf/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 
 import { PostgresBus } from '../events/postgres-bus';
 import { inAppGateway } from '../events/push-gateway';
+import { sharedStatementName } from './shared-query';
 import { beginWrite, type Db, type Store } from './store';
 import type { Tables } from './tables';
 
@@ -20,6 +21,20 @@ function createPool(settings: pg.PoolConfig, log: FastifyBaseLogger): pg.Pool {
   // A connection in use reports its loss to its query too, and an unheard error event would end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
+}
+
+/** Planning a shared query would take longer than running it, so each connection keeps it by name. */
+function keepingPlans(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values?: unknown[]): unknown =>
+        client.query({ name: sharedStatementName(text), text, values });
+      // The other form of `query` is for cursors, which the dialect is not given.
+      return { query: query as PostgresPoolClient['query'], release: (discard) => client.release(discard) };
+    },
+    end: () => pool.end(),
+  };
 }
 
 /** Every server keeps a connection open, on which it hears the others. */
@@ -39,7 +54,7 @@ export function openPostgres(connectionString: string, log: FastifyBaseLogger): 
     idle_in_transaction_session_timeout: 60 * SECOND,
   };
   const pool = createPool({ ...settings, max: POOL_SIZE }, log);
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: keepingPlans(pool) }) });
   const busSettings = { ...settings, application_name: BUS_NAME, query_timeout: 10 * SECOND };
   const bus = new PostgresBus(busSettings, createPool({ ...busSettings, max: 1, idleTimeoutMillis: 0 }, log), log);
 

@@ -14,15 +14,32 @@ interface Write {
   reject(error: unknown): void;
 }
 
-/** Writes that arrive together share one commit, and so one disk sync. A savepoint keeps each atomic. */
-export function openSqlite(file: string, log: FastifyBaseLogger): Store {
+/** Four times the default. A page that many readings touch is then copied to the main file less often. */
+const PAGES_PER_CHECKPOINT = 4000;
+
+export function openSqliteFile(file: string): Sqlite.Database {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // Otherwise an erased patient's rows would stay readable in the file's free pages.
+  sqlite.pragma('secure_delete = ON');
+  sqlite.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
+  // For what a savepoint needs to roll back, which no recovery reads.
+  sqlite.pragma('temp_store = MEMORY');
+  return sqlite;
+}
 
+/** Writes that arrive together share one commit, and so one disk sync. A savepoint keeps each atomic. */
+export function openSqlite(file: string, log: FastifyBaseLogger): Store {
+  const sqlite = openSqliteFile(file);
+  let isWriting = false;
   const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => sqlite.prepare(sql) });
-  const prepare = (sql: string): Sqlite.Statement => statements.memo(sql);
+  function prepare(sql: string): Sqlite.Statement {
+    // A full disk ends the transaction. Whatever was running beside the failed statement would commit by itself.
+    if (isWriting && !sqlite.inTransaction) throw new Error('The transaction has been rolled back');
+    return statements.memo(sql);
+  }
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }) });
   const bus = new LocalBus();
   let waiting: Write[] = [];
@@ -50,10 +67,12 @@ export function openSqlite(file: string, log: FastifyBaseLogger): Store {
     const outcomes: (() => void)[] = [];
     try {
       prepare('begin immediate').run();
+      isWriting = true;
       for (const write of group) outcomes.push(await runOne(write, connection));
       prepare('commit').run();
       return outcomes;
     } finally {
+      isWriting = false;
       if (sqlite.inTransaction) sqlite.exec('rollback');
     }
   }

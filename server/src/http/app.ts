@@ -11,8 +11,8 @@ import Fastify, {
   type RawServerDefault,
   type RouteOptions,
 } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type * as z from 'zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 
 import type { HttpContext } from './context';
 import { ApiError, conflict, notFound, parseInput } from './errors';
@@ -44,6 +44,15 @@ function withoutBlanks(query: object): object {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+/** At its first use, so that the start does not wait for every route's. */
+function compiled(schema: z.ZodType): z.ZodType {
+  const known = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, known);
+  return known;
+}
+
 function speakJson(app: App): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
@@ -54,12 +63,17 @@ function speakJson(app: App): void {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: object) => {
     try {
       if (httpPart === 'body') refuseOversizedJson(input);
-      return { value: parseInput(schema, httpPart === 'querystring' ? withoutBlanks(input) : input) };
+      return { value: parseInput(compiled(schema), httpPart === 'querystring' ? withoutBlanks(input) : input) };
     } catch (error) {
       return { error: ApiError.from(error) };
     }
   });
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing an answer leaves out whatever its schema does not name.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(compiled(schema).parse(answer)),
+  );
 }
 
 async function acceptSockets(app: App, context: HttpContext): Promise<void> {

@@ -1,6 +1,7 @@
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 
 import { notePatients } from '../audit/trail';
+import { type Asked, sharedQuery } from '../db/shared-query';
 import type { Db, Tx } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { PatientRow } from '../db/tables/patients';
@@ -9,7 +10,7 @@ import { forbidden, notFound, participationEnded } from '../http/errors';
 
 declare const lockHeld: unique symbol;
 
-/** Only `lockPatient` gives one, so a write that asks for it cannot run without the lock. */
+/** Only the locking functions here give one, so a write that asks for it cannot run without the lock. */
 export type LockedPatient = PatientRow & { readonly [lockHeld]: true };
 
 const where = expressionBuilder<Tables, 'patients'>();
@@ -53,6 +54,25 @@ export function requirePatient(db: Db, id: string, actor: Actor): Promise<Patien
 /** The first step of every write about a patient, which makes that patient's writes take turns. Timers pass no actor. */
 export function lockPatient(tx: Tx, id: string, actor?: Actor): Promise<LockedPatient> {
   return selectPatient(tx.db, id, actor, tx.locksRows) as Promise<LockedPatient>;
+}
+
+const withId = (db: Db, asked: Asked<{ id: string }>) =>
+  db.selectFrom('patients').innerJoin(asked, 'asked.id', 'patients.id').selectAll('patients').select('caller');
+const patientsWithId = sharedQuery<{ id: string }, PatientRow>({ id: 'text' }, withId);
+const freePatientsWithId = sharedQuery<{ id: string }, PatientRow>({ id: 'text' }, (db, asked) =>
+  withId(db, asked).forNoKeyUpdate('patients').skipLocked(),
+);
+
+export async function readOwnPatient(db: Db, actor: Actor): Promise<PatientRow> {
+  const [patient] = await patientsWithId(db, [{ id: ownPatientId(actor) }]);
+  if (!patient) throw notFound('patient');
+  return patient;
+}
+
+/** For a transaction about many patients, which must not wait for one of them. */
+export async function lockIfFree({ db, locksRows }: Tx, id: string): Promise<LockedPatient | undefined> {
+  const [patient] = await (locksRows ? freePatientsWithId : patientsWithId)(db, [{ id }]);
+  return patient as LockedPatient | undefined;
 }
 
 /** For a patient's own writes. Participation may have ended since the request was let in. */

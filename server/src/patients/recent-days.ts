@@ -4,8 +4,8 @@ import { DAY } from '@telehf/domain/time';
 import { condenseDays, type DayValues, USUAL_WEIGHT_DAYS } from '@telehf/domain/worsening/rule';
 
 import { dateOfDayNumber, dayNumberAt, type Moment } from '../calendar';
-import { compiledOnce } from '../db/compiled-once';
 import { countedEntries } from '../db/counted-entries';
+import { sharedQuery } from '../db/shared-query';
 import type { Db, Store, Tx } from '../db/store';
 import type { VitalEntryRow } from '../db/tables/vitals';
 import { type LockedPatient, lockPatient } from './access';
@@ -21,11 +21,14 @@ function toDayValues(entries: readonly Entry[], timeZone: string): DayValues[] {
   return entries.map((entry) => [dayNumberAt(entry.measured_at, timeZone), entry.weight_tenths, entry.wellbeing]);
 }
 
-const storeDays = compiledOnce<{ id: string; days: string; reportedOn: string }, unknown>((db, parameter) =>
-  db
-    .updateTable('patients')
-    .set({ recent_days: parameter('days'), reported_on: parameter('reportedOn') })
-    .where('id', '=', parameter('id')),
+const storeDays = sharedQuery<{ id: string; days: string; reportedOn: string }>(
+  { id: 'text', days: 'text', reportedOn: 'text' },
+  (db, asked) =>
+    db
+      .updateTable('patients')
+      .from(asked)
+      .set(({ ref }) => ({ recent_days: ref('asked.days'), reported_on: ref('asked.reportedOn') }))
+      .whereRef('patients.id', '=', 'asked.id'),
 );
 
 async function keepDays(tx: Tx, patient: LockedPatient, values: DayValues[], moment: Moment): Promise<void> {
@@ -34,7 +37,7 @@ async function keepDays(tx: Tx, patient: LockedPatient, values: DayValues[], mom
   const [lastDay] = days.at(-1) ?? [];
   if (json !== patient.recent_days) {
     const reportedOn = lastDay === undefined ? '' : dateOfDayNumber(lastDay);
-    await storeDays(tx.db, { id: patient.id, days: json, reportedOn });
+    await storeDays(tx.db, [{ id: patient.id, days: json, reportedOn }]);
   }
   await judgeWorsening(tx, patient, days, moment);
 }

@@ -20,7 +20,7 @@ import { loadUnclosedDues } from '../questionnaires/list-due';
 import { listReminders } from '../reminders/list-reminders';
 import type { Services } from '../services';
 import { visitsForPatientsApp } from '../visits/patients-own';
-import { listEntries } from '../vitals/list-entries';
+import { listEntries, readOwnEntries } from '../vitals/list-entries';
 import { describeToday } from '../vitals/today';
 
 /** The longest chart, and a day to spare for time zones. Older entries are fetched on request. */
@@ -70,7 +70,9 @@ export const KINDS: { [Name in Kind]: KindSource<HeldRecord<Name>> } = {
     follows: [{ table: 'vital_entries' }],
     isById: true,
     load: async ({ db, patient, now }, ids) =>
-      (await listEntries(db, patient.id, { since: vitalsSince(now), limit: MAX_HELD.vitals, ids }, false)).items,
+      ids
+        ? readOwnEntries(db, patient.id, ids, now - HELD_VITALS_SPAN)
+        : (await listEntries(db, patient.id, { since: vitalsSince(now), limit: MAX_HELD.vitals }, false)).items,
   },
   questionnaires: {
     async load({ db, language }) {

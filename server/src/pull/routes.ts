@@ -5,7 +5,7 @@ import { addDays, dateAt, momentOf } from '../calendar';
 import { readProgress } from '../changes/progress';
 import type { App } from '../http/app';
 import { implement } from '../http/implement';
-import { ownPatientId, requirePatient } from '../patients/access';
+import { ownPatientId, readOwnPatient } from '../patients/access';
 import type { Services } from '../services';
 import { KINDS, type KindSource, type PullContext } from './kinds';
 import { type News, newsReader } from './news';
@@ -59,7 +59,7 @@ export function registerPull(app: App, services: Services): void {
 
       const changes: Record<string, RecordChange<object>> = {};
       if (stale.length > 0) {
-        const patient = await requirePatient(store.db, patientId, actor);
+        const patient = await readOwnPatient(store.db, actor);
         const context = { ...moment, services, db: store.db, actor, patient, language };
         for (const { kind, source, replaces } of stale) changes[kind] = await loadChange(source, replaces, context);
       }

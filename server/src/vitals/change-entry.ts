@@ -1,7 +1,7 @@
 import { evaluateReading, hasHighSeverity } from '@telehf/domain/alerts/rules';
 import { supersedes } from '@telehf/domain/sync/last-edit';
 import { parseOptionalInstant, timeWrite } from '@telehf/domain/sync/phone-clock';
-import type { ChangeStamp, EditBody, WriteReply } from '@telehf/domain/vitals/schemas';
+import { type ChangeStamp, type EditBody, MAX_EDITS_PER_ENTRY, type WriteReply } from '@telehf/domain/vitals/schemas';
 import { latestOf } from '@telehf/domain/vitals/timing';
 import { haveSameValues, isEditable, vitalValues } from '@telehf/domain/vitals/values';
 
@@ -42,6 +42,16 @@ function checkTimeUnchanged(entry: VitalEntryRow, change: Change): void {
 function checkOpenToPatient(entry: VitalEntryRow, change: Change): void {
   if (entry.entered_by) throw invalid('entered_by_staff', 'Only staff can correct an entry that staff made');
   if (entry.struck && change.op === 'update') throw invalid('entry_struck', 'Staff have struck this entry');
+}
+
+/** The first version is the original. */
+function checkEditCount(versions: VitalVersionRow[], change: Change): void {
+  if (change.op === 'update' && versions.length > MAX_EDITS_PER_ENTRY) {
+    throw invalid(
+      'too_many_edits',
+      `An entry can be edited ${MAX_EDITS_PER_ENTRY} times. Record these values as a new entry`,
+    );
+  }
 }
 
 /** A deletion is final. */
@@ -103,6 +113,7 @@ export async function changeEntry(
   if (entry.deleted && change.op === 'delete') return { high_alert: false };
 
   checkOpenToPatient(entry, change);
+  checkEditCount(versions, change);
   checkTimeUnchanged(entry, change);
   const madeAt = timeChange(entry, change, now);
   const values = toValueColumns(parseInput(vitalValues, { ...valuesOf(entry), ...change }));

@@ -5,6 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 
 import { personOrNull } from '../accounts/person';
+import { sharedQuery } from '../db/shared-query';
 import type { Db } from '../db/store';
 import type { Tables } from '../db/tables';
 import type { VitalEntryRow, VitalVersionRow } from '../db/tables/vitals';
@@ -17,7 +18,7 @@ type NamedEntryRow = VitalEntryRow & { entered_by_name: string | null };
 export function selectEntries(db: Db): SelectQueryBuilder<Tables, 'vital_entries', NamedEntryRow> {
   return db
     .selectFrom('vital_entries')
-    .selectAll()
+    .selectAll('vital_entries')
     .select((entry) =>
       entry
         .selectFrom('profiles')
@@ -104,21 +105,44 @@ async function withHistory(db: Db, entries: VitalEntry[]): Promise<VitalEntry[]>
   return withStrikes(db, await withVersions(db, entries));
 }
 
+const entriesWithId = sharedQuery<{ entryId: string }, NamedEntryRow>({ entryId: 'text' }, (db, asked) =>
+  selectEntries(db).innerJoin(asked, 'asked.entryId', 'vital_entries.id').select('caller'),
+);
+
+function readEntries(db: Db, ids: readonly string[]): Promise<NamedEntryRow[]> {
+  return entriesWithId(
+    db,
+    [...new Set(ids)].map((entryId) => ({ entryId })),
+  );
+}
+
 /** Of any patients. */
 export async function readEntriesForStaff(db: Db, ids: readonly string[]): Promise<VitalEntry[]> {
-  return withHistory(db, (await selectEntries(db).where('id', 'in', ids).execute()).map(presentEntry));
+  return withHistory(db, (await readEntries(db, ids)).map(presentEntry));
+}
+
+/** Those of them that `listEntries` would give the patient. Every Save is followed by this. */
+export async function readOwnEntries(
+  db: Db,
+  patientId: string,
+  ids: readonly string[],
+  since: number,
+): Promise<VitalEntry[]> {
+  const rows = await readEntries(db, ids);
+  return rows
+    .filter((row) => row.patient_id === patientId && !row.deleted && row.measured_at >= since)
+    .map(presentEntry);
 }
 
 /** A patient's entries, newest first. Staff also get the deleted ones, every version, and why any was struck. */
 export async function listEntries(
   db: Db,
   patientId: string,
-  { since, before, ids, ...page }: z.infer<typeof vitalsQuery> & { ids?: readonly string[] },
+  { since, before, ...page }: z.infer<typeof vitalsQuery>,
   forStaff: boolean,
 ): Promise<Page<VitalEntry>> {
   let query = selectEntries(db).where('patient_id', '=', patientId);
   if (!forStaff) query = query.where('deleted', '=', 0);
-  if (ids) query = query.where('id', 'in', ids);
   if (since) query = query.where('measured_at', '>=', Date.parse(since));
   if (before) query = query.where('measured_at', '<', Date.parse(before));
   const { items, next } = await readPage(

@@ -1,4 +1,4 @@
-import { evaluateReading, hasHighSeverity, type Trigger } from '@telehf/domain/alerts/rules';
+import { evaluateNewReadings, hasHighSeverity } from '@telehf/domain/alerts/rules';
 import { differ, parseOptionalInstant } from '@telehf/domain/sync/phone-clock';
 import { type BatchBody, type ItemResult, type VitalItem, vitalItem } from '@telehf/domain/vitals/schemas';
 import type { ImpossibleTime, MeasuredTime } from '@telehf/domain/vitals/timing';
@@ -9,7 +9,7 @@ import { closeMissingData } from '../alerts/missing-data';
 import { raiseAlerts } from '../alerts/raise';
 import type { Moment } from '../calendar';
 import { flag } from '../db/columns';
-import type { Db, Tx } from '../db/store';
+import type { Tx } from '../db/store';
 import type { VitalEntryRow } from '../db/tables/vitals';
 import { toValueColumns } from '../db/vital-columns';
 import type { LockedPatient } from '../patients/access';
@@ -17,15 +17,15 @@ import { addToRecentDays } from '../patients/recent-days';
 import { thresholdsOf } from '../patients/threshold-columns';
 import { isDeliveredLate, timeItems } from './entry-times';
 import { loadRuleHistory } from './rule-history';
+import { findStored, insertEntries, type StoredEntry } from './stored-entries';
 
 const TIME_RULES: Record<ImpossibleTime, string> = {
   in_future: 'measured_at: Must not be in the future',
   too_long_ago: 'measured_at: Lies before 1970, once corrected by sent_at and recorded_at',
 };
 const ID_TAKEN = { error: 'id_taken', message: 'id: Already in use', field: 'id' };
+const compiledItem = z.compile(vitalItem);
 const withId = z.object({ id: z.string().max(100) });
-
-type Known = Pick<VitalEntryRow, 'patient_id' | 'high_alert'>;
 
 interface Delivery extends Moment {
   /** The member of staff who enters the items for the patient. */
@@ -55,28 +55,13 @@ function toRow(item: VitalItem, time: MeasuredTime, patientId: string, { now, en
   };
 }
 
-async function findStored(db: Db, items: readonly VitalItem[]): Promise<Map<string, Known>> {
-  if (items.length === 0) return new Map();
-  const ids = items.map((item) => item.id);
-  const rows = await db
-    .selectFrom('vital_entries')
-    .select(['id', 'patient_id', 'high_alert'])
-    .where('id', 'in', ids)
-    .execute();
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
 /** Judges the rows in queue order, notes each one's answer on it, and stores them with their alerts. */
 async function judgeAndInsert(tx: Tx, patient: LockedPatient, rows: VitalEntryRow[], now: number): Promise<void> {
-  const limits = thresholdsOf(patient);
   const history = await loadRuleHistory(tx.db, patient.id, rows);
-  const triggers = rows.flatMap((row): Trigger[] => {
-    const found = evaluateReading(row, history, limits);
-    row.high_alert = flag(hasHighSeverity(found));
-    history.push(row);
-    return found;
-  });
-  await tx.db.insertInto('vital_entries').values(rows).execute();
+  const findings = evaluateNewReadings(rows, history, thresholdsOf(patient));
+  for (const [row, triggers] of findings) row.high_alert = flag(hasHighSeverity(triggers));
+  await insertEntries(tx.db, rows);
+  const triggers = [...findings.values()].flat();
   // A backlog can lower one entry's baseline many times over. Only the last finding says anything new.
   const distinct = new Map(triggers.map((trigger) => [`${trigger.source_id} ${trigger.kind}`, trigger]));
   await raiseAlerts(tx, patient, [...distinct.values()], now);
@@ -90,9 +75,9 @@ export async function storeBatch(
   delivery: Delivery,
 ): Promise<ItemResult[]> {
   const { now } = delivery;
-  const parsed = batch.items.map((item) => vitalItem.safeParse(item));
+  const parsed = batch.items.map((item) => compiledItem.safeParse(item));
   const valid = parsed.flatMap((result) => result.data ?? []);
-  const known = await findStored(tx.db, valid);
+  const known = new Map<string, StoredEntry>((await findStored(tx.db, valid)).map((row) => [row.id, row]));
 
   const fresh = new Map<VitalItem, VitalEntryRow>();
   const timings = await timeItems(tx.db, patient.id, valid, { sentAt: parseOptionalInstant(batch.sent_at), now });
