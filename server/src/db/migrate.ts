@@ -24,6 +24,7 @@ import * as callTests from './migrations/0021-call-tests';
 import * as visitRecord from './migrations/0022-visit-record';
 import * as figures from './migrations/0024-figures';
 import * as accountsAndReceipts from './migrations/0026-accounts-and-receipts';
+import * as listsOfALongHistory from './migrations/0028-lists-of-a-long-history';
 import type { Db } from './store';
 
 /** A released migration never changes: add a new one. */
@@ -52,6 +53,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0022-visit-record': visitRecord,
   '0024-figures': figures,
   '0026-accounts-and-receipts': accountsAndReceipts,
+  '0028-lists-of-a-long-history': listsOfALongHistory,
 };
 
 /** The name of the last migration that has run, or undefined in a new database. */

@@ -20,7 +20,10 @@ export function visitVisibleTo(actor: Actor): Expression<SqlBool> {
   const isOwnPatients = where('televisits.patient_id', 'in', patients);
   if (actor.role === 'patient') return where.and([isOwnPatients, isOnRecord]);
   const isHeld = where.and([isHost, where('televisits.assistant_joined_at', 'is not', null), isUnfinished]);
-  return where.and([where.or([isOwnPatients, isHeld]), isKnown]);
+  // Follows from the rest, but lets a list start from the patients, and so use the index of their open visits.
+  const held = where.selectFrom('televisits').select('televisits.patient_id as id').where(isHeld);
+  const isKnownPatients = where('televisits.patient_id', 'in', patients.unionAll(held));
+  return where.and([isKnownPatients, where.or([isOwnPatients, isHeld]), isKnown]);
 }
 
 /** For an actor who sees the visit. A stand-in can take the place of the patient's assistant, until that one has joined. */

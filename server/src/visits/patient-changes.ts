@@ -19,17 +19,18 @@ export async function cancelScheduledVisits(tx: Tx, patient: LockedPatient, now:
 }
 
 /** Whoever has joined a visit finishes it. A no-show needs no note, but one that was begun has to be finished. */
-function selectUnheld({ db }: Tx, hostId: string): SelectQueryBuilder<Tables, 'televisits', object> {
+function selectUnheld({ db }: Tx): SelectQueryBuilder<Tables, 'televisits', object> {
   return db
     .selectFrom('televisits')
-    .where('assistant_id', '=', hostId)
     .where('assistant_joined_at', 'is', null)
     .where((visit) => visit.or([isOpen, visit('status', '=', 'no_show').and('draft', 'is not', null)]));
 }
 
 /** Even into a slot that is taken: a reassignment must not fail over a diary, and the agenda marks the clash. */
 export async function handOverVisits(tx: Tx, patient: LockedPatient, fromId: string, toId: string): Promise<void> {
-  for (const before of await selectUnheld(tx, fromId).selectAll().where('patient_id', '=', patient.id).execute()) {
+  // Asked for the host as well, SQLite would read every visit that the host ever had.
+  const unheld = await selectUnheld(tx).selectAll().where('patient_id', '=', patient.id).execute();
+  for (const before of unheld.filter(({ assistant_id }) => assistant_id === fromId)) {
     const visit = await saveVisit(tx, before, { assistant_id: toId });
     tellParties(tx, { patient, visit }, stateOf(visit, await participantsOf(tx.db, visit.id)));
   }
@@ -37,7 +38,12 @@ export async function handOverVisits(tx: Tx, patient: LockedPatient, fromId: str
 
 /** The visits that a leaving specialist had planned go to each patient's assistant. */
 export async function handVisitsToAssistants(tx: Tx, specialistId: string): Promise<void> {
-  const planned = await selectUnheld(tx, specialistId).select('patient_id').distinct().orderBy('patient_id').execute();
+  const planned = await selectUnheld(tx)
+    .where('assistant_id', '=', specialistId)
+    .select('patient_id')
+    .distinct()
+    .orderBy('patient_id')
+    .execute();
   for (const { patient_id } of planned) {
     const patient = await lockPatient(tx, patient_id);
     await handOverVisits(tx, patient, specialistId, patient.assistant_id);
