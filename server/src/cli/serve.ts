@@ -2,6 +2,9 @@ import { type Config, readConfig } from '../config';
 import { lockDataFolder } from '../db/folder-lock';
 import { createServer, type Server } from '../server';
 
+/** After a restart every open app connects at once, which overflows Node's 511. Linux caps it at `net.core.somaxconn`. */
+const LISTEN_BACKLOG = 16_384;
+
 export function createSoleServer(config: Config): Promise<Server> {
   lockDataFolder(config);
   return createServer(config);
@@ -17,7 +20,7 @@ export function listen({ app, config, log }: Server): Promise<string> {
     });
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
-  return app.listen({ host: config.HOST, port: config.PORT });
+  return app.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
 }
 
 export async function serve(): Promise<void> {
