@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Db, Store } from '../db/store';
 import { parseSnapshot, SNAPSHOT } from './progress';
@@ -28,16 +28,21 @@ export async function logFeedRecordsAgain(db: Db, patient_id: string): Promise<v
       .execute();
 }
 
-/** Below zero, and so before any position that a write will be given. */
-async function logStoredRecords(db: Db): Promise<void> {
+/** Before any that a write will be given. SQLite counts up by itself, and PostgreSQL's are transaction ids. */
+const STORED_POSITION: Record<Store['dialect'], RawBuilder<unknown>> = {
+  sqlite: sql`null`,
+  postgres: sql`row_number() over (order by synced_at) - count(*) over () - 1`,
+};
+
+async function logStoredRecords({ db, dialect }: Pick<Store, 'db' | 'dialect'>): Promise<void> {
   const stored = FEED_TABLES.map(
     (table) => sql`select patient_id, ${sql.lit(table)} as record_table, id, synced_at from ${sql.table(table)}`,
   );
   await db.deleteFrom('record_changes').execute();
   await sql`
     insert into record_changes (position, patient_id, record_table, record_id, is_replaceable)
-    select row_number() over (order by synced_at) - count(*) over () - 1, patient_id, record_table, id, 0
-    from (${sql.join(stored, sql` union all `)}) as stored`.execute(db);
+    select ${STORED_POSITION[dialect]}, patient_id, record_table, id, 0
+    from (${sql.join(stored, sql` union all `)}) as stored order by synced_at`.execute(db);
 }
 
 /** A dump that PostgreSQL's own tools loaded into a new cluster holds positions which that one has yet to reach. */
@@ -64,7 +69,7 @@ export function openChangeLog(store: Store, watched: readonly WatchedTable[], re
     if (known?.restore_id === restoreId && !(await isFromAnotherCluster(connection))) return known.id;
 
     const id = randomUUID();
-    await logStoredRecords(db);
+    await logStoredRecords(connection);
     await db.deleteFrom('change_log').execute();
     await db.insertInto('change_log').values({ id, restore_id: restoreId }).execute();
     return id;
