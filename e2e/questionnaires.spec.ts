@@ -40,7 +40,12 @@ test('check 8: a submitted questionnaire leaves Today, is read-only, and its sco
   const address = page.url();
 
   await answerAll(page, 'Only with effort, such as stairs');
+  // With the last question answered, the second tap on Next lands on Submit.
+  await button(page, 'Previous').click();
+  await button(page, 'Next').dblclick({ delay: 120 });
+  await expect(shown(page, 'Question 7 of 7')).toBeVisible();
   await checkScreen(page, 'question-last');
+  expect(await stored(programme, patient)).not.toMatchObject([{ status: 'answered' }]);
   await button(page, 'Submit').dblclick();
   await expect(shown(page, 'Daily vitals')).toBeVisible();
   await expect(card(page)).toHaveCount(0);

@@ -11,6 +11,7 @@ const TABLETS = {
 };
 const stored = async ({ patient }) => (await patient.call('GET', '/reminders')).body.items;
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const dose = (page, name) => page.getByRole('checkbox', { name });
 const raised = (page) => page.evaluate(() => window.raised.map(({ title }) => title));
 
 /** A patient's browser with its clock at 07:58, which notes the notifications that it is asked to raise. */
@@ -69,7 +70,7 @@ test('check 12: a reminder for two minutes from now shows the caution, and fires
   expect(await raised(page)).toHaveLength(1);
 });
 
-test('an assistant’s reminder arrives at once, is read-only, and its evening dose outlasts the morning’s tick', async ({
+test('an assistant’s reminder arrives at once, is read-only, and is ticked dose by dose, also after midnight', async ({
   openAs,
   programme,
 }) => {
@@ -89,13 +90,25 @@ test('an assistant’s reminder arrives at once, is read-only, and its evening d
 
   await expect(shown(page, 'Set by your care team')).toBeVisible();
   await expect(button(page, /^(Edit|Delete)/)).toHaveCount(0);
-  await page.getByRole('checkbox', { name: 'Done for today' }).click();
-  await expect(page.getByRole('checkbox', { name: 'Done. Due again at 20:00' })).toBeChecked();
-  await expect.poll(() => stored(programme)).toMatchObject([{ done_until: { '2027-03-10': expect.any(String) } }]);
+  await dose(page, 'Today at 07:30').click();
+  await expect(dose(page, 'Today at 07:30')).toBeChecked();
   await page.clock.fastForward((12 * 60 + 3) * MINUTE);
   await expect.poll(() => raised(page)).toEqual(['Heart tablets']);
-  await expect(page.getByRole('checkbox', { name: 'Done for today' })).not.toBeChecked();
+  await expect(dose(page, 'Today at 20:00')).not.toBeChecked();
+  await button(page, 'Close').click();
 
+  await page.clock.fastForward((4 * 60 + 9) * MINUTE);
+  await dose(page, 'Yesterday at 20:00').click();
+  await expect.poll(async () => (await stored(programme))[0].done_times).toEqual({ '2027-03-10': ['07:30', '20:00'] });
+  await checkScreen(page, 'reminders-after-midnight');
+  await openTab(page, 'Today');
+  await expect(button(page, /^Heart tablets/)).toContainText('07:30, 20:00');
+  await openTab(page, 'Reminders');
+
+  const [{ id }] = await stored(programme);
+  const date = new Date(Date.now() - 3 * 24 * 60 * MINUTE).toISOString().slice(0, 10);
+  await programme.patient.call('PATCH', `/reminders/${id}`, { mark: { date, time: '20:00', done: true } });
+  await expect(desk.getByRole('group').filter({ hasText: '20:00 ticked' }).last()).toContainText('07:30 not ticked');
   await checkScreen(desk, 'reminders-staff');
   await button(desk, 'Delete: Heart tablets').click();
   await button(desk.getByRole('dialog'), 'Delete').click();
@@ -108,7 +121,7 @@ test('a patient ticks off, edits and deletes a reminder of their own', async ({ 
   await openTab(page, 'Today');
   await expect(shown(page, /^Notifications are blocked/)).toBeVisible();
   await button(page, /^Walk/).click();
-  await page.getByRole('checkbox', { name: 'Done for today' }).click();
+  await dose(page, 'Today at 15:00').click();
   await checkScreen(page, 'reminders');
   await openTab(page, 'Today');
   await expect(shown(page, 'Nothing due today.')).toBeVisible();
@@ -129,7 +142,7 @@ test('a patient ticks off, edits and deletes a reminder of their own', async ({ 
   await expect.poll(() => stored(programme)).toEqual([]);
 });
 
-test('settings change the password and the language, and signing out ends the notifications', async ({
+test('settings change the password and the language, and signing out offline asks, then ends the notifications and the token', async ({
   openAs,
   programme,
 }) => {
@@ -153,8 +166,41 @@ test('settings change the password and the language, and signing out ends the no
   await page.getByRole('radio', { name: 'Deutsch' }).click();
   await doubleTextSize(page);
   await checkScreen(page, 'settings-german');
+  await page.context().setOffline(true);
   await button(page, 'Abmelden').click();
+  await expect(page.getByRole('dialog')).toContainText('auch nicht an Medikamente');
+  await checkScreen(page, 'sign-out-reminders');
+  await button(page.getByRole('dialog'), 'Abmelden').click();
   await expect(page).toHaveURL(/\/sign-in$/);
   await page.clock.fastForward(65 * MINUTE);
   expect(await raised(page)).toEqual([]);
+
+  const statusOfToken = async () => (await programme.patient.call('GET', '/reminders')).status;
+  expect(await statusOfToken()).toBe(200);
+  await page.context().setOffline(false);
+  await page.reload();
+  await expect.poll(statusOfToken).toBe(401);
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .not.toContain(programme.patient.token);
+});
+
+test('when its first load fails, Today says that due items may be missing', async ({ openAs, programme }) => {
+  await programme.patient.call('POST', '/reminders', TABLETS);
+  const page = await openInMorning(openAs, programme.patient);
+  await expect(shown(page, 'Heart tablets')).toBeVisible();
+  await page.route('**/sync?*', (route) =>
+    route.fulfill({ status: 503, json: { error: 'server_error', message: '' } }),
+  );
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.startsWith('telehf.cache')) localStorage.removeItem(key);
+  });
+  await page.reload();
+  await openTab(page, 'Today');
+  await expect(shown(page, /due today may be missing/)).toBeVisible();
+  await checkScreen(page, 'today-incomplete');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(button(page, /^Heart tablets/)).toBeVisible();
+  await expect(shown(page, /due today may be missing/)).toHaveCount(0);
 });

@@ -41,6 +41,8 @@ export const auth = defineTexts({
       '{{count}} entry has not reached your care team. It stays on this device, and is sent when you sign in here again.',
     signOutUnsent_other:
       '{{count}} entries have not reached your care team. They stay on this device, and are sent when you sign in here again.',
+    signOutRemindersTitle: 'Sign out and stop your reminders?',
+    signOutReminders: 'Your reminders, also those for medication, stop on this device until you sign in again.',
     signOutFailed: 'Signing out failed. Please try again.',
     endedHint: 'Nothing more can be recorded in this app.',
     notDelivered: 'Not delivered',
@@ -104,6 +106,8 @@ export const auth = defineTexts({
       '{{count}} Eintrag hat Ihr Betreuungsteam noch nicht erreicht. Er bleibt auf diesem Gerät und wird gesendet, wenn Sie sich hier wieder anmelden.',
     signOutUnsent_other:
       '{{count}} Einträge haben Ihr Betreuungsteam noch nicht erreicht. Sie bleiben auf diesem Gerät und werden gesendet, wenn Sie sich hier wieder anmelden.',
+    signOutRemindersTitle: 'Abmelden und Erinnerungen stoppen?',
+    signOutReminders: 'Dieses Gerät erinnert Sie nicht mehr, auch nicht an Medikamente, bis Sie sich wieder anmelden.',
     signOutFailed: 'Das Abmelden ist fehlgeschlagen. Bitte versuchen Sie es erneut.',
     endedHint: 'In dieser App kann nichts mehr erfasst werden.',
     notDelivered: 'Nicht übermittelt',

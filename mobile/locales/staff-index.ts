@@ -3,6 +3,7 @@ import { clinicalSummary } from './clinical-summary';
 import { consoleTexts } from './console';
 import { course } from './course';
 import { cover } from './cover';
+import { doses } from './doses';
 import { figures } from './figures';
 import { followUp } from './follow-up';
 import { handOut } from './hand-out';
@@ -23,6 +24,7 @@ export const STAFF_TEXTS = {
   course,
   cover,
   figures,
+  doses,
   followUp,
   handOut,
   hospitalStays,

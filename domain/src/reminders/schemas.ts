@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { changeStamp, writeReply } from '../vitals/schemas';
-import { date, id, pageQuery, problem, requiredText } from '../wire';
+import { date, id, instant, pageQuery, problem, requiredText } from '../wire';
+import { everFalls } from './schedule';
 
 export const REMINDER_KINDS = ['medication', 'exercise', 'task'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
@@ -11,9 +12,9 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 export const MAX_TIMES_A_DAY = 8;
 /** A patient can have this many of their own, and as many again from staff. */
 export const MAX_REMINDERS = 30;
-/** How many days back a reminder's `done_dates` reach. */
+/** How many days back a reminder's listed ticks reach. */
 export const DONE_DAYS_LISTED = 30;
-export const END_OF_DAY = '23:59';
+const END_OF_DAY = '23:59';
 
 const timeOfDay = z
   .string()
@@ -42,11 +43,18 @@ const fields = z.object({
   end_date: nearDate.nullable(),
 });
 export type ReminderValues = z.infer<typeof fields>;
+export const REMINDER_FIELDS = fields.keyof().options;
+export const reminderEdit = fields.partial();
 
-export const reminderValues = fields.refine(
-  ({ start_date, end_date }) => end_date === null || end_date >= start_date,
-  problem('ends_before_start', 'The last day is before the first', 'end_date'),
-);
+export const reminderValues = fields
+  .refine(
+    ({ start_date, end_date }) => end_date === null || end_date >= start_date,
+    problem('ends_before_start', 'The last day is before the first', 'end_date'),
+  )
+  .refine(everFalls, {
+    ...problem('never_due', 'None of these days falls between the first day and the last', 'days'),
+    when: ({ issues }) => issues.length === 0,
+  });
 
 export const newReminderBody = fields.extend({
   id: id.optional().describe('With it, the call can be repeated safely'),
@@ -58,16 +66,16 @@ export type NewReminderBody = z.infer<typeof newReminderBody>;
 export const doneMark = z.object({
   date: nearDate,
   done: z.boolean(),
-  /** When it was marked. The reminder's later times on that date stay due. */
-  until: timeOfDay.default(END_OF_DAY),
+  time: timeOfDay.optional().describe('The dose that is ticked or unticked'),
+  until: timeOfDay.default(END_OF_DAY).describe('Without a time: ticks the first dose, and the others up to this'),
 });
 export type DoneMark = z.infer<typeof doneMark>;
 
 export const reminderChangeBody = z
   .object({
-    ...fields.partial().shape,
+    ...reminderEdit.shape,
     ...changeStamp.shape,
-    mark: doneMark.optional().describe('Marks a date as done or not. A title beside it is only a label'),
+    mark: doneMark.optional().describe('Ticks or unticks a dose, or a whole date. A title beside it is only a label'),
   })
   .refine(
     ({ mark, kind, times, days, start_date, end_date }) =>
@@ -82,11 +90,16 @@ export const reminder = fields.extend({
   created_by: id,
   /** Then the patient can only mark it as done. */
   from_staff: z.boolean(),
+  done_times: z.record(date, z.array(timeOfDay)),
+  /** The dates on which all of its times are ticked. */
   done_dates: z.array(date),
-  /** Each done date's `until`. */
+  /** Each date's latest ticked time. */
   done_until: z.record(date, timeOfDay),
+  /** When its times or days were last edited. Which doses were due before that is not kept. */
+  rescheduled_at: instant.nullable(),
 });
 export type Reminder = z.infer<typeof reminder>;
+export type DoneTimes = Reminder['done_times'];
 
 export const remindersQuery = pageQuery.extend({ patient_id: id.optional() });
 export type RemindersQuery = z.infer<typeof remindersQuery>;

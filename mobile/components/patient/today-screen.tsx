@@ -85,9 +85,9 @@ export function TodayScreen(): ReactElement {
       )}
       <VisitNews now={now} />
       <Text variant="heading">{t('today.due')}</Text>
-      {cards.length > 0 ? (
-        cards
-      ) : (
+      {cards}
+      {!dues.data && dues.error && <Notice tone="warning" text={t('today.incomplete')} />}
+      {(cards.length === 0 || !dues.data) && (
         <Loaded query={dues}>
           {() => <EmptyState icon="check" title={t('today.nothingDue')} hint={t('today.nothingDueHint')} />}
         </Loaded>

@@ -109,8 +109,8 @@ function Days({ control }: FieldsProps): ReactElement {
 
 function Period({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation();
-  const start = useController({ control, name: 'start_date', rules: { deps: 'end_date' } });
-  const end = useController({ control, name: 'end_date' });
+  const start = useController({ control, name: 'start_date', rules: { deps: ['end_date', 'days'] } });
+  const end = useController({ control, name: 'end_date', rules: { deps: 'days' } });
   const frame = useRevealAsFocus(start.field.ref);
   const lastFrame = useRevealAsFocus(end.field.ref);
   const lastDay = end.field.value;

@@ -17,23 +17,24 @@ import { goBack, useParams } from '@/lib/navigation';
 import type { ListedReminder } from '@/lib/reminders/overlay';
 import { useAppDispatch, useAppSelector } from '@/store/core';
 import { allowNotifications } from '@/store/notifications';
-import { saveReminder, selectReminders } from '@/store/reminders';
+import { addReminder, editReminder, selectReminders } from '@/store/reminders';
 
 import { ReminderFields, useReminderForm } from './reminder-fields';
 
 function ReminderForm({ title, edited }: { title: string; edited?: ListedReminder }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const form = useReminderForm(edited);
+  const [opened] = useState(edited);
+  const form = useReminderForm(opened);
   const { isDirty, isSubmitting, errors } = form.formState;
   const { question, allowLeaving } = useLeaveGuard(isDirty);
   // Fixed, so that a second tap on Save makes no second reminder.
-  const [id] = useState(() => edited?.id ?? randomUUID());
+  const [id] = useState(randomUUID);
   const [isCautioning, setCautioning] = useState(false);
 
   const submit = form.handleSubmit(async (values) => {
     try {
-      await dispatch(saveReminder(edited ? 'update' : 'insert', id, values));
+      await dispatch(opened ? editReminder(opened, values) : addReminder(id, values));
     } catch {
       return showFailure(form, { error: 'not_saved' });
     }

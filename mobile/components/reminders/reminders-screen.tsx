@@ -1,4 +1,4 @@
-import { fallsOn, openTimes } from '@telehf/domain/reminders/schedule';
+import { currentDoses } from '@telehf/domain/reminders/schedule';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -10,13 +10,13 @@ import { Chip } from '@/components/ui/choice';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, Loaded } from '@/components/ui/states';
-import { formatTime } from '@/lib/format';
 import { errorText } from '@/lib/i18n';
 import { navigate } from '@/lib/navigation';
+import { doseText } from '@/lib/reminders/dose-text';
 import type { ListedReminder } from '@/lib/reminders/overlay';
 import { type Thunk, useAppDispatch, useAppSelector } from '@/store/core';
 import { useNow } from '@/store/device';
-import { deleteReminder, markReminder, selectReminders } from '@/store/reminders';
+import { deleteReminder, selectReminders, toggleDose } from '@/store/reminders';
 import { useSource } from '@/store/sync';
 import { remindersSource } from '@/store/sync/sources';
 import { selectRoutine } from '@/store/vitals/routine';
@@ -30,19 +30,15 @@ import { useWallClock } from './use-wall-clock';
 function ReminderCard({
   reminder,
   date,
-  time,
+  deviceNow,
 }: {
   reminder: ListedReminder;
   date: string;
-  time: string;
+  deviceNow: number;
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [hasFailed, setFailed] = useState(false);
-  const [nextTime] = openTimes(reminder, date);
-  // The tick goes again when a later dose falls due.
-  const isDone = date in reminder.done_until && !(nextTime && nextTime <= time);
-  const tick = isDone && nextTime ? t('reminders.doneUntil', { time: nextTime }) : t('reminders.doneToday');
 
   function attempt(change: Thunk<Promise<unknown>>): void {
     setFailed(false);
@@ -54,16 +50,20 @@ function ReminderCard({
       <ReminderSummary reminder={reminder} today={date}>
         {reminder.from_staff && <DetailLine icon="lock">{t('reminders.fromCareTeam')}</DetailLine>}
       </ReminderSummary>
-      {fallsOn(reminder, date) && (
-        <Chip
-          role="checkbox"
-          isRow
-          label={tick}
-          aria-label={`${tick}: ${reminder.title}`}
-          isChosen={isDone}
-          onPress={() => attempt(markReminder(reminder, { date, done: !isDone, until: formatTime(Date.now()) }))}
-        />
-      )}
+      {currentDoses(reminder, deviceNow).map((dose) => {
+        const label = doseText(dose, date) + (dose.isDone ? ` · ${t('reminders.done')}` : '');
+        return (
+          <Chip
+            key={dose.date + dose.time}
+            role="checkbox"
+            isRow
+            label={label}
+            aria-label={`${label}: ${reminder.title}`}
+            isChosen={dose.isDone}
+            onPress={() => attempt(toggleDose(reminder, dose))}
+          />
+        );
+      })}
       {!reminder.from_staff && (
         <Actions>
           <Button

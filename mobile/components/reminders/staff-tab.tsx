@@ -9,7 +9,7 @@ import { Confirm, Dialog } from '@/components/ui/dialog';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { EmptyState, failureText, Loaded } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
-import { formatDay, toLocalDate } from '@/lib/format';
+import { toLocalDate } from '@/lib/format';
 import { inOrderOfDay } from '@/lib/reminders/overlay';
 import { useNow } from '@/store/device';
 import { useKeptThroughLock, useStateThroughLock } from '@/store/drafts/hooks';
@@ -17,6 +17,7 @@ import { useAddReminderMutation, useRemindersQuery, useRemoveReminderMutation } 
 import { useAccount } from '@/store/session';
 
 import { DeleteReminder } from './delete-reminder';
+import { DoseHistory } from './dose-history';
 import { ReminderFields, useReminderForm } from './reminder-fields';
 import { ReminderSummary } from './reminder-summary';
 
@@ -45,7 +46,7 @@ function AddDialog({ patientId, onClose }: { patientId: string; onClose(): void 
   );
   return (
     <Dialog title={t('reminders.add')} onClose={cancel} footer={footer}>
-      <Notice tone="info" text={t('reminders.staff.caution')} />
+      <Notice tone="info" text={t('doses.caution')} />
       <ReminderFields control={form.control} />
       <ErrorNotice text={failureText(error)} />
       {isAsking && (
@@ -71,17 +72,12 @@ function StaffCard({
 }): ReactElement {
   const { t } = useTranslation();
   const [remove, { error }] = useRemoveReminderMutation();
-  const lastDone = reminder.done_dates.at(-1);
   return (
     <Card>
       <ReminderSummary reminder={reminder} today={toLocalDate(now)}>
-        <DetailLine icon="user">
-          {t(reminder.from_staff ? 'reminders.staff.byStaff' : 'reminders.staff.byPatient')}
-        </DetailLine>
-        <DetailLine icon="check">
-          {lastDone ? t('reminders.staff.lastDone', { day: formatDay(lastDone, now) }) : t('reminders.staff.neverDone')}
-        </DetailLine>
+        <DetailLine icon="user">{t(reminder.from_staff ? 'doses.byStaff' : 'doses.byPatient')}</DetailLine>
       </ReminderSummary>
+      <DoseHistory reminder={reminder} now={now} />
       {canChange && reminder.from_staff && (
         <DeleteReminder className="self-start" title={reminder.title} onDelete={() => remove({ id: reminder.id })} />
       )}
@@ -106,7 +102,7 @@ export function RemindersTab({ patientId }: { patientId: string }): ReactElement
           reminders.length > 0 ? (
             reminders.map((reminder) => <StaffCard key={reminder.id} {...{ reminder, now, canChange }} />)
           ) : (
-            <EmptyState icon="bell" title={t('reminders.none')} hint={t('reminders.staff.noneHint')} />
+            <EmptyState icon="bell" title={t('reminders.none')} hint={t('doses.noneHint')} />
           )
         }
       </Loaded>

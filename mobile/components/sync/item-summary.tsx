@@ -14,7 +14,7 @@ import { selectEntriesBeforeDeletions } from '@/store/vitals';
 /** What a queue item is and holds, so that a patient could read it out over the phone. */
 export function ItemSummary({ item, status }: { item: QueueItem; status: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { reason, title = reason } = item.payload;
+  const { reason, label = reason, title = label } = item.payload;
   const { table, op } = item;
   const what = t(table === 'vitals' || table === 'reminders' ? `sync.what.${table}.${op}` : `sync.what.${table}`);
   const entry = useAppSelector(selectEntriesBeforeDeletions).find(({ id }) => id === item.record_id);

@@ -1,4 +1,4 @@
-import { nextOccurrences, type Schedule } from '@telehf/domain/reminders/schedule';
+import { dateAfter, dosesOn, nextOccurrences, type Schedule } from '@telehf/domain/reminders/schedule';
 import { WEEKDAYS } from '@telehf/domain/reminders/schemas';
 import { HOUR } from '@telehf/domain/time';
 
@@ -60,14 +60,28 @@ function datedWindow(reminders: Recurring[], prompt: Message, now: number, room:
   return last ? [...window, planned({ id: 'prompt', message: prompt }, last.trigger)] : window;
 }
 
-/** A repeating trigger never runs out, but has no first or last day. Reminders with either get dated ones. */
+/** A repeating trigger never runs out, but has no first or last day, and cannot leave out a dose ticked early. */
+function isUnbroken(schedule: Schedule, now: number, since: number): boolean {
+  const today = toLocalDate(now);
+  // Tomorrow's dose can have been ticked in a time zone further east.
+  const doses = [today, dateAfter(today, 1)].flatMap((date) => dosesOn(schedule, date));
+  const isTickedEarly = doses.some(({ at, isDone }) => isDone && at > now);
+  return !schedule.end_date && schedule.start_date <= toLocalDate(since) && !isTickedEarly;
+}
+
+/** Each time of a reminder gets a repeating trigger where one will do, and otherwise dated ones. */
 export function planNotifications({ reminders, visits, prompt }: Wanted, now: number): PlannedNotification[] {
+  const since = now - LONGEST_DELAY;
   const plan = soonest(
-    visits.filter(({ at }) => at > now),
+    visits.filter(({ at }) => at > since),
     MAX_VISITS,
   );
-  const canRepeat = ({ schedule }: Recurring): boolean => !schedule.end_date && schedule.start_date <= toLocalDate(now);
-  const running = reminders.filter(({ schedule }) => nextOccurrences(schedule, now, 1).length > 0);
+  const canRepeat = ({ schedule }: Recurring): boolean => isUnbroken(schedule, now, since);
+  const running = reminders
+    .flatMap(({ schedule, ...subject }) =>
+      schedule.times.map((time) => ({ ...subject, schedule: { ...schedule, times: [time] } })),
+    )
+    .filter(({ schedule }) => nextOccurrences(schedule, since, 1).length > 0);
   const openEnded = running.filter(canRepeat).sort((a, b) => repeating(a).length - repeating(b).length);
   const dated = running.filter((reminder) => !canRepeat(reminder));
 
@@ -78,7 +92,7 @@ export function planNotifications({ reminders, visits, prompt }: Wanted, now: nu
       plan.push(...notifications);
     else dated.push(reminder);
   }
-  return [...plan, ...datedWindow(dated, prompt, now, MAX_PENDING - plan.length)];
+  return [...plan, ...datedWindow(dated, prompt, since, MAX_PENDING - plan.length)];
 }
 
 /** When a trigger next fires after `after`. Infinity if it never does. */

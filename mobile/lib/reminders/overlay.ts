@@ -1,8 +1,15 @@
-import { doneMark, type Reminder, type ReminderValues, reminderValues } from '@telehf/domain/reminders/schemas';
+import {
+  doneMark,
+  type Reminder,
+  reminderEdit,
+  type ReminderValues,
+  reminderValues,
+} from '@telehf/domain/reminders/schemas';
+import { afterMark, afterNewTimes } from '@telehf/domain/reminders/ticks';
 
 import type { QueueItem } from '@/lib/sync/item';
 
-export type ListedReminder = ReminderValues & Pick<Reminder, 'id' | 'from_staff' | 'done_until'>;
+export type ListedReminder = ReminderValues & Pick<Reminder, 'id' | 'from_staff' | 'done_times'>;
 
 export function inOrderOfDay<Item extends ReminderValues>(reminders: Iterable<Item>): Item[] {
   const sortKey = ({ times, title }: Item): string => `${times[0]} ${title}`;
@@ -20,11 +27,12 @@ export function overlayReminders(stored: readonly Reminder[], queue: readonly Qu
 
     if (op === 'delete') reminders.delete(id);
     else if (op === 'insert' && values)
-      reminders.set(id, known ?? { ...values, id, from_staff: false, done_until: {} });
-    else if (known && mark) {
-      const { [mark.date]: _replaced, ...others } = known.done_until;
-      reminders.set(id, { ...known, done_until: mark.done ? { ...others, [mark.date]: mark.until } : others });
-    } else if (known) reminders.set(id, { ...known, ...values });
+      reminders.set(id, known ?? { ...values, id, from_staff: false, done_times: {} });
+    else if (known && mark) reminders.set(id, { ...known, done_times: afterMark(known.done_times, known.times, mark) });
+    else if (known) {
+      const edited = { ...known, ...reminderEdit.safeParse(payload).data };
+      reminders.set(id, { ...edited, done_times: afterNewTimes(known.done_times, known.times, edited.times) });
+    }
   }
   return inOrderOfDay(reminders.values());
 }

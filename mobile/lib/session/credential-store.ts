@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-import { type Credentials, CREDENTIALS_KEY, parseCredentials, serialiseCredentials } from './credentials';
+import {
+  type Credentials,
+  CREDENTIALS_KEY,
+  parseCredentials,
+  serialiseCredentials,
+  SIGNED_OUT_KEY,
+} from './credentials';
 
 // The background task has to read the token while the phone is locked.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -21,4 +27,12 @@ export async function writeCredentials(credentials: Credentials): Promise<void> 
 
 export function eraseCredentials(_current: Credentials): Promise<void> {
   return SecureStore.deleteItemAsync(CREDENTIALS_KEY, OPTIONS);
+}
+
+export async function readTokensToEnd(): Promise<string[]> {
+  return JSON.parse((await SecureStore.getItemAsync(SIGNED_OUT_KEY, OPTIONS)) ?? '[]');
+}
+
+export function writeTokensToEnd(tokens: string[]): Promise<void> {
+  return SecureStore.setItemAsync(SIGNED_OUT_KEY, JSON.stringify(tokens), OPTIONS);
 }

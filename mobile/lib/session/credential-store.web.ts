@@ -1,6 +1,12 @@
 import { isStaff } from '@telehf/domain/accounts/roles';
 
-import { type Credentials, CREDENTIALS_KEY, parseCredentials, serialiseCredentials } from './credentials';
+import {
+  type Credentials,
+  CREDENTIALS_KEY,
+  parseCredentials,
+  serialiseCredentials,
+  SIGNED_OUT_KEY,
+} from './credentials';
 
 /** A staff session ends with its tab. */
 function storageFor({ account }: Credentials): Storage {
@@ -19,4 +25,12 @@ export async function writeCredentials(credentials: Credentials): Promise<void> 
 
 export async function eraseCredentials(current: Credentials): Promise<void> {
   storageFor(current).removeItem(CREDENTIALS_KEY);
+}
+
+export async function readTokensToEnd(): Promise<string[]> {
+  return JSON.parse(localStorage.getItem(SIGNED_OUT_KEY) ?? '[]');
+}
+
+export async function writeTokensToEnd(tokens: string[]): Promise<void> {
+  localStorage.setItem(SIGNED_OUT_KEY, JSON.stringify(tokens));
 }

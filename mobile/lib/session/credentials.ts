@@ -12,6 +12,8 @@ const credentials = z.object({
 export type Credentials = z.infer<typeof credentials>;
 
 export const CREDENTIALS_KEY = 'telehf.credentials';
+/** The tokens of sign-outs that the server has yet to hear of. */
+export const SIGNED_OUT_KEY = 'telehf.signed-out';
 
 /** The first release wrote this format without naming it. */
 const storedCredentials = credentials.extend({ format: z.literal(1).optional() });

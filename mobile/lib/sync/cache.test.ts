@@ -67,3 +67,11 @@ test('a cache written by the first release opens whole, and gives way to the fir
   await phone.pull();
   expect(phone.disk.has('telehf.cache')).toBe(false);
 });
+
+test('a day’s mark in the first release’s cache ticks its first dose and those that had passed', async ({ phone }) => {
+  const done_until = { '2027-03-09': '13:00', '2027-03-10': '07:50' };
+  const data = JSON.stringify({ reminders: [{ times: ['08:00', '13:00', '20:00'], done_until }] });
+  phone.disk.set('telehf.cache', JSON.stringify({ ...firstRelease, data }));
+  const { records } = await readCache(phone.queue.device, JSON.parse(firstRelease.ownerId));
+  expect(records.reminders[0].done_times).toEqual({ '2027-03-09': ['08:00', '13:00'], '2027-03-10': ['08:00'] });
+});

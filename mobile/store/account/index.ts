@@ -29,6 +29,8 @@ import { refreshSources } from '@/store/sync';
 import { device, queueOf, readQueue, showQueue } from '@/store/sync/queue';
 import { cacheChanged } from '@/store/sync/slices';
 
+import { followSignOut, keepTokenToEnd } from './end-sessions';
+
 type Refusable = Thunk<Promise<Failure | undefined>>;
 type Body<Name extends 'signIn' | 'changePassword'> = RouteInput<(typeof SESSION_ROUTES)[Name]>['body'];
 
@@ -82,6 +84,10 @@ export const signOut = (): Thunk => async (dispatch, getState, services) => {
   const answer = dispatch(request(credentials.token ? SESSION_ROUTES.signOut : HEALTH_ROUTES.checkHealth, {}));
   if (credentials.alertCountToken)
     void dispatch(request(SESSION_ROUTES.signOut, {}, { token: credentials.alertCountToken }));
+  if (credentials.token && credentials.account.role === 'patient') {
+    await keepTokenToEnd(credentials.token);
+    void dispatch(followSignOut(credentials.token, answer));
+  }
   await eraseCredentials(credentials);
   dispatch(credentialsChanged(null));
   dispatch(forgetOnScreen(credentials));

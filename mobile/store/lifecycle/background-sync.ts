@@ -1,5 +1,6 @@
 import { i18n } from '@/lib/i18n';
 import { restoreSession } from '@/store/account';
+import { endLeftSessions } from '@/store/account/end-sessions';
 import type { Thunk } from '@/store/core';
 import { renewNotifications } from '@/store/notifications';
 import { selectLanguage } from '@/store/session';
@@ -11,4 +12,5 @@ export const syncInBackground = (): Thunk => async (dispatch, getState) => {
   await i18n.changeLanguage(selectLanguage(getState()));
   await dispatch(sync());
   await dispatch(renewNotifications());
+  await dispatch(endLeftSessions());
 };

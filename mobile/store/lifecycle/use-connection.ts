@@ -13,6 +13,7 @@ import { CREDENTIALS_KEY } from '@/lib/session/credentials';
 import { isUnsent } from '@/lib/sync/item';
 import { QUEUE_KEY_PREFIX } from '@/lib/sync/queue';
 import { refreshAccount, restoreSession } from '@/store/account';
+import { endLeftSessions } from '@/store/account/end-sessions';
 import { onlineChanged, socketChanged } from '@/store/connection';
 import { coalesced, type Thunk, useAppDispatch, useAppSelector } from '@/store/core';
 import { api } from '@/store/core/api';
@@ -56,6 +57,7 @@ const startListening = (): Thunk<() => void> => (dispatch, getState) => {
     liveSocket.nudge();
     dispatch(checkSessionUnlessPulling());
     void dispatch(sync());
+    void dispatch(endLeftSessions());
   }
 
   function followSocket(isOpen: boolean): void {
@@ -87,6 +89,7 @@ const startListening = (): Thunk<() => void> => (dispatch, getState) => {
 
   // Without a token nothing else calls the server, whose time the app goes by.
   void dispatch(restoreSession()).then(() => (selectToken(getState()) ? undefined : dispatch(checkSession())));
+  void dispatch(endLeftSessions());
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && tryNow());
   const stops = [
     onNetworkChange(tryNow),

@@ -8,7 +8,7 @@ import { addDays } from 'date-fns/addDays';
 import { formatTime, toLocalDate } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
 import { askPermission, hasAlarmSetting, openAlarmSetting, readPermission } from '@/lib/notifications/permission';
-import { LONGEST_DELAY, planNotifications, type Wanted } from '@/lib/notifications/plan';
+import { planNotifications, type Wanted } from '@/lib/notifications/plan';
 import { applyPlan, cancelAllNotifications } from '@/lib/notifications/scheduler';
 import type { Permission } from '@/lib/notifications/types';
 import { coalesced, type RootState, type Thunk } from '@/store/core';
@@ -56,9 +56,9 @@ export function selectWanted(state: RootState): Wanted {
   // The app's own language follows the state only after the next render.
   const t = i18n.getFixedT(selectLanguage(state));
   const visits = (selectCached(state, visitsSource) ?? []).filter((visit) => visit.status === 'scheduled');
-  const reminders = selectReminders(state).map(({ id, kind, title, times, days, start_date, end_date }) => ({
+  const reminders: Wanted['reminders'] = selectReminders(state).map(({ id, kind, title, ...schedule }) => ({
     id,
-    schedule: { times, days, start_date, end_date },
+    schedule,
     message: { title, body: t(`reminders.notifications.${kind}`), path: '/reminders' },
   }));
   const measuring = selectMeasuringSchedule(state);
@@ -81,6 +81,11 @@ export function selectWanted(state: RootState): Wanted {
   };
 }
 
+/** The planner does not run before the patient's screens, such as behind a new disclaimer. */
+export function selectHasReminders(state: RootState): boolean {
+  return selectStage(state) !== 'ended' && (state.notifications.hasPlanned ?? selectReminders(state).length > 0);
+}
+
 export const checkPermission = (): Thunk => async (dispatch) => {
   const permission = await readPermission();
   const isAlarmSettingUnseen = hasAlarmSetting() && !(await AsyncStorage.getItem(ALARM_SETTING_KEY));
@@ -96,7 +101,7 @@ const reconcile = (): Thunk => async (dispatch, getState) => {
     dispatch(statusChanged({ hasPlanned: false }));
     return cancelAllNotifications();
   }
-  const plan = planNotifications(selectWanted(state), Date.now() - LONGEST_DELAY);
+  const plan = planNotifications(selectWanted(state), Date.now());
   if (plan.length === 0 && !selectCached(state, remindersSource)) return;
   dispatch(statusChanged({ hasPlanned: plan.length > 0 }));
   await applyPlan(plan);

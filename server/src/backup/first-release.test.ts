@@ -142,10 +142,10 @@ describe.for(process.env.TEST_DATABASE_URL ? ['backup'] : ['database', 'backup']
     const reminders = (await read(`/reminders?patient_id=${id}`)).items.sort((a, b) => a.title.localeCompare(b.title));
     expect(reminders).toMatchObject([
       { title: 'Short walk', days: [1, 4], from_staff: true, done_dates: [] },
-      { title: 'Water tablet', times: ['08:00', '20:00'], done_dates: expect.arrayContaining(['2027-03-15']) },
+      { title: 'Water tablet', times: ['08:00', '20:00'], done_dates: ['2027-03-15'] },
     ]);
     // On the 16th, only the morning's tablet was ticked.
-    expect(reminders[1].done_until['2027-03-16']).toBe('08:30');
+    expect(reminders[1].done_times).toEqual({ '2027-03-15': ['08:00', '20:00'], '2027-03-16': ['08:00'] });
     expect((await read(`/televisits?patient_id=${id}`)).items).toMatchObject([
       { status: 'completed', note: 'Ankles swollen', follow_up: true },
       { status: 'live', joined: ['patient'], draft: { note: 'Sleeps on three pillows' } },

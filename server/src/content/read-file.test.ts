@@ -21,6 +21,31 @@ test.for(Object.keys(READERS))('%s reads the same with a byte order mark and Win
   expect(read(name, `\uFEFF${shipped(name).replaceAll('\n', '\r\n')}`)).toEqual(READERS[name](SHIPPED_CONTENT));
 });
 
+test.for([
+  ['questionnaires.yaml', 'schedule: weekly', 'Schedule: Weekly'],
+  ['questionnaires.yaml', 'alert_score: 6', 'Alert score: " 6"'],
+  ['questionnaires.yaml', 'active: true', 'active: Yes'],
+  ['questionnaires.yaml', 'type: single_choice', 'type: Single choice'],
+  ['questionnaires.yaml', 'type: yes_no', 'type: Yes/No'],
+  ['questionnaires.yaml', 'value: light_tasks', 'value: Light tasks'],
+  ['questionnaires.yaml', 'rest: 6', "Rest: '6'"],
+  ['questionnaires.yaml', ' en:', ' EN:'],
+  ['articles.yaml', 'language: en', 'language: EN'],
+  ['disclaimer.yaml', 'version: 1', 'version: "1"'],
+])('%s reads the same with "%s" typed as "%s"', ([name, clean, typed]) => {
+  expect(shipped(name)).toContain(clean);
+  expect(read(name, shipped(name).replaceAll(clean, typed))).toEqual(READERS[name](SHIPPED_CONTENT));
+});
+
+test('a text stays as typed, even if it looks like a number, and an option may be named like a field', () => {
+  const typed = shipped('questionnaires.yaml')
+    .replace('de: Sogar in Ruhe', 'de: 1.50')
+    .replace(/(?<=value: |, )rest\b/g, 'title');
+  const [question] = read('questionnaires.yaml', typed).questionnaires[0].questions;
+  expect(question.options[3]).toEqual({ value: 'title', text: { en: 'Even at rest', de: '1.50' } });
+  expect(question.score_map.title).toBe(6);
+});
+
 test.for(['latin1', 'utf16le'])('a file in %s is refused, not misread', (encoding) => {
   expect(() => read('disclaimer.yaml', Buffer.from(shipped('disclaimer.yaml'), encoding))).toThrow(
     /disclaimer\.yaml:\d+: The file is not UTF-8/,
@@ -45,7 +70,8 @@ test.for([
   ['questionnaires.yaml', 'max: 10', 'max: 0', 'Must be above min'],
   ['questionnaires.yaml', 'key: swelling', 'key: pillows', '"pillows" is used twice'],
   ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de:', 'options[3].text.de: Is missing'],
-  ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de: 3', 'Must be text. Put it in quotes'],
+  ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de: [3]', 'Must be text. Put it in quotes'],
+  ['questionnaires.yaml', 'de: Sogar in Ruhe', 'EN: Sogar in Ruhe', 'unique'],
   ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de: Sogar: in Ruhe', 'put a text that holds a colon in quotes'],
   ['questionnaires.yaml', 'de: Sogar in Ruhe', 'de: *Ruhe*', 'starts with * in quotes'],
   ['questionnaires.yaml', '        min: 0', '\tmin: 0', /tab/i],
@@ -59,7 +85,7 @@ test.for([
   ['articles.yaml', 'https://medlineplus', 'javascript://medlineplus', 'starts with https://'],
   ['articles.yaml', 'language: de', 'language: fr', 'language: Invalid option'],
   ['articles.yaml', 'id: home-monitoring', 'id: warning-signs', 'is used twice'],
-  ['disclaimer.yaml', 'version: 1', 'version: "1"', 'Must be a number, without quotes'],
+  ['disclaimer.yaml', 'version: 1', 'version: one', 'Must be a whole number'],
   ['disclaimer.yaml', 'version: 1', 'version:\u00A01', 'an ordinary space'],
   ['disclaimer.yaml', 'version: 1', 'version: 1.5', 'version: Invalid input'],
 ])('%s with "%s" as "%s" names the line and the cause', ([name, right, wrong, cause]) => {

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { type Document, type ErrorCode, isMap, isNode, isScalar, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 import * as z from 'zod';
 
+import { respell, toName } from './respell';
+
 type Path = readonly PropertyKey[];
 
 export interface ContentFile<Content> {
@@ -66,7 +68,7 @@ function plainMessage(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.input === undefined || issue.input === null) return issue.path?.length ? 'Is missing' : 'The file is empty';
   if (issue.code !== 'invalid_type') return undefined;
   if (issue.expected === 'string') return 'Must be text. Put it in quotes';
-  return issue.expected === 'number' ? 'Must be a number, without quotes' : undefined;
+  return issue.expected === 'number' ? 'Must be a whole number, in digits' : undefined;
 }
 
 /** Reads a YAML file of the content folder. A faulty one throws, with a line of `file:line: cause` for each fault. */
@@ -78,7 +80,12 @@ export function readContentFile<Content>(
   const file = join(folder, name);
   const text = readText(file);
   const lineCounter = new LineCounter();
-  const document = parseDocument(text, { lineCounter, prettyErrors: false, merge: true });
+  const document = parseDocument(text, {
+    lineCounter,
+    prettyErrors: false,
+    merge: true,
+    uniqueKeys: (a, b) => toName(a) === toName(b),
+  });
 
   const toError = (faults: Fault[]): Error =>
     new Error(faults.map(({ offset, cause }) => `${file}:${lineCounter.linePos(offset).line}: ${cause}`).join('\n'));
@@ -90,6 +97,7 @@ export function readContentFile<Content>(
   const slips = syntaxFaults(text, document);
   if (slips.length > 0) throw toError(slips);
 
+  respell(document);
   const parsed = schema.safeParse(document.toJS(), { error: plainMessage });
   if (parsed.success) return { content: parsed.data, faultAt: (path, cause) => toError([at(path, cause)]) };
   throw toError(

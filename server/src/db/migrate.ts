@@ -23,6 +23,7 @@ import * as partialAndStruckReadings from './migrations/0020-partial-and-struck-
 import * as callTests from './migrations/0021-call-tests';
 import * as visitRecord from './migrations/0022-visit-record';
 import * as figures from './migrations/0024-figures';
+import * as doseTicks from './migrations/0025-dose-ticks';
 import * as accountsAndReceipts from './migrations/0026-accounts-and-receipts';
 import * as listsOfALongHistory from './migrations/0028-lists-of-a-long-history';
 import type { Db } from './store';
@@ -52,6 +53,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0021-call-tests': callTests,
   '0022-visit-record': visitRecord,
   '0024-figures': figures,
+  '0025-dose-ticks': doseTicks,
   '0026-accounts-and-receipts': accountsAndReceipts,
   '0028-lists-of-a-long-history': listsOfALongHistory,
 };

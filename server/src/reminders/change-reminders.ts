@@ -5,9 +5,11 @@ import {
   type DoneMark,
   MAX_REMINDERS,
   type NewReminderBody,
+  REMINDER_FIELDS,
   type ReminderChangeBody,
   reminderValues,
 } from '@telehf/domain/reminders/schemas';
+import { afterMark, afterNewTimes } from '@telehf/domain/reminders/ticks';
 import { supersedes } from '@telehf/domain/sync/last-edit';
 import { timeWrite } from '@telehf/domain/sync/phone-clock';
 
@@ -17,9 +19,12 @@ import type { ReminderRow } from '../db/tables/reminders';
 import type { Actor } from '../http/actor';
 import { conflict, invalid, notFound, parseInput } from '../http/errors';
 import { announceChange, type LockedPatient } from '../patients/access';
-import { toValueColumns, valuesOf } from './value-columns';
+import { reviseTicks } from './stored-ticks';
+import { editsOf, toValueColumns, valuesOf } from './value-columns';
 
 type Author = Pick<Actor, 'id' | 'role'>;
+
+const NO_EDITS = '{}';
 
 function tellEveryone(tx: Tx, patient: LockedPatient): void {
   announceChange(tx, patient);
@@ -48,6 +53,18 @@ function checkOwner(row: ReminderRow, author: Author): void {
   }
 }
 
+async function storeValues(db: Db, row: ReminderRow, input: unknown, field_edits: string): Promise<void> {
+  const values = parseInput(reminderValues, input);
+  const columns = toValueColumns(values);
+  await db
+    .updateTable('reminders')
+    .set({ ...columns, field_edits })
+    .where('id', '=', row.id)
+    .execute();
+  if (columns.times !== row.times)
+    await reviseTicks(db, row.id, row.start_date, (ticks) => afterNewTimes(ticks, valuesOf(row).times, values.times));
+}
+
 /** Returns the reminder's id. */
 export async function addReminder(
   tx: Tx,
@@ -57,7 +74,13 @@ export async function addReminder(
 ): Promise<string> {
   const { db } = tx;
   const { id = randomUUID() } = body;
-  if (await findReminder(db, patient, id)) return id;
+  const known = await findReminder(db, patient, id);
+  // After a lost reply its author may have corrected a value before saving again. That never undoes an edit.
+  if (known?.created_by === author.id && !known.deleted && known.field_edits === NO_EDITS) {
+    await storeValues(db, known, body, NO_EDITS);
+    tellEveryone(tx, patient);
+  }
+  if (known) return id;
 
   const values = toValueColumns(parseInput(reminderValues, body));
   if (patient.status === 'ended') throw conflict('patient_ended', 'This patient’s participation has ended');
@@ -72,7 +95,15 @@ export async function addReminder(
 
   await db
     .insertInto('reminders')
-    .values({ ...values, id, patient_id: patient.id, created_by: author.id, from_staff, deleted: 0 })
+    .values({
+      ...values,
+      id,
+      patient_id: patient.id,
+      created_by: author.id,
+      from_staff,
+      deleted: 0,
+      field_edits: NO_EDITS,
+    })
     .onConflict((clash) => clash.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => invalid('invalid', 'id: Already in use', 'id'));
@@ -90,20 +121,21 @@ async function isFirstDelivery(db: Db, reminder_id: string, change_id: string): 
   return noted !== undefined;
 }
 
-async function applyMark(db: Db, reminder_id: string, { date, done, until }: DoneMark): Promise<void> {
-  await db.deleteFrom('reminder_marks').where('reminder_id', '=', reminder_id).where('date', '=', date).execute();
-  if (done) await db.insertInto('reminder_marks').values({ reminder_id, date, until }).execute();
+function applyMark(db: Db, row: ReminderRow, mark: DoneMark): Promise<void> {
+  return reviseTicks(db, row.id, mark.date, (ticks) => afterMark(ticks, valuesOf(row).times, mark));
 }
 
+/** Each field keeps the edit of it that was made last, so two devices can change different ones. */
 async function applyEdit(db: Db, row: ReminderRow, edit: ReminderChangeBody, now: number): Promise<void> {
-  const values = toValueColumns(parseInput(reminderValues, { ...valuesOf(row), ...edit }));
-  const made = { madeAt: timeWrite(edit.changed_at, edit, now).at, deviceId: edit.device_id ?? null };
-  if (!supersedes(made, { madeAt: row.edited_at ?? -Infinity, deviceId: row.edit_device_id })) return;
-  await db
-    .updateTable('reminders')
-    .set({ ...values, edited_at: made.madeAt, edit_device_id: made.deviceId })
-    .where('id', '=', row.id)
-    .execute();
+  const made = { madeAt: timeWrite(edit.changed_at, edit, now).at, deviceId: edit.device_id };
+  const edits = editsOf(row);
+  const values: Record<string, unknown> = valuesOf(row);
+  for (const field of REMINDER_FIELDS) {
+    if (edit[field] === undefined || !supersedes(made, edits[field] ?? made)) continue;
+    values[field] = edit[field];
+    edits[field] = made;
+  }
+  await storeValues(db, row, values, JSON.stringify(edits));
 }
 
 /** A change to a deleted reminder is accepted and does nothing, since it may have been made offline before. */
@@ -118,7 +150,7 @@ export async function changeReminder(
   const row = await requireReminder(db, patient, change.id);
   if (!change.mark) checkOwner(row, author);
   if (row.deleted || (change.change_id && !(await isFirstDelivery(db, row.id, change.change_id)))) return;
-  await (change.mark ? applyMark(db, row.id, change.mark) : applyEdit(db, row, change, now));
+  await (change.mark ? applyMark(db, row, change.mark) : applyEdit(db, row, change, now));
   tellEveryone(tx, patient);
 }
 

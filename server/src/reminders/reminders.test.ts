@@ -61,15 +61,43 @@ describe('a patient’s own reminders', () => {
     expect(await edit('Clock set back', 'a', 5)).toBe('Clock set back');
   });
 
-  test('are marked done per date, and list the last 30 days', async ({ programme: { patient, clock } }) => {
+  test('two phones’ edits of different fields both stand, whichever arrives first', async ({ programme }) => {
+    const { patient, clock } = programme;
     const url = await add(patient);
-    await patient.call('PATCH', url, { mark: { date: '2027-03-10', done: true, until: '08:05' } });
+    const at = (hoursAgo) => toInstant(clock.now() - hoursAgo * HOUR);
+    await patient.call('PATCH', url, { title: 'New title', device_id: 'a', changed_at: at(1) });
+    await patient.call('PATCH', url, { title: 'Older title', times: ['09:00'], device_id: 'b', changed_at: at(2) });
+    expect(await list(patient)).toMatchObject([{ title: 'New title', times: ['09:00'], rescheduled_at: at(2) }]);
+  });
+
+  test('are ticked dose by dose, and a date is done once all of its doses are', async ({ programme: { patient } }) => {
+    const url = await add(patient, { times: ['08:00', '20:00'] });
+    const date = '2027-03-10';
+    async function tick(time, done) {
+      await patient.call('PATCH', url, { mark: { date, time, done } });
+      const [{ done_times, done_dates }] = await list(patient);
+      return [done_times[date], done_dates];
+    }
+    expect(await tick('20:00', true)).toEqual([['20:00'], []]);
+    expect(await tick('08:00', true)).toEqual([['08:00', '20:00'], [date]]);
+    expect(await tick('08:00', true)).toEqual([['08:00', '20:00'], [date]]);
+    expect(await tick('20:00', false)).toEqual([['08:00'], []]);
+
+    await patient.call('PATCH', url, { times: ['09:00', '20:00'] });
+    expect((await list(patient))[0].done_times).toEqual({ [date]: ['09:00'] });
+    await patient.call('PATCH', url, { times: ['20:00'] });
+    expect(await list(patient)).toMatchObject([{ done_times: { [date]: ['09:00'] }, done_dates: [] }]);
+  });
+
+  test('can be marked for a date, and list the last 30 days', async ({ programme: { patient, clock } }) => {
+    const url = await add(patient, { times: ['08:00', '13:00', '20:00'] });
+    await patient.call('PATCH', url, { mark: { date: '2027-03-10', done: true, until: '13:05' } });
     await patient.call('PATCH', url, { mark: { date: '2027-02-08', done: true } });
     expect(await list(patient)).toMatchObject([
-      { done_dates: ['2027-02-08', '2027-03-10'], done_until: { '2027-02-08': '23:59', '2027-03-10': '08:05' } },
+      { done_dates: ['2027-02-08'], done_until: { '2027-02-08': '20:00', '2027-03-10': '13:00' } },
     ]);
     await clock.advance(DAY);
-    expect((await list(patient))[0].done_dates).toEqual(['2027-03-10']);
+    expect((await list(patient))[0].done_times).toEqual({ '2027-03-10': ['08:00', '13:00'] });
   });
 
   test('bad input is refused with its field', async ({ programme: { patient } }) => {
@@ -85,6 +113,7 @@ describe('a patient’s own reminders', () => {
       [{ start_date: '2027-02-30' }, 'start_date'],
       [{ start_date: '0027-03-01' }, 'start_date'],
       [{ end_date: '2027-02-28' }, 'end_date'],
+      [{ days: [6, 7], end_date: '2027-03-05' }, 'days'],
     ]) {
       expect(await post(patient, values)).toMatchObject({ status: 422, body: { field } });
       expect(await patient.call('PATCH', url, values)).toMatchObject({ status: 422, body: { field } });
@@ -126,6 +155,14 @@ describe('reminders from staff', () => {
     expect(await assistant.call('DELETE', url)).toEqual(ACCEPTED);
     expect(await patient.call('PATCH', url, marking)).toEqual(ACCEPTED);
     expect(await list(patient)).toMatchObject([{ title: 'Own' }]);
+  });
+
+  test('take a value that was corrected after a lost reply', async ({ programme: { patient, assistant } }) => {
+    const first = { id: randomUUID(), patient_id: patient.patientId };
+    await post(assistant, first);
+    expect(await post(assistant, { ...first, times: ['09:00'] })).toMatchObject(ACCEPTED);
+    await post(patient, { ...first, title: 'Not theirs' });
+    expect(await list(patient)).toMatchObject([{ title: 'Tablets', times: ['09:00'] }]);
   });
 
   test('need a patient who still takes part', async ({ programme: { patient, assistant, admin } }) => {

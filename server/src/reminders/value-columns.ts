@@ -1,6 +1,12 @@
 import type { ReminderValues } from '@telehf/domain/reminders/schemas';
 
-import type { ReminderValueColumns } from '../db/tables/reminders';
+import type { ReminderRow, ReminderValueColumns } from '../db/tables/reminders';
+
+type FieldEdits = Partial<Record<keyof ReminderValues, { madeAt: number; deviceId?: string | null }>>;
+
+export function editsOf(row: ReminderRow): FieldEdits {
+  return JSON.parse(row.field_edits);
+}
 
 export function toValueColumns({
   kind,

@@ -1,6 +1,6 @@
 import type { ReminderKind } from '@telehf/domain/reminders/schemas';
 
-import type { Flag, Millis } from '../columns';
+import type { Flag } from '../columns';
 
 export interface ReminderValueColumns {
   kind: ReminderKind;
@@ -19,13 +19,14 @@ export interface ReminderRow extends ReminderValueColumns {
   from_staff: Flag;
   /** The row stays, so that a repeated insert cannot bring the reminder back. */
   deleted: Flag;
-  edited_at: Millis | null;
-  edit_device_id: string | null;
+  /** JSON: for each field that has been edited, when and on which device. */
+  field_edits: string;
 }
 
 export interface ReminderTables {
   reminders: ReminderRow;
-  reminder_marks: { reminder_id: string; date: string; until: string };
+  /** A date's ticked times, separated by commas. */
+  reminder_marks: { reminder_id: string; date: string; times: string };
   /** The changes seen so far, so that a repeated one does nothing. */
   reminder_changes: { reminder_id: string; change_id: string };
 }
