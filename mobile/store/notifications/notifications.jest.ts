@@ -221,6 +221,17 @@ test('a televisit shares the 64 with a long course, which ends in a prompt to op
   expect(all.at(-1).content.body).toMatch(/Please open TeleHF/);
 });
 
+test('a televisit’s notification follows it when it is moved or cancelled', async () => {
+  const visitAt = (hour, status) =>
+    cache('visits', [{ id: 'v', status, starts_at: new Date(march(11, hour)).toISOString() }]);
+  visitAt(10, 'scheduled');
+  expect(await rings()).toEqual([march(11, 9, 50)]);
+  visitAt(14, 'scheduled');
+  expect(await rings()).toEqual([march(11, 13, 50)]);
+  visitAt(14, 'cancelled');
+  expect(await rings()).toEqual([]);
+});
+
 test('an expired session keeps the notifications, but the end of participation and signing out cancel them', async () => {
   await store.dispatch(addReminder('a', TABLETS));
   await store.dispatch(saveCredentials({ ...credentials, token: null }));
