@@ -13,9 +13,9 @@ import { showFailure, useSchemaForm } from '@/lib/forms';
 import { goBack } from '@/lib/navigation';
 import { feel } from '@/lib/platform/haptics';
 import { NotSaved } from '@/lib/sync/save';
-import { useRecordId } from '@/lib/sync/use-record-id';
 import { askForCall } from '@/store/contact';
 import { useAction } from '@/store/core';
+import { useRecordId } from '@/store/drafts/hooks';
 
 const callRequestForm = callRequestBody.pick({ reason: true });
 
@@ -25,7 +25,7 @@ export function CallRequestScreen(): ReactElement {
   const { control, formState } = form;
   const ask = useAction(askForCall);
   const { question, allowLeaving } = useLeaveGuard(formState.isDirty);
-  const idOf = useRecordId();
+  const idOf = useRecordId('call request');
 
   const submit = form.handleSubmit(async (request) => {
     try {

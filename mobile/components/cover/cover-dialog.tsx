@@ -12,10 +12,9 @@ import { toast } from '@/components/ui/toast';
 import { toFailure } from '@/lib/api/client';
 import { toLocalDate } from '@/lib/format';
 import { showFailure, useSchemaForm } from '@/lib/forms';
-import { useRecordId } from '@/lib/sync/use-record-id';
 import { useArrangeCoverMutation } from '@/store/cover/endpoints';
 import { useNow } from '@/store/device';
-import { useKeptThroughLock } from '@/store/drafts/hooks';
+import { useKeptThroughLock, useRecordId } from '@/store/drafts/hooks';
 
 import { AssistantField } from './assistant-field';
 
@@ -25,7 +24,7 @@ export function CoverDialog({ onClose }: { onClose(): void }): ReactElement {
   useKeptThroughLock(form, 'cover');
   const { control, formState } = form;
   const [arrange] = useArrangeCoverMutation();
-  const idOf = useRecordId();
+  const idOf = useRecordId('cover');
 
   const save = form.handleSubmit(async (cover) => {
     const { error } = await arrange({ body: { ...cover, id: idOf(cover) } });

@@ -11,8 +11,8 @@ import { feel } from '@/lib/platform/haptics';
 import { readAnswer } from '@/lib/questionnaires/draft';
 import type { OpenDue } from '@/lib/questionnaires/overlay';
 import { NotSaved } from '@/lib/sync/save';
-import { useRecordId } from '@/lib/sync/use-record-id';
 import { useAppDispatch, useAppSelector } from '@/store/core';
+import { useRecordId } from '@/store/drafts/hooks';
 import { keepProgress, type Progress, selectProgress, submitResponse } from '@/store/questionnaires';
 import { useOpenWork } from '@/store/session/use-open-work';
 
@@ -29,7 +29,7 @@ export function QuestionPages({ due, onSubmitted }: { due: OpenDue; onSubmitted(
   const { page, given } = useAppSelector((state) => selectProgress(state, due)) ?? NOT_BEGUN;
   const [problem, setProblem] = useState<string>();
   const [failure, setFailure] = useState<NotSaved>();
-  const idFor = useRecordId();
+  const idFor = useRecordId('response');
   // A ref, because a second tap can arrive before the next render.
   const isSaving = useRef(false);
   useOpenWork();

@@ -8,8 +8,7 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { failureText } from '@/components/ui/states';
 import { toast } from '@/components/ui/toast';
 import { errorText } from '@/lib/i18n';
-import { useRecordId } from '@/lib/sync/use-record-id';
-import { useKeptText } from '@/store/drafts/hooks';
+import { useKeptText, useRecordId } from '@/store/drafts/hooks';
 import { useAddAddendumMutation } from '@/store/visits/endpoints';
 import { useNoteDraft } from '@/store/visits/note-drafts';
 
@@ -19,7 +18,7 @@ export function AddendumForm({ visit }: { visit: Visit }): ReactElement {
   const [addAddendum, { error, isLoading }] = useAddAddendumMutation();
   const [text, setText] = useKeptText('comments', `addendum ${visit.id}`);
   const [hasTried, setTried] = useState(false);
-  const idFor = useRecordId();
+  const idFor = useRecordId(`addendum ${visit.id}`);
   const drafting = useNoteDraft(visit);
   const leftOver = drafting.state === 'unsent' && !visit.note?.includes(drafting.draft.note.trim());
   const { length } = text.trim();

@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/button';
 import { DetailLine } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { formatDayAndTime, fromLocal } from '@/lib/format';
-import { useRecordId } from '@/lib/sync/use-record-id';
 import { type EntryDraft, toWallTime, type WallTime } from '@/lib/vitals/draft';
 import { timeProblem } from '@/lib/vitals/measured-time';
 import { useAction } from '@/store/core';
+import { useRecordId } from '@/store/drafts/hooks';
 import { useAccount } from '@/store/session';
 import { readCorrectedTime } from '@/store/vitals';
 
@@ -36,7 +36,7 @@ export function NewEntryForm({ start, onDraft, save, onSaved, ...screen }: NewEn
   const form = useVitalsForm(start?.typed ?? toTyped());
   const [measured, setMeasured] = useState(start?.measured);
   const typedTime = measured && fromLocal(measured.date, measured.time);
-  const idFor = useRecordId();
+  const idFor = useRecordId('entry');
 
   useEffect(
     () =>

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-form';
 import { useStore } from 'react-redux';
@@ -47,4 +48,17 @@ export function useStateThroughLock<Value>(subject: string, initial: Value): [Va
     };
   }, [key, value, dispatch, getState]);
   return [value, setValue];
+}
+
+/** The same input gets the same id, also after the lock: a try that was called "not saved" may have been saved. */
+export function useRecordId(subject: string): (input: object) => string {
+  const [kept, keep] = useStateThroughLock<[input: string, id: string][]>(`ids ${subject}`, []);
+  // A second tap may come before the next render.
+  const [ids] = useState(() => new Map(kept));
+  return (input) => {
+    const key = JSON.stringify(input);
+    const id = ids.get(key) ?? randomUUID();
+    keep([...ids.set(key, id)]);
+    return id;
+  };
 }
