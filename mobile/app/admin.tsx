@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { AccountsScreen } from '@/components/admin/accounts-screen';
+import { AuditScreen } from '@/components/admin/audit-screen';
+import { CorrectEnrolmentScreen } from '@/components/admin/correct-enrolment-screen';
 import { EnrolScreen } from '@/components/admin/enrol-screen';
 import { NewStaffScreen } from '@/components/admin/new-staff-screen';
 import { StaffLayout } from '@/components/console/staff-layout';
@@ -28,6 +30,8 @@ export function AdminNavigator(): ReactElement {
     <SignedInStack Layout={StaffLayout}>
       <Stack.Screen name="Accounts" component={AccountsScreen} />
       <Stack.Screen name="Enrol" component={EnrolScreen} />
+      <Stack.Screen name="CorrectEnrolment" component={CorrectEnrolmentScreen} />
+      <Stack.Screen name="Audit" component={AuditScreen} />
       <Stack.Screen name="NewStaff" component={NewStaffScreen} />
       <Stack.Screen name="StaffTabs" component={Dashboard} />
       <Stack.Screen name="Patient" component={PatientScreen} />

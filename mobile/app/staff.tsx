@@ -35,7 +35,8 @@ function StaffTabs(): ReactElement {
     <Tabs.Navigator screenOptions={NO_HEADER} tabBar={(props) => (isDesk ? <NoTabBar /> : <TabBar {...props} />)}>
       {sections.map(
         ({ name, title, icon, count }) =>
-          name !== 'Accounts' && (
+          name !== 'Accounts' &&
+          name !== 'Audit' && (
             <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} options={tab(title, icon, count)} />
           ),
       )}

@@ -41,6 +41,8 @@ export const URLS: Record<ScreenName, string> = {
   Note: 'staff/note/:id',
 
   Accounts: 'admin/accounts',
+  Audit: 'admin/audit',
   Enrol: 'admin/enrol',
+  CorrectEnrolment: 'admin/enrolment/:id',
   NewStaff: 'admin/new-staff',
 };

@@ -38,9 +38,9 @@ addTexts(SHARED_TEXTS);
 
 /** An error in the user's language. A code that this release does not know shows the server's own words. */
 export function errorText(
-  { error, message }: Pick<ErrorBody, 'error'> & Partial<ErrorBody>,
+  { error, message, audience }: Pick<ErrorBody, 'error'> & Partial<ErrorBody>,
   values: object = {},
 ): string {
   if (!i18n.exists(error, { ns: 'errors' })) return message ?? error;
-  return i18n.t(error, { ns: 'errors', replace: values });
+  return i18n.t(error, { ns: 'errors', context: audience, replace: values });
 }

@@ -67,7 +67,7 @@ export const admin = defineTexts({
       title: 'Access data',
       password: 'One-time password',
       shownOnce:
-        'The password is shown only this once. Note it down and hand it over. It is replaced at the first sign-in.',
+        'The password is shown only this once. Note it down and hand it over. It works for 14 days, and is replaced at the first sign-in.',
       done: 'I have noted it',
     },
     errors: {
@@ -154,7 +154,7 @@ export const admin = defineTexts({
       title: 'Zugangsdaten',
       password: 'Einmalpasswort',
       shownOnce:
-        'Das Passwort wird nur dieses eine Mal angezeigt. Notieren Sie es und geben Sie es weiter. Bei der ersten Anmeldung wird es ersetzt.',
+        'Das Passwort wird nur dieses eine Mal angezeigt. Notieren Sie es und geben Sie es weiter. Es gilt 14 Tage und wird bei der ersten Anmeldung ersetzt.',
       done: 'Ich habe es notiert',
     },
     errors: {

@@ -12,6 +12,7 @@ export const auth = defineTexts({
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     forgotten: 'Forgotten your password? Your programme can issue a new one.',
+    forgottenByStaff: 'Forgotten your password, or has it been reset? An administrator gives you a one-time password.',
     language: 'Language',
     locked: 'Locked',
     lockedHint: 'Enter your password to carry on where you were, {{name}}.',
@@ -45,6 +46,7 @@ export const auth = defineTexts({
     signOutReminders: 'Your reminders, also those for medication, stop on this device until you sign in again.',
     signOutFailed: 'Signing out failed. Please try again.',
     endedHint: 'Nothing more can be recorded in this app.',
+    deactivatedHint: 'If this is a mistake, please ask an administrator.',
     notDelivered: 'Not delivered',
     notDeliveredHint: 'These entries did not reach your care team. Please tell them by phone.',
     unreadable: 'Your sign-in could not be read from this device',
@@ -52,6 +54,10 @@ export const auth = defineTexts({
     errors: {
       not_recognised: 'Access data not recognised',
       ended: 'Your participation has ended',
+      ended_staff: 'Your account has been deactivated',
+      password_expired: 'This one-time password has expired. Please ask your programme’s office for a new one.',
+      password_blank: 'Spaces alone are no password. Try a short sentence.',
+      password_common: 'This password is too easy to guess. Try a short sentence.',
       awaiting_confirmation:
         'The server was restored from a backup, so an administrator has to confirm your account before you can sign in. Administrators get new access from whoever runs the server.',
       too_many_attempts: 'Too many wrong passwords. Please wait a few minutes and try again.',
@@ -76,6 +82,7 @@ export const auth = defineTexts({
     showPassword: 'Passwort anzeigen',
     hidePassword: 'Passwort verbergen',
     forgotten: 'Passwort vergessen? Ihr Programm kann Ihnen ein neues ausstellen.',
+    forgottenByStaff: 'Passwort vergessen oder zurückgesetzt? Die Verwaltung gibt Ihnen ein Einmalpasswort.',
     language: 'Sprache',
     locked: 'Gesperrt',
     lockedHint: 'Geben Sie Ihr Passwort ein, um an derselben Stelle weiterzuarbeiten, {{name}}.',
@@ -110,6 +117,7 @@ export const auth = defineTexts({
     signOutReminders: 'Dieses Gerät erinnert Sie nicht mehr, auch nicht an Medikamente, bis Sie sich wieder anmelden.',
     signOutFailed: 'Das Abmelden ist fehlgeschlagen. Bitte versuchen Sie es erneut.',
     endedHint: 'In dieser App kann nichts mehr erfasst werden.',
+    deactivatedHint: 'Falls das ein Irrtum ist, wenden Sie sich bitte an die Verwaltung.',
     notDelivered: 'Nicht übermittelt',
     notDeliveredHint: 'Diese Einträge haben Ihr Betreuungsteam nicht erreicht. Bitte geben Sie sie telefonisch durch.',
     unreadable: 'Ihre Anmeldung konnte auf diesem Gerät nicht gelesen werden',
@@ -117,6 +125,10 @@ export const auth = defineTexts({
     errors: {
       not_recognised: 'Zugangsdaten nicht erkannt',
       ended: 'Ihre Teilnahme ist beendet',
+      ended_staff: 'Ihr Konto wurde deaktiviert',
+      password_expired: 'Dieses Einmalpasswort ist abgelaufen. Bitten Sie die Verwaltung Ihres Programms um ein neues.',
+      password_blank: 'Leerzeichen allein sind kein Passwort. Versuchen Sie einen kurzen Satz.',
+      password_common: 'Dieses Passwort ist zu leicht zu erraten. Versuchen Sie einen kurzen Satz.',
       awaiting_confirmation:
         'Der Server wurde auf eine Sicherung zurückgesetzt. Die Verwaltung muss Ihr Konto bestätigen, bevor Sie sich anmelden können. Die Verwaltung selbst erhält neuen Zugang vom Betreiber des Servers.',
       too_many_attempts: 'Zu viele falsche Passwörter. Bitte warten Sie einige Minuten.',

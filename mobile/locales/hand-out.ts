@@ -10,7 +10,8 @@ export const handOut = defineTexts({
     scan: 'Point your phone’s camera at the code, or type this address into your browser:',
     signIn: '2. Sign in',
     password: 'One-time password',
-    ownPassword: 'You then choose a password of your own. Until then, keep this sheet to yourself.',
+    ownPassword:
+      'Sign in within 14 days. You then choose a password of your own. Until then, keep this sheet to yourself.',
     weigh: '3. Weigh yourself every morning',
     weighing: {
       when: 'After using the toilet, and before you eat or drink.',
@@ -32,7 +33,8 @@ export const handOut = defineTexts({
     scan: 'Richten Sie die Kamera Ihres Handys auf den Code, oder geben Sie diese Adresse im Browser ein:',
     signIn: '2. Anmelden',
     password: 'Einmalpasswort',
-    ownPassword: 'Danach wählen Sie ein eigenes Passwort. Geben Sie dieses Blatt bis dahin nicht weiter.',
+    ownPassword:
+      'Melden Sie sich binnen 14 Tagen an. Danach wählen Sie ein eigenes Passwort. Geben Sie dieses Blatt bis dahin nicht weiter.',
     weigh: '3. Jeden Morgen wiegen',
     weighing: {
       when: 'Nach dem Toilettengang, vor dem Essen und Trinken.',

@@ -1,4 +1,5 @@
 import { admin } from './admin';
+import { audit } from './audit';
 import { clinicalSummary } from './clinical-summary';
 import { consoleTexts } from './console';
 import { course } from './course';
@@ -10,6 +11,7 @@ import { handOut } from './hand-out';
 import { hospitalStays } from './hospital-stays';
 import { hosting } from './hosting';
 import { instructions } from './instructions';
+import { patientData } from './patient-data';
 import { restore } from './restore';
 import { staff } from './staff';
 import { staffVitals } from './staff-vitals';
@@ -19,6 +21,7 @@ import { timeline } from './timeline';
 /** These arrive with the staff's screens, after the sign-in. A patient's browser never loads them. */
 export const STAFF_TEXTS = {
   admin,
+  audit,
   clinicalSummary,
   console: consoleTexts,
   course,
@@ -30,6 +33,7 @@ export const STAFF_TEXTS = {
   hospitalStays,
   hosting,
   instructions,
+  patientData,
   restore,
   staff,
   staffVitals,

@@ -55,7 +55,10 @@ export type IssuedAccess = z.infer<typeof issuedAccess>;
 export const enrolmentReply = issuedAccess.extend({ profile_id: id });
 export type EnrolmentReply = z.infer<typeof enrolmentReply>;
 
-export const accountsQuery = pageQuery.extend({ q: text(200).optional(), role: z.enum(ROLES).optional() });
+export const accountsQuery = pageQuery.extend({
+  q: text(200).optional(),
+  role: z.enum([...ROLES, 'staff']).optional(),
+});
 export type AccountsQuery = z.infer<typeof accountsQuery>;
 
 export const listedAccount = z.object({

@@ -21,11 +21,12 @@ import { AccessData } from './access-data';
 import { ContactForm } from './contact-form';
 import { DeactivationCheck } from './deactivation-check';
 import { HeldWork } from './held-work';
+import { DownloadButton, ErasureForm } from './patient-data';
 
 const HELD_WORK_REFUSALS = ['assistant_has_patients', 'work_not_handed_over'];
 
 type Action = 'reset' | 'deactivate';
-type Step = 'menu' | 'contact' | Action | 'working' | IssuedAccess;
+type Step = 'menu' | 'contact' | 'erase' | Action | 'working' | IssuedAccess;
 
 interface AccountDialogProps {
   account: ListedAccount;
@@ -42,9 +43,9 @@ function Menu({
   // Either action would end this very session, and a reset would take its new password with it.
   const isOwn = useAccount().id === id;
 
-  function openRecord(): void {
+  function open(screen: 'Patient' | 'CorrectEnrolment'): void {
     onClose();
-    if (patient_id) navigate('Patient', { id: patient_id });
+    if (patient_id) navigate(screen, { id: patient_id });
   }
 
   return (
@@ -56,13 +57,29 @@ function Menu({
       {failure && HELD_WORK_REFUSALS.includes(failure.error) && <HeldWork profileId={id} />}
       {isOwn && <Notice tone="info" text={t('admin.ownAccount')} />}
       {!active && <Notice tone="neutral" text={errorText({ error: 'account_inactive' })} />}
-      {patient_id && <Button kind="secondary" icon="file-text" label={t('admin.openRecord')} onPress={openRecord} />}
+      {patient_id && (
+        <Button kind="secondary" icon="file-text" label={t('admin.openRecord')} onPress={() => open('Patient')} />
+      )}
       <Button
         kind="secondary"
         icon="edit-2"
         label={t(patient_id ? 'admin.contact.change' : 'admin.contact.changeName')}
         onPress={() => onChoose('contact')}
       />
+      {patient_id && (
+        <>
+          <Button
+            kind="secondary"
+            icon="clipboard"
+            label={t('patientData.correct')}
+            onPress={() => open('CorrectEnrolment')}
+          />
+          <DownloadButton patientId={patient_id} code={user_id} />
+          {!active && (
+            <Button kind="danger" icon="trash-2" label={t('patientData.erase')} onPress={() => onChoose('erase')} />
+          )}
+        </>
+      )}
       {active && !isOwn && (
         <>
           <Button kind="secondary" icon="key" label={t('admin.reset')} onPress={() => onChoose('reset')} />
@@ -111,6 +128,14 @@ export function AccountDialog({ account, onClose }: AccountDialogProps): ReactEl
   if (step === 'menu') return show(name, onClose, <Menu {...{ account, failure, onClose }} onChoose={setStep} />);
   if (step === 'contact')
     return show(name, toMenu, <ContactForm account={account} onSaved={onClose} onCancel={toMenu} />);
+  if (step === 'erase')
+    return show(
+      t('patientData.eraseTitle', { name }),
+      toMenu,
+      account.patient_id && (
+        <ErasureForm patientId={account.patient_id} code={account.user_id} onErased={onClose} onCancel={toMenu} />
+      ),
+    );
   if (step === 'working') return show(name, stay, <Loading />);
   if (typeof step === 'object')
     return show(

@@ -17,7 +17,7 @@ import { i18n } from '@/lib/i18n';
 import { useAccountsInfiniteQuery } from '@/store/administration/endpoints';
 
 import { AccountDialog } from './account-dialog';
-import { VERBATIM } from './new-account-form';
+import { VERBATIM } from './account-form';
 
 const ICONS: Record<Role, IconName> = {
   patient: 'heart',
@@ -29,6 +29,7 @@ const ICONS: Record<Role, IconName> = {
 function statusOf(account: ListedAccount): (Look & { label: string }) | undefined {
   if (!account.active) return { tone: 'neutral', icon: 'slash', label: i18n.t('admin.inactive') };
   if (account.awaits_confirmation) return { tone: 'warning', icon: 'clock', label: i18n.t('restore.waiting') };
+  if (account.password_expired) return { tone: 'danger', icon: 'key', label: i18n.t('patientData.passwordExpired') };
   return account.must_change_password
     ? { tone: 'warning', icon: 'key', label: i18n.t('admin.access.password') }
     : undefined;

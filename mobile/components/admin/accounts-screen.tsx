@@ -15,6 +15,7 @@ import { AfterRestore } from './restore-review';
 
 export function AccountsScreen(): ReactElement {
   const isDesk = useIsDesk();
+  const grow = isDesk ? '' : 'grow';
   const { t } = useTranslation();
   const reload = useReload('Accounts');
   const { programme } = useAccount();
@@ -22,36 +23,52 @@ export function AccountsScreen(): ReactElement {
   const lacksStaff = staff && missingRoles(staff).length > 0;
 
   return (
-    <Screen title={t('admin.accounts')} action={<SettingsButton />} needsConnection onRefresh={reload}>
+    <Screen
+      title={t('admin.accounts')}
+      action={<SettingsButton />}
+      column={isDesk ? 'full' : 'reading'}
+      needsConnection
+      onRefresh={reload}
+    >
       <AfterRestore />
       {!programme.phone && <Notice tone="info" icon="phone-off" text={t('admin.noPhone')} />}
       {staff && <MissingStaff staff={staff} />}
       <Actions>
         {!lacksStaff && (
-          <Button className="grow" icon="user-plus" label={t('admin.enrolPatient')} onPress={() => navigate('Enrol')} />
+          <Button className={grow} icon="user-plus" label={t('admin.enrolPatient')} onPress={() => navigate('Enrol')} />
         )}
         <Button
           kind="secondary"
-          className="grow"
+          className={grow}
           icon="plus"
           label={t('admin.addStaff')}
           onPress={() => navigate('NewStaff')}
         />
         <Button
           kind="secondary"
-          className="grow"
+          className={grow}
           icon="activity"
           label={t('admin.patients')}
           onPress={() => navigate('Patients')}
         />
         {!isDesk && (
-          <Button
-            kind="secondary"
-            className="grow"
-            icon="bar-chart-2"
-            label={t('figures.title')}
-            onPress={() => navigate('Figures')}
-          />
+          <>
+            {' '}
+            <Button
+              kind="secondary"
+              className={grow}
+              icon="bar-chart-2"
+              label={t('figures.title')}
+              onPress={() => navigate('Figures')}
+            />
+            <Button
+              kind="secondary"
+              className={grow}
+              icon="clock"
+              label={t('audit.title')}
+              onPress={() => navigate('Audit')}
+            />
+          </>
         )}
       </Actions>
       <AccountList />

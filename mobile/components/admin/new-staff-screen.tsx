@@ -9,7 +9,7 @@ import { useSchemaForm } from '@/lib/forms';
 import { useParams } from '@/lib/navigation';
 import { useCreateStaffMutation } from '@/store/administration/endpoints';
 
-import { NewAccountForm, VERBATIM } from './new-account-form';
+import { AccountForm, VERBATIM } from './account-form';
 
 const staffRole = staffBody.shape.role;
 
@@ -23,7 +23,7 @@ export function NewStaffScreen(): ReactElement {
   const roles = staffRole.options.map((value) => ({ value, label: t(`common.roles.${value}`) }));
 
   return (
-    <NewAccountForm title={t('admin.addStaff')} action={t('admin.createAccount')} form={form} create={createStaff}>
+    <AccountForm title={t('admin.addStaff')} action={t('admin.createAccount')} form={form} save={createStaff}>
       <FormField control={control} name="display_name" label={t('admin.name')} icon="user" autoComplete="off" />
       <FormField
         control={control}
@@ -36,6 +36,6 @@ export function NewStaffScreen(): ReactElement {
       <PickedField control={control} name="role" label={t('admin.role')}>
         {(picker) => <Choice {...picker} isRow options={roles} />}
       </PickedField>
-    </NewAccountForm>
+    </AccountForm>
   );
 }

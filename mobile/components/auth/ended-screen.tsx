@@ -11,17 +11,19 @@ import { Text } from '@/components/ui/text';
 import { errorText } from '@/lib/i18n';
 import { isUnsent } from '@/lib/sync/item';
 import { useAppSelector } from '@/store/core';
+import { selectAccount } from '@/store/session';
 
 import { SignOut } from './sign-out';
 
 export function EndedScreen(): ReactElement {
   const { t } = useTranslation();
   const unsent = useAppSelector((state) => state.sync.items).filter(isUnsent);
+  const audience = useAppSelector(selectAccount)?.role === 'patient' ? undefined : 'staff';
   return (
-    <Screen title={errorText({ error: 'ended' })}>
-      <Text>{t('auth.endedHint')}</Text>
+    <Screen title={errorText({ error: 'ended', audience })}>
+      <Text>{t(audience ? 'auth.deactivatedHint' : 'auth.endedHint')}</Text>
       {unsent.length > 0 && <Notice tone="warning" variant="body" text={t('auth.notDeliveredHint')} />}
-      <ProgrammePhone />
+      {!audience && <ProgrammePhone />}
       {unsent.map((item) => (
         <Card key={item.id}>
           <ItemSummary item={item} status={<Pill tone="danger" icon="x-circle" label={t('auth.notDelivered')} />} />

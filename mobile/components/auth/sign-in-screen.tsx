@@ -1,4 +1,4 @@
-import { isOnCareTeam } from '@telehf/domain/accounts/roles';
+import { isOnCareTeam, isStaff } from '@telehf/domain/accounts/roles';
 import { isSameUserId, loginBody } from '@telehf/domain/accounts/session';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,7 +80,7 @@ export function SignInScreen(): ReactElement {
       <ErrorNotice text={formState.errors.root?.message} />
       <Button label={t(isLocked ? 'auth.unlock' : 'auth.signIn')} isBusy={formState.isSubmitting} onPress={submit} />
       <Text variant="small" colour="muted" className="text-center">
-        {t('auth.forgotten')}
+        {t(known && isStaff(known.role) ? 'auth.forgottenByStaff' : 'auth.forgotten')}
       </Text>
       {isLocked ? (
         <SignOut />

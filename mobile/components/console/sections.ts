@@ -35,7 +35,13 @@ export function useSections(): Section[] {
   const dashboard: Section = { name: 'Patients', title: t('staff.tabs.dashboard'), icon: 'activity', count: alerting };
   const workList: Section = { name: 'Tasks', title: t('staff.tabs.tasks'), icon: 'check-square', count: tasks };
   const figures: Section = { name: 'Figures', title: t('figures.title'), icon: 'bar-chart-2' };
-  if (role === 'admin') return [{ name: 'Accounts', title: t('admin.accounts'), icon: 'users' }, dashboard, figures];
+  if (role === 'admin')
+    return [
+      { name: 'Accounts', title: t('admin.accounts'), icon: 'users' },
+      dashboard,
+      figures,
+      { name: 'Audit', title: t('audit.title'), icon: 'clock' },
+    ];
   if (role === 'assistant') {
     return [
       { name: 'Patients', title: t('staff.tabs.patients'), icon: 'users', count: alerting },

@@ -1,12 +1,20 @@
 import type { Route, RouteInput, RouteReply } from '@telehf/domain/route';
 import { REQUEST_TIMEOUT } from '@telehf/domain/sync/backoff';
-import { type ErrorBody, errorBody, NEVER_RESTORED, RESTORE_ID_HEADER, SERVER_TIME_HEADER } from '@telehf/domain/wire';
+import {
+  type ErrorBody,
+  errorBody,
+  IDEMPOTENCY_KEY_HEADER,
+  NEVER_RESTORED,
+  RESTORE_ID_HEADER,
+  SERVER_TIME_HEADER,
+} from '@telehf/domain/wire';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 
 export interface SendOptions {
   token?: string | null;
   /** The server refuses the request unless this is its restore id. */
   restoreId?: string;
+  idempotencyKey?: string;
 }
 
 /** A refusal by our server, or with status 0, no answer from it. */
@@ -53,7 +61,7 @@ function readAnswer<Data>(response: AxiosResponse<Data>): (Outcome<Data> & { met
 
 export function createApiClient({ baseUrl, onContact, adapter }: ClientOptions): Send {
   const http = axios.create({ baseURL: baseUrl, validateStatus: null, ...(adapter && { adapter }) });
-  return async ({ method, path }, { id = '', query: params, body }, { token, restoreId } = {}) => {
+  return async ({ method, path }, { id = '', query: params, body }, { token, restoreId, idempotencyKey } = {}) => {
     const url = path.replace(':id', encodeURIComponent(id));
     // A timer of our own, because Android reports its timeouts as network errors.
     const deadline = new AbortController();
@@ -62,6 +70,7 @@ export function createApiClient({ baseUrl, onContact, adapter }: ClientOptions):
     const headers = {
       ...(token && { Authorization: `Bearer ${token}` }),
       ...(restoreId && { [RESTORE_ID_HEADER]: restoreId }),
+      ...(idempotencyKey && { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey }),
     };
     const data = body ?? (method === 'POST' ? {} : undefined);
     const response = await http

@@ -54,7 +54,9 @@ export type ScreenParams = {
   Note: CallOrigin & { id: string; by?: 'phone' };
 
   Accounts: undefined;
+  Audit: undefined;
   Enrol: undefined;
+  CorrectEnrolment: { id: string };
   NewStaff: { role?: string } | undefined;
 };
 
@@ -67,7 +69,7 @@ export const TABS = {
 } satisfies Record<string, ScreenName[]>;
 
 /** What the staff's navigation leads to. */
-export type SectionName = (typeof TABS.StaffTabs)[number] | 'Accounts';
+export type SectionName = (typeof TABS.StaffTabs)[number] | 'Accounts' | 'Audit';
 
 export function tabNavigatorOf(name: string): string | undefined {
   return Object.entries<string[]>(TABS).find(([, tabs]) => tabs.includes(name))?.[0];

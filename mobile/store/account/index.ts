@@ -11,6 +11,7 @@ import { dropCache, readCache } from '@/lib/sync/cache';
 import { isUnsent } from '@/lib/sync/item';
 import { clearSent } from '@/lib/sync/sign-out';
 import { request } from '@/store/api/request';
+import { write } from '@/store/api/write';
 import type { RootState, Thunk } from '@/store/core';
 import { api } from '@/store/core/api';
 import { languageChosen } from '@/store/device';
@@ -143,7 +144,7 @@ const completeStep =
   };
 
 export const changePassword = (body: Body<'changePassword'>): Refusable =>
-  completeStep(request(SESSION_ROUTES.changePassword, { body }), { must_change_password: false });
+  completeStep(write(SESSION_ROUTES.changePassword, { body }), { must_change_password: false });
 
 export const acceptDisclaimer = (version: number): Refusable =>
   completeStep(request(SESSION_ROUTES.acceptDisclaimer, { body: { version } }), { must_accept_disclaimer: false });

@@ -7,6 +7,7 @@ import type { AppDispatch } from '@/store/core';
 import { api, type Tag } from '@/store/core/api';
 
 import { request } from './request';
+import { write } from './write';
 
 type Build = Parameters<Parameters<typeof api.injectEndpoints>[0]['endpoints']>[0];
 
@@ -32,9 +33,17 @@ function send<Call extends Route>(
   dispatch: AppDispatch,
   route: Call,
   input: RouteInput<Call>,
-  paging?: object,
+  paging: object,
 ): Promise<Outcome<RouteReply<Call>>> {
   return dispatch(request(route, { ...input, query: Object.assign({}, paging, input.query) }));
+}
+
+function sendWrite<Call extends Route>(
+  dispatch: AppDispatch,
+  route: Call,
+  input: RouteInput<Call>,
+): Promise<Outcome<RouteReply<Call>>> {
+  return dispatch(write(route, input));
 }
 
 const buildersOn = (build: Build) => ({
@@ -54,7 +63,7 @@ const buildersOn = (build: Build) => ({
     }),
   mutation: <Call extends Route>(route: Call, options: Options<Call> = {}) =>
     build.mutation<RouteReply<Call>, RouteInput<Call>>({
-      queryFn: (input, { dispatch }) => send(dispatch, route, input),
+      queryFn: (input, { dispatch }) => sendWrite(dispatch, route, input),
       invalidatesTags: (reply, _error, input) => tagsOf(options, input, reply),
     }),
 });

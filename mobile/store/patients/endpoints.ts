@@ -30,8 +30,23 @@ export const {
   assign: mutation(ASSIGNMENT_ROUTES.assignAssistant, { tags: ['Patients', 'Visits'] }),
 }));
 
+/** Two of one name are told apart by their user IDs. */
+function withDistinctNames(staff: StaffMember[]): StaffMember[] {
+  return staff.map((member) => {
+    const { id, display_name, user_id } = member;
+    const hasNamesake = staff.some(
+      (other) => other.id !== id && other.display_name.toLowerCase() === display_name.toLowerCase(),
+    );
+    return hasNamesake ? { ...member, display_name: `${display_name} (${user_id})` } : member;
+  });
+}
+
 /** Sorted here, since SQLite puts Ö after Z. */
 export function useStaff(role: StaffMember['role']): { data?: StaffMember[]; error?: unknown; refetch(): unknown } {
   const { data, error, refetch } = useStaffQuery({ query: { role } });
-  return { data: data && [...data.items].sort((a, b) => a.display_name.localeCompare(b.display_name)), error, refetch };
+  return {
+    data: data && withDistinctNames(data.items).sort((a, b) => a.display_name.localeCompare(b.display_name)),
+    error,
+    refetch,
+  };
 }

@@ -1,4 +1,4 @@
-import { PLATFORM, type Role } from '@telehf/domain/accounts/roles';
+import { PLATFORM, type Role, STAFF_ROLES } from '@telehf/domain/accounts/roles';
 import type { AccountsQuery, ListedAccount } from '@telehf/domain/administration/schemas';
 import { toInstant } from '@telehf/domain/time';
 import { type Page, text } from '@telehf/domain/wire';
@@ -53,7 +53,7 @@ export async function listAccounts(
 ): Promise<Page<ListedAccount>> {
   const accounts = selectAccounts(db)
     .where(matchesSearch('profiles', q))
-    .where((account) => account.and({ role }));
+    .where((account) => (role === 'staff' ? account('role', 'in', STAFF_ROLES) : account.and({ role })));
   const { items, next } = await readPage(accounts, page, [['user_key', text(500)]]);
   return { items: items.map((row) => presentAccount(row, now)), next };
 }

@@ -18,34 +18,38 @@ import { AccessData } from './access-data';
 /** For a user ID, which no keyboard should correct. */
 export const VERBATIM = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
 
-interface NewAccountFormProps<Typed extends FieldValues, Parsed> {
+interface AccountFormProps<Typed extends FieldValues, Parsed> {
   title: string;
+  /** Tells this form from others of its title, after the lock. */
+  subject?: string;
   action: string;
   form: UseFormReturn<Typed, unknown, Parsed>;
-  create(input: { body: Parsed }): Promise<{ data?: IssuedAccess; error?: unknown }>;
+  save(input: { body: Parsed }): Promise<{ data?: IssuedAccess; error?: unknown }>;
   isPatient?: boolean;
   children: ReactNode;
 }
 
-/** A form that ends in an account and its one-time password. */
-export function NewAccountForm<Typed extends FieldValues, Parsed>({
+/** A form that saves an account. A new account's ends in its one-time password. */
+export function AccountForm<Typed extends FieldValues, Parsed>({
   title,
+  subject = title,
   action,
   form,
-  create,
+  save,
   isPatient,
   children,
-}: NewAccountFormProps<Typed, Parsed>): ReactElement {
+}: AccountFormProps<Typed, Parsed>): ReactElement {
   const { t } = useTranslation();
   const { isDirty, isSubmitted, isSubmitting, errors } = form.formState;
   const { question, allowLeaving } = useLeaveGuard(isDirty);
   const [access, setAccess] = useState<IssuedAccess>();
-  useKeptThroughLock(form, title);
+  useKeptThroughLock(form, subject);
 
   const submit = form.handleSubmit(async (body) => {
-    const { data, error } = await create({ body });
+    const { data, error } = await save({ body });
     if (error) showFailure(form, toFailure(error));
-    else setAccess(data);
+    else if (data) setAccess(data);
+    else finish();
   });
 
   function finish(): void {
