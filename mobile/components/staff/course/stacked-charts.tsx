@@ -97,6 +97,12 @@ export function StackedCharts({ course, now, target, alert, stretch = 1, childre
   }
 
   function onKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Escape' && isMoved) {
+      event.preventDefault();
+      event.stopPropagation();
+      setHovered(undefined);
+      setChosenAt(undefined);
+    }
     const next = dayAfterKey(event.key, index, days);
     if (next === undefined || event.altKey || event.metaKey) return;
     event.preventDefault();

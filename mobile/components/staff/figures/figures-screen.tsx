@@ -49,7 +49,7 @@ function GroupTable({ group, figures, columns }: GroupProps): ReactElement {
   const title = t(`figures.groups.${group}`);
   const row = `flex-wrap gap-y-1 py-2 ${isCramped ? '' : 'flex-row items-center'}`;
   const head = isDesk ? 'flex-1' : 'w-full';
-  const cell = isDesk ? { width: COLUMN_WIDTH } : !isCramped && { flex: 1 };
+  const cell = isDesk ? { width: COLUMN_WIDTH } : !isCramped && ({ width: '33%' } as const);
   const names: readonly FigureName[] = FIGURE_GROUPS[group];
   return (
     <Card className="!py-1">
