@@ -1,6 +1,5 @@
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
@@ -10,9 +9,15 @@ import * as z from 'zod';
 
 export const FORMAT = 'telehf-backup-1';
 
+const SCALARS = ['string', 'number'];
+const CHUNK_BYTES = 256 * 1024;
+
 const header = z.object({ format: z.literal(FORMAT), schema: z.string(), created_at: z.string() });
 const heading = z.object({ table: z.string(), columns: z.array(z.string()) });
-const row = z.array(z.union([z.string(), z.number(), z.null()]));
+// Not an array of a union, which took longer than storing the row.
+const row = z.custom<(string | number | null)[]>(
+  (values) => Array.isArray(values) && values.every((value) => value === null || SCALARS.includes(typeof value)),
+);
 const end = z.object({ total_rows: z.int() });
 const line = z.union([row, heading, header, end]);
 
@@ -36,19 +41,26 @@ export async function writeLines(file: string, batches: AsyncIterable<Line[]>): 
   }
 }
 
-async function* readText(file: string): AsyncGenerator<string> {
-  const text = createGunzip();
+/** Many lines at a time, since an await for each would cost more than the line. */
+async function* readText(file: string): AsyncGenerator<string[]> {
+  const text = createGunzip({ chunkSize: CHUNK_BYTES }).setEncoding('utf8');
   // Its error also ends `text`, and so reaches the reader.
   pipeline(createReadStream(file), text).catch(() => undefined);
-  try {
-    yield* createInterface({ input: text });
-  } finally {
-    text.destroy();
+  let unfinished = '';
+  for await (const chunk of text) {
+    const lines = `${unfinished}${chunk}`.split('\n');
+    unfinished = lines.pop() ?? '';
+    yield lines;
   }
+  if (unfinished) yield [unfinished];
 }
 
-export async function* readLines(file: string): AsyncGenerator<Line> {
-  for await (const text of readText(file)) yield line.parse(JSON.parse(text));
+function parseLine(text: string): Line {
+  return line.parse(JSON.parse(text));
+}
+
+export async function* readLines(file: string): AsyncGenerator<Line[]> {
+  for await (const texts of readText(file)) yield texts.map(parseLine);
 }
 
 /** Reads the whole file. The gzip checksum finds damage, and the row count a missing part. */
@@ -58,9 +70,12 @@ export async function verify(file: string): Promise<Header> {
   let last: Line | undefined;
   let rows = 0;
   try {
-    for await (last of readLines(file)) {
-      first ??= last;
-      if (Array.isArray(last)) rows++;
+    for await (const texts of readText(file)) {
+      for (const text of texts) {
+        if (text.startsWith('[')) rows++;
+        else last = parseLine(text);
+        first ??= last;
+      }
     }
     end.refine(({ total_rows }) => total_rows === rows).parse(last);
     return header.parse(first);

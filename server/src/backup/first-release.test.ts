@@ -57,9 +57,11 @@ describe.for(process.env.TEST_DATABASE_URL ? ['backup'] : ['database', 'backup']
   test('loses no row of a table that is still there', async () => {
     const written = new Map();
     let table;
-    for await (const line of readLines(fixture('backup'))) {
-      if (Array.isArray(line)) written.set(table, (written.get(table) ?? 0) + 1);
-      else table = line.table;
+    for await (const lines of readLines(fixture('backup'))) {
+      for (const line of lines) {
+        if (Array.isArray(line)) written.set(table, (written.get(table) ?? 0) + 1);
+        else table = line.table;
+      }
     }
     expect(written.size).toBe(20);
     const store = connectTo(await SOURCES[source]());

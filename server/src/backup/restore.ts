@@ -1,10 +1,11 @@
-import { sql } from 'kysely';
+import { type CompiledQuery, sql } from 'kysely';
 
 import { systemClock } from '../clock';
 import { flag } from '../db/columns';
 import { refuseNewerRelease, schemaVersion } from '../db/migrate';
 import { migrateStore } from '../db/open';
-import type { Db, Store } from '../db/store';
+import type { Store } from '../db/store';
+import { loadInBulk } from './bulk-load';
 import { type Heading, readLines, type Row, verify } from './file';
 import { recordRestore } from './restores';
 import { type AnyDb, listTables, untyped } from './tables';
@@ -20,34 +21,6 @@ interface RestoreOptions {
   isUnchanged?: boolean;
 }
 
-type Load = (db: Db) => Promise<void>;
-
-/** One transaction in which rows may come in any order. References are checked at its end. */
-const LOAD_THEN_CHECK: Record<Store['dialect'], (store: Store, load: Load) => Promise<void>> = {
-  async sqlite(store, load) {
-    await sql`pragma foreign_keys = off`.execute(store.db);
-    try {
-      await store.write(async ({ db }) => {
-        await load(db);
-        const { rows } = await sql`select 1 from pragma_foreign_key_check limit 1`.execute(db);
-        if (rows.length > 0) throw new Error('The backup has rows that refer to missing ones');
-      });
-    } finally {
-      await sql`pragma foreign_keys = on`.execute(store.db);
-    }
-  },
-  postgres: (store, load) =>
-    store.write(async ({ db }) => {
-      const { rows: keys } = await sql<{ remove: string; add: string }>`
-        select format('alter table %s drop constraint %I', conrelid::regclass, conname) as remove,
-          format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-        from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(db);
-      for (const key of keys) await sql.raw(key.remove).execute(db);
-      await load(db);
-      for (const key of keys) await sql.raw(key.add).execute(db);
-    }),
-};
-
 async function requireEmpty(db: AnyDb): Promise<void> {
   for (const { table } of await listTables(db)) {
     if (!CONTENT_TABLES.includes(table) && (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst())) {
@@ -56,26 +29,41 @@ async function requireEmpty(db: AnyDb): Promise<void> {
   }
 }
 
+/** Building the statement costs more than running it, so that of a full batch is built once. */
+function inserterFor(db: AnyDb, { table, columns }: Heading): (rows: Row[]) => Promise<unknown> {
+  const blank = Object.fromEntries(columns.map((column) => [column, '']));
+  const statementFor = (count: number): CompiledQuery =>
+    db
+      .insertInto(table)
+      .values(Array.from({ length: count }, () => blank))
+      .compile();
+  const full = statementFor(ROWS_PER_INSERT);
+  return (rows) => {
+    if (rows.some((row) => row.length !== columns.length)) throw new Error(`The backup has a damaged row in ${table}`);
+    const parameters = rows.flat();
+    return db.executeQuery({ ...(rows.length === ROWS_PER_INSERT ? full : statementFor(rows.length)), parameters });
+  };
+}
+
 async function insertRows(db: AnyDb, file: string): Promise<number> {
-  let heading: Heading = { table: '', columns: [] };
+  let insert = inserterFor(db, { table: '', columns: [] });
   const rows: Row[] = [];
   let total = 0;
 
   async function flush(): Promise<void> {
-    if (rows.length === 0) return;
     total += rows.length;
-    const { table, columns } = heading;
-    const values = rows.splice(0).map((row) => Object.fromEntries(columns.map((name, index) => [name, row[index]])));
-    await db.insertInto(table).values(values).execute();
+    if (rows.length > 0) await insert(rows.splice(0));
   }
 
-  for await (const line of readLines(file)) {
-    if (!Array.isArray(line)) {
-      await flush();
-      if (!('table' in line)) continue;
-      heading = line;
-      if (CONTENT_TABLES.includes(line.table)) await db.deleteFrom(line.table).execute();
-    } else if (rows.push(line) === ROWS_PER_INSERT) await flush();
+  for await (const lines of readLines(file)) {
+    for (const line of lines) {
+      if (!Array.isArray(line)) {
+        await flush();
+        if (!('table' in line)) continue;
+        insert = inserterFor(db, line);
+        if (CONTENT_TABLES.includes(line.table)) await db.deleteFrom(line.table).execute();
+      } else if (rows.push(line) === ROWS_PER_INSERT) await flush();
+    }
   }
   return total;
 }
@@ -96,7 +84,7 @@ export async function restoreBackup(
 
   await migrateStore(store, schema);
   let rows = 0;
-  await LOAD_THEN_CHECK[store.dialect](store, async (db) => {
+  await loadInBulk(store, async (db) => {
     await requireEmpty(untyped(db));
     rows = await insertRows(untyped(db), file);
     await recordRestore(db, {
