@@ -150,3 +150,11 @@ test('timers that run at once raise it once', async ({ programme }) => {
   await Promise.all(Array.from({ length: 4 }, () => raiseMissingData(programme.store, moment)));
   expect(await monitoring(programme).alertsOf(patient)).toMatchObject([{ revision: 1 }]);
 });
+
+test('every silent patient is found, also among more than one look takes in', async ({ programme }) => {
+  const { store, addPatient } = programme;
+  for (let count = 0; count < 204; count++) await addPatient();
+  await watching(programme).fallSilent();
+  const alerts = await store.db.selectFrom('alerts').select('patient_id').distinct().execute();
+  expect(alerts).toHaveLength(205);
+});

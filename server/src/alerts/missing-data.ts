@@ -1,3 +1,5 @@
+import { setImmediate as nextLoopTurn } from 'node:timers/promises';
+
 import { DAY } from '@telehf/domain/time';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
@@ -15,7 +17,9 @@ import { takeStep } from './steps';
 
 /** After a long outage the rest follow on the next runs, so that the start is not held up. */
 const MOST_PER_RUN = 1000;
-const PATIENTS_PER_COMMIT = 50;
+/** Other requests are served between these, and so wait for a few milliseconds at most. */
+const PATIENTS_PER_LOOK = 200;
+const PATIENTS_PER_COMMIT = 10;
 
 /** A literal, since a parameter would rule out the partial index. */
 const MISSING_DATA = sql.lit('missing_data' as const);
@@ -66,8 +70,22 @@ export async function raiseIfSilent(tx: Tx, patientId: string, moment: Moment): 
   await raiseAlerts(tx, patient, [{ ...silence, kind: 'missing_data', severity: 'low', source_id: null }], moment.now);
 }
 
+async function findSilentPatients(db: Db, moment: Moment): Promise<{ id: string }[]> {
+  const silent: { id: string }[] = [];
+  let lastId = '';
+  while (silent.length < MOST_PER_RUN) {
+    const next = db.selectFrom('patients').select('id').where('id', '>', lastId).orderBy('id');
+    const ids = (await next.limit(PATIENTS_PER_LOOK).execute()).map(({ id }) => id);
+    if (ids.length === 0) break;
+    silent.push(...(await silentPatients(db, moment).where('patients.id', 'in', ids).orderBy('patients.id').execute()));
+    lastId = ids.at(-1) ?? lastId;
+    await nextLoopTurn();
+  }
+  return silent;
+}
+
 export async function raiseMissingData(store: Store, moment: Moment): Promise<void> {
-  const silent = await silentPatients(store.db, moment).orderBy('patients.id').limit(MOST_PER_RUN).execute();
+  const silent = await findSilentPatients(store.db, moment);
   while (silent.length > 0) {
     const group = silent.splice(0, PATIENTS_PER_COMMIT);
     await store.write(async (tx) => {

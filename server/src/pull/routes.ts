@@ -4,6 +4,8 @@ import { PULL_ROUTES } from '@telehf/domain/pull/routes';
 import { addDays, dateAt, momentOf } from '../calendar';
 import { readProgress } from '../changes/progress';
 import type { App } from '../http/app';
+import { ApiError } from '../http/errors';
+import { fairShare } from '../http/fair-share';
 import { implement } from '../http/implement';
 import { ownPatientId, readOwnPatient } from '../patients/access';
 import type { Services } from '../services';
@@ -35,15 +37,21 @@ export function registerPull(app: App, services: Services): void {
   const { store } = services;
   const editionOf = editionNamer(services);
   const readNews = newsReader(store);
+  const takeTurn = fairShare();
 
   implement(app, PULL_ROUTES, {
-    async pull({ actor, query: { token, language } }) {
+    async pull({ actor, query: { token, language }, socket }) {
       const patientId = ownPatientId(actor);
       const moment = momentOf(services);
       const day = dateAt(moment.now, moment.timeZone);
       const edition = editionOf(patientId, language);
       const held = readToken(token);
       const isUsable = held?.edition === edition && day < addDays(held.loaded, RELOAD_AFTER_DAYS);
+      if (!isUsable) {
+        // After an upgrade or a restore, every open app asks for everything at once.
+        await takeTurn();
+        if (socket.destroyed) throw new ApiError(408, 'timeout', 'The caller has stopped waiting');
+      }
 
       // Progress is read before the records. A write in between is then sent twice, and never missed.
       const news = isUsable ? await readNews(patientId, held.seen) : undefined;
