@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,7 +48,7 @@ function Entry({ icon, title, count, hint, isCurrent, frame = '', ...control }: 
   );
 }
 
-export function SideNavigation(): ReactElement {
+export const SideNavigation = memo(function SideNavigation(): ReactElement {
   const { t } = useTranslation();
   const { display_name, role } = useAccount();
   const { top, left, bottom } = useSafeAreaInsets();
@@ -126,4 +126,4 @@ export function SideNavigation(): ReactElement {
       {dialog === 'sheet' && <KeySheet onClose={close} />}
     </View>
   );
-}
+});

@@ -41,7 +41,10 @@ export function useReview(alertId: string): Review {
 }
 
 export function PatientHeading({ patient, alert }: { patient: PatientDetail; alert: Alert }): ReactElement {
-  const facts = [patient.clinical_summary && headlineText(patient.clinical_summary), patient.phone]
+  const facts = [
+    patient.clinical_summary && headlineText(patient.clinical_summary),
+    patient.phone?.replaceAll(' ', '\u00A0'),
+  ]
     .filter(Boolean)
     .join(' · ');
   return (

@@ -1,5 +1,5 @@
 import type { Dashboard } from '@telehf/domain/dashboard/schemas';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -27,7 +27,13 @@ interface LatestHighProps {
 }
 
 /** The list puts the longest wait first, so a fresh high alert may be far down it. The height here never changes. */
-export function LatestHigh({ alerts, error, now, actions, onOpen }: LatestHighProps): ReactElement {
+export const LatestHigh = memo(function LatestHigh({
+  alerts,
+  error,
+  now,
+  actions,
+  onOpen,
+}: LatestHighProps): ReactElement {
   const { t } = useTranslation();
   const title = t('staff.list.latestHigh');
   const hold = useHold(String(actions));
@@ -80,4 +86,4 @@ export function LatestHigh({ alerts, error, now, actions, onOpen }: LatestHighPr
       </HeldArea>
     </View>
   );
-}
+});

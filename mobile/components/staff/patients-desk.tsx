@@ -56,7 +56,7 @@ export function PatientsDesk({ list, overview, isLive, now }: PatientsProps): Re
         </View>
       </HeldHeight>
       <View className="flex-1 flex-row">
-        <View className={`bg-surface ${alertId ? 'w-[36%] min-w-[380px] border-r border-line' : 'flex-1'}`}>
+        <View className={`bg-surface ${alertId ? 'w-[33%] min-w-[380px] border-r border-line' : 'flex-1'}`}>
           {monitors && (
             <LatestHigh
               alerts={overview.data?.latest_high}

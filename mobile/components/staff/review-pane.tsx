@@ -1,5 +1,5 @@
 import type { Alert } from '@telehf/domain/alerts/schemas';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -18,14 +18,30 @@ interface EvidenceProps {
   onOpen(alertId: string): void;
 }
 
+/** Long enough for the alert in front to be painted first, and for a held key to load nothing ahead. */
+const DRAW_AHEAD_AFTER = 250;
+
+/** A reload that brings nothing new draws no chart again. */
+const UnchangedEvidence = memo(AlertEvidence);
+
 const Evidence = memo(function Evidence({ alertId, onOpen }: EvidenceProps): ReactElement {
   const now = useNow();
   return (
     <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-3">
-      <Loaded query={useReview(alertId)}>{(loaded) => <AlertEvidence {...{ ...loaded, now, onOpen }} />}</Loaded>
+      <Loaded query={useReview(alertId)}>{(loaded) => <UnchangedEvidence {...{ ...loaded, now, onOpen }} />}</Loaded>
     </ScrollView>
   );
 });
+
+/** The alert in front, and out of sight the upcoming one. The one before lingers a moment, since removing it takes time too. */
+function useDrawnAlerts(alertId: string, upcomingAlertId: string | undefined): string[] {
+  const [settled, setSettled] = useState([alertId]);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled([alertId, upcomingAlertId ?? alertId]), DRAW_AHEAD_AFTER);
+    return () => clearTimeout(timer);
+  }, [alertId, upcomingAlertId]);
+  return [...new Set([...settled, alertId])];
+}
 
 interface ReviewPaneProps extends EvidenceProps {
   /** Is loaded, drawn and kept current out of sight, so that turning to it takes no time. */
@@ -48,8 +64,7 @@ export function ReviewPane({
   const { t } = useTranslation();
   const { data } = useReview(alertId);
   const acts = useAccount().role === 'specialist';
-  const drawnAhead = useDeferredValue(data && upcomingAlertId);
-  const drawn = drawnAhead && drawnAhead !== alertId ? [alertId, drawnAhead] : [alertId];
+  const drawn = useDrawnAlerts(alertId, upcomingAlertId);
   // The focus arrives in the comment, so the pane's name is all that tells a screen reader whose alert this is.
   const name = [
     t('staff.review.title'),
