@@ -89,7 +89,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       style={{ paddingBottom: insets.bottom }}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
-      <View role="tablist" className="flex-row justify-center">
+      <View role="tablist" className="flex-row flex-wrap justify-center">
         {tabs}
       </View>
     </View>
