@@ -17,6 +17,13 @@ const dayNumbers = new LRUCache<string, number, { at: number; timeZone: string }
     Date.parse(format(new TZDate(context.at, context.timeZone), 'yyyy-MM-dd')) / DAY,
 });
 
+/** Each phone's first pull of a day asks for the starts of the same two weeks. */
+const dayStarts = new LRUCache<string, number, { utc: Date; timeZone: string }>({
+  max: 5000,
+  memoMethod: (_key, _stale, { context: { utc, timeZone } }) =>
+    new TZDate(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), timeZone).getTime(),
+});
+
 export interface Moment {
   now: number;
   timeZone: string;
@@ -46,8 +53,7 @@ export function addDays(date: string, days: number): string {
 }
 
 export function startOfDate(date: string, timeZone: string): number {
-  const utc = new Date(date);
-  return new TZDate(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), timeZone).getTime();
+  return dayStarts.memo(`${timeZone} ${date}`, { context: { utc: new Date(date), timeZone } });
 }
 
 export function spanOfDays(date: string, days: number, timeZone: string): DayDue {

@@ -14,9 +14,6 @@ interface Write {
   reject(error: unknown): void;
 }
 
-/** Four times the default. A page that many readings touch is then copied to the main file less often. */
-const PAGES_PER_CHECKPOINT = 4000;
-
 export function openSqliteFile(file: string): Sqlite.Database {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
@@ -24,9 +21,6 @@ export function openSqliteFile(file: string): Sqlite.Database {
   sqlite.pragma('foreign_keys = ON');
   // Otherwise an erased patient's rows would stay readable in the file's free pages.
   sqlite.pragma('secure_delete = ON');
-  sqlite.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
-  // For what a savepoint needs to roll back, which no recovery reads.
-  sqlite.pragma('temp_store = MEMORY');
   return sqlite;
 }
 
