@@ -48,7 +48,7 @@ function Cell({ column: { width, grows = 0, isNumber }, role = 'cell', children 
   );
 }
 
-/** Cut short, so that no update changes a row's height, and between words, since half a number misleads. */
+/** Cut short, so that no update changes a row's height. A clamp prefers to cut between words. */
 export function CellText({
   variant = 'small',
   hasTwoLines,
