@@ -204,7 +204,7 @@ test('the patient list and a patient’s record are a step away, with a way back
   const page = await openAs(programme.admin, { viewport: DESK });
   await button(page, 'View patients').click();
   await expect(page).toHaveURL(/staff\/patients$/);
-  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Accounts' }).click();
   await button(page, /^HF-001.*Patient · /).click();
   await button(page, 'Open patient record').click();
   await expect(page.getByRole('tab', { name: 'Questionnaires' })).toBeVisible();
