@@ -11,8 +11,8 @@ export const audit = defineTexts({
     noneHint: 'Choose another day, or clear the filters.',
     erasedPatient: 'Erased patient',
     only: 'Only {{name}}',
-    read: 'Viewed: {{subject}}',
-    wrote: 'Changed: {{subject}}',
+    read: 'Read: {{subject}}',
+    wrote: 'Change: {{subject}}',
     outcomes: { done: 'Done', refused: 'Refused', unknown: 'Not known' },
     subjects: {
       erase: 'Erasure of all data',
@@ -57,7 +57,7 @@ export const audit = defineTexts({
     erasedPatient: 'Gelöschte Person',
     only: 'Nur {{name}}',
     read: 'Gelesen: {{subject}}',
-    wrote: 'Geändert: {{subject}}',
+    wrote: 'Änderung: {{subject}}',
     outcomes: { done: 'Erfolgt', refused: 'Abgelehnt', unknown: 'Unbekannt' },
     subjects: {
       erase: 'Löschung aller Daten',
