@@ -39,13 +39,13 @@ afterEach(async () => {
   await database.drop();
 });
 
-/** Also undoes a deactivation or a reset that a generated call made. */
+/** Also undoes a deactivation or a reset that a generated call made. One may have changed the user ID, too. */
 function signIn(role) {
   return server.store.write(async (tx) => {
     const { id } = await tx.db
       .selectFrom('profiles')
       .select('id')
-      .where('user_id', '=', DEMO_SIGN_INS[role])
+      .where((profile) => profile.and(profileIds[role] ? { id: profileIds[role] } : { user_id: DEMO_SIGN_INS[role] }))
       .executeTakeFirst();
     await updateProfile(tx, id, { active: 1, must_change_password: 0 });
     profileIds[role] = id;
