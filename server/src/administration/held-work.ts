@@ -1,6 +1,7 @@
 import { HELD_WORK_CODES, type HeldItems } from '@telehf/domain/administration/schemas';
 
 import type { Db } from '../db/store';
+import { isUnfinished } from '../visits/conditions';
 
 type CountByPatient = { code: string; count: number }[];
 
@@ -37,18 +38,15 @@ export async function workHeldBy(db: Db, profileId: string, now: number): Promis
     .where((patient) => patient('patients.assistant_id', '=', profileId).or('patients.assistant_id', 'in', covered))
     .where('patients.status', '!=', 'ended')
     .execute();
+  const hosted = db.selectFrom('televisits').select('id').where('assistant_id', '=', profileId);
+  const unfinished = hosted.where(isUnfinished);
+  // A no-show needs no note, but one that was begun is readable only to its author.
+  const drafted = hosted.where('draft', 'is not', null);
   // Before the tasks, since a note that is saved meanwhile can leave one.
   const visits = await byPatient
     .innerJoin('televisits', 'televisits.patient_id', 'patients.id')
-    .where('televisits.assistant_id', '=', profileId)
-    .where('televisits.noted_at', 'is', null)
-    .where((visit) =>
-      visit.or([
-        visit('televisits.status', 'in', ['live', 'aborted']),
-        // A no-show needs no note, but one that was begun is readable only to its author.
-        visit('televisits.status', '=', 'no_show').and('televisits.draft', 'is not', null),
-      ]),
-    )
+    .where('televisits.id', 'in', unfinished.unionAll(drafted))
+    .where((visit) => visit.or([isUnfinished, visit('televisits.status', '=', 'no_show')]))
     .execute();
   const tasks = await assigned
     .innerJoin('tasks', 'tasks.patient_id', 'patients.id')
