@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Line, Path, Polyline, Text as SvgText } from 'react-native-svg';
 
 import { useFontScale } from '@/components/ui/font-scale';
 import { type Colour, useColours } from '@/constants/theme';
@@ -32,6 +32,12 @@ interface LineChartProps {
   selectedAt: number | undefined;
   onTouch(at: number): void;
   onRelease(): void;
+}
+
+/** A circle as part of a path. An element for each of ninety points would cost a slow phone more than all the rest. */
+function dot(x: number, y: number, radius: number): string {
+  const half = `a${radius},${radius} 0 1 0`;
+  return `M${x - radius},${y}${half} ${2 * radius},0${half} ${-2 * radius},0z`;
 }
 
 export function LineChart({
@@ -119,16 +125,11 @@ export function LineChart({
                     strokeLinejoin="round"
                   />
                 ))}
-                {points.map(({ at, value }, index) => (
-                  <Circle
-                    key={index}
-                    cx={x(at)}
-                    cy={y(value)}
-                    r={at === selectedAt ? 5 : dotRadius}
-                    strokeWidth={1.5}
-                    fill={colours[isHollow ? 'surface' : colour]}
-                  />
-                ))}
+                <Path
+                  d={points.map(({ at, value }) => dot(x(at), y(value), at === selectedAt ? 5 : dotRadius)).join('')}
+                  strokeWidth={1.5}
+                  fill={colours[isHollow ? 'surface' : colour]}
+                />
               </G>
             ))}
           </Svg>

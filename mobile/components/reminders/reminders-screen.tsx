@@ -93,21 +93,27 @@ export function RemindersScreen(): ReactElement {
       title={t('reminders.title')}
       action={<SettingsButton />}
       onRefresh={source.refetch}
+      list={{
+        rows: reminders,
+        keyOf: ({ id }) => id,
+        draw: (reminder) => <ReminderCard reminder={reminder} {...clock} />,
+        after: (
+          <>
+            <MeasuringReminder />
+            <NotificationWarning />
+            {Platform.OS === 'web' && <Notice tone="info" text={t('reminders.inBrowser')} />}
+          </>
+        ),
+      }}
       footer={<Button icon="plus" label={t('reminders.add')} onPress={() => navigate('NewReminder')} />}
     >
       <Advice />
       <Loaded query={{ ...source, data: reminders.length > 0 ? reminders : source.data }}>
         {() =>
-          reminders.length > 0
-            ? reminders.map((reminder) => <ReminderCard key={reminder.id} reminder={reminder} {...clock} />)
-            : !hasMeasuringReminder && (
-                <EmptyState icon="bell" title={t('reminders.none')} hint={t('reminders.noneHint')} />
-              )
+          reminders.length === 0 &&
+          !hasMeasuringReminder && <EmptyState icon="bell" title={t('reminders.none')} hint={t('reminders.noneHint')} />
         }
       </Loaded>
-      <MeasuringReminder />
-      <NotificationWarning />
-      {Platform.OS === 'web' && <Notice tone="info" text={t('reminders.inBrowser')} />}
     </Screen>
   );
 }

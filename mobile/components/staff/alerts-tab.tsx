@@ -16,16 +16,21 @@ export function AlertsTab({ patient }: { patient: PatientDetail }): ReactElement
   const now = useNow();
   const query = useAlertsInfiniteQuery({ query: { patient_id: patient.id } });
   const waiting = new Set(patient.alerts.map((alert) => alert.id));
+  const card = (alert: PatientDetail['alerts'][number]): ReactElement => (
+    <AlertCard key={alert.id} alert={alert} now={now} onOpen={openAlertScreen} />
+  );
   return (
     <Paged
       query={query}
       empty={<EmptyState icon="bell-off" title={t('staff.patient.noAlerts')} hint={t('staff.patient.noAlertsHint')} />}
     >
-      {(alerts) =>
-        [...patient.alerts, ...alerts.filter((alert) => !waiting.has(alert.id))].map((alert) => (
-          <AlertCard key={alert.id} alert={alert} now={now} onOpen={openAlertScreen} />
-        ))
-      }
+      {(alerts, newer) => (
+        <>
+          {patient.alerts.map(card)}
+          {newer}
+          {alerts.filter((alert) => !waiting.has(alert.id)).map(card)}
+        </>
+      )}
     </Paged>
   );
 }

@@ -1,7 +1,7 @@
 import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import type { VitalEntry } from '@telehf/domain/vitals/schemas';
 import { isCounted } from '@telehf/domain/vitals/values';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -114,6 +114,9 @@ function MarkedEntry({ entry, now, mayStrike }: { entry: VitalEntry; now: number
   );
 }
 
+/** Another page then draws only its own rows. */
+const KeptEntry = memo(MarkedEntry);
+
 export function VitalsTab({ patient }: { patient: PatientDetail }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
@@ -139,7 +142,7 @@ export function VitalsTab({ patient }: { patient: PatientDetail }): ReactElement
         </EmptyState>
       }
     >
-      {(entries) => (
+      {(entries, newer) => (
         <>
           <PatientTrends patient={patient} now={now} firstDays={isDesk ? 90 : 30} stretch={stretch} />
           <Figures patient={patient} />
@@ -148,8 +151,9 @@ export function VitalsTab({ patient }: { patient: PatientDetail }): ReactElement
               <Text variant="heading">{t('vitals.entries')}</Text>
               {enter}
             </View>
+            {newer}
             {entries.map((entry) => (
-              <MarkedEntry key={entry.id} entry={entry} now={now} mayStrike={mayWrite} />
+              <KeptEntry key={entry.id} entry={entry} now={now} mayStrike={mayWrite} />
             ))}
           </List>
         </>

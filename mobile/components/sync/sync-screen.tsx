@@ -29,7 +29,11 @@ function waitsForOtherDevice({ state, last_error }: QueueItem): boolean {
   return state === 'pending' && last_error?.error === 'not_found';
 }
 
-/** An item that will not leave without the patient. */
+/** It will not leave without the patient. */
+function isStuck(item: QueueItem): boolean {
+  return item.state === 'refused' || waitsForOtherDevice(item);
+}
+
 function StuckCard({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -125,6 +129,12 @@ export function SyncScreen(): ReactElement {
       title={t('sync.title')}
       back="Today"
       onRefresh={sendNow}
+      list={{
+        rows: unsent.filter((item) => isStuck(item) || !isResent(item)),
+        keyOf: ({ id }) => id,
+        draw: (item) =>
+          isStuck(item) ? <StuckCard item={item} /> : <PendingCard item={item} isHeldUp={isHeldUp(item)} />,
+      }}
       footer={canSend && <Button icon="upload-cloud" label={t('sync.sendNow')} isBusy={isSending} onPress={sendNow} />}
     >
       <SessionNotice />
@@ -137,13 +147,6 @@ export function SyncScreen(): ReactElement {
         {isWaiting && <WaitingNotice pending={onTheirWay} />}
         {isAllSent && <EmptyState icon="check" title={t('sync.allSentTitle')} hint={t('sync.allSentHint')} />}
       </View>
-      {unsent.map((item) =>
-        item.state === 'refused' || waitsForOtherDevice(item) ? (
-          <StuckCard key={item.id} item={item} />
-        ) : (
-          !isResent(item) && <PendingCard key={item.id} item={item} isHeldUp={isHeldUp(item)} />
-        ),
-      )}
     </Screen>
   );
 }

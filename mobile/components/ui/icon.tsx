@@ -9,6 +9,8 @@ import { type Tone, TONES } from '@/constants/tones';
 export type IconName = keyof typeof glyphs;
 
 const Glyph = createIconSet(glyphs, 'telehf-icons', require('@/assets/icons.ttf') as number);
+// Ahead of the first screen, or each of its icons would ask for the font and be drawn twice. They still do if this fails.
+Glyph.loadFont().catch(() => undefined);
 
 interface IconProps {
   name: IconName;

@@ -1,5 +1,5 @@
 import { createContext, type RefObject, useCallback, useContext, useEffect, useRef, useState } from 'react';
-import type { ScrollView, ScrollViewProps, View } from 'react-native';
+import type { ScrollViewProps, View } from 'react-native';
 
 const MARGIN = 16;
 
@@ -8,10 +8,14 @@ type Reveal = (part: View) => void;
 /** Outside a scrolling column, there is nothing to reveal. */
 export const RevealContext = createContext<Reveal>(() => undefined);
 
-interface Revealer {
+interface Scroller {
+  scrollTo(place: { y: number; animated: boolean }): void;
+}
+
+export interface Revealer {
   /** For the scroll view. */
   scrolling: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'scrollEventThrottle'> & {
-    ref(view: Pick<ScrollView, 'scrollTo'> | null): void;
+    ref(view: Scroller | null): void;
   };
   /** For the one view inside it. */
   setContent(view: View | null): void;
@@ -20,7 +24,7 @@ interface Revealer {
 }
 
 function createRevealer(): Revealer {
-  let scroller: Pick<ScrollView, 'scrollTo'> | null = null;
+  let scroller: Scroller | null = null;
   let content: View | null = null;
   const inView = { top: 0, height: 0 };
 

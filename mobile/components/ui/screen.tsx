@@ -11,6 +11,7 @@ import { useIsOnline } from '@/store/connection';
 
 import { IconButton } from './button';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { LongList, type Rows } from './long-list';
 import { Notice } from './notice';
 import { RevealContext, useRevealer } from './reveal';
 import { Text, TextSizeContext, useIsDense } from './text';
@@ -61,7 +62,7 @@ export function SettingsButton(): ReactElement | null {
   return <IconButton icon="settings" label={t('common.settings')} onPress={() => navigate('Settings')} />;
 }
 
-interface ScreenProps {
+interface ScreenProps<Row> {
   /** Also names the page, and so stays in the browser's history. It never holds a person's name or code. */
   title: string;
   /** Stands in the band in place of the title. */
@@ -79,10 +80,12 @@ interface ScreenProps {
   column?: keyof typeof COLUMNS;
   /** For content that lays out and scrolls by itself, such as a virtual list or two panes. */
   isFixed?: boolean;
+  /** Follows the children, for cards that can be many. */
+  list?: Rows<Row>;
   children: ReactNode;
 }
 
-export function Screen({
+export function Screen<Row>({
   title,
   heading = title,
   subtitle,
@@ -93,8 +96,9 @@ export function Screen({
   needsConnection,
   column = 'reading',
   isFixed,
+  list,
   children,
-}: ScreenProps): ReactElement {
+}: ScreenProps<Row>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
@@ -118,6 +122,30 @@ export function Screen({
     void Promise.allSettled([onRefresh?.()]).then(() => setRefreshing(false));
   }
 
+  const refreshControl = onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />;
+  const content = (
+    <View ref={setContent} className={`gap-4 p-4 ${list ? 'web:empty:pb-0' : ''} ${centred}`}>
+      <RevealContext value={reveal}>{children}</RevealContext>
+    </View>
+  );
+  const scrollInset = footer ? 0 : bottomInset;
+  const scroller = list ? (
+    <LongList {...list} {...{ scrolling, refreshControl }} column={centred} bottomInset={scrollInset}>
+      {content}
+    </LongList>
+  ) : (
+    <KeyboardAwareScrollView
+      {...scrolling}
+      tabIndex={0}
+      bottomOffset={footerHeight + 48}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: scrollInset }}
+      refreshControl={refreshControl}
+    >
+      {content}
+    </KeyboardAwareScrollView>
+  );
+
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       <View className="border-b border-line bg-surface" style={{ paddingTop: insets.top }}>
@@ -137,24 +165,10 @@ export function Screen({
           {action}
         </View>
       </View>
-      {isFixed ? (
-        <View className={`flex-1 ${centred}`}>{children}</View>
-      ) : (
-        <KeyboardAwareScrollView
-          {...scrolling}
-          tabIndex={0}
-          bottomOffset={footerHeight + 48}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
-        >
-          <View ref={setContent} className={`gap-4 p-4 ${centred}`} style={{ marginBottom: footer ? 0 : bottomInset }}>
-            <RevealContext value={reveal}>{children}</RevealContext>
-          </View>
-        </KeyboardAwareScrollView>
-      )}
+      {isFixed ? <View className={`flex-1 ${centred}`}>{children}</View> : scroller}
       {/* Below the content, which it would otherwise push from under the pointer. */}
       {needsConnection && !isOnline && (
-        <View className={`px-4 py-2 ${centred}`} style={{ marginBottom: footer ? 0 : bottomInset }}>
+        <View className={`px-4 py-2 ${centred}`} style={{ marginBottom: scrollInset }}>
           <Notice tone="warning" icon="wifi-off" variant="strong" text={t('common.offline')} />
         </View>
       )}

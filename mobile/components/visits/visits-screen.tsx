@@ -26,9 +26,14 @@ export function VisitsScreen(): ReactElement {
   const refetch = useAction(refreshSources);
   const now = useNow(5 * SECOND);
   const source = useSource(visitsSource);
-  const next = source.data?.find((visit) => isUpcoming(visit, 'patient', now));
-
   const [isExpanded, setExpanded] = useState(false);
+  const visits = source.data ?? [];
+  const next = visits.find((visit) => isUpcoming(visit, 'patient', now));
+  // A cancelled visit stays among the coming ones, where the patient will look for it.
+  const cancelled = cancelledAhead(visits, now);
+  const ahead = visits.filter((visit) => isUpcoming(visit, 'patient', now) || cancelled.includes(visit));
+  const shownAhead = ahead.filter((visit, index) => isExpanded || index < SHOWN_AHEAD || visit === next);
+  const past = visits.filter((visit) => visit.status !== 'cancelled' && !ahead.includes(visit)).reverse();
 
   const card = (visit: Visit): ReactElement => (
     <PatientVisitCard
@@ -40,29 +45,27 @@ export function VisitsScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('visits.title')} action={<SettingsButton />} needsConnection onRefresh={refetch}>
+    <Screen
+      title={t('visits.title')}
+      action={<SettingsButton />}
+      needsConnection
+      onRefresh={refetch}
+      list={{ rows: past, keyOf: ({ id }) => id, draw: card }}
+    >
       <Advice />
       <Loaded query={{ ...source, refetch }}>
-        {(visits) => {
-          // A cancelled visit stays among the coming ones, where the patient will look for it.
-          const cancelled = cancelledAhead(visits, now);
-          const ahead = visits.filter((visit) => isUpcoming(visit, 'patient', now) || cancelled.includes(visit));
-          const shownAhead = ahead.filter((visit, index) => isExpanded || index < SHOWN_AHEAD || visit === next);
-          const past = visits.filter((visit) => visit.status !== 'cancelled' && !ahead.includes(visit)).reverse();
-          return (
-            <>
-              <Text variant="heading">{t('visits.upcoming')}</Text>
-              {!next && <EmptyState icon="video" title={t('visits.none')} hint={t('visits.noneHint')} />}
-              {shownAhead.map(card)}
-              {shownAhead.length < ahead.length && (
-                <Button kind="link" label={t('common.showMore')} onPress={() => setExpanded(true)} />
-              )}
-              <Button kind="secondary" icon="mic" label={t('call.test.title')} onPress={() => navigate('CallTest')} />
-              {past.length > 0 && <Text variant="heading">{t('visits.past')}</Text>}
-              {past.map(card)}
-            </>
-          );
-        }}
+        {() => (
+          <>
+            <Text variant="heading">{t('visits.upcoming')}</Text>
+            {!next && <EmptyState icon="video" title={t('visits.none')} hint={t('visits.noneHint')} />}
+            {shownAhead.map(card)}
+            {shownAhead.length < ahead.length && (
+              <Button kind="link" label={t('common.showMore')} onPress={() => setExpanded(true)} />
+            )}
+            <Button kind="secondary" icon="mic" label={t('call.test.title')} onPress={() => navigate('CallTest')} />
+            {past.length > 0 && <Text variant="heading">{t('visits.past')}</Text>}
+          </>
+        )}
       </Loaded>
     </Screen>
   );

@@ -1,5 +1,6 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { isCounted } from '@telehf/domain/vitals/values';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Advice } from '@/components/advice/advice';
@@ -11,38 +12,33 @@ import { Screen, SettingsButton } from '@/components/ui/screen';
 import { EmptyState, failureText, Loaded } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { navigate } from '@/lib/navigation';
-import { toHistoryEntry } from '@/lib/vitals/history';
+import { type HistoryEntry, toHistoryEntry } from '@/lib/vitals/history';
 import { useAppSelector } from '@/store/core';
 import { useNow } from '@/store/device';
 import { useAccount } from '@/store/session';
 import { useSource } from '@/store/sync';
 import { vitalsSource } from '@/store/sync/sources';
 import { selectEntries, selectLimits } from '@/store/vitals';
-import { useEntriesInfiniteQuery } from '@/store/vitals/endpoints';
+import { useOlderEntriesInfiniteQuery } from '@/store/vitals/endpoints';
 
 import { EntryCard } from './entry-card';
 
-const ENTRIES_PER_STEP = 10;
-
-/** What lies before the cached days, fetched a page at a time. */
-function OlderEntries({ before, now }: { before: string; now: number }): ReactElement {
+/** What lies before the cached days, fetched a page at a time once `before` is given. */
+function useOlderEntries(before: string | undefined): { older: HistoryEntry[]; more: ReactNode } {
   const { t } = useTranslation();
   const id = useAccount().patient_id ?? '';
-  const [query] = useState({ before });
-  const { data, error, hasNextPage, isFetching, fetchNextPage } = useEntriesInfiniteQuery({ id, query });
-  return (
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = useOlderEntriesInfiniteQuery(
+    before ? { id, query: { before } } : skipToken,
+    { refetchOnMountOrArgChange: false },
+  );
+  const older = useMemo(() => data?.pages.flatMap((page) => page.items.map(toHistoryEntry)) ?? [], [data]);
+  const more = hasNextPage && (
     <>
-      {data?.pages
-        .flatMap((page) => page.items)
-        .map((entry) => (
-          <EntryCard key={entry.id} entry={toHistoryEntry(entry)} now={now} />
-        ))}
-      {hasNextPage && <ErrorNotice text={failureText(error)} />}
-      {hasNextPage && (
-        <Button kind="secondary" label={t('vitals.showOlder')} isBusy={isFetching} onPress={fetchNextPage} />
-      )}
+      <ErrorNotice text={failureText(error)} />
+      <Button kind="secondary" label={t('vitals.showOlder')} isBusy={isFetching} onPress={fetchNextPage} />
     </>
   );
+  return { older, more };
 }
 
 export function HistoryScreen(): ReactElement {
@@ -51,7 +47,8 @@ export function HistoryScreen(): ReactElement {
   const { data: cached, error, refetch } = useSource(vitalsSource);
   const history = useAppSelector(selectEntries);
   const thresholds = useAppSelector(selectLimits);
-  const [shown, setShown] = useState(ENTRIES_PER_STEP);
+  const [hasReachedEnd, setReachedEnd] = useState(false);
+  const { older, more } = useOlderEntries(hasReachedEnd || history.length === 0 ? cached?.since : undefined);
 
   const entries = (
     <>
@@ -59,9 +56,6 @@ export function HistoryScreen(): ReactElement {
       <Trends entries={history.filter(isCounted)} thresholds={thresholds} now={now} />
       <AnsweredLink />
       <Text variant="heading">{t('vitals.entries')}</Text>
-      {history.slice(0, shown).map((entry) => (
-        <EntryCard key={entry.id} entry={entry} now={now} />
-      ))}
     </>
   );
   const empty = (
@@ -71,15 +65,21 @@ export function HistoryScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('vitals.history')} action={<SettingsButton />} onRefresh={refetch}>
+    <Screen
+      title={t('vitals.history')}
+      action={<SettingsButton />}
+      onRefresh={refetch}
+      list={{
+        rows: [...history, ...older],
+        keyOf: ({ id }) => id,
+        draw: (entry) => <EntryCard entry={entry} now={now} />,
+        after: more,
+        onEndReached: () => setReachedEnd(true),
+      }}
+    >
       <Advice />
       {history.length > 0 ? entries : <Loaded query={{ data: cached, error, refetch }}>{() => empty}</Loaded>}
       {history.length === 0 && <AnsweredLink />}
-      {shown < history.length ? (
-        <Button kind="secondary" label={t('common.showMore')} onPress={() => setShown(shown + 2 * ENTRIES_PER_STEP)} />
-      ) : (
-        cached && <OlderEntries before={cached.since} now={now} />
-      )}
     </Screen>
   );
 }

@@ -20,8 +20,9 @@ export function takeWishesBeforeReload(visitId: string): Wishes | undefined {
   beforeReload = {};
   const [arrival] = performance.getEntriesByType('navigation');
   const isReload = arrival instanceof PerformanceNavigationTiming && arrival.type === 'reload';
+  const wasThisCall = isReload && arrival.name.includes(visitId);
   // Someone who first had to sign in again no longer expects to be on air.
-  return isReload && performance.now() < MINUTE ? wishes : undefined;
+  return wasThisCall && performance.now() < MINUTE ? wishes : undefined;
 }
 
 export function saveDeviceChoice(choice: DeviceChoice): void {

@@ -9,5 +9,9 @@ export const { useAlertQuery, useAlertsInfiniteQuery } = defineEndpoints(({ quer
     // A review never starts from an older copy.
     keepUnusedDataFor: 0,
   }),
-  alerts: pages(ALERT_ROUTES.listAlerts, { limit: 20, tags: (input) => patientTags({ id: input.query?.patient_id }) }),
+  alerts: pages(ALERT_ROUTES.listAlerts, {
+    limit: 20,
+    maxPages: 3,
+    tags: (input) => patientTags({ id: input.query?.patient_id }),
+  }),
 }));

@@ -16,6 +16,8 @@ interface Options<Call extends Route> {
   tags?: Tag[] | ((input: RouteInput<Call>, reply?: RouteReply<Call>) => Tag[]);
   /** The page size, where the caller names none. */
   limit?: number;
+  /** Past so many pages a list lets its first ones go, which bounds what it draws and what a change reloads. */
+  maxPages?: number;
   keepUnusedDataFor?: number;
 }
 
@@ -53,12 +55,20 @@ const buildersOn = (build: Build) => ({
       providesTags: (reply, _error, input) => tagsOf(options, input, reply),
       keepUnusedDataFor: options.keepUnusedDataFor,
     }),
-  /** A list that is loaded a page at a time. */
+  /** A list that is loaded a page at a time. A page is named by all the cursors that led to it, to find the way back. */
   pages: <Call extends Route>(route: Call, options: Options<Call> = {}) =>
-    build.infiniteQuery<RouteReply<Call>, RouteInput<Call>, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => pageEnd.parse(page).next },
-      queryFn: ({ queryArg: input, pageParam: cursor }, { dispatch }) =>
-        send(dispatch, route, input, { limit: options.limit, cursor }),
+    build.infiniteQuery<RouteReply<Call>, RouteInput<Call>, string[]>({
+      infiniteQueryOptions: {
+        initialPageParam: [],
+        maxPages: options.maxPages,
+        getNextPageParam(page, _pages, cursors) {
+          const { next } = pageEnd.parse(page);
+          return next === null ? undefined : [...cursors, next];
+        },
+        getPreviousPageParam: (_page, _pages, cursors) => (cursors.length > 0 ? cursors.slice(0, -1) : undefined),
+      },
+      queryFn: ({ queryArg: input, pageParam: cursors }, { dispatch }) =>
+        send(dispatch, route, input, { limit: options.limit, cursor: cursors.at(-1) }),
       providesTags: (_pages, _error, input) => tagsOf(options, input),
     }),
   mutation: <Call extends Route>(route: Call, options: Options<Call> = {}) =>

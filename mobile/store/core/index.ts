@@ -1,4 +1,5 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -23,7 +24,15 @@ export interface Services {
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, RootState, Services, UnknownAction>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 
-export const useAppSelector = useSelector.withTypes<RootState>();
+function isSameData<Data>(before: Data, after: Data): boolean {
+  return copyWithStructuralSharing(before, after) === before;
+}
+
+/** Draws again only when the selected data differs. Each read of the queue renews all that is derived from it. */
+export function useAppSelector<Selected>(select: (state: RootState) => Selected): Selected {
+  return useSelector(select, isSameData);
+}
+
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 
 /** An action as a plain function, the same at every render. */

@@ -1,8 +1,9 @@
+import { NavigationContext } from '@react-navigation/native';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@telehf/domain/accounts/session';
 import { clockShift } from '@telehf/domain/sync/phone-clock';
 import { SECOND } from '@telehf/domain/time';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { type RootState, type Thunk, useAction, useAppSelector } from '@/store/core';
@@ -50,10 +51,14 @@ export const { chimeMuted, installTipSeen, languageChosen, serverHeard, singleKe
 /** The server's time, as well as this device can tell. */
 export const readServerTime = (): Thunk<number> => (_dispatch, getState) => Date.now() + getState().device.clockOffset;
 
-/** The server's time, renewed every `interval`, on returning to the app, and when the clocks turn out to differ. */
+/**
+ * The server's time, renewed every `interval`, on returning to the app, and when the clocks turn out to differ.
+ * On a hidden screen it stands still, and catches up when that is shown again.
+ */
 export function useNow(interval = 15 * SECOND): number {
   const offsetSeconds = useAppSelector((state) => Math.round(state.device.clockOffset / (5 * SECOND)));
   const serverNow = useAction(readServerTime);
+  const screen = useContext(NavigationContext);
   const [now, setNow] = useState(serverNow);
   const [shownOffset, setShownOffset] = useState(offsetSeconds);
   if (shownOffset !== offsetSeconds) {
@@ -61,13 +66,19 @@ export function useNow(interval = 15 * SECOND): number {
     setNow(serverNow);
   }
   useEffect(() => {
-    const renew = (): void => setNow(serverNow());
+    let isBehind = false;
+    function renew(): void {
+      isBehind = screen?.isFocused() === false;
+      if (!isBehind) setNow(serverNow());
+    }
     const timer = setInterval(renew, interval);
     const subscription = AppState.addEventListener('change', renew);
+    const stopWatching = screen?.addListener('focus', () => isBehind && renew());
     return () => {
+      stopWatching?.();
       clearInterval(timer);
       subscription.remove();
     };
-  }, [interval, serverNow]);
+  }, [interval, screen, serverNow]);
   return now;
 }

@@ -13,7 +13,7 @@ export const {
   useAmendNoteMutation,
   useSaveClinicalSummaryMutation,
 } = defineEndpoints(({ query, pages, mutation }) => ({
-  timeline: pages(TIMELINE_ROUTES.listTimeline, { tags: (input) => [...patientTags(input), 'Visits'] }),
+  timeline: pages(TIMELINE_ROUTES.listTimeline, { maxPages: 6, tags: (input) => [...patientTags(input), 'Visits'] }),
   course: query(TIMELINE_ROUTES.readCourse, { tags: (input) => [...patientTags(input), 'Visits'] }),
   printCourse: mutation(TIMELINE_ROUTES.printCourse),
   addNote: mutation(NOTE_ROUTES.addNote, { tags: ['Patients'] }),

@@ -25,12 +25,12 @@ export const selectEntries = createSelector([...ENTRY_SOURCES], (cached, queue, 
 );
 
 /** Also those whose deletion is still in the queue. */
-export const selectEntriesBeforeDeletions = createSelector([...ENTRY_SOURCES], (cached, queue, clockShift) =>
-  overlayChanges(
-    cached?.entries ?? [],
-    queue.filter(({ op }) => op !== 'delete'),
-    clockShift,
-  ),
+export const selectEntriesBeforeDeletions = createSelector(
+  [selectEntries, ...ENTRY_SOURCES],
+  (entries, cached, queue, clockShift) => {
+    const kept = queue.filter(({ op }) => op !== 'delete');
+    return kept.length === queue.length ? entries : overlayChanges(cached?.entries ?? [], kept, clockShift);
+  },
 );
 
 /** The entries that count. */

@@ -103,8 +103,9 @@ export function Timeline({ patient, pageSize, noteOrigin, isReadOnly }: Timeline
             </Text>
           }
         >
-          {(entries) => (
+          {(entries, newer) => (
             <View className="gap-1">
+              {newer}
               {entries.map((entry) => (
                 <Entry key={`${entry.id} ${entry.step}`} {...{ entry, now, mayWrite }} />
               ))}
