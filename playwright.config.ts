@@ -8,6 +8,7 @@ const patience = Number(process.env.E2E_PATIENCE ?? 30_000);
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 6 * patience,

@@ -7,7 +7,10 @@ const postgresUrl = process.env.TEST_DATABASE_URL;
 const shared = { testTimeout: 120_000, hookTimeout: 120_000, setupFiles: ['scripts/seed-property-tests.ts'] };
 
 function serverProject(name: string, url: string): { test: object } {
-  return { test: { ...shared, name, include: ['server/**/*.test.ts'], env: { TEST_DATABASE_URL: url } } };
+  // Every test starts its own server, so a worker can load the server's code once for all files.
+  return {
+    test: { ...shared, name, isolate: false, include: ['server/**/*.test.ts'], env: { TEST_DATABASE_URL: url } },
+  };
 }
 
 export default defineConfig({

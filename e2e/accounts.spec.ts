@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { updateProfile } from '../server/src/accounts/profiles';
 import { TEST_PASSWORD } from '../server/src/testing/programme';
 import { DESK, expect, signIn, test } from './support/fixtures';
-import { button, checkFit, checkScreen, shown } from './support/screens';
+import { button, checkFit, checkScreen, NO_ANSWER, shown } from './support/screens';
 
 const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 
@@ -24,7 +24,7 @@ test('a new account and its new password both survive a lost reply, and its end 
   await page.getByRole('radio', { name: /assistant/i }).click();
   await loseReply(page, '/admin/staff');
   await button(page, 'Create account').click();
-  await expect(shown(page, 'You are offline').first()).toBeVisible();
+  await expect(shown(page, NO_ANSWER).first()).toBeVisible();
   await button(page, 'Create account').click();
   const password = await shown(page, /^\w{4}(-\w{4}){3}$/).innerText();
 
@@ -38,7 +38,7 @@ test('a new account and its new password both survive a lost reply, and its end 
   await expect(shown(own, 'too easy to guess')).toBeVisible();
   await loseReply(own, '/auth/password');
   await save(TEST_PASSWORD);
-  await expect(shown(own, 'You are offline')).toBeVisible();
+  await expect(shown(own, NO_ANSWER)).toBeVisible();
   await button(own, 'Save password').click();
   await button(own, 'Accept').click();
   await expect(own).toHaveURL(/staff\/patients/);

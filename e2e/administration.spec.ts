@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 import { updateProfile } from '../server/src/accounts/profiles';
 import { TEST_PASSWORD } from '../server/src/testing/programme';
 import { DESK, expect, signIn, test } from './support/fixtures';
-import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
+import { button, checkFit, checkScreen, doubleTextSize, NO_ANSWER, shown } from './support/screens';
 
 const ONE_TIME_PASSWORD = /^\w{4}(-\w{4}){3}$/;
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -136,7 +136,7 @@ test('a patient’s new phone number reaches an open record, and survives a fail
   await page.getByLabel('Phone number').fill('030 222');
   await page.route('**/contact', (route) => route.abort(), { times: 1 });
   await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toContainText('You are offline');
+  await expect(page.getByRole('dialog')).toContainText(NO_ANSWER);
   await checkScreen(page, 'account-contact');
   await button(page, 'Save').click();
 

@@ -5,7 +5,7 @@ import { hospitalStays } from '../server/src/testing/hospital-stays';
 import { monitoring } from '../server/src/testing/monitoring';
 import { comment, review, rows } from './support/alerts';
 import { DESK, expect, test } from './support/fixtures';
-import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
+import { button, checkFit, checkScreen, doubleTextSize, NO_ANSWER, shown } from './support/screens';
 
 const day = ({ clock, config }, days) => addDays(dateAt(clock.now(), config.PROGRAMME_TIME_ZONE), days);
 
@@ -31,7 +31,7 @@ test('a stay is entered from a missing-data alert, and a reading at home asks fo
   await page.getByLabel('Expected until').fill(day(programme, 9));
   await page.route('**/hospital-stays', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toContainText('You are offline');
+  await expect(page.getByRole('dialog')).toContainText(NO_ANSWER);
   await page.getByRole('radio', { name: 'Yes' }).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -100,7 +100,7 @@ test('a patient’s day fits 360 px in German at double text size, and what matt
   await button(page, 'Abbrechen').click();
 
   await openTab(page, 'Erinnern');
-  await fitsWith(page, 'Für heute erledigt');
+  await fitsWith(page, 'Heute um 08:00');
   await button(page, 'Neue Erinnerung').click();
   await page.getByLabel('Titel').fill('Spaziergang');
   await button(page, 'Speichern').click();

@@ -3,7 +3,7 @@ import { HOUR } from '@telehf/domain/time';
 import { endWait } from '../server/src/accounts/waiting';
 import { recordRestore } from '../server/src/backup/restores';
 import { DESK, expect, PHONE, signIn, test } from './support/fixtures';
-import { button, checkFit, checkScreen, doubleTextSize, shown } from './support/screens';
+import { button, checkFit, checkScreen, doubleTextSize, NO_ANSWER, shown } from './support/screens';
 
 test('after a restore, staff are told to wait, and an administrator lets them in on one screen', async ({
   openApp,
@@ -42,7 +42,7 @@ test('after a restore, staff are told to wait, and an administrator lets them in
   await page.setViewportSize(PHONE);
   await page.route('**/restore/confirm', (route) => route.abort(), { times: 1 });
   await button(page, 'Confirm 2 accounts').click();
-  await expect(page.getByRole('alert').filter({ hasText: 'You are offline' }).last()).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasText: NO_ANSWER }).last()).toBeVisible();
   await checkScreen(page, 'restore-review-phone');
   await button(page, 'Confirm 2 accounts').click();
   await button(page, 'Everything is checked').click();

@@ -27,7 +27,20 @@ export function findChromium(): string | undefined {
   );
 }
 
+// Those of the first line draw the browser's own window, at a second of CPU for each context.
+// The rest are from Playwright's list, which this one replaces.
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI,WebUIReloadButton',
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding,LensOverlay',
+  'MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch',
+];
+
 export const CHROMIUM_OPTIONS = {
   executablePath: findChromium(),
-  args: ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection', '--disable-quic'],
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--allow-loopback-in-peer-connection',
+    '--disable-quic',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
+  ],
 };

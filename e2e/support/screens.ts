@@ -3,6 +3,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+/** After one lost request. The first gives way to the second as soon as another request is answered. */
+export const NO_ANSWER = /You are offline|The connection was lost, and is back/;
+
 async function savePicture(page: Page, name: string): Promise<void> {
   if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
 }

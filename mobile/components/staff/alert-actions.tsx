@@ -4,7 +4,7 @@ import type { PatientDetail } from '@telehf/domain/dashboard/schemas';
 import { optionalDay } from '@telehf/domain/wire';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Actions } from '@/components/ui/card';
@@ -56,6 +56,8 @@ export function AlertActions({ alert, patient, focus, onHandled }: AlertActionsP
   const [draft, setDraft] = useKeptText('comments', alert.id);
   const form = useSchemaForm(actionForm, { comment: draft, assistant_id: null, recheck_on: '' });
   useKeptThroughLock(form, `review ${alert.id}`);
+  // The form's own `setFocus` waits for a timer, and would lose the first letter that is typed after a key.
+  const commentField = useRef<TextInput>(null);
   const [acknowledge] = useAcknowledgeMutation();
   const [escalate] = useEscalateMutation();
   const [close] = useCloseMutation();
@@ -104,11 +106,10 @@ export function AlertActions({ alert, patient, focus, onHandled }: AlertActionsP
 
   function choose(action: AlertAction): void {
     setChosen(action);
-    form.setFocus('comment');
+    commentField.current?.focus();
   }
 
-  const { setFocus } = form;
-  useEffect(() => (focus > 0 ? setFocus('comment') : undefined), [focus, setFocus]);
+  useEffect(() => (focus > 0 ? commentField.current?.focus() : undefined), [focus]);
   useShortcut('acknowledge', actions.includes('acknowledge') && (() => choose('acknowledge')));
   useShortcut('escalate', actions.includes('escalate') && (() => choose('escalate')));
   useShortcut('send', actions.includes(chosen) && (() => submit(chosen)));
@@ -116,13 +117,13 @@ export function AlertActions({ alert, patient, focus, onHandled }: AlertActionsP
 
   function chooseDay(): void {
     setChoosingDay(true);
-    form.setFocus('comment');
+    commentField.current?.focus();
   }
 
   function confirmSeen(): void {
     setSeenRevision(alert.revision);
     form.clearErrors();
-    form.setFocus('comment');
+    commentField.current?.focus();
   }
 
   if (actions.length === 0 && !draft) return null;
@@ -138,6 +139,7 @@ export function AlertActions({ alert, patient, focus, onHandled }: AlertActionsP
       <FormField
         control={form.control}
         name="comment"
+        ref={(input) => void (commentField.current = input)}
         label={t('staff.review.comment')}
         placeholder={isDesk ? t('staff.review.commentHint') : undefined}
         isLabelHidden={isDesk}
