@@ -24,6 +24,8 @@ export function VisitWatcher(): ReactElement | null {
   const call = useOpenCall();
   const openVisitId = call?.id;
   const isInCall = call?.joined === 'yes';
+  // The preview and the call say for themselves who is there.
+  const attendedId = call?.joined === 'no' ? undefined : openVisitId;
   const now = useNow();
   const isSocketOpen = useAppSelector((state) => state.connection.isSocketOpen);
   const cached = useSource(visitsSource).data;
@@ -40,7 +42,8 @@ export function VisitWatcher(): ReactElement | null {
     (message: ServerMessage) => {
       if (message.type !== 'visit.state') return;
       const isOwnCall = isInCall && openVisitId === message.visit_id;
-      if (isOwnCall) setKnown((arrivals) => withMet(arrivals, message, party));
+      // The answer to a join can come before `isInCall` is true.
+      if (attendedId === message.visit_id) setKnown((arrivals) => withMet(arrivals, message, party));
       if (message.ice_servers) return;
       const reload = (): void => {
         reloadVisits();
@@ -51,7 +54,7 @@ export function VisitWatcher(): ReactElement | null {
       if (isMeeting) setTimeout(reload, CONNECTING_TIME);
       else reload();
     },
-    [party, isInCall, openVisitId, refresh, reloadVisits],
+    [party, isInCall, openVisitId, attendedId, refresh, reloadVisits],
   );
   useEffect(() => (isInCall ? () => void refresh() : undefined), [isInCall, refresh]);
   useServerMessages(follow, reloadVisits);
@@ -59,8 +62,6 @@ export function VisitWatcher(): ReactElement | null {
   // Put off during a call, someone who is still waiting is named again after it.
   if (!isInCall && putOff.length > 0) setPutOff([]);
 
-  // The preview and the call say for themselves who is there.
-  const attendedId = call?.joined === 'no' ? undefined : openVisitId;
   const others = (party === 'patient' ? cached : live.data?.pages[0]?.items)?.filter(({ id }) => id !== attendedId);
   const visit = ringingVisit(others ?? [], party, [...known, ...putOff], now);
   if (!visit || !isSocketOpen) return null;
