@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 
 const postgresUrl = process.env.TEST_DATABASE_URL;
 // Generous, because a limit here is a guard against hangs and not a measurement.
-const shared = { testTimeout: 120_000, hookTimeout: 120_000, setupFiles: ['scripts/seed-property-tests.ts'] };
+const shared = { testTimeout: 400_000, hookTimeout: 400_000, setupFiles: ['scripts/seed-property-tests.ts'] };
 
 function serverProject(name: string, url: string): { test: object } {
   // Every test starts its own server, so a worker can load the server's code once for all files.

@@ -13,7 +13,8 @@ const TRANSFORMED = [
 
 // The native branches, once as each platform. Logic that needs no phone is tested with Vitest.
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 400_000,
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.jest.{ts,tsx}'],

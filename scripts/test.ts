@@ -21,9 +21,9 @@ const leftOut = [
 
 try {
   if (process.argv.includes('--complete') && leftOut.length > 0) throw new Error(`Cannot run ${leftOut.join('; ')}`);
-  run('npm run build');
-  run('npx vitest run', { TEST_DATABASE_URL });
-  run('npm test -w mobile');
+  run('npx concurrently --kill-others-on-fail --timings "npx vitest run" "npm run build && npm test -w mobile"', {
+    TEST_DATABASE_URL,
+  });
   run('npx playwright test', { TEST_DATABASE_URL });
   for (const suite of leftOut) console.log(`Left out: ${suite}`);
 } finally {
