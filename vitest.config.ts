@@ -9,7 +9,14 @@ const shared = { testTimeout: 400_000, hookTimeout: 400_000, setupFiles: ['scrip
 function serverProject(name: string, url: string): { test: object } {
   // Every test starts its own server, so a worker can load the server's code once for all files.
   return {
-    test: { ...shared, name, isolate: false, include: ['server/**/*.test.ts'], env: { TEST_DATABASE_URL: url } },
+    test: {
+      ...shared,
+      name,
+      isolate: false,
+      include: ['server/**/*.test.ts'],
+      env: { TEST_DATABASE_URL: url },
+      globalSetup: url ? ['server/src/testing/migrated-template.ts'] : [],
+    },
   };
 }
 

@@ -53,7 +53,6 @@ export function AccountsScreen(): ReactElement {
         />
         {!isDesk && (
           <>
-            {' '}
             <Button
               kind="secondary"
               className={grow}

@@ -16,10 +16,13 @@ async function runOnServer(serverUrl: string, statement: string): Promise<void> 
 }
 
 /** An empty database: a new one on the given PostgreSQL server, or else SQLite in memory. */
-export async function createTestDatabase(serverUrl = process.env.TEST_DATABASE_URL): Promise<TestDatabase> {
+export async function createTestDatabase(
+  serverUrl = process.env.TEST_DATABASE_URL,
+  template = 'template1',
+): Promise<TestDatabase> {
   if (!serverUrl) return { settings: { DATA_DIR: IN_MEMORY }, drop: () => Promise.resolve() };
   const name = `telehf_test_${randomUUID().replaceAll('-', '')}`;
-  await runOnServer(serverUrl, `create database ${name}`);
+  await runOnServer(serverUrl, `create database ${name} template ${template}`);
   return {
     settings: { DATABASE_URL: new URL(name, serverUrl).href },
     drop: () => runOnServer(serverUrl, `drop database ${name} with (force)`),

@@ -80,7 +80,10 @@ export function callAs(app: Server['app'], token?: string): Call {
 
 export async function startProgramme(options: ProgrammeOptions = {}): Promise<Programme> {
   const { clock = new TestClock(TEST_START), settings = {} } = options;
-  const database = await createTestDatabase(settings.DATA_DIR || settings.DATABASE_URL ? '' : undefined);
+  const database = await createTestDatabase(
+    settings.DATA_DIR || settings.DATABASE_URL ? '' : undefined,
+    process.env.TEST_DATABASE_TEMPLATE,
+  );
   const config = readConfig({
     LOG_LEVEL: 'error',
     PROGRAMME_PHONE: '+49 30 23125 000',
