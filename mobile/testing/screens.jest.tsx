@@ -226,7 +226,9 @@ test('a specialist opens every screen', async () => {
 test('an administrator opens every screen, and a new colleague goes through the first sign-in', async () => {
   await signInAs('admin', '/admin/accounts');
   const { id } = await firstOf('/patients');
-  await visit('/admin/enrol', `/admin/enrolment/${id}`, '/admin/new-staff', '/admin/audit', '/staff/figures');
+  await visit('/admin/enrol', `/admin/enrolment/${id}`, '/admin/new-staff', '/admin/audit');
+  openLink('/staff/figures');
+  await arriveAt('/staff/figures');
   const body = { user_id: 'colleague', display_name: 'Test Colleague', role: 'assistant' };
   const { data } = await request({ method: 'POST', url: '/admin/staff', body });
   await store.dispatch(signOut());
