@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 
 import { expect, onTestFinished, test } from 'vitest';
 
+import { TestClock } from '../testing/clock';
 import { backupOf, newDatabase, newPath, onSqlite, serverOn, serving } from '../testing/on-disk';
 import { callAs, TEST_PASSWORD } from '../testing/programme';
 
@@ -43,7 +44,8 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
     await expect(telehf(settings, 'serve')).rejects.toMatchObject(failure(`is running on ${settings.DATA_DIR}`));
 
     await kill(first);
-    const { app } = await serverOn(settings);
+    // The command dated the one-time password by the real clock.
+    const { app } = await serverOn(settings, new TestClock(Date.now()));
     expect((await callAs(app)('POST', '/auth/login', { user_id: 'admin', password: one_time_password })).status).toBe(
       200,
     );
