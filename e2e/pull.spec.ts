@@ -4,7 +4,10 @@ import { expect, test } from './support/fixtures';
 import { shown } from './support/screens';
 import { recordVitals } from './support/vitals';
 
-test('a Save calls only the push and the pull, and a pull that fails is repeated unasked', async ({ openAs, programme }) => {
+test('a Save calls only the push and the pull, and a pull that fails is repeated unasked', async ({
+  openAs,
+  programme,
+}) => {
   const { patient, assistant, reading, clock } = programme;
   const page = await openAs(patient);
   await page.waitForFunction(() => localStorage['telehf.cache.head']?.includes('token'));

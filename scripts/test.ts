@@ -21,7 +21,7 @@ const leftOut = [
 
 try {
   if (process.argv.includes('--complete') && leftOut.length > 0) throw new Error(`Cannot run ${leftOut.join('; ')}`);
-  run('npx concurrently --kill-others-on-fail --timings "npx vitest run" "npm run build && npm test -w mobile"', {
+  run('npx concurrently --timings "npx vitest run" "npm run build && npm test -w mobile"', {
     TEST_DATABASE_URL,
   });
   run('npx playwright test', { TEST_DATABASE_URL });
