@@ -3,6 +3,7 @@ import { SECOND } from './time';
 import type { VisitMessage } from './visits/messages';
 import type { ErrorBody } from './wire';
 
+export const SOCKET_PATH = '/ws';
 /** JavaScript sees no WebSocket pings, so the app asks in JSON. */
 export const PING_INTERVAL = 5 * SECOND;
 /** The close code of a socket whose session has ended. The reason is the error code. */

@@ -1,4 +1,4 @@
-import type { ServerMessage } from '@telehf/domain/socket';
+import { type ServerMessage, SOCKET_PATH } from '@telehf/domain/socket';
 import { SECOND } from '@telehf/domain/time';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -112,7 +112,7 @@ export function useConnection(): void {
   useEffect(() => dispatch(startListening()), [dispatch]);
 
   useEffect(() => {
-    const url = token && isReady ? `${SERVER_URL.replace(/^http/, 'ws')}/ws?token=${token}` : null;
+    const url = token && isReady ? `${SERVER_URL.replace(/^http/, 'ws')}${SOCKET_PATH}?token=${token}` : null;
     liveSocket.connectTo(url, isPatient ? undefined : STAFF_RECONNECT_DELAY);
   }, [token, isReady, isPatient]);
 

@@ -1,6 +1,6 @@
 import { isStaff, ROLES } from '@telehf/domain/accounts/roles';
 import { STAFF_IDLE_LIMIT } from '@telehf/domain/accounts/session';
-import { PING_INTERVAL } from '@telehf/domain/socket';
+import { PING_INTERVAL, SOCKET_PATH } from '@telehf/domain/socket';
 import { SECOND } from '@telehf/domain/time';
 import type { WebSocket } from 'ws';
 import * as z from 'zod';
@@ -88,7 +88,7 @@ function reasonToRefuse({ hub, store }: Services, actor: Actor): ApiError | unde
 
 function accept(services: Services, socket: WebSocket, actor: Actor): void {
   const { hub, store, log } = services;
-  logAnswer(log, { method: 'GET', route: '/ws', status: 101 });
+  logAnswer(log, { method: 'GET', route: SOCKET_PATH, status: 101 });
   const connection = new Connection(actor, socket);
   hub.add(connection);
   socket.on('message', receiveWithinLimits(hub, connection));
@@ -102,7 +102,7 @@ export function registerSocket(app: App, services: Services): void {
 
   app.route({
     method: 'GET',
-    url: '/ws',
+    url: SOCKET_PATH,
     config: { roles: ROLES, isSocket: true },
     schema: { hide: true },
     // Nothing is awaited between this and `accept`, so sockets that open at once are counted one by one.
