@@ -74,6 +74,14 @@ class ExpoObject {
   }
 }
 
+class AudioStream extends ExpoObject {
+  start() {
+    return Promise.resolve();
+  }
+  stop() {}
+  release() {}
+}
+
 const keychain = new Map();
 const granted = answer({ status: 'granted', granted: true, canAskAgain: true, expires: 'never' });
 const randomUUID = () =>
@@ -93,7 +101,7 @@ const expoModules = registry({
   ExpoNotificationPermissionsModule: { getPermissionsAsync: granted, requestPermissionsAsync: granted },
   ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: answer([]) },
   ExpoNotificationPresenter: { getPresentedNotificationsAsync: answer([]) },
-  ExpoAudio: { requestRecordingPermissionsAsync: granted },
+  ExpoAudio: { requestRecordingPermissionsAsync: granted, AudioStream },
   ExpoCamera: { requestCameraPermissionsAsync: granted },
 });
 
