@@ -100,6 +100,7 @@ function forbidImports(files, group, message) {
   };
 }
 
+// oxlint looks for cycles between files (see `npm run check`): in a second, where the rule here takes minutes.
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', 'mobile/{android,ios}/', 'mobile/*-env.d.ts', 'test-results/'] },
   expo,
@@ -111,7 +112,6 @@ export default defineConfig(
       'import/ignore': ['node_modules'],
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       // The type checker covers these, and much faster.
       'import/namespace': 'off',
       'import/named': 'off',
@@ -142,6 +142,8 @@ export default defineConfig(
     },
   },
   { files: ['{domain,server,mobile}/**/*.{ts,tsx}'], ignores: ['server/src/cli/**'], rules: { 'no-console': 'error' } },
+  // Only the app's bundler needs the variables spelled out.
+  { files: ['bench/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
   keepInOrder({ 'domain/src': DOMAIN_ORDER }),

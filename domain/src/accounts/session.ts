@@ -33,7 +33,6 @@ export const passwordBody = z.object({
 });
 
 export const disclaimer = z.object({ version: z.int(), text: z.string() });
-export type Disclaimer = z.infer<typeof disclaimer>;
 
 export const programme = z.object({
   name: z.string(),
@@ -63,4 +62,3 @@ export const loginReply = z.object({
   must_change_password: z.boolean(),
   account,
 });
-export type LoginReply = z.infer<typeof loginReply>;
