@@ -5,6 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './button';
 import { Loaded } from './states';
 
+type FetchPage = () => Promise<{ requestId?: string; error?: unknown }> & { requestId: string };
+
+/** RTK Query drops a request for a page while the list is reloading, so that one is made again afterwards. */
+async function fetchInTurn(fetchPage: FetchPage): Promise<void> {
+  const asked = fetchPage();
+  const { requestId, error } = await asked;
+  if (requestId !== asked.requestId && !error) await fetchInTurn(fetchPage);
+}
+
 interface PagedProps<Reply extends Page<unknown>> {
   query: {
     data?: { pages: Reply[] };
@@ -14,8 +23,8 @@ interface PagedProps<Reply extends Page<unknown>> {
     isFetchingNextPage: boolean;
     isFetchingPreviousPage: boolean;
     refetch(): unknown;
-    fetchNextPage(): unknown;
-    fetchPreviousPage(): Promise<unknown>;
+    fetchNextPage: FetchPage;
+    fetchPreviousPage: FetchPage;
   };
   empty: ReactNode;
   /** A list with `maxPages` puts `newer` above its rows: the way back to the pages that it has let go. */
@@ -33,7 +42,7 @@ export function Paged<Reply extends Page<unknown>>({ query, empty, children }: P
       label={t('common.showNewer')}
       isBusy={query.isFetchingPreviousPage}
       // All pages again, since new items may have moved the end of that one, which would leave a gap.
-      onPress={() => query.fetchPreviousPage().then(() => query.refetch())}
+      onPress={() => fetchInTurn(query.fetchPreviousPage).then(() => query.refetch())}
     />
   );
   return (
@@ -46,7 +55,7 @@ export function Paged<Reply extends Page<unknown>>({ query, empty, children }: P
           kind="secondary"
           label={t('common.showMore')}
           isBusy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
+          onPress={() => fetchInTurn(query.fetchNextPage)}
         />
       )}
     </>
