@@ -10,6 +10,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: '75%',
   forbidOnly: Boolean(process.env.CI),
+  // A test that needs its second try is reported as flaky, and has a race to mend.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 6 * patience,
   expect: { timeout: patience },
