@@ -38,7 +38,11 @@ export class Disk {
   /** For what must not stop the sending, and does no harm if a restart forgets it. Says whether it was stored. */
   async writeOrHold(key: string, value: string): Promise<boolean> {
     await this.write(key, value).catch(() => this.hold(key, value));
-    return !this.memory.has(key);
+    return !this.isHeld(key);
+  }
+
+  isHeld(key: string): boolean {
+    return this.memory.has(key);
   }
 
   hold(key: string, value: string | null): void {
@@ -46,7 +50,7 @@ export class Disk {
   }
 
   async remove(key: string): Promise<void> {
-    if (this.memory.has(key)) this.hold(key, null);
+    if (this.isHeld(key)) this.hold(key, null);
     await this.storage.removeItem(key);
     this.memory.delete(key);
   }

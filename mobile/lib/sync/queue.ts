@@ -97,13 +97,17 @@ export class Queue {
   ): Promise<void> {
     return this.exclusively(async () => {
       const finished: QueueItem[] = [];
+      // On disk these are as they were. Their later changes stay too, or a restart would show a deleted entry again.
+      const heldRecords = new Set<string>();
       for (const item of (await this.read(among)).items) {
-        const changes = change(item);
-        if (changes === undefined) continue;
-        const revised = changes && { ...item, ...changes };
-        if (!revised) await this.disk.remove(this.keyOf(item));
-        else if (revised.state === 'cached' && !revised.advice) finished.push(revised);
-        else await this.writeOrHold(revised);
+        const [key, changes] = [this.keyOf(item), change(item)];
+        const revised = { ...item, ...changes };
+        const isFinished = changes && revised.state === 'cached' && !revised.advice;
+        if (changes === null) await this.disk.remove(key);
+        else if (isFinished && heldRecords.has(item.record_id)) this.disk.hold(key, JSON.stringify(revised));
+        else if (isFinished) finished.push(revised);
+        else if (changes) await this.writeOrHold(revised);
+        if (!isFinished && this.disk.isHeld(key)) heldRecords.add(item.record_id);
       }
       if (finished.length > 0) await this.moveToSent(finished);
     });
